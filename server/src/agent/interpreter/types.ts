@@ -1,0 +1,111 @@
+import type { Temporal } from 'temporal-polyfill';
+
+/** The kind of answer that the agent's last prompt asked for. */
+export type ExpectedAnswer =
+  /** An open question: "How can I help?" or "Anything else?". */
+  | 'request'
+  | 'service'
+  /** A day and a time. */
+  | 'schedule'
+  /** One of `offeredSlots`: open slots, or the caller's appointments. */
+  | 'slot'
+  /** Yes or no. */
+  | 'confirmation'
+  /** The caller's name; on a shared number, one of `customers`. */
+  | 'name'
+  /** A new vehicle or one of `vehicles`. */
+  | 'vehicle'
+  | 'phone'
+  /** Free text for staff. Only danger and a request to repeat are interpreted. */
+  | 'message';
+
+export interface VehicleDescription {
+  year: number | null;
+  make: string | null;
+  model: string | null;
+}
+
+export interface InterpreterContext {
+  /** BCP 47 primary subtag of the language that the agent is speaking. */
+  language: string;
+  enabledLanguages: string[];
+  /** Wall-clock time at the dealership, like every date and time in this module. */
+  now: Temporal.PlainDateTime;
+  expectedAnswer: ExpectedAnswer;
+  /** Start times in the last prompt, in spoken order. In a read-back, the one slot being confirmed. */
+  offeredSlots: Temporal.PlainDateTime[];
+  serviceTypes: { id: string; name: string }[];
+  /** The caller's vehicles on file, in spoken order. */
+  vehicles: (VehicleDescription & { id: string })[];
+  /** The customers who share the caller's number. */
+  customers: { id: string; name: string }[];
+  /** The manager's questions. `phrasings` holds the question in each language that it was written in. */
+  questions: { id: string; phrasings: string[] }[];
+}
+
+/** Inclusive bounds on a slot's start time. `from` equals `to` for an exact time, and null is unbounded. */
+export interface TimeRange {
+  from: Temporal.PlainTime | null;
+  to: Temporal.PlainTime | null;
+}
+
+/**
+ * What one utterance says about when to come in. An absent field was not mentioned, so its earlier value stands.
+ * "Whenever" and "the earliest you have" give `dates: []` and an unbounded `time`.
+ */
+export interface SchedulePreference {
+  /** Acceptable days, ascending. Empty means any day. */
+  dates?: Temporal.PlainDate[];
+  /** Days that the caller ruled out: "not Monday". */
+  excludedDates?: Temporal.PlainDate[];
+  time?: TimeRange;
+  /** A request relative to `offeredSlots`: "anything later?", "another day". */
+  shift?: 'earlier' | 'later' | 'otherDay';
+}
+
+export type Command =
+  | { type: 'startFlow'; flow: 'book' | 'reschedule' | 'cancel' }
+  /** An unconditional yes. "Yes, but make it ten" gives only `setSchedule`. */
+  | { type: 'confirm' }
+  | { type: 'deny' }
+  /** `serviceTypeId` is null when no service type fits and the dealership has no diagnostic type. */
+  | { type: 'setService'; serviceTypeId: string | null; notes: string | null }
+  | ({ type: 'setSchedule' } & SchedulePreference)
+  /** `index` points into `offeredSlots`. */
+  | { type: 'selectSlot'; index: number }
+  | { type: 'selectVehicle'; vehicleId: string }
+  | ({ type: 'setVehicle' } & VehicleDescription)
+  | { type: 'selectCustomer'; customerId: string }
+  | { type: 'setName'; name: string }
+  /** The digits as spoken, with a leading "+" if one was said. The flow normalizes and validates them. */
+  | { type: 'setPhone'; digits: string }
+  | { type: 'askHours'; date: Temporal.PlainDate | null }
+  | { type: 'askQuestion'; questionId: string }
+  | { type: 'askRepairStatus' }
+  /** A request that only staff can answer. `question` is one that the manager has not answered. */
+  | { type: 'requestStaff'; reason: 'person' | 'message' | 'sales' | 'price' | 'question' }
+  | { type: 'reportDanger' }
+  /** The caller named a language, which may be one that is not enabled. */
+  | { type: 'switchLanguage'; language: string }
+  | { type: 'repeat' }
+  /** "Hold on", "let me check": the caller needs time, which is not a failure to understand. */
+  | { type: 'wait' }
+  /** A greeting or thanks with no request. */
+  | { type: 'greet' }
+  | { type: 'goodbye' };
+
+export interface Interpretation {
+  /** At most one command of each type, in no particular order. Empty when nothing was understood. */
+  commands: Command[];
+  /** The utterance's language, enabled or not. Null when it cannot be told, as for "OK" or a name. */
+  language: string | null;
+  /** True when nothing was understood or the caller hedged ("I'm not sure"). */
+  isUnsure: boolean;
+  /** True when the utterance answers the prompt and does not stop mid-sentence, so an early reply is safe. */
+  isComplete: boolean;
+}
+
+/** Turns one caller utterance into commands. It has no side effects and never rejects. */
+export interface Interpreter {
+  interpret(utterance: string, context: InterpreterContext): Promise<Interpretation>;
+}
