@@ -1,3 +1,16 @@
 module.exports = {
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testTimeout: 30_000,
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
+  moduleNameMapper: {
+    // Metro resolves the package to its sources too. The CommonJS build reports false worklet errors.
+    '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@shopify/flash-list|uuid|standard-navigation)',
+  ],
 };

@@ -1,11 +1,9 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const serverDirectory = path.join(__dirname, 'server', path.sep);
+const escapedServerDirectory = serverDirectory.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: [new RegExp(`^${escapedServerDirectory}`), /[/\\]__tests__[/\\]/] },
+});

@@ -1,0 +1,35 @@
+import type { CreateAxiosDefaults } from 'axios';
+import { createContext, useContext, type ComponentType } from 'react';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { AppLifecycle, Clipboard, Haptics, NetworkMonitor } from './device';
+import type { MediaTransfer, PhotoPicker } from './media';
+import type { Permissions } from './permissions';
+import type { SocketFactory } from './socket';
+import type { KeyValueStorage, TokenStorage } from './storage';
+
+/** Everything that the app needs from the device. The entry point passes it to `<App>`. */
+export interface PlatformServices {
+  /** Absolute base URL of the API, without a trailing slash. */
+  serverUrl: string;
+  httpAdapter: CreateAxiosDefaults['adapter'];
+  openSocket: SocketFactory;
+  tokenStorage: TokenStorage;
+  keyValueStorage: KeyValueStorage;
+  network: NetworkMonitor;
+  lifecycle: AppLifecycle;
+  haptics: Haptics;
+  clipboard: Clipboard;
+  permissions: Permissions;
+  photoPicker: PhotoPicker;
+  mediaTransfer: MediaTransfer;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  hideSplashScreen: () => void;
+}
+
+export const PlatformContext = createContext<PlatformServices | null>(null);
+
+export function usePlatform(): PlatformServices {
+  const services = useContext(PlatformContext);
+  if (!services) throw new Error('usePlatform requires a PlatformContext provider');
+  return services;
+}
