@@ -1,0 +1,46 @@
+import { FRAME_DURATION_MS } from '../callLeg.ts';
+
+/** After a longer stall, the missed frames are skipped: a burst would overflow the peer's jitter buffer. */
+const MAX_CATCH_UP_MS = 200;
+
+/**
+ * Calls every subscriber once per frame from a single timer. Deadlines are absolute, so a late tick does not
+ * delay the following ones. The timer runs only while there are subscribers.
+ */
+export class FrameTimer {
+  readonly #subscribers = new Set<() => void>();
+  #timeout: NodeJS.Timeout | undefined;
+  #nextDeadlineMs = 0;
+
+  /** Returns the function that unsubscribes `onFrame`. */
+  subscribe(onFrame: () => void): () => void {
+    if (this.#subscribers.size === 0) {
+      this.#nextDeadlineMs = performance.now() + FRAME_DURATION_MS;
+      this.#scheduleTick();
+    }
+    this.#subscribers.add(onFrame);
+    return () => {
+      this.#subscribers.delete(onFrame);
+      if (this.#subscribers.size === 0) clearTimeout(this.#timeout);
+    };
+  }
+
+  #scheduleTick(): void {
+    clearTimeout(this.#timeout);
+    const delayMs = Math.max(0, Math.ceil(this.#nextDeadlineMs - performance.now()));
+    this.#timeout = setTimeout(() => this.#runDueFrames(), delayMs);
+  }
+
+  #runDueFrames(): void {
+    const nowMs = performance.now();
+    if (nowMs - this.#nextDeadlineMs > MAX_CATCH_UP_MS) this.#nextDeadlineMs = nowMs;
+    while (this.#nextDeadlineMs <= nowMs) {
+      this.#nextDeadlineMs += FRAME_DURATION_MS;
+      for (const onFrame of this.#subscribers) onFrame();
+    }
+    if (this.#subscribers.size > 0) this.#scheduleTick();
+  }
+}
+
+/** Shared by all legs, so that two bridged legs cannot drift apart. */
+export const frameTimer = new FrameTimer();
