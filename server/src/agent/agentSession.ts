@@ -1,7 +1,16 @@
+/** Transcribed or typed words. */
+export interface AgentTextTurn {
+  type: 'text';
+  text: string;
+  /** The recognizer's guess, when it gives one. */
+  detectedLanguage?: string;
+  /** The caller kept talking after their previous turn and has not heard the latest question. */
+  isContinuation?: boolean;
+}
+
 /** One input to the dialogue. The session knows no audio: speech arrives as text. */
 export type AgentTurn =
-  /** Transcribed or typed words. `detectedLanguage` is the recognizer's guess, when it gives one. */
-  | { type: 'text'; text: string; detectedLanguage?: string }
+  | AgentTextTurn
   /** One key: 0-9, * or #. */
   | { type: 'digit'; digit: string }
   /** The silence timeout elapsed after the last reply. */
@@ -24,6 +33,8 @@ export interface AgentReply {
   language: string;
   /** The text holds no caller data and recurs across calls, so its audio can be cached. */
   isFixed: boolean;
+  /** Barge-in must not stop playback before the end of this reply. */
+  isUninterruptible?: true;
 }
 
 /** What the caller's line does once the replies have been played. */
