@@ -1,0 +1,73 @@
+import smpp, { type Pdu } from 'smpp';
+import { DeliveryError } from '../gateway.ts';
+
+interface SmppConnectionOptions {
+  url: string;
+  responseTimeoutMs: number;
+  enquireLinkIntervalMs: number;
+  /** Resolves with the `command_status` of the response. Must not reject. */
+  onDeliver: (pdu: Pdu) => Promise<number>;
+}
+
+export interface SmppConnection {
+  /** Resolves with the cause once the socket has closed. */
+  readonly closed: Promise<string>;
+  /** Resolves with the response, whatever its status. Rejects when the connection closes first. */
+  sendRequest(command: string, parameters?: object): Promise<Pdu>;
+  close(cause: string): void;
+}
+
+/** Opens one SMPP socket and adds what the library lacks: response timeouts and rejection on close. */
+export function openSmppConnection(options: SmppConnectionOptions): SmppConnection {
+  const session = smpp.connect({ url: options.url });
+  const pendingRequests = new Set<() => void>();
+  let closeCause: string | undefined;
+
+  function close(cause: string): void {
+    closeCause ??= cause;
+    session.destroy();
+  }
+
+  function sendRequest(command: string, parameters?: object): Promise<Pdu> {
+    return new Promise((resolve, reject) => {
+      const timeout = setTimeout(
+        () => close(`SMPP ${command} timed out after ${options.responseTimeoutMs} ms`),
+        options.responseTimeoutMs,
+      );
+      function settleRequest(response?: Pdu): void {
+        clearTimeout(timeout);
+        pendingRequests.delete(settleRequest);
+        if (response) resolve(response);
+        else reject(new DeliveryError('not_connected', closeCause ?? 'SMPP connection is closed'));
+      }
+      pendingRequests.add(settleRequest);
+      if (!session.send(new smpp.PDU(command, parameters), settleRequest)) settleRequest();
+    });
+  }
+
+  function acknowledgeDelivery(pdu: Pdu): void {
+    void options.onDeliver(pdu).then((status) => session.send(pdu.response({ command_status: status })));
+  }
+
+  const enquireLinkInterval = setInterval(() => {
+    sendRequest('enquire_link').catch((error: Error) => close(error.message));
+  }, options.enquireLinkIntervalMs);
+
+  session.on('deliver_sm', acknowledgeDelivery);
+  session.on('data_sm', acknowledgeDelivery);
+  session.on('enquire_link', (pdu: Pdu) => session.send(pdu.response()));
+  session.on('unknown', (pdu: Pdu) => session.send(pdu.response()));
+  session.on('unbind', (pdu: Pdu) => session.send(pdu.response(), () => close('SMPP peer sent unbind')));
+  session.on('error', (error: Error) => close(error.message));
+
+  const closed = new Promise<string>((resolve) => {
+    session.on('close', () => {
+      closeCause ??= 'SMPP peer closed the connection';
+      clearInterval(enquireLinkInterval);
+      for (const settleRequest of pendingRequests) settleRequest();
+      resolve(closeCause);
+    });
+  });
+
+  return { closed, sendRequest, close };
+}
