@@ -1,0 +1,91 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlatform } from '../../platform';
+import { spacing } from '../../theme';
+import { normalizeText } from '../../utils/normalizeText';
+import { EmptyState } from './EmptyState';
+import { Icon } from './Icon';
+import { ListCard } from './ListCard';
+import { ListItem, type ListItemProps } from './ListItem';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
+
+export interface Option<Value> extends Pick<
+  ListItemProps,
+  'subtitle' | 'icon' | 'tone' | 'leading' | 'isDisabled'
+> {
+  value: Value;
+  label: string;
+}
+
+interface Props<Value> {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  options: readonly Option<Value>[];
+  /** Omit for a menu of actions, which has no check mark. */
+  selectedValue?: Value;
+  /** Called after `onClose`, so it may open another sheet. */
+  onSelect: (value: Value) => void;
+  isSearchable?: boolean;
+  /** Content below the options, such as an Add button. */
+  children?: ReactNode;
+}
+
+/** A sheet that picks one option and closes. */
+export function OptionSheet<Value extends string | number | null>({
+  isOpen,
+  onClose,
+  title,
+  options,
+  selectedValue,
+  onSelect,
+  isSearchable = false,
+  children,
+}: Props<Value>): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = usePlatform();
+  const [query, setQuery] = useState('');
+  const matchingOptions = options.filter(({ label, subtitle = '' }) =>
+    normalizeText(`${label} ${subtitle}`).includes(normalizeText(query.trim())),
+  );
+  const hasLeadingContent = options.some(({ icon, leading }) => Boolean(icon ?? leading));
+  const isMenu = selectedValue === undefined;
+
+  function closeSheet(): void {
+    setQuery('');
+    onClose();
+  }
+
+  function selectValue(value: Value): void {
+    haptics.trigger('selection');
+    closeSheet();
+    onSelect(value);
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={closeSheet} title={title} isFullHeight={isSearchable}>
+      {isSearchable && <SearchField label={t('search')} value={query} onChangeText={setQuery} />}
+      {matchingOptions.length > 0 && (
+        <ListCard dividerInset={hasLeadingContent ? undefined : spacing.row}>
+          {matchingOptions.map(({ value, label, ...itemProps }) => (
+            <ListItem
+              key={String(value)}
+              {...itemProps}
+              title={label}
+              role={isMenu ? 'button' : 'radio'}
+              aria-checked={isMenu ? undefined : value === selectedValue}
+              hasChevron={false}
+              trailing={value === selectedValue && <Icon name="check" color="primary" />}
+              onPress={() => selectValue(value)}
+            />
+          ))}
+        </ListCard>
+      )}
+      {query !== '' && matchingOptions.length === 0 && (
+        <EmptyState tiles={[{ icon: 'magnify', tone: 'primary' }]} message={t('noMatches')} />
+      )}
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,85 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, spacing } from '../../theme';
+import { useBottomInset } from './useBottomInset';
+
+interface Props {
+  /** A `LargeHeader` or `ScreenHeader`. It stays fixed above the content. */
+  header?: ReactNode;
+  /** Pinned to the bottom edge, and above the keyboard while that is open. */
+  footer?: ReactNode;
+  /**
+   * By default the children scroll, with screen margins and a gap between them. Turn this off for a
+   * virtualized list, which then applies its own margins and `useBottomInset()`.
+   */
+  isScrollable?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  children: ReactNode;
+}
+
+/** Space kept below the focused input for its counter and error message. */
+const FOCUSED_FIELD_CLEARANCE = 64;
+
+export function ScreenLayout({
+  header,
+  footer,
+  isScrollable = true,
+  refreshControl,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerInset = Math.max(insets.bottom - spacing.md, spacing.xs);
+  const safeArea = {
+    paddingTop: Math.max(insets.top, spacing.sm) + spacing.xs,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <View style={[styles.screen, safeArea]}>
+      <View style={styles.column}>{header}</View>
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.scrollContainer}
+        >
+          <View style={[styles.column, styles.content, { paddingBottom: footer ? spacing.lg : bottomInset }]}>
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.column, styles.fixedContent]}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: footerInset }}
+          style={[styles.footerBar, { paddingBottom: footerInset }]}
+        >
+          <View
+            style={[styles.column, styles.footer]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  scrollContainer: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  fixedContent: { flex: 1 },
+  footerBar: { backgroundColor: colors.background },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}));

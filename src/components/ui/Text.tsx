@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { fontFamilies, useTheme, type ColorName, type FontWeight, type TextVariant } from '../../theme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Overrides the variant's weight. Do not set `fontWeight`: each weight is a font file of its own. */
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+}
+
+export const MAX_FONT_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...textProps
+}: Props): ReactElement {
+  const { colors, typography } = useTheme();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: fontFamilies[weight] },
+        style,
+      ]}
+    />
+  );
+}

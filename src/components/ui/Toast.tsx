@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../theme';
+import { EnterTransition } from './EnterTransition';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton, type Action } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
+
+export interface ToastOptions {
+  message: string;
+  isError?: boolean;
+  /** Usually Undo. Pressing it also hides the toast. */
+  action?: Action;
+}
+
+interface Props extends ToastOptions {
+  onHide: () => void;
+}
+
+/** Keeps the toast above the tab bar, the composer and pinned footer buttons. */
+const BOTTOM_CLEARANCE = 84;
+
+export function Toast({ message, isError = false, action, onHide }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+
+  function handleActionPress(): void {
+    onHide();
+    action?.onPress();
+  }
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
+    >
+      <EnterTransition style={[styles.toast, isError && styles.error]}>
+        <Icon name={isError ? 'alert-circle' : 'check-circle'} size={20} color="textOnSolid" />
+        <Text
+          role={isError ? 'alert' : 'status'}
+          variant="small"
+          weight="medium"
+          color="textOnSolid"
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        {action && (
+          <TextButton
+            {...action}
+            color={isError ? 'textOnSolid' : 'toastAction'}
+            onPress={handleActionPress}
+          />
+        )}
+      </EnterTransition>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radius, shadows, spacing }) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: 480,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.row,
+    borderRadius: radius.control,
+    backgroundColor: colors.toast,
+    boxShadow: shadows.floating,
+  },
+  error: { backgroundColor: colors.dangerSolid },
+  message: { flex: 1 },
+}));
