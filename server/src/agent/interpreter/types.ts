@@ -16,7 +16,7 @@ export type ExpectedAnswer =
   /** A new vehicle or one of `vehicles`. */
   | 'vehicle'
   | 'phone'
-  /** Free text for staff. Only danger and a request to repeat are interpreted. */
+  /** Free text for staff. Apart from danger, a command is given only when it is the whole utterance. */
   | 'message';
 
 export interface VehicleDescription {
@@ -68,8 +68,15 @@ export type Command =
   /** An unconditional yes. "Yes, but make it ten" gives only `setSchedule`. */
   | { type: 'confirm' }
   | { type: 'deny' }
-  /** `serviceTypeId` is null when no service type fits and the dealership has no diagnostic type. */
-  | { type: 'setService'; serviceTypeId: string | null; notes: string | null }
+  /** "Never mind", "I will call back". */
+  | { type: 'abort' }
+  /** A field named without a new value: "a different car". */
+  | { type: 'changeField'; field: 'schedule' | 'service' | 'vehicle' }
+  /**
+   * `serviceTypeId` is null when no service type fits and the dealership has no diagnostic type. `notes` holds the
+   * caller's words when they say more than the type's name. `isAdditional` is true for "and also".
+   */
+  | { type: 'setService'; serviceTypeId: string | null; notes: string | null; isAdditional: boolean }
   | ({ type: 'setSchedule' } & SchedulePreference)
   /** `index` points into `offeredSlots`. */
   | { type: 'selectSlot'; index: number }
@@ -82,6 +89,9 @@ export type Command =
   | { type: 'askHours'; date: Temporal.PlainDate | null }
   | { type: 'askQuestion'; questionId: string }
   | { type: 'askRepairStatus' }
+  | { type: 'askAppointment' }
+  /** "Are you a real person?" */
+  | { type: 'askAssistantIdentity' }
   /** A request that only staff can answer. `question` is one that the manager has not answered. */
   | { type: 'requestStaff'; reason: 'person' | 'message' | 'sales' | 'price' | 'question' }
   | { type: 'reportDanger' }
