@@ -1,0 +1,27 @@
+// This file is JavaScript because Node 20 does not apply a TypeScript loader to worker threads.
+import libsamplerate from '@alexanderolsen/libsamplerate-js';
+import wavefile from 'wavefile';
+import { z } from 'zod';
+
+const INT16_MAX = 32_767;
+const formatSchema = z.object({ numChannels: z.literal(1), sampleRate: z.number().positive() });
+
+/** @type {Map<number, Awaited<ReturnType<typeof libsamplerate.create>>>} */
+const resamplersByInputRate = new Map();
+
+/**
+ * @param {{ bytes: Uint8Array, outputRateHz: number }} task `outputRateHz` is the same for every task.
+ * @returns {Promise<Int16Array>}
+ */
+export default async function decodeAndResample({ bytes, outputRateHz }) {
+  const wav = new wavefile.WaveFile(bytes);
+  const { sampleRate } = formatSchema.parse(wav.fmt);
+  if (wav.bitDepth !== '16') wav.toBitDepth('16');
+
+  const resampler =
+    resamplersByInputRate.get(sampleRate) ?? (await libsamplerate.create(1, sampleRate, outputRateHz));
+  resamplersByInputRate.set(sampleRate, resampler);
+  const samples = resampler.simple(Float32Array.from(wav.getSamples()));
+  // The low-pass filter can overshoot full scale, and an Int16Array wraps around on overflow.
+  return Int16Array.from(samples, (sample) => Math.max(-INT16_MAX, Math.min(INT16_MAX, sample)));
+}
