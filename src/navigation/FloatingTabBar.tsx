@@ -52,6 +52,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
+      <View style={styles.contentFade} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
           <Tab
@@ -113,6 +114,16 @@ const useStyles = createThemedStyles(({ colors, radius, shadows }) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
+  },
+  // A background-colored shadow fades out the content that scrolls beneath the bar.
+  contentFade: {
+    position: 'absolute',
+    top: spacing.xxl,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+    boxShadow: `0 -12px 24px 20px ${colors.background}`,
   },
   bar: {
     flexDirection: 'row',

@@ -10,6 +10,8 @@ import { ListItem, type ListItemProps } from './ListItem';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 
+type OptionValue = string | number | null;
+
 export interface Option<Value> extends Pick<
   ListItemProps,
   'subtitle' | 'icon' | 'tone' | 'leading' | 'isDisabled'
@@ -18,33 +20,55 @@ export interface Option<Value> extends Pick<
   label: string;
 }
 
-interface Props<Value> {
-  isOpen: boolean;
-  onClose: () => void;
-  title: string;
+interface ListProps<Value> {
   options: readonly Option<Value>[];
   /** Omit for a menu of actions, which has no check mark. */
   selectedValue?: Value;
-  /** Called after `onClose`, so it may open another sheet. */
   onSelect: (value: Value) => void;
   isSearchable?: boolean;
+}
+
+interface Props<Value> extends ListProps<Value> {
+  isOpen: boolean;
+  /** Called before `onSelect`, so that `onSelect` can open another sheet. */
+  onClose: () => void;
+  title: string;
   /** Content below the options, such as an Add button. */
   children?: ReactNode;
 }
 
 /** A sheet that picks one option and closes. */
-export function OptionSheet<Value extends string | number | null>({
+export function OptionSheet<Value extends OptionValue>({
   isOpen,
   onClose,
   title,
+  onSelect,
+  children,
+  ...listProps
+}: Props<Value>): ReactElement {
+  const { haptics } = usePlatform();
+
+  function selectValue(value: Value): void {
+    haptics.trigger('selection');
+    onClose();
+    onSelect(value);
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} isFullHeight={listProps.isSearchable}>
+      <OptionList {...listProps} onSelect={selectValue} />
+      {children}
+    </Sheet>
+  );
+}
+
+function OptionList<Value extends OptionValue>({
   options,
   selectedValue,
   onSelect,
-  isSearchable = false,
-  children,
-}: Props<Value>): ReactElement {
+  isSearchable,
+}: ListProps<Value>): ReactElement {
   const { t } = useTranslation();
-  const { haptics } = usePlatform();
   const [query, setQuery] = useState('');
   const matchingOptions = options.filter(({ label, subtitle = '' }) =>
     normalizeText(`${label} ${subtitle}`).includes(normalizeText(query.trim())),
@@ -52,19 +76,8 @@ export function OptionSheet<Value extends string | number | null>({
   const hasLeadingContent = options.some(({ icon, leading }) => Boolean(icon ?? leading));
   const isMenu = selectedValue === undefined;
 
-  function closeSheet(): void {
-    setQuery('');
-    onClose();
-  }
-
-  function selectValue(value: Value): void {
-    haptics.trigger('selection');
-    closeSheet();
-    onSelect(value);
-  }
-
   return (
-    <Sheet isOpen={isOpen} onClose={closeSheet} title={title} isFullHeight={isSearchable}>
+    <>
       {isSearchable && <SearchField label={t('search')} value={query} onChangeText={setQuery} />}
       {matchingOptions.length > 0 && (
         <ListCard dividerInset={hasLeadingContent ? undefined : spacing.row}>
@@ -77,7 +90,7 @@ export function OptionSheet<Value extends string | number | null>({
               aria-checked={isMenu ? undefined : value === selectedValue}
               hasChevron={false}
               trailing={value === selectedValue && <Icon name="check" color="primary" />}
-              onPress={() => selectValue(value)}
+              onPress={() => onSelect(value)}
             />
           ))}
         </ListCard>
@@ -85,7 +98,6 @@ export function OptionSheet<Value extends string | number | null>({
       {query !== '' && matchingOptions.length === 0 && (
         <EmptyState tiles={[{ icon: 'magnify', tone: 'primary' }]} message={t('noMatches')} />
       )}
-      {children}
-    </Sheet>
+    </>
   );
 }

@@ -35,6 +35,9 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 /**
  * A modal bottom sheet with scrolling content. The children are mounted only while it is visible.
  * It hides while another screen is pushed over its own, because sheets render above the navigator.
+ *
+ * Keep an input's value in a component below the sheet, as `FormField` does. Props from above reach
+ * the children through a portal one render late, which drops keystrokes.
  */
 export function Sheet({ isOpen, ...sheetProps }: Props): ReactElement | null {
   const isScreenFocused = useIsFocused();
@@ -96,6 +99,7 @@ function PresentedSheet({
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}
       enablePanDownToClose={!hasUnsavedChanges}
+      overDragResistanceFactor={0}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       onDismiss={handleDismiss}
