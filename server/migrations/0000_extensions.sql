@@ -1,0 +1,2 @@
+CREATE EXTENSION IF NOT EXISTS btree_gin;--> statement-breakpoint
+CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;
