@@ -20,13 +20,21 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
-      '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
     },
   },
+  // A worker thread cannot load TypeScript on Node 20, so these files are typed with JSDoc.
+  { files: ['src/**/*.worker.js'], rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
   restrictImports(['src/**'], []),
   restrictImports(['src/{jobs,telephony,agent,realtime}/**'], ['routes', 'middleware']),
   restrictImports(['src/services/**'], ['routes', 'middleware', 'jobs', 'realtime', 'telephony', 'agent']),
-  restrictImports(['src/db/**'], ['routes', 'middleware', 'jobs', 'realtime', 'telephony', 'agent', 'services']),
+  restrictImports(
+    ['src/db/**'],
+    ['routes', 'middleware', 'jobs', 'realtime', 'telephony', 'agent', 'services'],
+  ),
   restrictImports(
     ['src/{channels,speech}/**', 'src/telephony/{sip,webrtc}/**'],
     ['routes', 'middleware', 'jobs', 'realtime', 'agent', 'services', 'db'],

@@ -1,0 +1,48 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { loadConfig } from '../src/config.ts';
+import { exitWithError, stopOnSignal } from '../src/lifecycle.ts';
+import { createLogger } from '../src/logger.ts';
+import { startServer } from '../src/server.ts';
+import { systemClock } from '../src/utils/clock.ts';
+import { createFakeAdapters } from '../test/fakes/fakeAdapters.ts';
+import { DEV_DATABASE_URL, dropDatabase, generateDatabaseUrl, prepareDatabase } from './databases.ts';
+import { DEV_TOKEN_SECRET } from './logins.ts';
+import { createSimulatorRoutes } from './simulator/index.ts';
+
+/** `--temporary` uses a new database and drops it on exit. `--no-seed` leaves out the sample dealership. */
+async function main(): Promise<void> {
+  const { values: flags } = parseArgs({
+    options: { temporary: { type: 'boolean' }, 'no-seed': { type: 'boolean' } },
+  });
+  const databaseUrl = flags.temporary ? generateDatabaseUrl('lanebell_temporary') : DEV_DATABASE_URL;
+  const config = loadConfig({
+    TOKEN_SECRET: DEV_TOKEN_SECRET,
+    PUBLIC_URL: `http://localhost:${process.env.PORT ?? 3000}`,
+    LOG_LEVEL: 'warn',
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    MEDIA_DIRECTORY: path.join(import.meta.dirname, '../.data', new URL(databaseUrl).pathname),
+  });
+  const logger = createLogger(config.logLevel);
+  await prepareDatabase(databaseUrl);
+
+  const adapters = createFakeAdapters();
+  const server = await startServer({
+    config,
+    logger,
+    clock: systemClock,
+    ...adapters,
+    additionalRoutes: createSimulatorRoutes(adapters),
+  });
+  console.log(`API  http://localhost:${server.port}`);
+
+  await stopOnSignal(server, logger);
+  if (flags.temporary) {
+    await dropDatabase(databaseUrl);
+    await rm(config.mediaDirectory, { recursive: true, force: true });
+  }
+}
+
+main().catch(exitWithError);

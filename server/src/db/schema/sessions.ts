@@ -1,0 +1,17 @@
+import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { INSTANT, recordColumns } from '../columns.ts';
+import { staffUsers } from './staff.ts';
+
+/** One row per signed-in device. Deleting it revokes the device's access and refresh tokens. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    ...recordColumns,
+    userId: uuid()
+      .notNull()
+      .references(() => staffUsers.id, { onDelete: 'cascade' }),
+    refreshTokenHash: text().notNull(),
+    expiresAt: timestamp(INSTANT).notNull(),
+  },
+  (table) => [index('sessions_user').on(table.userId)],
+);

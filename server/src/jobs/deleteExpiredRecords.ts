@@ -1,0 +1,18 @@
+import { deleteExpiredSessions } from '../services/auth/sessions.ts';
+import type { ServiceContext } from '../services/context.ts';
+import { deleteEventsBefore } from '../services/events/eventLog.ts';
+import { deleteUnattachedMedia } from '../services/media/mediaFiles.ts';
+import { deleteExpiredRateLimits } from '../services/rateLimits.ts';
+import { addMilliseconds, DAY_MS } from '../utils/durations.ts';
+
+const EVENT_RETENTION_MS = 3 * DAY_MS;
+/** An outbox can hold an uploaded photo while its phone stays offline. */
+const UNATTACHED_MEDIA_RETENTION_MS = 30 * DAY_MS;
+
+export async function deleteExpiredRecords(context: ServiceContext): Promise<void> {
+  const now = context.clock.now();
+  await deleteEventsBefore(context.db, addMilliseconds(now, -EVENT_RETENTION_MS));
+  await deleteUnattachedMedia(context, addMilliseconds(now, -UNATTACHED_MEDIA_RETENTION_MS));
+  await deleteExpiredSessions(context);
+  await deleteExpiredRateLimits(context.db, now);
+}

@@ -1,0 +1,41 @@
+import {
+  CredentialsSchema,
+  RefreshTokenInputSchema,
+  SignInResultSchema,
+  TokenPairSchema,
+} from '../schemas/auth.ts';
+import { refreshSession, signOut } from '../services/auth/sessions.ts';
+import { signInWithPassword } from '../services/auth/signInWithPassword.ts';
+import { defineRoute } from './defineRoute.ts';
+
+export const authRoutes = [
+  defineRoute({
+    operationId: 'signIn',
+    summary: 'Signs in with email and password',
+    method: 'post',
+    path: '/auth/login',
+    access: 'public',
+    body: CredentialsSchema,
+    response: SignInResultSchema,
+    handler: ({ context, body }) => signInWithPassword(context, body),
+  }),
+  defineRoute({
+    operationId: 'refreshSession',
+    summary: 'Exchanges a refresh token for a new pair of tokens',
+    method: 'post',
+    path: '/auth/refresh',
+    access: 'public',
+    body: RefreshTokenInputSchema,
+    response: TokenPairSchema,
+    handler: ({ context, body }) => refreshSession(context, body.refreshToken),
+  }),
+  defineRoute({
+    operationId: 'signOut',
+    summary: "Ends this device's session",
+    method: 'post',
+    path: '/auth/logout',
+    access: 'public',
+    body: RefreshTokenInputSchema,
+    handler: ({ context, body }) => signOut(context, body.refreshToken),
+  }),
+];

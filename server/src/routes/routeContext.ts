@@ -1,0 +1,4 @@
+import type { ServiceContext } from '../services/context.ts';
+
+/** What a route handler can reach. */
+export type RouteContext = ServiceContext;

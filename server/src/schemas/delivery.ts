@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+/** Why an outbound message failed. The app words each reason for staff. */
+export const FailureReasonSchema = z
+  .enum([
+    'channel_unavailable',
+    'invalid_destination',
+    'destination_unreachable',
+    'destination_not_allowed',
+    'rejected',
+    'too_large',
+    'opted_out',
+  ])
+  .meta({ id: 'FailureReason' });
+
+export const EmailDetailsSchema = z
+  .object({ subject: z.string(), quotedText: z.string().nullable() })
+  .meta({ id: 'EmailDetails' });
+
+export type FailureReason = z.infer<typeof FailureReasonSchema>;
+export type EmailDetails = z.infer<typeof EmailDetailsSchema>;

@@ -1,0 +1,65 @@
+import { and, arrayContains, asc, desc, eq, exists, max, sql } from 'drizzle-orm';
+import type { Queryable, Transaction } from '../../db/database.ts';
+import { acquireAdvisoryLock, getOnlyRow } from '../../db/queries.ts';
+import { conversations } from '../../db/schema/conversations.ts';
+import { customers, type CustomerRow } from '../../db/schema/customers.ts';
+import { repairOrders } from '../../db/schema/repairOrders.ts';
+
+/** An E.164 number or a lowercase email address. */
+export type Contact = { phone: string } | { email: string };
+
+/** Best match first: a customer with an open repair order, then the most recently active. */
+export async function findCustomersByContact(
+  db: Queryable,
+  dealershipId: string,
+  contact: Contact,
+): Promise<CustomerRow[]> {
+  const hasContact =
+    'phone' in contact
+      ? arrayContains(customers.phones, [contact.phone])
+      : arrayContains(customers.emails, [contact.email]);
+  const openRepairOrders = db
+    .select({ id: repairOrders.id })
+    .from(repairOrders)
+    .where(and(eq(repairOrders.customerId, customers.id), eq(repairOrders.status, 'open')));
+  const lastActivityAt = db
+    .select({ value: max(conversations.lastActivityAt) })
+    .from(conversations)
+    .where(eq(conversations.customerId, customers.id));
+
+  return db
+    .select()
+    .from(customers)
+    .where(and(eq(customers.dealershipId, dealershipId), hasContact))
+    .orderBy(
+      desc(exists(openRepairOrders)),
+      sql`${lastActivityAt} desc nulls last`,
+      desc(customers.updatedAt),
+      asc(customers.id),
+    );
+}
+
+export async function findOrCreateCustomer(
+  tx: Transaction,
+  dealershipId: string,
+  contact: Contact,
+): Promise<CustomerRow> {
+  // Contacts are not unique, so no constraint stops concurrent first messages from creating two customers.
+  await acquireAdvisoryLock(
+    tx,
+    `contact:${dealershipId}:${'phone' in contact ? contact.phone : contact.email}`,
+  );
+
+  const [customer] = await findCustomersByContact(tx, dealershipId, contact);
+  if (customer) return customer;
+
+  const contactColumns = 'phone' in contact ? { phones: [contact.phone] } : { emails: [contact.email] };
+  return insertCustomer(tx, { dealershipId, ...contactColumns });
+}
+
+export async function insertCustomer(
+  tx: Transaction,
+  values: typeof customers.$inferInsert,
+): Promise<CustomerRow> {
+  return tx.insert(customers).values(values).returning().then(getOnlyRow);
+}

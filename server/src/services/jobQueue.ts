@@ -1,0 +1,50 @@
+import { sql } from 'drizzle-orm';
+import type { Database, Queryable } from '../db/database.ts';
+import { jobWorkers } from '../db/schema/jobWorkers.ts';
+
+/** Payloads hold ids only: a job reads the current state when it runs, and may run more than once. */
+export interface JobPayloads {
+  deliverMessage: { messageId: string; conversationId: string };
+}
+
+interface JobOptions {
+  runAt?: Date;
+  maxAttempts?: number;
+  /** A pending job with the same key is replaced. */
+  jobKey?: string;
+  /** Jobs in the same queue run one at a time. */
+  queueName?: string;
+}
+
+/** Inside a transaction, the job exists only if that transaction commits. */
+export async function enqueueJob<Name extends keyof JobPayloads>(
+  db: Queryable,
+  name: Name,
+  payload: JobPayloads[Name],
+  options: JobOptions = {},
+): Promise<void> {
+  await db.execute(sql`select graphile_worker.add_job(
+    identifier => ${name},
+    payload => ${JSON.stringify(payload)},
+    run_at => ${options.runAt ?? null},
+    max_attempts => ${options.maxAttempts ?? null},
+    job_key => ${options.jobKey ?? null},
+    queue_name => ${options.queueName ?? null}
+  )`);
+}
+
+/**
+ * Records that the worker pool `poolId` is alive, and unlocks the jobs of pools that are not.
+ * graphile-worker alone would leave the jobs of a killed process locked for 4 hours.
+ */
+export async function recordWorkerHeartbeat(db: Database, poolId: string, timeoutSec: number): Promise<void> {
+  await db
+    .insert(jobWorkers)
+    .values({ id: poolId })
+    .onConflictDoUpdate({ target: jobWorkers.id, set: { heartbeatAt: sql`now()` } });
+  await db.execute(sql`
+    with dead_workers as (
+      delete from job_workers where heartbeat_at < now() - make_interval(secs => ${timeoutSec}) returning id
+    )
+    select graphile_worker.force_unlock_workers(array_agg(id)) from dead_workers having count(*) > 0`);
+}
