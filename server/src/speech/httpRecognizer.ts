@@ -16,7 +16,7 @@ interface HttpRecognizerOptions extends SpeechEndpoint {
 /** Whisper models describe sounds as `[BLANK_AUDIO]`, `(coughs)` or `*sighs*`. */
 const SOUND_ANNOTATION = /\[[^\]]*\]|\([^)]*\)|\*[^*]*\*/g;
 
-const responseSchema = z.object({ text: z.string(), language: z.string().nullish() });
+const ResponseSchema = z.object({ text: z.string(), language: z.string().nullish() });
 
 /** Creates the adapter for a `/v1/audio/transcriptions` endpoint. */
 export function createHttpRecognizer(options: HttpRecognizerOptions): SpeechRecognizer {
@@ -40,7 +40,7 @@ export function createHttpRecognizer(options: HttpRecognizerOptions): SpeechReco
 }
 
 function parseTranscription(responseBody: Buffer): Transcription {
-  const { data } = responseSchema.safeParse(JSON.parse(responseBody.toString()));
+  const { data } = ResponseSchema.safeParse(JSON.parse(responseBody.toString()));
   // whisper.cpp reports some failures as status 200 with an `error` field.
   if (!data) throw new Error('Transcription response has no text field');
 

@@ -4,7 +4,7 @@ import wavefile from 'wavefile';
 import { z } from 'zod';
 
 const INT16_MAX = 32_767;
-const formatSchema = z.object({ numChannels: z.literal(1), sampleRate: z.number().positive() });
+const FormatSchema = z.object({ numChannels: z.literal(1), sampleRate: z.number().positive() });
 
 /** @type {Map<number, Awaited<ReturnType<typeof libsamplerate.create>>>} */
 const resamplersByInputRate = new Map();
@@ -15,7 +15,7 @@ const resamplersByInputRate = new Map();
  */
 export default async function decodeAndResample({ bytes, outputRateHz }) {
   const wav = new wavefile.WaveFile(bytes);
-  const { sampleRate } = formatSchema.parse(wav.fmt);
+  const { sampleRate } = FormatSchema.parse(wav.fmt);
   if (wav.bitDepth !== '16') wav.toBitDepth('16');
 
   const resampler =

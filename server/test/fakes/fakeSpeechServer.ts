@@ -31,20 +31,20 @@ export interface FakeSpeechServer {
   close(): Promise<void>;
 }
 
-const transcriptionRequestSchema = z.object({
+const TranscriptionRequestSchema = z.object({
   model: z.string(),
   response_format: z.literal('verbose_json'),
   language: z.string().optional(),
 });
 
-const synthesisRequestSchema = z.object({
+const SynthesisRequestSchema = z.object({
   model: z.string(),
   voice: z.string().optional(),
   input: z.string().min(1),
   response_format: z.literal('wav'),
 });
 
-type SynthesisRequest = z.infer<typeof synthesisRequestSchema>;
+type SynthesisRequest = z.infer<typeof SynthesisRequestSchema>;
 
 /** Starts a stand-in for self-hosted speech engines. It transcribes the audio of `encodeSpeech`. */
 export async function startFakeSpeechServer(
@@ -84,7 +84,7 @@ function createTranscriptionHandler(options: FakeSpeechServerOptions): RequestHa
 
   return async (request, response) => {
     const delay = setTimeout(recognitionDelayMs);
-    const { language } = transcriptionRequestSchema.parse(request.body);
+    const { language } = TranscriptionRequestSchema.parse(request.body);
     const text = ` ${decodeSpeech(new wavefile.WaveFile(request.file?.buffer).getSamples())}\n`;
     await delay;
 
@@ -121,7 +121,7 @@ function createSynthesisHandler(
 
   return async (request, response) => {
     const delay = setTimeout(synthesisDelayMs);
-    const body = synthesisRequestSchema.parse(request.body);
+    const body = SynthesisRequestSchema.parse(request.body);
     requests.push(body);
     const wav = getWav(body.input.length * SYNTHESIZED_MS_PER_CHARACTER);
     await delay;

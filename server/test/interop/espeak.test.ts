@@ -3,7 +3,7 @@ import { pino } from 'pino';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createEspeakSynthesizer } from '../../src/speech/espeakSynthesizer.ts';
 import { createSpeechEngines } from '../../src/speech/speechEngines.ts';
-import { speechEnvironmentSchema } from '../../src/speech/speechEnvironment.ts';
+import { SpeechEnvironmentSchema } from '../../src/speech/speechEnvironment.ts';
 import { TurnDetector } from '../../src/speech/turnDetector.ts';
 import { startFakeSpeechServer } from '../fakes/fakeSpeechServer.ts';
 import { createSilence, splitIntoFrames } from '../fakes/syntheticSpeech.ts';
@@ -54,7 +54,7 @@ describe('espeak-ng', () => {
     onTestFinished(() => server.close());
     server.failure = 'status500';
     const environment = { SYNTHESIS_URL: server.synthesisUrl, SYNTHESIS_MODELS: 'en=model-en' };
-    const speech = createSpeechEngines(speechEnvironmentSchema.parse(environment), pino({ enabled: false }));
+    const speech = createSpeechEngines(SpeechEnvironmentSchema.parse(environment), pino({ enabled: false }));
 
     const samples = await speech.synthesizer.synthesize({ text: 'Thanks for calling.', language: 'en' });
 

@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createSpeechEngines, warmPromptCache } from '../../src/speech/speechEngines.ts';
-import { speechEnvironmentSchema } from '../../src/speech/speechEnvironment.ts';
+import { SpeechEnvironmentSchema } from '../../src/speech/speechEnvironment.ts';
 import { SAMPLE_RATE_HZ } from '../../src/telephony/callLeg.ts';
 import { startFakeSpeechServer, SYNTHESIZED_MS_PER_CHARACTER } from '../fakes/fakeSpeechServer.ts';
 
@@ -9,7 +9,7 @@ const logger = pino({ enabled: false });
 const FIXED_PHRASE = { text: 'Sure.', language: 'en', isFixed: true };
 
 function createEngines(environment) {
-  return createSpeechEngines(speechEnvironmentSchema.parse(environment), logger);
+  return createSpeechEngines(SpeechEnvironmentSchema.parse(environment), logger);
 }
 
 async function startEngines(serverOptions = {}) {
