@@ -1,9 +1,18 @@
-/**
- * @format
- */
-
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/platform/native';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices();
+
+function Root() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -12,6 +12,8 @@ declare module 'i18next' {
 
 export type AppLanguage = 'en' | 'es';
 
+export const NAMESPACES = Object.keys(en) as (keyof typeof en)[];
+
 /** The phone's language if the app is translated into it, otherwise English. */
 export function getSystemLanguage(): AppLanguage {
   return new Intl.DateTimeFormat().resolvedOptions().locale.startsWith('es') ? 'es' : 'en';

@@ -1,5 +1,6 @@
 import type { CreateAxiosDefaults } from 'axios';
 import { createContext, useContext, type ComponentType } from 'react';
+import type { CallAudio } from './callAudio';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { AppLifecycle, Clipboard, Haptics, NetworkMonitor } from './device';
 import type { MediaTransfer, PhotoPicker } from './media';
@@ -22,6 +23,7 @@ export interface PlatformServices {
   permissions: Permissions;
   photoPicker: PhotoPicker;
   mediaTransfer: MediaTransfer;
+  callAudio: CallAudio;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   hideSplashScreen: () => void;
 }

@@ -1,0 +1,29 @@
+import { AppRegistry, TextInput } from 'react-native';
+import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
+import { App } from '../src/App';
+import { createFakeServices } from './fakes';
+import './preview.css';
+
+// The bottom sheet calls this method, which react-native-web still has under its former name.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
+
+const params = new URLSearchParams(location.search);
+const services = createFakeServices(params);
+
+// `?insets=47,34` reserves a status bar and a home indicator.
+const [top = 0, bottom = 0] = params.get('insets')?.split(',').map(Number) ?? [];
+const insets = { top, bottom, left: 0, right: 0 };
+
+function Root(): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <SafeAreaInsetsContext value={insets}>
+        <App services={services} />
+      </SafeAreaInsetsContext>
+    </SafeAreaProvider>
+  );
+}
+
+AppRegistry.registerComponent('Lanebell', () => Root);
+AppRegistry.runApplication('Lanebell', { rootTag: document.getElementById('root') });

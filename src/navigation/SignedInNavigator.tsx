@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useSessionStore } from '../hooks/useSession';
+import { SessionLoadingScreen } from '../screens/SessionLoadingScreen';
+import { accountScreens } from './accountScreens';
+import { callScreens } from './callScreens';
+import { conversationScreens } from './conversationScreens';
+import { inboxScreens } from './inboxScreens';
+import { recordScreens } from './recordScreens';
+import { settingsScreens } from './settingsScreens';
+import { Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+export function SignedInNavigator(): ReactElement {
+  const hasProfile = useSessionStore('profile', (state) => state.profile !== null);
+  const hasDealership = useSessionStore('dealership', (state) => state.dealership !== null);
+
+  if (!hasProfile || !hasDealership) return <SessionLoadingScreen />;
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {inboxScreens}
+      {conversationScreens}
+      {callScreens}
+      {recordScreens}
+      {settingsScreens}
+      {accountScreens}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,17 @@
+import BlobUtil from 'react-native-blob-util';
+
+export function toFilePath(uri: string): string {
+  return decodeURI(uri.replace(/^file:\/\//, ''));
+}
+
+export function toFileUri(path: string): string {
+  return `file://${encodeURI(path)}`;
+}
+
+export async function ensureDirectory(path: string): Promise<void> {
+  try {
+    await BlobUtil.fs.mkdir(path);
+  } catch (error) {
+    if (!(await BlobUtil.fs.isDir(path))) throw error;
+  }
+}

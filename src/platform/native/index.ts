@@ -1,0 +1,36 @@
+import BootSplash from 'react-native-bootsplash';
+import Config from 'react-native-config';
+import type { PlatformServices } from '..';
+import { callAudio } from './callAudio';
+import { DateTimePicker } from './DateTimePicker';
+import { clipboard, createAppLifecycle, createNetworkMonitor, haptics } from './device';
+import { mediaTransfer } from './mediaTransfer';
+import { permissions } from './permissions';
+import { photoPicker } from './photoPicker';
+import { openSocket } from './socket';
+import { keyValueStorage, tokenStorage } from './storage';
+
+function getServerUrl(): string {
+  if (!Config.SERVER_URL) throw new Error('SERVER_URL is not set in the .env file of this build');
+  return Config.SERVER_URL.replace(/\/+$/, '');
+}
+
+export function createNativeServices(): PlatformServices {
+  return {
+    serverUrl: getServerUrl(),
+    httpAdapter: 'xhr',
+    openSocket,
+    tokenStorage,
+    keyValueStorage,
+    network: createNetworkMonitor(),
+    lifecycle: createAppLifecycle(),
+    haptics,
+    clipboard,
+    permissions,
+    photoPicker,
+    mediaTransfer,
+    callAudio,
+    DateTimePicker,
+    hideSplashScreen: () => void BootSplash.hide({ fade: true }),
+  };
+}

@@ -1,0 +1,8 @@
+import type { Socket, SocketOptions } from '../socket';
+
+export function openSocket({ url, accessToken, onMessage, onClose }: SocketOptions): Socket {
+  const socket = new WebSocket(url, null, { headers: { Authorization: `Bearer ${accessToken}` } });
+  socket.onmessage = (event) => onMessage(String(event.data));
+  socket.onclose = (event) => onClose(event.code);
+  return socket;
+}

@@ -1,0 +1,3 @@
+export function AppointmentsScreen(): null {
+  return null;
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button, ErrorState, ScreenLayout, Skeleton, SkeletonList } from '../components/ui';
+import { useSessionManager } from '../hooks/useAppStores';
+import { useIsOffline, useSession } from '../hooks/useSession';
+import { useSubmit } from '../hooks/useSubmit';
+import { radius, sizes, typography } from '../theme';
+
+/** Shown in the shape of the inbox until the profile and the dealership have loaded for the first time. */
+export function SessionLoadingScreen(): ReactElement {
+  const { t } = useTranslation('signIn');
+  const { dispatcher, connection } = useSession();
+  const { signOut } = useSessionManager();
+  const isOffline = useIsOffline();
+  const isStale = useStore(connection, (state) => state.isStale);
+  const retry = useSubmit(dispatcher.resync);
+
+  if ((isStale || isOffline) && !retry.isSubmitting) {
+    return (
+      <ScreenLayout footer={<Button variant="plain" label={t('signOut')} onPress={() => void signOut()} />}>
+        <ErrorState message={t('loadFailed')} detail={retry.errorMessage} onRetry={retry.submit} />
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout>
+      <Skeleton width="30%" height={typography.display.lineHeight} />
+      <Skeleton height={sizes.touchTarget} borderRadius={radius.pill} />
+      <SkeletonList rowCount={7} leadingSize={sizes.avatar} />
+    </ScreenLayout>
+  );
+}

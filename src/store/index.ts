@@ -1,0 +1,19 @@
+import { createDealershipStore } from './dealershipStore';
+import { createProfileStore } from './profileStore';
+import { createStaffStore } from './staffStore';
+import type { StoreContext } from './storeContext';
+
+const STORE_FACTORIES = {
+  dealership: createDealershipStore,
+  profile: createProfileStore,
+  staff: createStaffStore,
+};
+
+export type Stores = { [Name in keyof typeof STORE_FACTORIES]: ReturnType<(typeof STORE_FACTORIES)[Name]> };
+
+export function createStores(dependencies: Omit<StoreContext, 'getStores'>): Stores {
+  const context: StoreContext = { ...dependencies, getStores: () => stores };
+  const entries = Object.entries(STORE_FACTORIES).map(([name, createStore]) => [name, createStore(context)]);
+  const stores = Object.fromEntries(entries) as Stores;
+  return stores;
+}

@@ -1,0 +1,72 @@
+import type { StoreApi } from 'zustand';
+import { refreshTokens } from '../api/auth';
+import { createHttpClient, type HttpClient } from '../api/httpClient';
+import { createTokenManager } from '../api/tokenManager';
+import type { PlatformServices } from '../platform';
+import type { AuthTokens } from '../platform/storage';
+import { createStores, type Stores } from '../store';
+import { createConnectionStore, type ConnectionState } from '../store/connectionStore';
+import { loadUserStorage, type UserStorage } from '../store/userStorage';
+import { ignoreError } from '../utils/ignoreError';
+import { createEventDispatcher, type EventDispatcher } from './eventDispatcher';
+import { createEventSocket, type EventSocket } from './eventSocket';
+import { startSync } from './syncLifecycle';
+
+/** Everything that belongs to one sign-in. None of it is shared with the next user of the phone. */
+export interface Session {
+  userId: string;
+  http: HttpClient;
+  stores: Stores;
+  connection: StoreApi<ConnectionState>;
+  cache: UserStorage;
+  unsentStorage: UserStorage;
+  socket: EventSocket;
+  dispatcher: EventDispatcher;
+  /** Closes the socket, stops all timers and makes later requests fail. */
+  stop: () => void;
+}
+
+interface Options {
+  platform: PlatformServices;
+  userId: string;
+  tokens: AuthTokens;
+  onSessionExpired: () => void;
+}
+
+export async function startSession({
+  platform,
+  userId,
+  tokens,
+  onSessionExpired,
+}: Options): Promise<Session> {
+  const [cache, unsentStorage] = await Promise.all([
+    loadUserStorage(platform.keyValueStorage, `cache:${userId}:`),
+    loadUserStorage(platform.keyValueStorage, `unsent:${userId}:`),
+  ]);
+  const connection = createConnectionStore(platform.network);
+  const tokenManager = createTokenManager({
+    initialTokens: tokens,
+    tokenStorage: platform.tokenStorage,
+    requestTokens: (refreshToken) => refreshTokens(createHttpClient(platform), refreshToken),
+    onSessionExpired,
+  });
+  const http = createHttpClient(platform, {
+    tokenManager,
+    // A 403 means that the stored role is out of date; the current profile hides the action.
+    onForbidden: () => void stores.profile.getState().resync().catch(ignoreError),
+    onResponse: () => connection.setState({ isServerReachable: true }),
+    onNetworkError: () => connection.setState({ isServerReachable: false, isStale: true }),
+  });
+  const stores: Stores = createStores({ userId, http, platform, connection, cache, unsentStorage });
+  const socket = createEventSocket(platform, tokenManager);
+  const dispatcher = createEventDispatcher(stores);
+  const stopSync = startSync({ platform, connection, socket, dispatcher });
+
+  function stop(): void {
+    stopSync();
+    dispatcher.dispose();
+    tokenManager.dispose();
+  }
+
+  return { userId, http, stores, connection, cache, unsentStorage, socket, dispatcher, stop };
+}

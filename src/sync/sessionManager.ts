@@ -1,0 +1,84 @@
+import { createStore, type StoreApi } from 'zustand';
+import { revokeRefreshToken } from '../api/auth';
+import type { SignInResult } from '../api/generated';
+import { createHttpClient, type HttpClient } from '../api/httpClient';
+import type { PlatformServices } from '../platform';
+import { ignoreError } from '../utils/ignoreError';
+import { startSession, type Session } from './session';
+
+// Stored outside the keychain, which iOS keeps after an uninstall: a reinstalled app starts signed out.
+const USER_ID_KEY = 'signedInUserId';
+
+export interface SessionManagerState {
+  session: Session | null;
+  isRestoring: boolean;
+  /** True after the server, not the user, ended the last session. */
+  hasSessionExpired: boolean;
+  /** The client for routes that need no token. */
+  publicHttp: HttpClient;
+  /** Resumes the stored session without a request, so that a cold start works offline. */
+  restoreSession: () => Promise<void>;
+  completeSignIn: (result: SignInResult) => Promise<void>;
+  signOut: () => Promise<void>;
+}
+
+export function createSessionManager(platform: PlatformServices): StoreApi<SessionManagerState> {
+  const { tokenStorage, keyValueStorage, mediaTransfer } = platform;
+
+  return createStore<SessionManagerState>((set, get) => {
+    async function endSession(hasSessionExpired: boolean): Promise<void> {
+      const { session } = get();
+      if (!session) return;
+      session.stop();
+      set({ session: null, hasSessionExpired });
+      await Promise.allSettled([
+        keyValueStorage.removeItem(USER_ID_KEY),
+        tokenStorage.clearTokens(),
+        session.cache.destroy(),
+        mediaTransfer.clearCache(),
+      ]);
+    }
+
+    function onSessionExpired(): void {
+      void endSession(true);
+    }
+
+    return {
+      session: null,
+      isRestoring: true,
+      hasSessionExpired: false,
+      publicHttp: createHttpClient(platform),
+
+      async restoreSession() {
+        try {
+          const [userId, tokens] = await Promise.all([
+            keyValueStorage.getItem(USER_ID_KEY),
+            tokenStorage.loadTokens(),
+          ]);
+          if (userId && tokens)
+            set({ session: await startSession({ platform, userId, tokens, onSessionExpired }) });
+        } finally {
+          set({ isRestoring: false });
+        }
+      },
+
+      async completeSignIn({ user, ...tokens }) {
+        await endSession(false);
+        await tokenStorage.saveTokens(tokens);
+        await keyValueStorage.setItem(USER_ID_KEY, user.id);
+        const session = await startSession({ platform, userId: user.id, tokens, onSessionExpired });
+        session.stores.profile.setState({ profile: user });
+        set({ session, hasSessionExpired: false });
+      },
+
+      async signOut() {
+        const { session, publicHttp } = get();
+        const tokens = await tokenStorage.loadTokens();
+        await endSession(false);
+        await session?.unsentStorage.destroy();
+        // Not awaited, so that signing out works offline.
+        if (tokens) revokeRefreshToken(publicHttp, tokens.refreshToken).catch(ignoreError);
+      },
+    };
+  });
+}
