@@ -10,7 +10,7 @@ const dependencyWorklets: Plugin = {
   name: 'dependency-worklets',
   transform: {
     filter: {
-      id: /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller)|@gorhom)\/.*\.js$/,
+      id: /node_modules\/(react-native-(reanimated|worklets|gesture-handler|keyboard-controller|zoom-toolkit)|@gorhom)\/.*\.js$/,
       code: /worklet|useAnimated|useDerivedValue/,
     },
     async handler(code, filename) {

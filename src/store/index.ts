@@ -1,9 +1,11 @@
+import { createConversationStore } from './conversationStore';
 import { createDealershipStore } from './dealershipStore';
 import { createProfileStore } from './profileStore';
 import { createStaffStore } from './staffStore';
 import type { StoreContext } from './storeContext';
 
 const STORE_FACTORIES = {
+  conversations: createConversationStore,
   dealership: createDealershipStore,
   profile: createProfileStore,
   staff: createStaffStore,
