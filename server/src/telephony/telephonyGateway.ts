@@ -1,3 +1,4 @@
+import type { Gateway } from '../channels/gateway.ts';
 import type { CallLeg, IncomingCallLeg } from './callLeg.ts';
 
 export interface IncomingCall {
@@ -18,14 +19,10 @@ export interface DialRequest {
   timeoutMs: number;
 }
 
-export type TelephonyStatus = 'connected' | 'connecting' | 'disconnected';
+export type IncomingCallHandler = (call: IncomingCall) => void;
 
-/** The connection to the telephone network. */
-export interface TelephonyGateway {
-  start(onIncomingCall: (call: IncomingCall) => void): Promise<void>;
-  /** Ends every leg and releases the sockets. */
-  stop(): Promise<void>;
-  getStatus(): TelephonyStatus;
+/** The connection to the telephone network. Stopping it ends every leg. */
+export interface TelephonyGateway extends Gateway<IncomingCallHandler> {
   /** Returns a ringing leg. A failure to connect is reported as the leg's end reason. */
   dial(request: DialRequest): CallLeg;
 }

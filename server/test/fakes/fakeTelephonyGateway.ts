@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import type { GatewayStatus } from '../../src/channels/gateway.ts';
 import { BaseCallLeg } from '../../src/telephony/baseCallLeg.ts';
 import type { CallLeg, CallLegEndReason, IncomingCallLeg, TextMessage } from '../../src/telephony/callLeg.ts';
 import type {
   DialRequest,
-  IncomingCall,
+  IncomingCallHandler,
   TelephonyGateway,
-  TelephonyStatus,
 } from '../../src/telephony/telephonyGateway.ts';
 
 /** A leg whose remote party is driven by a test or by the simulator. It has no timer of its own. */
@@ -69,11 +69,11 @@ export class FakeTelephonyGateway implements TelephonyGateway {
   readonly dialedCalls: DialedCall[] = [];
   /** The medium of the legs created from now on. */
   medium: CallLeg['medium'] = 'text';
-  status: TelephonyStatus = 'disconnected';
+  status: GatewayStatus = 'disconnected';
   readonly #activeLegs = new Set<FakeCallLeg>();
-  #onIncomingCall: ((call: IncomingCall) => void) | null = null;
+  #onIncomingCall: IncomingCallHandler | null = null;
 
-  start(onIncomingCall: (call: IncomingCall) => void): Promise<void> {
+  start(onIncomingCall: IncomingCallHandler): Promise<void> {
     this.#onIncomingCall = onIncomingCall;
     this.status = 'connected';
     return Promise.resolve();
@@ -86,7 +86,7 @@ export class FakeTelephonyGateway implements TelephonyGateway {
     return Promise.resolve();
   }
 
-  getStatus(): TelephonyStatus {
+  getStatus(): GatewayStatus {
     return this.status;
   }
 

@@ -1,0 +1,100 @@
+import { randomInt } from 'node:crypto';
+import { RtpHeader, RtpPacket } from 'werift';
+import { MINUTE_MS } from '../../utils/durations.ts';
+import { BaseCallLeg } from '../baseCallLeg.ts';
+import { FRAME_DURATION_MS, SAMPLES_PER_FRAME, type CallLegEndReason } from '../callLeg.ts';
+import { PCMA, PCMU, type AudioCodec } from './codecs.ts';
+import { frameTimer } from './frameTimer.ts';
+import { JitterBuffer } from './jitterBuffer.ts';
+
+/** A party on hold may send no RTP, so it gets this long in place of the inactivity timeout. */
+const HOLD_TIMEOUT_MS = 15 * MINUTE_MS;
+/** Indexed by RFC 4733 event code. */
+const DTMF_DIGITS = '0123456789*#';
+const RECENT_DTMF_EVENT_COUNT = 4;
+
+/** The outcome of an SDP offer and answer. */
+export interface MediaFormat {
+  codec: AudioCodec;
+  dtmfPayloadType: number | null;
+  isOnHold: boolean;
+}
+
+/** A leg whose audio is G.711 over RTP, paced by the shared frame timer from its answer to its end. */
+export abstract class RtpCallLeg extends BaseCallLeg {
+  readonly #inactivityTimeoutMs: number;
+  readonly #jitterBuffer = new JitterBuffer();
+  readonly #ssrc = randomInt(2 ** 32);
+  #format: MediaFormat = { codec: PCMU, dtmfPayloadType: null, isOnHold: false };
+  #sequenceNumber = randomInt(2 ** 15);
+  #timestamp = randomInt(2 ** 31);
+  #inactiveMs = 0;
+  #recentDtmfTimestamps: number[] = [];
+  #stopFrames: (() => void) | undefined;
+
+  constructor(inactivityTimeoutMs: number) {
+    super();
+    this.#inactivityTimeoutMs = inactivityTimeoutMs;
+  }
+
+  protected abstract sendPacket(packet: RtpPacket): void;
+
+  protected setMediaFormat(format: MediaFormat): void {
+    const hasHoldChanged = format.isOnHold !== this.#format.isOnHold;
+    this.#format = format;
+    if (!hasHoldChanged) return;
+    this.#inactiveMs = 0;
+    this.emit('hold', format.isOnHold);
+  }
+
+  protected receivePacket({ header, payload }: RtpPacket): void {
+    this.#inactiveMs = 0;
+    // A peer may switch between the negotiated codecs without signaling.
+    const codec = [PCMU, PCMA].find(({ payloadType }) => payloadType === header.payloadType);
+    if (codec) {
+      this.#jitterBuffer.enqueueSamples(header.timestamp, codec.decode(payload));
+    } else if (header.payloadType === this.#format.dtmfPayloadType) {
+      this.#receiveDtmfEvent(header.timestamp, payload);
+    }
+  }
+
+  protected override markAnswered(): void {
+    if (this.state !== 'ringing') return;
+    this.#stopFrames = frameTimer.subscribe(() => this.#exchangeFrames());
+    super.markAnswered();
+  }
+
+  protected override endLeg(reason: CallLegEndReason): void {
+    this.#stopFrames?.();
+    super.endLeg(reason);
+  }
+
+  /** Every packet of one key press carries the same timestamp. */
+  #receiveDtmfEvent(timestamp: number, payload: Buffer): void {
+    const digit = DTMF_DIGITS[payload[0] ?? -1];
+    if (!digit || this.#recentDtmfTimestamps.includes(timestamp)) return;
+    this.#recentDtmfTimestamps = [timestamp, ...this.#recentDtmfTimestamps].slice(0, RECENT_DTMF_EVENT_COUNT);
+    this.emit('digit', digit);
+  }
+
+  #exchangeFrames(): void {
+    this.sendPacket(this.#createPacket(this.dequeuePlaybackFrame()));
+    this.emit('audio', this.#jitterBuffer.dequeueFrame());
+
+    this.#inactiveMs += FRAME_DURATION_MS;
+    const timeoutMs = this.#format.isOnHold ? HOLD_TIMEOUT_MS : this.#inactivityTimeoutMs;
+    if (this.#inactiveMs > timeoutMs) this.endLeg('media_timeout');
+  }
+
+  #createPacket(frame: Int16Array): RtpPacket {
+    this.#sequenceNumber = (this.#sequenceNumber + 1) % 2 ** 16;
+    this.#timestamp = (this.#timestamp + SAMPLES_PER_FRAME) % 2 ** 32;
+    const header = new RtpHeader({
+      payloadType: this.#format.codec.payloadType,
+      sequenceNumber: this.#sequenceNumber,
+      timestamp: this.#timestamp,
+      ssrc: this.#ssrc,
+    });
+    return new RtpPacket(header, Buffer.from(this.#format.codec.encode(frame)));
+  }
+}

@@ -1,0 +1,190 @@
+import type { Socket } from 'node:dgram';
+import type { Logger } from 'pino';
+import { Core } from 'sip.js';
+import { RtpPacket } from 'werift';
+import type { MediaSettings } from '../media/mediaSettings.ts';
+import { RtpCallLeg } from '../media/rtpCallLeg.ts';
+import type { RtpPortPool } from './rtpPortPool.ts';
+import { LocalDescription, parseRemoteMedia, type RemoteMedia } from './sdp.ts';
+import { SessionTimer } from './sessionTimer.ts';
+import type { SipEndpoint } from './sipEndpoint.ts';
+
+/** RFC 3261, section 12.2.1.2: these responses mean that the dialog no longer exists. */
+const DIALOG_LOST_STATUS_CODES = [408, 481];
+
+export interface SipLegOptions {
+  endpoint: SipEndpoint;
+  portPool: RtpPortPool;
+  media: MediaSettings;
+  logger: Logger;
+  /** The leg has ended and its last transaction has been answered or has timed out. */
+  onSignalingEnd: () => void;
+}
+
+/** What incoming and outgoing SIP calls share: the RTP socket and the requests within an established dialog. */
+export abstract class SipCallLeg extends RtpCallLeg {
+  protected readonly options: SipLegOptions;
+  protected readonly sessionTimer = new SessionTimer({
+    onRefreshDue: (headers) => this.#refreshSession(headers),
+    onExpired: () => this.endLeg('failed'),
+  });
+  #session: Core.Session | undefined;
+  #socket: Socket | undefined;
+  #localDescription: LocalDescription | undefined;
+  #remoteMedia: RemoteMedia | null = null;
+
+  constructor(options: SipLegOptions) {
+    super(options.media.inactivityTimeoutMs);
+    this.options = options;
+  }
+
+  /** Rejects or cancels the initial INVITE, unless it already has a final response. */
+  protected abstract abortInvite(): void;
+
+  /** Binds the RTP socket, and ends the leg if that fails. */
+  protected async openMedia(): Promise<void> {
+    const { portPool, media, logger } = this.options;
+    const socket = await portPool.openSocket().catch((error: unknown) => {
+      logger.error({ err: error }, 'Opening an RTP socket failed');
+    });
+    if (!socket || this.state === 'ended') {
+      socket?.close();
+      this.endLeg('failed');
+      return;
+    }
+    socket.on('error', (error) => logger.debug({ err: error }, 'RTP socket failed'));
+    socket.on('message', (datagram, { address }) => this.#receiveDatagram(datagram, address));
+    this.#socket = socket;
+    this.#localDescription = new LocalDescription(media.publicAddress, socket.address().port);
+  }
+
+  /** Applies the SDP of `message`. Returns false, and changes nothing, if it has no usable audio. */
+  protected applyRemoteDescription(message: Core.IncomingMessage): boolean {
+    const remoteMedia = parseRemoteMedia(message.body);
+    if (!remoteMedia) return false;
+    this.#remoteMedia = remoteMedia;
+    this.setMediaFormat(remoteMedia);
+    return true;
+  }
+
+  /** Answers the SDP of `invite`, or makes an offer when there is no INVITE or it has no SDP. */
+  protected createSdpBody(invite?: Core.IncomingRequestMessage): Core.Body {
+    if (!this.#localDescription) throw new Error('createSdpBody was called before openMedia');
+    return Core.fromBodyLegacy(
+      invite?.body && this.#remoteMedia
+        ? this.#localDescription.createAnswer(this.#remoteMedia)
+        : this.#localDescription.createOffer(this.#remoteMedia),
+    );
+  }
+
+  protected establishSession(session: Core.Session): void {
+    this.#session = session;
+    // Without an onRefer handler sip.js rejects a REFER, so a peer cannot make the server dial a number.
+    session.delegate = {
+      onAck: ({ message }) => {
+        if (message.body && !this.applyRemoteDescription(message)) this.endLeg('failed');
+      },
+      onAckTimeout: () => {
+        this.endLeg('failed');
+        this.#sendBye(session);
+      },
+      onBye: (request) => this.#acceptBye(request),
+      onInfo: (request) => this.#acceptInfo(request),
+      onInvite: (request) => this.#acceptReinvite(request),
+    };
+    this.markAnswered();
+  }
+
+  protected sendPacket(packet: RtpPacket): void {
+    const remote = this.#remoteMedia;
+    if (remote?.isReceiving) this.#socket?.send(packet.serialize(), remote.port, remote.address);
+  }
+
+  protected releaseResources(): void {
+    this.sessionTimer.stop();
+    this.#socket?.close();
+    this.#socket = undefined;
+
+    const session = this.#session;
+    if (!session) {
+      this.abortInvite();
+    } else if (this.endReason === 'remote_hangup') {
+      this.options.onSignalingEnd();
+    } else if (session.sessionState === Core.SessionState.AckWait) {
+      // RFC 3261, section 15: the callee may not send BYE before its 2xx is acknowledged or times out.
+      const sendBye = (): void => this.#sendBye(session);
+      session.delegate = {
+        onAck: sendBye,
+        onAckTimeout: sendBye,
+        onBye: (request) => this.#acceptBye(request),
+      };
+    } else {
+      this.#sendBye(session);
+    }
+  }
+
+  #receiveDatagram(datagram: Buffer, address: string): void {
+    if (address !== this.#remoteMedia?.address) return;
+    let packet: RtpPacket;
+    try {
+      packet = RtpPacket.deSerialize(datagram);
+    } catch {
+      return;
+    }
+    this.receivePacket(packet);
+  }
+
+  #sendBye(session: Core.Session): void {
+    const { onSignalingEnd } = this.options;
+    session.bye({ onAccept: onSignalingEnd, onRedirect: onSignalingEnd, onReject: onSignalingEnd });
+  }
+
+  #acceptBye(request: Core.IncomingByeRequest): void {
+    request.accept();
+    // The dialog is gone, so a pending ACK timeout must not send a BYE of its own.
+    if (this.#session) this.#session.delegate = { onAckTimeout: () => undefined };
+    if (this.state === 'ended') this.options.onSignalingEnd();
+    this.endLeg('remote_hangup');
+  }
+
+  /** Some trunks send key presses as application/dtmf-relay in place of RTP events. */
+  #acceptInfo(request: Core.IncomingInfoRequest): void {
+    request.accept();
+    const digit = /^Signal\s*=\s*([\d*#])\s*$/im.exec(request.message.body)?.[1];
+    if (digit) this.emit('digit', digit);
+  }
+
+  #acceptReinvite(request: Core.IncomingInviteRequest): void {
+    const { message } = request;
+    if (message.body && !this.applyRemoteDescription(message)) {
+      request.reject({ statusCode: 488 });
+      return;
+    }
+    const extraHeaders = [
+      this.options.endpoint.contactHeader,
+      ...this.sessionTimer.restartFromRequest(message),
+    ];
+    request.accept({ statusCode: 200, extraHeaders, body: this.createSdpBody(message) });
+  }
+
+  #refreshSession(headers: string[]): void {
+    const delegate: Core.OutgoingInviteRequestDelegate = {
+      onAccept: (response) => {
+        response.ack();
+        if (this.state === 'ended') return;
+        this.applyRemoteDescription(response.message);
+        this.sessionTimer.restartFromResponse(response.message);
+      },
+      onReject: ({ message }) => {
+        if (DIALOG_LOST_STATUS_CODES.includes(message.statusCode ?? 0)) this.endLeg('failed');
+      },
+    };
+    try {
+      const extraHeaders = [this.options.endpoint.contactHeader, ...headers];
+      this.#session?.invite(delegate, { extraHeaders, body: this.createSdpBody() });
+    } catch (error) {
+      // sip.js throws while another re-INVITE is in progress, and that one refreshes the session.
+      this.options.logger.debug({ err: error }, 'Skipped a SIP session refresh');
+    }
+  }
+}

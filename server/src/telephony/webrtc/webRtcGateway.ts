@@ -1,0 +1,90 @@
+import type { Logger } from 'pino';
+import { RTCPeerConnection, usePCMU, type RTCRtpSender, type RtpPacket } from 'werift';
+import type { AppAudioConnection, AppAudioGateway } from '../appAudioGateway.ts';
+import type { MediaSettings } from '../media/mediaSettings.ts';
+import { RtpCallLeg } from '../media/rtpCallLeg.ts';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+/** Terminates the app's WebRTC audio as PCMU, the trunk's own sample rate, so nothing is resampled. */
+export class WebRtcGateway implements AppAudioGateway {
+  readonly #settings: MediaSettings;
+  readonly #logger: Logger;
+
+  constructor(settings: MediaSettings, logger: Logger) {
+    this.#settings = settings;
+    this.#logger = logger;
+  }
+
+  async acceptOffer(sdpOffer: string): Promise<AppAudioConnection | null> {
+    // werift binds a port for every media section.
+    if (sdpOffer.match(/^m=\w*/gm)?.join() !== 'm=audio') return null;
+
+    const leg = new WebRtcLeg(this.#settings, this.#logger);
+    try {
+      return { leg, sdpAnswer: await leg.createAnswer(sdpOffer) };
+    } catch (error) {
+      this.#logger.warn({ err: error }, 'WebRTC negotiation failed');
+      leg.hangUp();
+      return null;
+    }
+  }
+}
+
+class WebRtcLeg extends RtpCallLeg {
+  readonly #connection: RTCPeerConnection;
+  readonly #sender: RTCRtpSender;
+  readonly #logError: (error: unknown) => void;
+  readonly #connectTimer = setTimeout(() => this.endLeg('failed'), CONNECT_TIMEOUT_MS);
+
+  constructor(settings: MediaSettings, logger: Logger) {
+    super(settings.inactivityTimeoutMs);
+    this.#logError = (error) => logger.debug({ err: error }, 'WebRTC transport failed');
+    this.#connection = new RTCPeerConnection({
+      // Without iceLite, werift queries a public STUN server even when iceServers is empty.
+      iceLite: true,
+      iceServers: [],
+      // The only candidate is publicAddress; the addresses of the local interfaces are not disclosed.
+      iceUseIpv4: false,
+      iceUseIpv6: false,
+      iceAdditionalHostAddresses: [settings.publicAddress],
+      iceInterfaceAddresses: { udp4: settings.bindAddress },
+      icePortRange: settings.portRange,
+      codecs: { audio: [usePCMU()], video: [] },
+    });
+    this.#sender = this.#connection.addTransceiver('audio', { direction: 'sendrecv' }).sender;
+    this.#connection.onTrack.subscribe((track) => {
+      track.onReceiveRtp.subscribe((packet) => this.receivePacket(packet));
+    });
+    this.#connection.connectionStateChange.subscribe((state) => {
+      if (state === 'connected') {
+        clearTimeout(this.#connectTimer);
+        this.markAnswered();
+      } else if (state === 'closed' || state === 'failed') {
+        this.endLeg(state === 'closed' ? 'remote_hangup' : 'failed');
+      }
+    });
+  }
+
+  async createAnswer(sdpOffer: string): Promise<string> {
+    // An ICE-lite agent learns the peer's address from its connectivity checks. Left in the offer, a
+    // ".local" candidate would make werift send mDNS queries.
+    const sdp = sdpOffer.replace(/^a=(candidate:|end-of-candidates).*\r?\n?/gm, '');
+    await this.#connection.setRemoteDescription({ type: 'offer', sdp });
+    await this.#connection.setLocalDescription(await this.#connection.createAnswer());
+
+    const sdpAnswer = this.#connection.localDescription?.sdp;
+    if (!sdpAnswer?.includes('a=candidate:'))
+      throw new Error('No port of the WebRTC port range could be bound');
+    return sdpAnswer;
+  }
+
+  protected sendPacket(packet: RtpPacket): void {
+    this.#sender.sendRtp(packet).catch(this.#logError);
+  }
+
+  protected releaseResources(): void {
+    clearTimeout(this.#connectTimer);
+    this.#connection.close().catch(this.#logError);
+  }
+}

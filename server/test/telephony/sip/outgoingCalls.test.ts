@@ -1,0 +1,87 @@
+import { expect, it } from 'vitest';
+import { startUdpTrunk } from './scriptedTrunk.ts';
+import { CALLER_NUMBER, createResponse, createSdp, DEALERSHIP_NUMBER, getHeader } from './sipMessages.ts';
+
+const DIAL_REQUEST = { to: CALLER_NUMBER, callerId: DEALERSHIP_NUMBER, timeoutMs: 30_000 };
+
+it('dials the number with the given caller ID', async () => {
+  const { gateway, trunk, rtpPort } = await startUdpTrunk();
+
+  const leg = gateway.dial(DIAL_REQUEST);
+  const invite = await trunk.respondTo('INVITE', 200, { body: createSdp({ port: rtpPort }) });
+
+  expect(await leg.waitForAnswer()).toBe(true);
+  expect(invite).toContain(`INVITE sip:${CALLER_NUMBER}@`);
+  expect(getHeader(invite, 'From')).toContain(`<sip:${DEALERSHIP_NUMBER}@`);
+});
+
+it('answers a proxy challenge with credentials', async () => {
+  const { gateway, trunk } = await startUdpTrunk({
+    credentials: { username: 'lakeside', password: 'secret' },
+  });
+
+  gateway.dial(DIAL_REQUEST);
+  await trunk.respondTo('INVITE', 407, {
+    headers: { 'Proxy-Authenticate': 'Digest realm="trunk", nonce="n1"' },
+  });
+
+  expect(getHeader(await trunk.waitForMessage('INVITE'), 'Proxy-Authorization')).toContain(
+    'username="lakeside"',
+  );
+});
+
+it.each([
+  [486, 'busy'],
+  [480, 'no_answer'],
+  [603, 'rejected'],
+  [302, 'failed'],
+  [500, 'failed'],
+])('reports status %i as %s', async (statusCode, expectedReason) => {
+  const { gateway, trunk } = await startUdpTrunk();
+
+  const leg = gateway.dial(DIAL_REQUEST);
+  await trunk.respondTo('INVITE', statusCode);
+
+  expect(await leg.waitForEnd()).toBe(expectedReason);
+});
+
+it('cancels a call that still rings at the timeout', async () => {
+  const { gateway, trunk } = await startUdpTrunk();
+
+  const leg = gateway.dial({ ...DIAL_REQUEST, timeoutMs: 1500 });
+  await trunk.respondTo('INVITE', 180);
+  await trunk.waitForMessage('CANCEL');
+
+  expect(leg.endReason).toBe('no_answer');
+});
+
+it('cancels a call that was hung up before the first response', async () => {
+  const { gateway, trunk } = await startUdpTrunk();
+  const leg = gateway.dial(DIAL_REQUEST);
+  const invite = await trunk.waitForMessage('INVITE');
+
+  leg.hangUp();
+  trunk.sendMessage(createResponse(invite, 180));
+
+  expect(getHeader(await trunk.waitForMessage('CANCEL'), 'Via')).toBe(getHeader(invite, 'Via'));
+});
+
+it('sends BYE when the answer crosses its CANCEL', async () => {
+  const { gateway, trunk, rtpPort } = await startUdpTrunk();
+  const leg = gateway.dial(DIAL_REQUEST);
+  const invite = await trunk.respondTo('INVITE', 180);
+
+  leg.hangUp();
+  trunk.sendMessage(createResponse(invite, 200, { body: createSdp({ port: rtpPort }) }));
+
+  expect(getHeader(await trunk.waitForMessage('BYE'), 'Call-ID')).toBe(getHeader(invite, 'Call-ID'));
+});
+
+it('repeats an INVITE that got no response', async () => {
+  const { gateway, trunk } = await startUdpTrunk();
+
+  gateway.dial(DIAL_REQUEST);
+  const invite = await trunk.waitForMessage('INVITE');
+
+  expect(await trunk.waitForMessage('INVITE')).toBe(invite);
+});
