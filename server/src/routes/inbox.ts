@@ -1,11 +1,13 @@
 import { InboxCountsSchema, InboxPageSchema, InboxQuerySchema } from '../schemas/inbox.ts';
+import { CustomerQuerySchema, CustomerSearchPageSchema } from '../schemas/search.ts';
 import { countConversations, listConversations } from '../services/conversations/listConversations.ts';
+import { searchCustomers } from '../services/search/searchCustomers.ts';
 import { defineRoute } from './defineRoute.ts';
 
 export const inboxRoutes = [
   defineRoute({
     operationId: 'listConversations',
-    summary: 'Lists conversations by last activity, newest first',
+    summary: 'Lists, filters and searches conversations by last activity, newest first',
     method: 'get',
     path: '/conversations',
     access: 'staff',
@@ -21,5 +23,15 @@ export const inboxRoutes = [
     access: 'staff',
     response: InboxCountsSchema,
     handler: ({ context, actor }) => countConversations(context, actor),
+  }),
+  defineRoute({
+    operationId: 'searchCustomers',
+    summary: 'Finds up to 30 customers by name, phone or email, recently active ones first',
+    method: 'get',
+    path: '/customers',
+    access: 'staff',
+    query: CustomerQuerySchema,
+    response: CustomerSearchPageSchema,
+    handler: ({ context, actor, query }) => searchCustomers(context, actor, query.query),
   }),
 ];

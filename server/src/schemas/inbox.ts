@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { createPageSchema, QueryFlagSchema } from './common.ts';
+import { allowNull, createPageSchema, QueryFlagSchema } from './common.ts';
 import { ChannelSchema, ConversationSchema, ConversationStatusSchema } from './conversations.ts';
+import { SearchMatchSchema, SearchTextSchema } from './search.ts';
 
 const CommaSeparatedListSchema = z.string().transform((list) => list.split(','));
 
 export const InboxQuerySchema = z.object({
+  query: SearchTextSchema,
   channel: CommaSeparatedListSchema.pipe(z.array(ChannelSchema)).optional(),
   status: CommaSeparatedListSchema.pipe(z.array(ConversationStatusSchema)).optional(),
   mine: QueryFlagSchema.optional(),
@@ -14,11 +16,19 @@ export const InboxQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(100).default(30),
 });
 
-export const InboxPageSchema = createPageSchema(ConversationSchema).meta({ id: 'InboxPage' });
+const InboxItemSchema = z
+  .object({
+    ...ConversationSchema.shape,
+    match: allowNull(SearchMatchSchema).describe('Why `query` found the conversation.'),
+  })
+  .meta({ id: 'InboxItem' });
+
+export const InboxPageSchema = createPageSchema(InboxItemSchema).meta({ id: 'InboxPage' });
 
 export const InboxCountsSchema = z
   .object({ unread: z.int32(), needsAttention: z.int32() })
   .meta({ id: 'InboxCounts' });
 
 export type InboxQuery = z.infer<typeof InboxQuerySchema>;
+export type InboxItem = z.infer<typeof InboxItemSchema>;
 export type InboxCounts = z.infer<typeof InboxCountsSchema>;

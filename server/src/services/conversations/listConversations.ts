@@ -2,35 +2,48 @@ import { and, desc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { conversations, unreadCounts } from '../../db/schema/conversations.ts';
 import { IdSchema, InstantSchema, type Page } from '../../schemas/common.ts';
-import type { Conversation } from '../../schemas/conversations.ts';
-import type { InboxCounts, InboxQuery } from '../../schemas/inbox.ts';
+import type { InboxCounts, InboxItem, InboxQuery } from '../../schemas/inbox.ts';
 import type { Actor, ServiceContext } from '../context.ts';
 import { decodeCursor, encodeCursor } from '../cursors.ts';
+import { loadSearchMatches } from '../search/loadSearchMatches.ts';
+import { searchConversations } from '../search/searchConversations.ts';
+import { parseSearchQuery } from '../search/searchQuery.ts';
 import { loadConversations, personalizeConversation } from './loadConversations.ts';
 
 const CursorSchema = z.object({ lastActivityAt: InstantSchema, id: IdSchema });
 
 export async function listConversations(
-  context: ServiceContext,
+  { db }: ServiceContext,
   actor: Actor,
-  query: InboxQuery,
-): Promise<Page<Conversation>> {
-  const rows = await context.db
-    .select({ id: conversations.id, lastActivityAt: conversations.lastActivityAt })
-    .from(conversations)
-    .where(buildInboxFilter(actor, query))
-    .orderBy(desc(conversations.lastActivityAt), desc(conversations.id))
-    .limit(query.limit + 1);
+  request: InboxQuery,
+): Promise<Page<InboxItem>> {
+  const clauses = request.query ? parseSearchQuery(request.query) : undefined;
+  // The extra row shows whether there is a next page.
+  const scope = {
+    dealershipId: actor.dealershipId,
+    filter: buildInboxFilter(actor, request),
+    limit: request.limit + 1,
+  };
+  const positions = clauses
+    ? await searchConversations(db, scope, clauses)
+    : await db
+        .select({ id: conversations.id, lastActivityAt: conversations.lastActivityAt })
+        .from(conversations)
+        .where(scope.filter)
+        .orderBy(desc(conversations.lastActivityAt), desc(conversations.id))
+        .limit(scope.limit);
 
-  const pageRows = rows.slice(0, query.limit);
-  const items = await loadConversations(
-    context.db,
-    actor.dealershipId,
-    pageRows.map((row) => row.id),
-  );
+  const ids = positions.slice(0, request.limit).map(({ id }) => id);
+  const [items, matchesById] = await Promise.all([
+    loadConversations(db, actor.dealershipId, ids),
+    clauses && loadSearchMatches(db, ids, clauses),
+  ]);
   return {
-    items: items.map((conversation) => personalizeConversation(conversation, actor.userId)),
-    nextCursor: rows.length > query.limit ? encodeCursor(pageRows.at(-1)) : null,
+    items: items.map((item) => ({
+      ...personalizeConversation(item, actor.userId),
+      match: matchesById?.get(item.id) ?? null,
+    })),
+    nextCursor: positions.length > request.limit ? encodeCursor(positions[request.limit - 1]) : null,
   };
 }
 
@@ -44,16 +57,16 @@ export async function countConversations({ db }: ServiceContext, actor: Actor): 
   };
 }
 
-function buildInboxFilter(actor: Actor, query: InboxQuery): SQL | undefined {
-  const cursor = query.cursor ? decodeCursor(query.cursor, CursorSchema) : undefined;
+function buildInboxFilter(actor: Actor, request: InboxQuery): SQL | undefined {
+  const cursor = request.cursor ? decodeCursor(request.cursor, CursorSchema) : undefined;
   return and(
     eq(conversations.dealershipId, actor.dealershipId),
     gt(conversations.messageCount, 0),
-    query.channel && inArray(conversations.channel, query.channel),
-    query.status && inArray(conversations.status, query.status),
-    query.mine ? eq(conversations.assigneeId, actor.userId) : undefined,
-    query.attention ? eq(conversations.needsAttention, true) : undefined,
-    query.ai ? eq(conversations.aiHandled, true) : undefined,
+    request.channel && inArray(conversations.channel, request.channel),
+    request.status && inArray(conversations.status, request.status),
+    request.mine ? eq(conversations.assigneeId, actor.userId) : undefined,
+    request.attention ? eq(conversations.needsAttention, true) : undefined,
+    request.ai ? eq(conversations.aiHandled, true) : undefined,
     cursor &&
       sql`(${conversations.lastActivityAt}, ${conversations.id}) < (${cursor.lastActivityAt}, ${cursor.id})`,
   );

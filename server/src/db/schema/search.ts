@@ -1,0 +1,40 @@
+import { customType, index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { conversations } from './conversations.ts';
+import { customers } from './customers.ts';
+import { tenantColumns } from './dealerships.ts';
+
+const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+/** The terms of a conversation's messages and transcripts, and of its customer's records. */
+export const conversationSearch = pgTable(
+  'conversation_search',
+  {
+    conversationId: uuid()
+      .primaryKey()
+      .references(() => conversations.id, { onDelete: 'cascade' }),
+    ...tenantColumns,
+    terms: tsvector().notNull(),
+  },
+  (table) => [
+    // With fastupdate on, the write that flushes the pending list stalls for hundreds of milliseconds.
+    index('conversation_search_terms')
+      .using('gin', table.dealershipId, table.terms)
+      .with({ fastupdate: false }),
+  ],
+);
+
+/**
+ * The terms of a customer's name, phones and emails, for pickers. The rows are small enough to scan,
+ * and without a GIN index an import of many customers stays fast.
+ */
+export const customerSearch = pgTable(
+  'customer_search',
+  {
+    customerId: uuid()
+      .primaryKey()
+      .references(() => customers.id, { onDelete: 'cascade' }),
+    ...tenantColumns,
+    terms: tsvector().notNull(),
+  },
+  (table) => [index('customer_search_dealership').on(table.dealershipId)],
+);

@@ -1,0 +1,61 @@
+import type { SearchMatch, TextRange } from '../../schemas/search.ts';
+import { createExcerpt } from './excerpt.ts';
+import { tokenizeSearchableText, type SearchableText } from './searchableText.ts';
+import type { QueryClause } from './searchQuery.ts';
+import { normalizeText, type Token } from './tokenizer.ts';
+
+/** Normalization changes lengths, so the source is extended until it covers `prefix` and its accents. */
+function getPrefixRange({ source, start }: Token, prefix: string): TextRange {
+  let length = 1;
+  while (length < source.length && normalizeText(source.slice(0, length)).length < prefix.length) length += 1;
+  while (/\p{M}/u.test(source.charAt(length))) length += 1;
+  return { start, end: start + length };
+}
+
+function findMatchingPrefixes(tokens: Token[], { alternatives }: QueryClause): string[] | undefined {
+  return alternatives.find((prefixes) =>
+    prefixes.every((prefix) => tokens.some(({ term }) => term.startsWith(prefix))),
+  );
+}
+
+/** Returns the clauses that none of `texts` matches. */
+export function findUnmatchedClauses(texts: SearchableText[], clauses: QueryClause[]): QueryClause[] {
+  const tokens = texts.flatMap(tokenizeSearchableText);
+  return clauses.filter((clause) => !findMatchingPrefixes(tokens, clause));
+}
+
+function describeMatch(
+  { field, text, detail, messageId }: SearchableText,
+  clauses: QueryClause[],
+): SearchMatch {
+  const singleLineText = text.replace(/\s+/g, ' ').trim();
+  const tokens = tokenizeSearchableText({ field, text: singleLineText });
+  const ranges = clauses
+    .flatMap((clause) => findMatchingPrefixes(tokens, clause) ?? [])
+    .flatMap((prefix) =>
+      tokens.filter(({ term }) => term.startsWith(prefix)).map((token) => getPrefixRange(token, prefix)),
+    );
+
+  return {
+    field,
+    ...createExcerpt(singleLineText, ranges),
+    detail: detail ?? null,
+    messageId: messageId ?? null,
+  };
+}
+
+/** Describes the first of `texts` that matches the most clauses, or returns null if none matches any. */
+export function findBestMatch(texts: SearchableText[], clauses: QueryClause[]): SearchMatch | null {
+  let bestText: SearchableText | undefined;
+  let minUnmatchedCount = clauses.length;
+
+  for (const text of texts) {
+    const unmatchedCount = findUnmatchedClauses([text], clauses).length;
+    if (unmatchedCount < minUnmatchedCount) {
+      bestText = text;
+      minUnmatchedCount = unmatchedCount;
+    }
+    if (minUnmatchedCount === 0) break;
+  }
+  return bestText ? describeMatch(bestText, clauses) : null;
+}

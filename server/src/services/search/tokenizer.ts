@@ -1,0 +1,88 @@
+import { deburr } from 'es-toolkit';
+
+/** A search term and the text that it was derived from. */
+export interface Token {
+  term: string;
+  source: string;
+  /** The offset of `source` in the tokenized text. */
+  start: number;
+}
+
+const MAX_TEXT_LENGTH = 200_000;
+/** Far below the 2,046 bytes that PostgreSQL allows per lexeme. Queries are truncated equally. */
+const MAX_TERM_LENGTH = 40;
+const MIN_SUFFIX_LENGTH = 4;
+
+const UNSPACED_SCRIPTS = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]`;
+const WORD = String.raw`[[\p{L}\p{N}]--${UNSPACED_SCRIPTS}][[\p{L}\p{N}\p{M}]--${UNSPACED_SCRIPTS}]*`;
+
+export const WORD_PATTERN = new RegExp(WORD, 'gv');
+/** One word, or several joined by punctuation: "O'Brien", "CR-V", an email address. */
+export const COMPOUND_PATTERN = new RegExp(String.raw`${WORD}(?:[\p{P}+]${WORD})*`, 'gv');
+export const SYMBOL_PATTERN = /[\p{S}%&#*]/gu;
+const UNSPACED_RUN_PATTERN = new RegExp(`${UNSPACED_SCRIPTS}+`, 'gv');
+const PHONE_NUMBER_PATTERN = /\d(?:[ ().-]{0,2}\d){6,14}/g;
+/** A short compound with at least four digits, such as a VIN or a repair order number. */
+const IDENTIFIER_PATTERN = /^(?=.{5,20}$)(?:\D*\d){4}/;
+
+/** Lowercases `text` and removes everything but its base letters and digits. */
+export function normalizeText(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase().replace(/[^a-z0-9]/g, '');
+  return deburr(text.normalize('NFKD'))
+    .toLowerCase()
+    .replaceAll('ς', 'σ')
+    .replace(/[^\p{L}\p{N}\p{M}]|(?=\p{M})\p{Diacritic}/gu, '');
+}
+
+function createToken(source: string, start: number): Token {
+  const term = normalizeText(source);
+  if (term.length <= MAX_TERM_LENGTH) return { term, source, start };
+  return { term: Array.from(term).slice(0, MAX_TERM_LENGTH).join(''), source, start };
+}
+
+export function findTokens(text: string, pattern: RegExp): Token[] {
+  const tokens = Array.from(text.matchAll(pattern), (match) => createToken(match[0], match.index));
+  return tokens.filter(({ term }) => term !== '');
+}
+
+/** Returns a token of up to `characterCount` characters from each character of `token` onward. */
+function getSubstrings({ source, start }: Token, characterCount: number): Token[] {
+  const characters = Array.from(source);
+  return Array.from(source.matchAll(/./gu), (match, index) =>
+    createToken(characters.slice(index, index + characterCount).join(''), start + match.index),
+  );
+}
+
+/** Scripts without spaces have no word boundaries, so they are indexed as overlapping character pairs. */
+export function findBigrams(text: string): Token[] {
+  return findTokens(text, UNSPACED_RUN_PATTERN)
+    .flatMap((run) => getSubstrings(run, 2))
+    .filter(({ term }) => term !== '');
+}
+
+/** Queries match term prefixes, so indexing the suffixes makes any part of an identifier searchable. */
+function getSuffixes(identifier: Token): Token[] {
+  return getSubstrings(identifier, Infinity).filter(
+    ({ term, source }) => term.length >= MIN_SUFFIX_LENGTH && /^[\p{L}\p{N}]/u.test(source),
+  );
+}
+
+/** Returns every token under which `fullText` can be found. No term contains a quote or a backslash. */
+export function tokenizeText(fullText: string): Token[] {
+  const text = fullText.slice(0, MAX_TEXT_LENGTH);
+  const compounds = findTokens(text, COMPOUND_PATTERN);
+  const identifiers = compounds.filter(({ term }) => IDENTIFIER_PATTERN.test(term));
+  const symbols = Array.from(text.matchAll(SYMBOL_PATTERN), ({ 0: symbol, index }) => ({
+    term: symbol,
+    source: symbol,
+    start: index,
+  }));
+
+  return [
+    ...findTokens(text, WORD_PATTERN),
+    ...findBigrams(text),
+    ...compounds,
+    ...[...identifiers, ...findTokens(text, PHONE_NUMBER_PATTERN)].flatMap(getSuffixes),
+    ...symbols,
+  ];
+}
