@@ -1,0 +1,39 @@
+import { extractCommands, hasCommand } from './commands.ts';
+import { isCompleteAnswer } from './completeness.ts';
+import { detectLanguage, hasLanguageEvidence, listLikelyReadings } from './languageDetection.ts';
+import { BUILT_IN_LANGUAGES } from './phrasebooks.ts';
+import type { Interpretation, Interpreter, InterpreterContext } from './types.ts';
+
+/** About a minute of speech. The rest of a longer utterance is ignored, which bounds the work per turn. */
+export const MAX_UTTERANCE_LENGTH = 1000;
+
+/** Interprets an utterance with the phrasebooks alone. */
+export function interpretUtterance(rawText: string, context: InterpreterContext): Interpretation {
+  const text = rawText.slice(0, MAX_UTTERANCE_LENGTH).normalize('NFC').trim();
+  const results = listLikelyReadings(text, context.language).map((utterance) => ({
+    utterance,
+    ...extractCommands(utterance, context),
+  }));
+  const { utterance, commands, isHedged } = results.reduce((best, result) =>
+    best.commands.length === 0 && !best.isHedged && result.commands.length > 0 ? result : best,
+  );
+
+  const isDetectable = hasLanguageEvidence(text, commands) && !hasCommand(commands, 'selectCustomer');
+  const language = isDetectable ? detectLanguage(utterance) : null;
+  // Words that another language shares with a built-in one give unreliable commands, but danger is never dropped.
+  if (language && !BUILT_IN_LANGUAGES.includes(language) && !hasCommand(commands, 'reportDanger')) {
+    return { commands: [], language, isUnsure: true, isComplete: false };
+  }
+
+  const isUnsure = commands.length === 0 && context.expectedAnswer !== 'message';
+  return {
+    commands,
+    language,
+    isUnsure,
+    isComplete: !isHedged && isCompleteAnswer(utterance, commands, context),
+  };
+}
+
+export function createBuiltInInterpreter(): Interpreter {
+  return { interpret: (text, context) => Promise.resolve(interpretUtterance(text, context)) };
+}

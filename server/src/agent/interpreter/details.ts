@@ -1,0 +1,45 @@
+import { extractName } from './extractors/name.ts';
+import { findPhoneNumber } from './extractors/phone.ts';
+import { extractSchedule } from './extractors/schedule.ts';
+import { extractService } from './extractors/service.ts';
+import { findVehicle } from './extractors/vehicle.ts';
+import { chooseVehicle } from './extractors/vehicleChoice.ts';
+import { maskSpan } from './patterns.ts';
+import type { Requests } from './requests.ts';
+import type { Command, InterpreterContext } from './types.ts';
+import type { Utterance } from './utterance.ts';
+
+/**
+ * Extracts the details of a booking. Each detail is removed before the next is read, so that "Mercedes Domingo" is
+ * neither a make nor a Sunday, and the digits of a phone number or a model are not a time.
+ */
+export function extractDetails(
+  fullUtterance: Utterance,
+  context: InterpreterContext,
+  requests: Requests,
+): Command[] {
+  const utterance = { ...fullUtterance };
+  const commands: (Command | null)[] = [];
+
+  const isNameExpected = context.expectedAnswer === 'name' && requests.commands.length === 0;
+  const name = extractName(utterance, context.customers, isNameExpected);
+  if (name) {
+    commands.push(name.command);
+    utterance.text = utterance.text.replace(name.words.join(' '), '_');
+    utterance.numericText = utterance.numericText.replace(name.words.join(' '), '_');
+  }
+
+  const phoneNumber = findPhoneNumber(utterance.numericText, context.expectedAnswer === 'phone');
+  if (phoneNumber) {
+    commands.push({ type: 'setPhone', digits: phoneNumber.digits });
+    utterance.numericText = maskSpan(utterance.numericText, phoneNumber);
+  }
+
+  const vehicleMention = findVehicle(utterance, context);
+  if (!requests.claimsVehicle) commands.push(chooseVehicle(vehicleMention?.vehicle, utterance, context));
+  if (vehicleMention) utterance.numericText = vehicleMention.remainder;
+
+  if (!requests.claimsService) commands.push(extractService(utterance, context));
+  if (!requests.claimsSchedule) commands.push(extractSchedule(utterance, context));
+  return commands.filter((command) => command !== null);
+}

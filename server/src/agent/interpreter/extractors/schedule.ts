@@ -1,0 +1,65 @@
+import type { Temporal } from 'temporal-polyfill';
+import { TextScanner } from '../patterns.ts';
+import type { Command, InterpreterContext, SchedulePreference } from '../types.ts';
+import type { Utterance } from '../utterance.ts';
+import { getDatePreference } from './datePreference.ts';
+import { findBareNumberIndex, findOptionIndex } from './options.ts';
+import { consumeScheduleClauses } from './scheduleClauses.ts';
+import { getTimePreference, isInTimeRange } from './timePreference.ts';
+
+const SHIFTS = ['otherDay', 'later', 'earlier'] as const;
+
+function extractPreference(
+  { numericText, phrasebook }: Utterance,
+  context: InterpreterContext,
+): SchedulePreference {
+  const phrases = phrasebook.schedule;
+  const scanner = new TextScanner(numericText);
+  scanner.consume(phrases.ignored);
+  const isEarliest = scanner.consume(phrases.earliest).length > 0;
+  const clauses = consumeScheduleClauses(scanner, phrasebook, context);
+
+  const preference: SchedulePreference = getDatePreference(clauses, context.now.toPlainDate());
+  const time = getTimePreference(clauses);
+  if (time) preference.time = time;
+
+  const shift = SHIFTS.find((name) => phrases[name].test(scanner.remainder));
+  if (shift && context.offeredSlots.length > 0 && !preference.dates && !time) return { ...preference, shift };
+
+  if (isEarliest || phrases.anyDay.test(scanner.remainder)) preference.dates ??= [];
+  if (isEarliest || phrases.anyTime.test(scanner.remainder)) preference.time ??= { from: null, to: null };
+  return preference;
+}
+
+/** Returns the index of the only offered slot that fits the requested day or time. */
+function findSlotIndex(
+  { dates = [], excludedDates, time }: SchedulePreference,
+  offeredSlots: Temporal.PlainDateTime[],
+): number | null {
+  if (excludedDates || (dates.length === 0 && !time?.from && !time?.to)) return null;
+  const [slot, ...otherSlots] = offeredSlots.filter(
+    (offeredSlot) =>
+      (dates.length === 0 || dates.some((date) => date.equals(offeredSlot.toPlainDate()))) &&
+      (!time || isInTimeRange(offeredSlot.toPlainTime(), time)),
+  );
+  return slot && otherSlots.length === 0 ? offeredSlots.indexOf(slot) : null;
+}
+
+/** Extracts the choice of an offered slot, or else a preference for other days and times. */
+export function extractSchedule(utterance: Utterance, context: InterpreterContext): Command | null {
+  const optionCount = context.expectedAnswer === 'slot' ? context.offeredSlots.length : 0;
+  const preference = extractPreference(utterance, context);
+  // "Two" is the slot at 2:00 if one was offered, and otherwise the second slot.
+  const index =
+    findOptionIndex(utterance, optionCount) ??
+    findSlotIndex(preference, context.offeredSlots) ??
+    findBareNumberIndex(utterance, optionCount);
+  if (index !== null) return { type: 'selectSlot', index };
+  return Object.keys(preference).length > 0 ? { type: 'setSchedule', ...preference } : null;
+}
+
+/** Returns the first day that the utterance names, as in a question about opening hours. */
+export function extractDate(utterance: Utterance, context: InterpreterContext): Temporal.PlainDate | null {
+  const { dates, excludedDates } = extractPreference(utterance, context);
+  return dates?.[0] ?? excludedDates?.[0] ?? null;
+}

@@ -1,0 +1,65 @@
+import { eld } from 'eld/small';
+import { splitWords } from './patterns.ts';
+import type { Phrasebook } from './phrasebook.ts';
+import { BUILT_IN_LANGUAGES, PHRASEBOOKS } from './phrasebooks.ts';
+import type { Command } from './types.ts';
+import { createUtterance, normalizeName, type Utterance } from './utterance.ts';
+
+/** Shorter utterances, such as "OK" or "no", belong to several languages. */
+const MIN_WORD_COUNT = 4;
+/** How far the statistical detector must favor a language that has no phrasebook over those that have one. */
+const MIN_SCORE_MARGIN = 0.1;
+
+const wordSegmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
+
+function isKnownWord(word: string, { vocabulary, dates }: Phrasebook): boolean {
+  return (
+    vocabulary.stopWords.has(word) ||
+    vocabulary.numberTable.has(word) ||
+    dates.weekdays.includes(word) ||
+    dates.months.includes(word)
+  );
+}
+
+/** Single letters are skipped, because a spelled name would otherwise look French. */
+function countKnownWords({ text, phrasebook }: Utterance): number {
+  return splitWords(text).filter((word) => word.length > 1 && isKnownWord(word, phrasebook)).length;
+}
+
+/** Reads `text` in the built-in languages that know most of its words. `currentLanguage` leads among equals. */
+export function listLikelyReadings(text: string, currentLanguage: string): Utterance[] {
+  const readings = PHRASEBOOKS.map((phrasebook) => createUtterance(text, phrasebook));
+  const maxCount = Math.max(...readings.map(countKnownWords));
+  const isCurrent = ({ phrasebook }: Utterance): number => Number(phrasebook.language === currentLanguage);
+  return readings
+    .filter((reading) => countKnownWords(reading) === maxCount)
+    .sort((a, b) => isCurrent(b) - isCurrent(a));
+}
+
+/** Tests for enough words to tell a language, not counting numbers, letters and the names in `commands`. */
+export function hasLanguageEvidence(text: string, commands: Command[]): boolean {
+  const names = commands.flatMap((command) => {
+    if (command.type === 'setName') return [command.name];
+    return command.type === 'setVehicle' ? [command.make, command.model] : [];
+  });
+  const nameWords = splitWords(normalizeName(names.join(' ')));
+  const words = [...wordSegmenter.segment(text)].filter(
+    ({ segment, isWordLike }) =>
+      isWordLike && !/^(\d|[a-z]$)/i.test(segment) && !nameWords.includes(normalizeName(segment)),
+  );
+  return words.length >= MIN_WORD_COUNT;
+}
+
+/** Returns the language of the utterance, which may be one without a phrasebook, or null if the evidence conflicts. */
+export function detectLanguage(utterance: Utterance): string | null {
+  const result = eld.detect(utterance.original);
+  const scores = result.getScores();
+  const { language } = utterance.phrasebook;
+  if (result.language === language) return language;
+
+  const knownShare = countKnownWords(utterance) / splitWords(utterance.original).length;
+  const margin =
+    (scores[result.language] ?? 0) - Math.max(...BUILT_IN_LANGUAGES.map((code) => scores[code] ?? 0));
+  if (result.isReliable() && margin >= MIN_SCORE_MARGIN && knownShare <= 0.5) return result.language;
+  return knownShare >= 0.5 ? language : null;
+}

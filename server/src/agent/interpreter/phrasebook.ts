@@ -1,0 +1,191 @@
+import type { Rewrite } from './patterns.ts';
+
+/** Everything that the built-in interpreter knows about one language. patterns.ts describes the pattern syntax. */
+export interface Phrasebook {
+  language: string;
+  vocabulary: Vocabulary;
+  intents: IntentPhrases;
+  answers: AnswerPhrases;
+  dates: DatePhrases;
+  times: TimePhrases;
+  schedule: SchedulePhrases;
+  topics: TopicPhrases;
+  identity: IdentityPhrases;
+}
+
+export interface Vocabulary {
+  /** Expand contractions, unify spellings and drop hesitations. Only these patterns see apostrophes. */
+  rewrites: Rewrite[];
+  numberTable: Map<string, string>;
+  /** Applied after number words have become digits. */
+  numericRewrites: Rewrite[];
+  /** Frequent words that identify the language, and never a service, a question or a person. */
+  stopWords: Set<string>;
+  /** The end of a sentence that the caller has not finished. Tested before `rewrites`. */
+  unfinishedEnding: RegExp;
+}
+
+export type Intent =
+  | 'book'
+  | 'reschedule'
+  | 'cancel'
+  | 'abort'
+  | 'changeSchedule'
+  | 'changeService'
+  | 'changeVehicle'
+  | 'additionalService'
+  | 'appointmentQuery'
+  | 'hours'
+  | 'repairStatus'
+  | 'assistantIdentity'
+  | 'person'
+  | 'message'
+  | 'sales'
+  | 'price'
+  | 'question'
+  | 'danger'
+  | 'repeat'
+  | 'wait'
+  | 'greeting'
+  | 'goodbye';
+
+export interface IntentPhrases {
+  patterns: Record<Intent, RegExp>;
+  /** Precedes an intent or a language that the caller rejects: "I do not want to". */
+  negationPrefix: RegExp;
+  /** Precedes a language name that is a request to speak it. */
+  languageCue: RegExp;
+}
+
+export interface AnswerPhrases {
+  yes: RegExp;
+  /** Approval that counts as a yes only in reply to an offer: "sounds good". */
+  approval: RegExp;
+  /** Agreement that contains a negative word: "no problem". */
+  negativeIdiom: RegExp;
+  no: RegExp;
+  /** Any other negative word. It rules out a yes. */
+  negation: RegExp;
+  hedge: RegExp;
+  /** Makes a yes conditional: "but", "only if". */
+  condition: RegExp;
+  /** Starts a question, whose words are not an answer: "is that right". */
+  questionStart: RegExp;
+}
+
+export interface DatePhrases {
+  /** January first. */
+  months: string[];
+  /** Monday first. */
+  weekdays: string[];
+  /** Groups: `day`, and optionally `month` (name or number) or `nextMonth`. */
+  calendarDates: RegExp[];
+  /** Groups: `weekday`, and optionally `thisWeek` or `nextWeek`. */
+  weekday: RegExp;
+  /** Groups: `dayCount` or `weekCount`, counted from today or from an optional `weekday`. */
+  offsets: RegExp[];
+  /** Tried in order. */
+  relativeDays: [pattern: RegExp, dayOffset: number][];
+  /** Optional groups: `nextWeek` or `weekAfterNext`, and `early`, `late` or `weekend`. */
+  weeks: RegExp[];
+  /** Groups: `month` or `nextMonth`. */
+  wholeMonth: RegExp;
+}
+
+export type DayPeriod =
+  'earlyMorning' | 'lateMorning' | 'midday' | 'earlyAfternoon' | 'evening' | 'morning' | 'afternoon';
+
+export interface TimePhrases {
+  /** Tried in order. Groups: `hour`, and optionally `minute` or `minutesBefore`, and `am` or `pm`. */
+  clockTimes: RegExp[];
+  /** A number that is a time only when the agent asked for one. Same groups as `clockTimes`. */
+  bareHour: RegExp;
+  periods: Record<DayPeriod, RegExp>;
+}
+
+export interface SchedulePhrases {
+  /** Date and time words that request nothing: "good morning", "since Monday". */
+  ignored: RegExp;
+  afterPrefix: RegExp;
+  beforePrefix: RegExp;
+  /** Like `afterPrefix` and `beforePrefix`, but including the day or time itself. */
+  fromPrefix: RegExp;
+  untilPrefix: RegExp;
+  negationPrefix: RegExp;
+  negationSuffix: RegExp;
+  /** Words that list days or times: "or". */
+  conjunctions: Set<string>;
+  /** Words that may stand between a day and its time: "at", "in the". */
+  connectors: Set<string>;
+  anyDay: RegExp;
+  anyTime: RegExp;
+  earliest: RegExp;
+  earlier: RegExp;
+  later: RegExp;
+  otherDay: RegExp;
+  /** Groups: `position` (from 1), `middle` or `last`. A match with no group is the first option. */
+  options: RegExp[];
+}
+
+export type ServiceConcept =
+  | 'diagnostic'
+  | 'lights'
+  | 'transmission'
+  | 'oil'
+  | 'tireRotation'
+  | 'alignment'
+  | 'tires'
+  | 'brakes'
+  | 'keys'
+  | 'battery'
+  | 'filter'
+  | 'climate'
+  | 'coolant'
+  | 'wipers'
+  | 'glass'
+  | 'exhaust'
+  | 'suspension'
+  | 'recall'
+  | 'detailing'
+  | 'bodywork'
+  | 'inspection'
+  | 'maintenance';
+
+export type QuestionTopic =
+  | 'shuttle'
+  | 'loaner'
+  | 'dropOff'
+  | 'location'
+  | 'waitingArea'
+  | 'wifi'
+  | 'payment'
+  | 'financing'
+  | 'warranty'
+  | 'towing'
+  | 'walkIn'
+  | 'discount';
+
+/** Language-neutral concepts connect a caller's words to names and questions that a manager wrote in any language. */
+export interface TopicPhrases {
+  /** Tried in order, and each match is consumed: "oil leak" is listed before "oil". */
+  services: Record<ServiceConcept, RegExp>;
+  questions: Record<QuestionTopic, RegExp>;
+  symptom: RegExp;
+}
+
+export interface IdentityPhrases {
+  /** Always precedes a name: "my name is". */
+  nameIntroduction: RegExp;
+  /** Precedes a name if the agent asked for one or the next word is capitalized: "this is". */
+  weakNameIntroduction: RegExp;
+  /** Precedes a name only if the agent asked for one: "it is". */
+  nameAnswerPrefix: RegExp;
+  /** Reduce spelling aids to letters and drop titles: "d as in David" becomes "d". */
+  nameRewrites: Rewrite[];
+  /** Stop words that can start a name: "Will". */
+  ambiguousNames: Set<string>;
+  /** Precedes a model that is named without its make: "my". */
+  vehiclePrefix: RegExp;
+  /** Follows a number that is a distance and not a year. */
+  distanceSuffix: RegExp;
+}

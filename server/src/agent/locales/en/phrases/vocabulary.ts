@@ -1,0 +1,146 @@
+import { combineNumbers, createNumberTable, listNumbers } from '../../../interpreter/numbers.ts';
+import {
+  compileRewrites,
+  matchAny,
+  matchEnd,
+  matchStart,
+  splitWords,
+} from '../../../interpreter/patterns.ts';
+import type { IdentityPhrases, Vocabulary } from '../../../interpreter/phrasebook.ts';
+
+const units = listNumbers('one two three four five six seven eight nine', 1);
+const tens = listNumbers('twenty thirty forty fifty sixty seventy eighty ninety', 20, 10);
+const belowHundred = [
+  ...units,
+  ...listNumbers('ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen', 10),
+  ...combineNumbers(tens, units),
+];
+const ordinalUnits = listNumbers('first second third fourth fifth sixth seventh eighth ninth', 1);
+const ordinals = [
+  ...ordinalUnits,
+  ...listNumbers(
+    'tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth',
+    10,
+  ),
+  ...listNumbers('twentieth thirtieth', 20, 10),
+  ...combineNumbers(tens, ordinalUnits).slice(tens.length),
+];
+
+export const vocabulary: Vocabulary = {
+  rewrites: compileRewrites({
+    'uh huh|mm+ hmm+|mhm+|yea|yeah|yeap|yep|yup|yah': 'yes',
+    '^(uh uh|nuh uh)$|nope|nah|naw|nay': 'no',
+    '(, )?(um+|uh+|erm?|hmm+|ah+)( ,)?': '',
+    "can'?t|cannot": 'can not',
+    "won'?t": 'will not',
+    "ain'?t": 'is not',
+    "(do|does|did|is|are|was|were|has|have|would|could|should)n'?t": '$1 not',
+    "i'?m": 'i am',
+    "(it|that|what|there|where|when|how|who)'?s": '$1 is',
+    "(name|car|truck|number|today|tomorrow|[a-z]+day)'s": '$1 is',
+    "let'?s": 'let us',
+    "(i|it|that)'?ll": '$1 will',
+    "(i|that)'?d": '$1 would',
+    "i'?ve": 'i have',
+    "([a-z]+)'re": '$1 are',
+    "([a-z]+)'ll": '$1 will',
+    wanna: 'want to',
+    gonna: 'going to',
+    gotta: 'have to',
+    dunno: 'do not know',
+    'ok|okey|^o k': 'okay',
+    'all right|alrighty': 'alright',
+    'pls|plz': 'please',
+    'appt|appointments|apointment': 'appointment',
+    'tyre(s?)': 'tire$1',
+    '(my|the|new|front|rear|and) breaks': '$1 brakes',
+    'break (pads?|fluid|job|pedal|lights?|inspection|service)': 'brake $1',
+    'mandarin|cantonese': 'chinese',
+    'tonight|tonite': 'today evening',
+    'this (morning|afternoon|evening)': 'today $1',
+    'tmrw|tomm?orr?ow': 'tomorrow',
+    'tues?': 'tuesday',
+    'weds?': 'wednesday',
+    'thurs?': 'thursday',
+    fri: 'friday',
+  }),
+  numberTable: createNumberTable(
+    [['zero', 0], ...belowHundred, ...combineNumbers([['two thousand', 2000]], belowHundred, 'and')],
+    ordinals,
+  ),
+  numericRewrites: compileRewrites({
+    '([0-9]+) (st|nd|rd|th)': '#$1',
+    '(?<=[0-9] (, )?((oh|o) )*|double )(oh|o)(?! clock)|(?<=an? )(oh|o)(?= [1-9] )': '0',
+    'double ([0-9])': '$1 $1',
+    'triple ([0-9])': '$1 $1 $1',
+    '([1-9]) hundred( and)? ([1-9][0-9])': '$1$3',
+    '([1-9][0-9]?) hundred': '$1 00',
+    '([1-9]) thousand': '$1 000',
+    'plus(?= [0-9])': '+',
+    'o clock': 'oclock',
+    'half(?= past)': '30',
+    'quarter(?= past| after| to| till?| of)': '15',
+    '(?<=in )a(?= week)|a(?= week from)': '1',
+    'a couple( of)?': '2',
+    'a few(?= days| weeks)': '3',
+    '(12 )?noon|12 midday': '12 pm',
+    // "One" as a pronoun is not one o'clock.
+    '(that|this|the|which|either|any|last|other|another|middle|later|earlier|earliest|latest|#[0-9]+|[0-9:]+|oclock|am|pm|(?<=the )[a-z]+|need|want|book|schedule|have|get) 1(?! (oclock|pm|[0-5][0-9])( |$))':
+      '$1 option',
+    '(between|(?<!(move|change|switch|reschedule|push) .*)from) ([0-9:]+( [0-5][0-9])?( [ap]m| oclock)?) (and|to)(?= [0-9])':
+      'after $3 until',
+    'between ([a-z]+day|now|the #[0-9]+) and': '$1 until',
+    '^([1-46-9]|1[12]) to(?= [0-9])': 'after $1 until',
+    '(at )?([0-9:]+( [0-5][0-9])?( [ap]m| oclock)?|[a-z]+day) (or (later|after)(?=$| ,)|onwards?)':
+      'starting $2',
+    '(at )?([0-9:]+( [0-5][0-9])?( [ap]m| oclock)?|[a-z]+day) (or (earlier|before)(?=$| ,)|at the latest)':
+      'by $2',
+  }),
+  stopWords: new Set(
+    splitWords(`
+      a about actually after afternoon again all already alright also am an and another any anything appointment are
+      around as at available back be because been before better book both bring but by call called calling can cancel
+      car cars cell change changed check checked come could day dealership did do does doing done during either else
+      fine first fix fixed for forget from full get getting give go going good got great guys had hang has have having
+      he hello help her here hey hi him his hold how i if in instead into is it job just kind know last let like look
+      looking make maybe me mean might mine mobile more morning much my name need needs never new next no none not
+      nothing now number of off offer oh okay on one only option or other our out over phone please possible prefer
+      provide put rather really repair repairs replace replaced replacement right said same say schedule see service
+      services serviced she should so some something sorry sort speak speaking spelled still sure take talk telephone
+      tell than thank thanks that the their them then there these they thing think this those time to today tomorrow
+      too truck trucks try under up us vehicle vehicles very wait want wanted was we week well were what when where
+      whether which while who why will with wondering work works would yes you your
+    `),
+  ),
+  unfinishedEnding: matchEnd(
+    "and|but|or|because|if|the|a(?! m)|an|my|to|for|at|of|with|about|around|after|before|between|next|i|i'm|it's|need",
+    'um+|uh+|maybe|actually|well|(name|number) is|would like|i have|make it|(?<!(come|came|is|hold|hang) )on',
+  ),
+};
+
+export const identity: IdentityPhrases = {
+  nameIntroduction: matchAny(
+    '(my|the|first|last|full|^) ?name (is|would be|will be)( under)?',
+    '(first|last) name(?! is)',
+    'surname( is)?',
+  ),
+  weakNameIntroduction: matchAny('this is', '(?<=^|(hi|hello|hey) (, )?)i am', 'you are speaking (with|to)'),
+  nameAnswerPrefix: matchAny(
+    '(it|that) (is|will be|would be)',
+    'i am',
+    'under',
+    'call me',
+    'put( down)?',
+    'just',
+    'use',
+  ),
+  nameRewrites: compileRewrites({
+    '([a-z]) (, )?as in [a-z]+( ,)?': '$1',
+    'double ([a-z])': '$1 $1',
+    '(, )?((that|it) is )?(spelled|spelt)|(, )?that is(?=( [a-z]){3})': '',
+    'mr|mrs|ms|mister|miss|dr|doctor|capital': '',
+  }),
+  ambiguousNames: new Set(['will']),
+  vehiclePrefix: matchEnd('(my|our|his|her|the|an?|s)( (new|old|other))?'),
+  distanceSuffix: matchStart('miles', 'kilometers', 'km'),
+};

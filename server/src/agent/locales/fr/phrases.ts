@@ -1,0 +1,17 @@
+import type { Phrasebook } from '../../interpreter/phrasebook.ts';
+import { answers, intents } from './phrases/intents.ts';
+import { dates, schedule, times } from './phrases/schedule.ts';
+import { topics } from './phrases/topics.ts';
+import { identity, vocabulary } from './phrases/vocabulary.ts';
+
+export const frenchPhrasebook: Phrasebook = {
+  language: 'fr',
+  vocabulary,
+  identity,
+  intents,
+  answers,
+  dates,
+  times,
+  schedule,
+  topics,
+};

@@ -1,0 +1,135 @@
+import { matchAny, matchEnd } from '../../../interpreter/patterns.ts';
+import type { AnswerPhrases, IntentPhrases } from '../../../interpreter/phrasebook.ts';
+
+const STAFF =
+  '(personne|humain|agent|conseill(er|ere)|representante?|receptionniste|prepose|responsable|gerante?|directeur|mecanicien)';
+const MACHINE = '(robot|bot|machine|ordinateur|repondeur|ia|intelligence artificielle)';
+const CHANGE = '(autre|mauvaise?|changer (le|la|l|de|d)|^le|^la|^l|^)';
+
+export const intents: IntentPhrases = {
+  patterns: {
+    book: matchAny(
+      'reserver|planifier|ceduler',
+      '(prendre|fixer|avoir|obtenir|voudrais|veux|aimerais|faut|faudrait|besoin d|pour)( un)?( autre| nouveau)? rendezvous',
+      '^(un )?rendezvous',
+      '(amener|apporter|emmener|faire (voir|verifier|reparer|reviser)) (ma|mon|la) voiture',
+      'disponibilites?|(de la|une) place|un creneau',
+    ),
+    reschedule: matchAny(
+      'reprogrammer|replanifier',
+      '(deplacer|changer|reporter|decaler|modifier|repousser|avancer|remettre)( (l heure|la date|le jour) de)? (mon|le|un|notre) rendezvous',
+      'rendezvous .*le (deplacer|changer|reporter|decaler|repousser)',
+      '(peux|pourrai) pas ... (a mon|au) rendezvous',
+    ),
+    cancel: matchAny('annul(er|ez|e|ation)|decommander|canceller', 'plus besoin (du|de mon) rendezvous'),
+    abort: matchAny(
+      'laisse[z]? (tomber|faire)|oublie[z]? (ca|cela)|tant pis|je (vais )?rappell?er(ai)?|je rappelle plus tard|recommencer',
+    ),
+    changeSchedule: matchAny(`${CHANGE} ?(heure|horaire|jour|date|moment)(?=$| ,| svp)`),
+    changeService: matchAny(`${CHANGE} ?(service|prestation)(?=$| ,| svp)`),
+    changeVehicle: matchAny(`${CHANGE} ?voiture(?=$| ,| svp)`, 'je l ai vendue?'),
+    additionalService: matchAny(
+      'aussi|egalement|en plus|en meme temps|tant qu a|(r?ajout|profit)[a-z]+',
+      '^(oui (, )?)?et',
+    ),
+    hours: matchAny(
+      '(vos|les|quels) horaires|^horaires|vos heures|heures d ouverture',
+      'ouvrez|fermez|(etes|vous|c est|garage est|serez) (ouverts?|fermes?)|jusqu a quelle heure',
+    ),
+    repairStatus: matchAny(
+      '(est|sera)( t)?( elle| il)? (prete?|terminee?|finie?|reparee?)',
+      'ou en (est|sont|etes)|avez (vous )?(fini|termine)',
+      '(etat|statut|nouvelles|avancement) (de (ma|mon|la)|des) (voiture|reparations?|travaux)',
+      '(peux|puis|pourrai)( je)?( venir| passer)?( la| le)? (recuperer|chercher|reprendre)',
+    ),
+    appointmentQuery: matchAny(
+      '(quand|quelle heure|quel jour) ... mon rendezvous',
+      'mon rendezvous (, )?(c )?est (quand|a quelle heure)',
+      '(confirmer|verifier) mon rendezvous',
+      '(est ce que j ai|ai je|si j ai) (bien )?(un )?rendezvous',
+    ),
+    assistantIdentity: matchAny(
+      `(etes vous|vous etes|es tu|tu es|c est|je parle a)( une?)?( vraie?)? (${MACHINE}|personne|humaine?|reel)`,
+      'qui (etes vous|est a l appareil)|a qui je parle',
+    ),
+    person: matchAny(
+      '(parler|discuter) (a|au|avec)|passez moi|me passer|transfere[rz]',
+      `(veux|voudrais|joindre|avoir|besoin d) (une?|le|la|mon) ${STAFF}|vraie? ${STAFF}|^(une? )?${STAFF}(?=$| ,| svp)`,
+      'service (a la )?client(ele)?|(y a t il|il y a) quelqu un|service des pieces',
+      `veux pas parler a une? ${MACHINE}`,
+    ),
+    message: matchAny(
+      '(laisser|prendre|transmettre) un message',
+      'me rappel(er|le|iez)|rappelez moi|etre rappelee?',
+    ),
+    sales: matchAny(
+      '(acheter|vendre|echanger|cherche|interessee? par) (une?|ma|mon)( nouvelle| nouveau| autre)? voiture',
+      'acheter une? [a-z]+ (neuve|d occasion)|essai routier|ventes?|vendeur|a vendre|inventaire|voitures (neu(f|ve)s|d occasion|usagee?s)',
+    ),
+    price: matchAny(
+      'combien(?! de temps)( (ca|cela))?( (coute|coutent|couterait))?',
+      'prix|tarifs?|cout|coute|devis|estimation|soumission|ma facture',
+    ),
+    question: matchAny(
+      '(avez|offrez|proposez|acceptez|faites|vendez|prenez) vous|vous (avez|offrez|proposez|acceptez|faites|vendez)',
+      'est ce qu(e)?|y a t il|comment|pourquoi|combien de temps|quel(le)?s?|question|savoir si',
+    ),
+    danger: matchAny(
+      '(en|pris|prend|au|le) feu(?! (rouge|arriere|avant|stop))|incendie|flammes|fumee (qui )?(sort|sous)|(moteur|capot|voiture|ca) fume',
+      '(accident|collision|percute|accrochage|tonneau)(?!( [^ ,]+){0,3} (dernier|derniere|passee?|il y a [^ ]+ (jours|semaines?|mois)))',
+      '(plus|pas) de freins?|sans freins?|freine plus|(peux|arrive) (plus|pas) (a )?freiner',
+      'freins? (ont |a |viennent de )?(lache|lacher|lachent)|freins (ne )?(fonctionnent|marchent|repondent) (plus|pas)',
+      '(sent l|odeur d|fuite d) essence|blessee?s?|saigne|ambulance',
+      '(panne|bloquee?|coincee?|arretee?) ... (autoroute|voie ferree)',
+    ),
+    repeat: matchAny(
+      'repete[rz]?|redire|encore une fois',
+      'pas (bien )?(entendu|compris|saisi)|mal (entendu|compris)',
+      'vous (avez dit|disiez)|avez vous dit',
+      '^(pardon|comment|quoi|hein)$',
+    ),
+    wait: matchAny(
+      'une? (petite? )?(instant|moment|seconde|minute)|attendez|attends|ne quittez pas|laissez moi (voir|verifier|regarder|reflechir)|je (regarde|verifie)',
+    ),
+    greeting: matchAny('bonjour|bonsoir|salut|allo|bon matin', 'merci( beaucoup| bien)?|je vous remercie'),
+    goodbye: matchAny(
+      'au revoir|bye|a bientot|a la prochaine|bonne (fin de )?(journee|soiree|nuit)',
+      '(c est|ce sera|ca sera|c etait) tout(?! a fait| bon)|rien d autre',
+    ),
+  },
+  negationPrefix: matchEnd(
+    '(pas|jamais|sans|aucune?|personne n est|au lieu)( (besoin|envie|de|d|du|une?|la|le|l|les|ma|mon|pour|bien|tres|changement))*',
+    'n',
+  ),
+  languageCue: matchEnd(
+    '(en|parle|parles|parlez|parler|prefere|comprends)( (vous|pas|bien|tres|le|l))*',
+    'passer (a l|au)',
+  ),
+};
+
+export const answers: AnswerPhrases = {
+  yes: matchAny(
+    'oui|okay|daccord|bien sur|absolument|tout a fait|certainement|volontiers|entendu|effectivement|affirmatif',
+  ),
+  approval: matchAny(
+    'exact|exactement|correct|c est (ca|cela)|voila|je confirme|confirme[z]?|allez y|vas y|allons y|avec plaisir|^svp$',
+    'parfait|parfaitement|bien|bon|super|excellent|genial|impeccable|nickel|c est beau|ca (marche|va|ira|fonctionne|roule)|me (va|convient)|convient|m arrange|je (le |la )?prends|reservez',
+  ),
+  negativeIdiom: matchAny('(pas de|aucun|sans) (probleme|souci)s?|pourquoi pas|pas mal|mais oui'),
+  no: matchAny(
+    'non|negatif|faux|incorrect|aucune?|jamais|impossible|erreur|ni l un|trop (tot|tard|loin)',
+    'pas (du tout|vraiment|question|ca|bon|bien|possible|correct|exact|exactement|daccord|maintenant|encore|tout a fait)',
+    '(absolument|certainement|surtout|va|convient|marche|arrange|peux|pense|crois|prefere) pas',
+  ),
+  negation: matchAny('pas|ne|n|rien|occupee?|malheureusement'),
+  hedge: matchAny(
+    'sais (pas|plus)|chais pas|pas (trop |tres |vraiment )?(sure?|certaine?)|aucune idee|souviens (pas|plus)',
+    'peut etre|ca depend|possiblement|probablement|j hesite|(dois|faut que je|vais) (voir|verifier?|demander?|reflechir)',
+  ),
+  condition: matchAny(
+    'mais|sauf|seulement si|a condition|par contre|plutot|cependant|d abord|change[rz]|si(?! vous)',
+  ),
+  questionStart: matchAny(
+    'est ce qu(e)?|combien|quand|comment|quel(le)?s?|(avez|pouvez|pourriez) vous|puis je',
+  ),
+};
