@@ -1,2 +1,1 @@
-CREATE EXTENSION IF NOT EXISTS btree_gin;--> statement-breakpoint
-CREATE EXTENSION IF NOT EXISTS fuzzystrmatch;
+CREATE EXTENSION IF NOT EXISTS btree_gin;

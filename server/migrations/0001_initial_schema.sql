@@ -43,6 +43,24 @@ CREATE TABLE "calls" (
 	CONSTRAINT "calls_duration_not_negative" CHECK ("calls"."duration_sec" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "carrier_messages" (
+	"carrier_message_id" text PRIMARY KEY NOT NULL,
+	"message_id" uuid,
+	"has_receipt" boolean DEFAULT false NOT NULL,
+	"failure_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "concatenated_texts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"dealership_id" uuid NOT NULL,
+	"sender" text NOT NULL,
+	"reference" integer NOT NULL,
+	"segments" jsonb NOT NULL,
+	"message_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "conversations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -100,6 +118,8 @@ CREATE TABLE "dealerships" (
 	"overflow_ring_sec" integer DEFAULT 20 NOT NULL,
 	"ai_enabled" boolean DEFAULT true NOT NULL,
 	"ai_greeting" text DEFAULT '' NOT NULL,
+	"ai_greeting_translations" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"ai_questions" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"ai_languages" text[] DEFAULT '{"en","es","fr"}' NOT NULL,
 	"slot_capacity" integer DEFAULT 2 NOT NULL,
 	CONSTRAINT "dealerships_number_unique" UNIQUE("dealership_number"),
@@ -120,6 +140,14 @@ CREATE TABLE "service_types" (
 	"sort_index" integer NOT NULL,
 	"is_archived" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "service_types_duration_positive" CHECK ("service_types"."duration_min" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "email_message_ids" (
+	"dealership_id" uuid NOT NULL,
+	"header_value" text NOT NULL,
+	"message_id" uuid NOT NULL,
+	"is_in_thread" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "email_message_ids_dealership_id_header_value_pk" PRIMARY KEY("dealership_id","header_value")
 );
 --> statement-breakpoint
 CREATE TABLE "event_counters" (
@@ -168,6 +196,7 @@ CREATE TABLE "messages" (
 	"send_state" "send_state" DEFAULT 'delivered' NOT NULL,
 	"attempts" integer DEFAULT 0 NOT NULL,
 	"failure_reason" text,
+	"is_consent_reply" boolean DEFAULT false NOT NULL,
 	"email_details" jsonb,
 	"system_entry" jsonb,
 	CONSTRAINT "messages_staff_author" CHECK ("messages"."author_type" <> 'staff' or "messages"."author_id" is not null),
@@ -203,6 +232,18 @@ CREATE TABLE "saved_replies" (
 	"dealership_id" uuid NOT NULL,
 	"title" text NOT NULL,
 	"body" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "conversation_search" (
+	"conversation_id" uuid PRIMARY KEY NOT NULL,
+	"dealership_id" uuid NOT NULL,
+	"terms" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "customer_search" (
+	"customer_id" uuid PRIMARY KEY NOT NULL,
+	"dealership_id" uuid NOT NULL,
+	"terms" "tsvector" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -254,6 +295,20 @@ CREATE TABLE "vehicles" (
 	CONSTRAINT "vehicles_mileage_range" CHECK ("vehicles"."mileage" between 0 and 2000000)
 );
 --> statement-breakpoint
+CREATE TABLE "chat_origins" (
+	"dealership_id" uuid NOT NULL,
+	"origin" text NOT NULL,
+	CONSTRAINT "chat_origins_dealership_id_origin_pk" PRIMARY KEY("dealership_id","origin")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_visitors" (
+	"dealership_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"text_consent_at" timestamp (3) with time zone,
+	CONSTRAINT "chat_visitors_dealership_id_token_hash_pk" PRIMARY KEY("dealership_id","token_hash")
+);
+--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -261,6 +316,9 @@ ALTER TABLE "appointments" ADD CONSTRAINT "appointments_service_type_id_service_
 ALTER TABLE "calls" ADD CONSTRAINT "calls_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "carrier_messages" ADD CONSTRAINT "carrier_messages_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concatenated_texts" ADD CONSTRAINT "concatenated_texts_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "concatenated_texts" ADD CONSTRAINT "concatenated_texts_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_assignee_id_staff_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -268,6 +326,8 @@ ALTER TABLE "unread_counts" ADD CONSTRAINT "unread_counts_conversation_id_conver
 ALTER TABLE "unread_counts" ADD CONSTRAINT "unread_counts_user_id_staff_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."staff_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_types" ADD CONSTRAINT "service_types_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_message_ids" ADD CONSTRAINT "email_message_ids_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_message_ids" ADD CONSTRAINT "email_message_ids_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_counters" ADD CONSTRAINT "event_counters_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -279,15 +339,24 @@ ALTER TABLE "repair_orders" ADD CONSTRAINT "repair_orders_dealership_id_dealersh
 ALTER TABLE "repair_orders" ADD CONSTRAINT "repair_orders_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repair_orders" ADD CONSTRAINT "repair_orders_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_replies" ADD CONSTRAINT "saved_replies_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_search" ADD CONSTRAINT "conversation_search_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation_search" ADD CONSTRAINT "conversation_search_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customer_search" ADD CONSTRAINT "customer_search_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customer_search" ADD CONSTRAINT "customer_search_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_staff_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."staff_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_users" ADD CONSTRAINT "staff_users_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "text_consents" ADD CONSTRAINT "text_consents_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_origins" ADD CONSTRAINT "chat_origins_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_visitors" ADD CONSTRAINT "chat_visitors_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_visitors" ADD CONSTRAINT "chat_visitors_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "appointments_start" ON "appointments" USING btree ("dealership_id","start");--> statement-breakpoint
 CREATE INDEX "appointments_customer" ON "appointments" USING btree ("customer_id","start");--> statement-breakpoint
 CREATE INDEX "calls_started" ON "calls" USING btree ("dealership_id","started_at");--> statement-breakpoint
 CREATE INDEX "calls_conversation" ON "calls" USING btree ("conversation_id");--> statement-breakpoint
+CREATE INDEX "carrier_messages_message" ON "carrier_messages" USING btree ("message_id");--> statement-breakpoint
+CREATE INDEX "concatenated_texts_sender" ON "concatenated_texts" USING btree ("dealership_id","sender","reference");--> statement-breakpoint
 CREATE INDEX "conversations_activity" ON "conversations" USING btree ("dealership_id","last_activity_at","id");--> statement-breakpoint
 CREATE INDEX "conversations_attention" ON "conversations" USING btree ("dealership_id","last_activity_at","id") WHERE "conversations"."needs_attention";--> statement-breakpoint
 CREATE INDEX "conversations_status" ON "conversations" USING btree ("dealership_id","status","last_activity_at","id");--> statement-breakpoint
@@ -298,6 +367,7 @@ CREATE INDEX "unread_counts_user" ON "unread_counts" USING btree ("user_id");-->
 CREATE INDEX "customers_phones" ON "customers" USING gin ("phones") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "customers_emails" ON "customers" USING gin ("emails") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "service_types_dealership" ON "service_types" USING btree ("dealership_id");--> statement-breakpoint
+CREATE INDEX "email_message_ids_message" ON "email_message_ids" USING btree ("message_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "events_sequence" ON "events" USING btree ("dealership_id","sequence");--> statement-breakpoint
 CREATE INDEX "events_created" ON "events" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "media_message" ON "media" USING btree ("message_id");--> statement-breakpoint
@@ -307,6 +377,8 @@ CREATE UNIQUE INDEX "repair_orders_number" ON "repair_orders" USING btree ("deal
 CREATE INDEX "repair_orders_customer" ON "repair_orders" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "repair_orders_vehicle" ON "repair_orders" USING btree ("vehicle_id");--> statement-breakpoint
 CREATE INDEX "saved_replies_dealership" ON "saved_replies" USING btree ("dealership_id");--> statement-breakpoint
+CREATE INDEX "conversation_search_terms" ON "conversation_search" USING gin ("dealership_id","terms") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "customer_search_dealership" ON "customer_search" USING btree ("dealership_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "staff_users_dealership" ON "staff_users" USING btree ("dealership_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_users_active_email" ON "staff_users" USING btree ("email") WHERE "staff_users"."active";--> statement-breakpoint
