@@ -2,9 +2,11 @@ import { sql } from 'drizzle-orm';
 import type { Database, Queryable } from '../db/database.ts';
 import { jobWorkers } from '../db/schema/jobWorkers.ts';
 
-/** Payloads hold ids only: a job reads the current state when it runs, and may run more than once. */
+/** Payloads hold no readable customer data. A job reads the current state when it runs, and may run more than once. */
 export interface JobPayloads {
   deliverMessage: { messageId: string; conversationId: string };
+  storeIncompleteText: { concatenatedTextId: string };
+  deliverSystemEmail: { encryptedEmail: string };
 }
 
 interface JobOptions {

@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { check, integer, jsonb, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { DIRECTIONS } from '../../schemas/common.ts';
 import type { EmailDetails, FailureReason } from '../../schemas/delivery.ts';
 import { AUTHOR_TYPES, MESSAGE_KINDS, SEND_STATES, type SystemEntry } from '../../schemas/messages.ts';
@@ -32,6 +42,8 @@ export const messages = pgTable(
     sendState: sendState().notNull().default('delivered'),
     attempts: integer().notNull().default(0),
     failureReason: text().$type<FailureReason>(),
+    /** The answer to STOP or HELP, which is sent to an opted-out number too. */
+    isConsentReply: boolean().notNull().default(false),
     emailDetails: jsonb().$type<EmailDetails>(),
     systemEntry: jsonb().$type<SystemEntry>(),
   },

@@ -7,6 +7,7 @@ import { NotFoundError, ValidationError } from '../../errors.ts';
 import type { Conversation, ConversationInput } from '../../schemas/conversations.ts';
 import type { Actor, ServiceContext } from '../context.ts';
 import { findOrCreateCustomer } from '../customers/matchCustomer.ts';
+import { reindexCustomers } from '../search/searchIndex.ts';
 import { insertConversation, updateConversation } from './conversationRecords.ts';
 import { getConversation } from './loadConversations.ts';
 
@@ -20,6 +21,10 @@ interface PhoneConversationInput {
   customerId?: string;
 }
 
+export async function lockPhoneNumber(tx: Transaction, dealershipId: string, phone: string): Promise<void> {
+  await acquireAdvisoryLock(tx, `phoneConversation:${dealershipId}:${phone}`);
+}
+
 /**
  * Returns the one conversation that calls and texts with `phone` share, locked. It follows the customer
  * who matches the number now, since a number can be shared or change owners.
@@ -29,7 +34,7 @@ export async function findOrCreatePhoneConversation(
   input: PhoneConversationInput,
 ): Promise<ConversationRow> {
   const { dealershipId, phone, channel, now } = input;
-  await acquireAdvisoryLock(tx, `phoneConversation:${dealershipId}:${phone}`);
+  await lockPhoneNumber(tx, dealershipId, phone);
   const customerId = input.customerId ?? (await findOrCreateCustomer(tx, dealershipId, { phone })).id;
 
   const [conversation] = await tx
@@ -45,9 +50,11 @@ export async function findOrCreatePhoneConversation(
     .for('no key update');
   if (!conversation)
     return insertConversation(tx, { dealershipId, customerId, phone, channel, lastActivityAt: now });
-  return conversation.customerId === customerId
-    ? conversation
-    : updateConversation(tx, conversation, { customerId });
+  if (conversation.customerId === customerId) return conversation;
+
+  const movedConversation = await updateConversation(tx, conversation, { customerId });
+  await reindexCustomers(tx, [customerId]);
+  return movedConversation;
 }
 
 /** Opens a text thread for "New message". The inbox lists it once it has a message. */

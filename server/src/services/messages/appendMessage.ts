@@ -6,10 +6,11 @@ import type { ConversationRow } from '../../db/schema/conversations.ts';
 import { messages, type MessageRow } from '../../db/schema/messages.ts';
 import type { SystemEntry } from '../../schemas/messages.ts';
 import { updateConversation, type ConversationUpdate } from '../conversations/conversationRecords.ts';
+import { enqueueDelivery } from '../delivery/enqueueDelivery.ts';
 import { appendEvent } from '../events/eventLog.ts';
-import { enqueueJob } from '../jobQueue.ts';
 import { attachMedia } from '../media/mediaFiles.ts';
-import { maskSensitiveNumbers } from './maskSensitiveNumbers.ts';
+import { indexConversationText } from '../search/searchIndex.ts';
+import { sanitizeText } from './sanitizeText.ts';
 
 export type NewMessage = Omit<
   typeof messages.$inferInsert,
@@ -42,7 +43,7 @@ export async function appendMessage(
       dealershipId: conversation.dealershipId,
       conversationId: conversation.id,
       sequence: sql`(select message_count + 1 from conversations where id = ${conversation.id})`,
-      body: sanitizeBody(values.body),
+      body: sanitizeText(values.body),
     })
     .returning()
     .then(getOnlyRow);
@@ -59,6 +60,7 @@ export async function appendMessage(
     ...conversationUpdate,
   });
 
+  if (message.kind !== 'system') await indexConversationText(tx, conversation.id, message.body);
   if (message.sendState === 'queued') await enqueueDelivery(tx, message);
   return message;
 }
@@ -88,20 +90,12 @@ export async function updateMessage(
 ): Promise<MessageRow> {
   const message = await tx
     .update(messages)
-    .set({ ...update, body: update.body && sanitizeBody(update.body), version: NEXT_VERSION })
+    .set({ ...update, body: update.body && sanitizeText(update.body), version: NEXT_VERSION })
     .where(eq(messages.id, messageId))
     .returning()
     .then(getOnlyRow);
   await appendEvent(tx, message.dealershipId, 'message.updated', message.id);
   await updateConversation(tx, conversation, conversationUpdate);
+  if (update.body) await indexConversationText(tx, conversation.id, message.body);
   return message;
-}
-
-export async function enqueueDelivery(tx: Transaction, message: MessageRow): Promise<void> {
-  await enqueueJob(tx, 'deliverMessage', { messageId: message.id, conversationId: message.conversationId });
-}
-
-function sanitizeBody(body: string): string {
-  // PostgreSQL text cannot hold U+0000.
-  return maskSensitiveNumbers(body.replaceAll('\0', ''));
 }

@@ -112,7 +112,7 @@ function serializeMessage(
   related: { authorName: string | null; files: MediaRow[]; call: Call | null },
 ): Message {
   const [photos, attachments] = partition(related.files.map(serializeMedia), isPhoto);
-  const { dealershipId, createdAt, ...columns } = message;
+  const { dealershipId, isConsentReply, createdAt, ...columns } = message;
   return {
     ...columns,
     createdAt: createdAt.toISOString(),

@@ -6,8 +6,9 @@ import { NotFoundError } from '../../errors.ts';
 import type { Message, MessageInput } from '../../schemas/messages.ts';
 import type { Actor, ServiceContext } from '../context.ts';
 import { lockConversation, type ConversationUpdate } from '../conversations/conversationRecords.ts';
+import { enqueueDelivery } from '../delivery/enqueueDelivery.ts';
 import { consumeRateLimit, type RateLimit } from '../rateLimits.ts';
-import { appendMessage, enqueueDelivery, updateMessage } from './appendMessage.ts';
+import { appendMessage, updateMessage } from './appendMessage.ts';
 import { getMessage } from './loadMessages.ts';
 import { validateReply } from './validateReply.ts';
 
