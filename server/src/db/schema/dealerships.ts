@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import type { BusinessHours, Holiday } from '../../schemas/dealership.ts';
+import type { AiQuestion, BusinessHours, Holiday } from '../../schemas/dealership.ts';
 import { matchesE164, recordColumns, versionedRecordColumns } from '../columns.ts';
 
 export const dealerships = pgTable(
@@ -19,6 +19,8 @@ export const dealerships = pgTable(
     overflowRingSec: integer().notNull().default(20),
     aiEnabled: boolean().notNull().default(true),
     aiGreeting: text().notNull().default(''),
+    aiGreetingTranslations: jsonb().$type<Record<string, string>>().notNull().default({}),
+    aiQuestions: jsonb().$type<AiQuestion[]>().notNull().default([]),
     aiLanguages: text().array().notNull().default(['en', 'es', 'fr']),
     slotCapacity: integer().notNull().default(2),
   },

@@ -1,5 +1,6 @@
 import { Temporal } from 'temporal-polyfill';
 import type { DealershipRow } from '../../db/schema/dealerships.ts';
+import type { BusinessHours } from '../../schemas/dealership.ts';
 
 export type Schedule = Pick<DealershipRow, 'timezone' | 'businessHours' | 'holidays'>;
 
@@ -19,11 +20,16 @@ export function toInstant(date: Temporal.PlainDate, time: string, timezone: stri
 }
 
 /** Returns the opening hours of a local date, or null on a closed weekday or a holiday. */
-export function getOpeningInterval(schedule: Schedule, date: Temporal.PlainDate): Interval | null {
+export function getOpeningHours(schedule: Schedule, date: Temporal.PlainDate): BusinessHours | null {
   // Temporal numbers Sunday 7, the API 0.
   const hours = schedule.businessHours.find(({ weekday }) => weekday === date.dayOfWeek % 7);
   const isHoliday = schedule.holidays.some((holiday) => holiday.date === date.toString());
-  if (!hours || isHoliday) return null;
+  return hours && !isHoliday ? hours : null;
+}
+
+export function getOpeningInterval(schedule: Schedule, date: Temporal.PlainDate): Interval | null {
+  const hours = getOpeningHours(schedule, date);
+  if (!hours) return null;
 
   return {
     start: toInstant(date, hours.open, schedule.timezone),
