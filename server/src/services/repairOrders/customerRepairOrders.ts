@@ -1,0 +1,64 @@
+import { and, desc, eq, isNull, or } from 'drizzle-orm';
+import type { Queryable, Transaction } from '../../db/database.ts';
+import { acquireAdvisoryLock } from '../../db/queries.ts';
+import { deletedRepairOrders, repairOrders } from '../../db/schema/repairOrders.ts';
+import type { VehicleRow } from '../../db/schema/vehicles.ts';
+import type { RepairOrder } from '../../schemas/repairOrders.ts';
+import { isReadyStatus } from './sourceStatus.ts';
+
+/** Returns a customer's whole history, newest first. */
+export async function listRepairOrders(
+  db: Queryable,
+  dealershipId: string,
+  customerId: string,
+): Promise<RepairOrder[]> {
+  const orders = await db
+    .select()
+    .from(repairOrders)
+    .where(and(eq(repairOrders.dealershipId, dealershipId), eq(repairOrders.customerId, customerId)))
+    .orderBy(desc(repairOrders.openedAt), desc(repairOrders.roNumber));
+  return orders.map((order) => ({
+    ...order,
+    customerId,
+    promisedAt: order.promisedAt?.toISOString() ?? null,
+    isReady: isReadyStatus(order.sourceStatus),
+  }));
+}
+
+/** Serializes imports with changes to who owns what. Acquire it before any customer or conversation lock. */
+export async function lockRepairOrders(tx: Transaction, dealershipId: string): Promise<void> {
+  await acquireAdvisoryLock(tx, `repair-orders:${dealershipId}`);
+}
+
+/** Gives `vehicle` the orders with its VIN that have no vehicle and belong to no other customer. */
+export async function attachRepairOrders(
+  tx: Transaction,
+  vehicle: Pick<VehicleRow, 'id' | 'dealershipId' | 'customerId' | 'vin'>,
+): Promise<void> {
+  if (!vehicle.vin) return;
+  await tx
+    .update(repairOrders)
+    .set({ customerId: vehicle.customerId, vehicleId: vehicle.id })
+    .where(
+      and(
+        eq(repairOrders.dealershipId, vehicle.dealershipId),
+        eq(repairOrders.vin, vehicle.vin),
+        isNull(repairOrders.vehicleId),
+        or(isNull(repairOrders.customerId), eq(repairOrders.customerId, vehicle.customerId)),
+      ),
+    );
+}
+
+/** Deletes a customer's orders and keeps only their numbers, so that importing them again restores nothing. */
+export async function deleteRepairOrders(
+  tx: Transaction,
+  dealershipId: string,
+  customerId: string,
+): Promise<void> {
+  const deletedOrders = await tx
+    .delete(repairOrders)
+    .where(and(eq(repairOrders.dealershipId, dealershipId), eq(repairOrders.customerId, customerId)))
+    .returning({ dealershipId: repairOrders.dealershipId, numberKey: repairOrders.numberKey });
+  if (deletedOrders.length > 0)
+    await tx.insert(deletedRepairOrders).values(deletedOrders).onConflictDoNothing();
+}
