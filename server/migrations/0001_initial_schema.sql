@@ -22,6 +22,9 @@ CREATE TABLE "appointments" (
 	"status" "appointment_status" DEFAULT 'booked' NOT NULL,
 	"booked_by" "appointment_booker" NOT NULL,
 	"notes" text DEFAULT '' NOT NULL,
+	"call_id" uuid,
+	"notified_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"notification_message_id" uuid,
 	CONSTRAINT "appointments_interval" CHECK ("appointments"."end" > "appointments"."start"),
 	CONSTRAINT "appointments_notes_length" CHECK (char_length("appointments"."notes") <= 1000)
 );
@@ -209,6 +212,22 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "deleted_repair_orders" (
+	"dealership_id" uuid NOT NULL,
+	"number_key" text NOT NULL,
+	CONSTRAINT "deleted_repair_orders_number_key_dealership_id_pk" PRIMARY KEY("number_key","dealership_id")
+);
+--> statement-breakpoint
+CREATE TABLE "repair_order_imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"dealership_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"order_count" integer NOT NULL,
+	"rejected_count" integer NOT NULL,
+	"failure_message" text
+);
+--> statement-breakpoint
 CREATE TABLE "repair_orders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -216,13 +235,18 @@ CREATE TABLE "repair_orders" (
 	"customer_id" uuid,
 	"vehicle_id" uuid,
 	"ro_number" text NOT NULL,
+	"number_key" text GENERATED ALWAYS AS (ltrim(upper(ro_number), '0')) STORED NOT NULL,
 	"vin" text,
 	"opened_at" date NOT NULL,
 	"closed_at" date,
+	"promised_at" timestamp (3) with time zone,
 	"status" "repair_order_status" NOT NULL,
+	"source_status" text,
 	"lines" jsonb NOT NULL,
 	"total_cents" integer NOT NULL,
-	"source" text NOT NULL
+	"source" text NOT NULL,
+	"owner_hash" text,
+	"imported_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "saved_replies" (
@@ -277,6 +301,7 @@ CREATE TABLE "text_consents" (
 	"dealership_id" uuid NOT NULL,
 	"phone" text NOT NULL,
 	"is_opted_out" boolean DEFAULT false NOT NULL,
+	"disclosure_message_id" uuid,
 	CONSTRAINT "text_consents_dealership_id_phone_pk" PRIMARY KEY("dealership_id","phone"),
 	CONSTRAINT "text_consents_phone_e164" CHECK ("text_consents"."phone" ~ '^[+][1-9][0-9]{6,14}$')
 );
@@ -313,6 +338,8 @@ ALTER TABLE "appointments" ADD CONSTRAINT "appointments_dealership_id_dealership
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_service_type_id_service_types_id_fk" FOREIGN KEY ("service_type_id") REFERENCES "public"."service_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_notification_message_id_messages_id_fk" FOREIGN KEY ("notification_message_id") REFERENCES "public"."messages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -335,6 +362,8 @@ ALTER TABLE "media" ADD CONSTRAINT "media_message_id_messages_id_fk" FOREIGN KEY
 ALTER TABLE "messages" ADD CONSTRAINT "messages_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_staff_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_repair_orders" ADD CONSTRAINT "deleted_repair_orders_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "repair_order_imports" ADD CONSTRAINT "repair_order_imports_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repair_orders" ADD CONSTRAINT "repair_orders_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repair_orders" ADD CONSTRAINT "repair_orders_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "repair_orders" ADD CONSTRAINT "repair_orders_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -346,6 +375,7 @@ ALTER TABLE "customer_search" ADD CONSTRAINT "customer_search_dealership_id_deal
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_staff_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."staff_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_users" ADD CONSTRAINT "staff_users_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "text_consents" ADD CONSTRAINT "text_consents_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "text_consents" ADD CONSTRAINT "text_consents_disclosure_message_id_messages_id_fk" FOREIGN KEY ("disclosure_message_id") REFERENCES "public"."messages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_origins" ADD CONSTRAINT "chat_origins_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -353,6 +383,10 @@ ALTER TABLE "chat_visitors" ADD CONSTRAINT "chat_visitors_dealership_id_dealersh
 ALTER TABLE "chat_visitors" ADD CONSTRAINT "chat_visitors_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "appointments_start" ON "appointments" USING btree ("dealership_id","start");--> statement-breakpoint
 CREATE INDEX "appointments_customer" ON "appointments" USING btree ("customer_id","start");--> statement-breakpoint
+CREATE INDEX "appointments_created" ON "appointments" USING btree ("dealership_id","booked_by","created_at");--> statement-breakpoint
+CREATE INDEX "appointments_vehicle" ON "appointments" USING btree ("vehicle_id");--> statement-breakpoint
+CREATE INDEX "appointments_call" ON "appointments" USING btree ("call_id");--> statement-breakpoint
+CREATE INDEX "appointments_notification" ON "appointments" USING btree ("notification_message_id");--> statement-breakpoint
 CREATE INDEX "calls_started" ON "calls" USING btree ("dealership_id","started_at");--> statement-breakpoint
 CREATE INDEX "calls_conversation" ON "calls" USING btree ("conversation_id");--> statement-breakpoint
 CREATE INDEX "carrier_messages_message" ON "carrier_messages" USING btree ("message_id");--> statement-breakpoint
@@ -373,9 +407,11 @@ CREATE INDEX "events_created" ON "events" USING btree ("created_at");--> stateme
 CREATE INDEX "media_message" ON "media" USING btree ("message_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sequence" ON "messages" USING btree ("conversation_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_id" ON "messages" USING btree ("conversation_id","client_message_id") WHERE "messages"."client_message_id" is not null;--> statement-breakpoint
-CREATE UNIQUE INDEX "repair_orders_number" ON "repair_orders" USING btree ("dealership_id","ro_number");--> statement-breakpoint
+CREATE INDEX "repair_order_imports_dealership" ON "repair_order_imports" USING btree ("dealership_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "repair_orders_number" ON "repair_orders" USING btree ("number_key","dealership_id");--> statement-breakpoint
 CREATE INDEX "repair_orders_customer" ON "repair_orders" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "repair_orders_vehicle" ON "repair_orders" USING btree ("vehicle_id");--> statement-breakpoint
+CREATE INDEX "repair_orders_unattached_vin" ON "repair_orders" USING btree ("vin") WHERE "repair_orders"."vehicle_id" is null;--> statement-breakpoint
 CREATE INDEX "saved_replies_dealership" ON "saved_replies" USING btree ("dealership_id");--> statement-breakpoint
 CREATE INDEX "conversation_search_terms" ON "conversation_search" USING gin ("dealership_id","terms") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "customer_search_dealership" ON "customer_search" USING btree ("dealership_id");--> statement-breakpoint
