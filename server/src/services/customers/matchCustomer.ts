@@ -4,6 +4,7 @@ import { acquireAdvisoryLock, getOnlyRow } from '../../db/queries.ts';
 import { conversations } from '../../db/schema/conversations.ts';
 import { customers, type CustomerRow } from '../../db/schema/customers.ts';
 import { repairOrders } from '../../db/schema/repairOrders.ts';
+import { reindexCustomers } from '../search/searchIndex.ts';
 
 /** An E.164 number or a lowercase email address. */
 export type Contact = { phone: string } | { email: string };
@@ -61,5 +62,7 @@ export async function insertCustomer(
   tx: Transaction,
   values: typeof customers.$inferInsert,
 ): Promise<CustomerRow> {
-  return tx.insert(customers).values(values).returning().then(getOnlyRow);
+  const customer = await tx.insert(customers).values(values).returning().then(getOnlyRow);
+  await reindexCustomers(tx, [customer.id]);
+  return customer;
 }

@@ -1,0 +1,48 @@
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import type { Queryable, Transaction } from '../../db/database.ts';
+import { customers, type CustomerRow } from '../../db/schema/customers.ts';
+import { NotFoundError } from '../../errors.ts';
+import { publishCustomerConversations } from '../conversations/conversationRecords.ts';
+import { appendEvent } from '../events/eventLog.ts';
+import { reindexCustomers } from '../search/searchIndex.ts';
+
+export async function getCustomerRow(
+  db: Queryable,
+  dealershipId: string,
+  customerId: string,
+): Promise<CustomerRow> {
+  const [customer] = await db.select().from(customers).where(matchesCustomer(dealershipId, customerId));
+  if (!customer) throw new NotFoundError('Customer');
+  return customer;
+}
+
+/** Every change to a customer or their vehicles takes this lock, so that none outlives a deletion. */
+export async function lockCustomer(
+  tx: Transaction,
+  dealershipId: string,
+  customerId: string,
+): Promise<CustomerRow> {
+  const [customer] = await tx
+    .select()
+    .from(customers)
+    .where(matchesCustomer(dealershipId, customerId))
+    .for('no key update');
+  if (!customer) throw new NotFoundError('Customer');
+  return customer;
+}
+
+/** Brings search and connected clients up to date after a change to a customer or their vehicles. */
+export async function publishCustomerChange(tx: Transaction, customer: CustomerRow): Promise<void> {
+  await appendEvent(tx, customer.dealershipId, 'customer.updated', customer.id);
+  await publishCustomerConversations(tx, customer.dealershipId, [customer.id]);
+  await reindexCustomers(tx, [customer.id]);
+}
+
+/** A deleted customer keeps an empty row for their conversations to reference, and is not found. */
+function matchesCustomer(dealershipId: string, customerId: string): SQL | undefined {
+  return and(
+    eq(customers.id, customerId),
+    eq(customers.dealershipId, dealershipId),
+    isNull(customers.anonymizedAt),
+  );
+}
