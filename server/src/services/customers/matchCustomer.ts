@@ -40,17 +40,20 @@ export async function findCustomersByContact(
     );
 }
 
+/** Contacts are not unique, so no constraint stops concurrent first messages from creating two customers. */
+export async function lockContact(tx: Transaction, dealershipId: string, contact: Contact): Promise<void> {
+  await acquireAdvisoryLock(
+    tx,
+    `contact:${dealershipId}:${'phone' in contact ? contact.phone : contact.email}`,
+  );
+}
+
 export async function findOrCreateCustomer(
   tx: Transaction,
   dealershipId: string,
   contact: Contact,
 ): Promise<CustomerRow> {
-  // Contacts are not unique, so no constraint stops concurrent first messages from creating two customers.
-  await acquireAdvisoryLock(
-    tx,
-    `contact:${dealershipId}:${'phone' in contact ? contact.phone : contact.email}`,
-  );
-
+  await lockContact(tx, dealershipId, contact);
   const [customer] = await findCustomersByContact(tx, dealershipId, contact);
   if (customer) return customer;
 
