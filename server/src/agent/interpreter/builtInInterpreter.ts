@@ -1,5 +1,6 @@
-import { extractCommands, hasCommand } from './commands.ts';
+import { hasCommand } from '../commands.ts';
 import { isCompleteAnswer } from './completeness.ts';
+import { extractCommands } from './extractCommands.ts';
 import { detectLanguage, hasLanguageEvidence, listLikelyReadings } from './languageDetection.ts';
 import { BUILT_IN_LANGUAGES } from './phrasebooks.ts';
 import type { Interpretation, Interpreter, InterpreterContext } from './types.ts';
@@ -10,7 +11,7 @@ export const MAX_UTTERANCE_LENGTH = 1000;
 /** Interprets an utterance with the phrasebooks alone. */
 export function interpretUtterance(rawText: string, context: InterpreterContext): Interpretation {
   const text = rawText.slice(0, MAX_UTTERANCE_LENGTH).normalize('NFC').trim();
-  const results = listLikelyReadings(text, context.language).map((utterance) => ({
+  const results = listLikelyReadings(text, context).map((utterance) => ({
     utterance,
     ...extractCommands(utterance, context),
   }));
@@ -18,8 +19,7 @@ export function interpretUtterance(rawText: string, context: InterpreterContext)
     best.commands.length === 0 && !best.isHedged && result.commands.length > 0 ? result : best,
   );
 
-  const isDetectable = hasLanguageEvidence(text, commands) && !hasCommand(commands, 'selectCustomer');
-  const language = isDetectable ? detectLanguage(utterance) : null;
+  const language = hasLanguageEvidence(text, commands) ? detectLanguage(utterance) : null;
   // Words that another language shares with a built-in one give unreliable commands, but danger is never dropped.
   if (language && !BUILT_IN_LANGUAGES.includes(language) && !hasCommand(commands, 'reportDanger')) {
     return { commands: [], language, isUnsure: true, isComplete: false };

@@ -1,4 +1,4 @@
-import { extractName } from './extractors/name.ts';
+import { createNameCommand, findName } from './extractors/name.ts';
 import { findPhoneNumber } from './extractors/phone.ts';
 import { extractSchedule } from './extractors/schedule.ts';
 import { extractService } from './extractors/service.ts';
@@ -7,7 +7,7 @@ import { chooseVehicle } from './extractors/vehicleChoice.ts';
 import { maskSpan } from './patterns.ts';
 import type { Requests } from './requests.ts';
 import type { Command, InterpreterContext } from './types.ts';
-import type { Utterance } from './utterance.ts';
+import { normalizeName, type Utterance } from './utterance.ts';
 
 /**
  * Extracts the details of a booking. Each detail is removed before the next is read, so that "Mercedes Domingo" is
@@ -22,11 +22,11 @@ export function extractDetails(
   const commands: (Command | null)[] = [];
 
   const isNameExpected = context.expectedAnswer === 'name' && requests.commands.length === 0;
-  const name = extractName(utterance, context.customers, isNameExpected);
+  const name = findName(utterance, isNameExpected);
   if (name) {
-    commands.push(name.command);
-    utterance.text = utterance.text.replace(name.words.join(' '), '_');
-    utterance.numericText = utterance.numericText.replace(name.words.join(' '), '_');
+    commands.push(createNameCommand(name, context.customers));
+    utterance.text = utterance.text.replace(normalizeName(name), '_');
+    utterance.numericText = utterance.numericText.replace(normalizeName(name), '_');
   }
 
   const phoneNumber = findPhoneNumber(utterance.numericText, context.expectedAnswer === 'phone');

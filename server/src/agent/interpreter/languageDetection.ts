@@ -1,8 +1,9 @@
 import { eld } from 'eld/small';
+import { hasCommand } from '../commands.ts';
 import { splitWords } from './patterns.ts';
 import type { Phrasebook } from './phrasebook.ts';
 import { BUILT_IN_LANGUAGES, PHRASEBOOKS } from './phrasebooks.ts';
-import type { Command } from './types.ts';
+import type { Command, InterpreterContext } from './types.ts';
 import { createUtterance, normalizeName, type Utterance } from './utterance.ts';
 
 /** Shorter utterances, such as "OK" or "no", belong to several languages. */
@@ -26,18 +27,35 @@ function countKnownWords({ text, phrasebook }: Utterance): number {
   return splitWords(text).filter((word) => word.length > 1 && isKnownWord(word, phrasebook)).length;
 }
 
-/** Reads `text` in the built-in languages that know most of its words. `currentLanguage` leads among equals. */
-export function listLikelyReadings(text: string, currentLanguage: string): Utterance[] {
-  const readings = PHRASEBOOKS.map((phrasebook) => createUtterance(text, phrasebook));
-  const maxCount = Math.max(...readings.map(countKnownWords));
-  const isCurrent = ({ phrasebook }: Utterance): number => Number(phrasebook.language === currentLanguage);
+function hasNameIntroduction(text: string): boolean {
+  const words = normalizeName(text);
+  return PHRASEBOOKS.some(({ identity }) =>
+    [identity.nameIntroduction, identity.weakNameIntroduction, identity.nameAnswerPrefix].some((pattern) =>
+      pattern.test(words),
+    ),
+  );
+}
+
+/** Reads `text` in the built-in languages that know most of its words. The current language leads among equals. */
+export function listLikelyReadings(text: string, context: InterpreterContext): Utterance[] {
+  const readings = PHRASEBOOKS.map((phrasebook) => {
+    const utterance = createUtterance(text, phrasebook);
+    const isCurrent = phrasebook.language === context.language;
+    // One foreign-looking word in a name, as in "Al Green", is no reason to read it in another language.
+    const nameAllowance =
+      isCurrent && context.expectedAnswer === 'name' && !hasNameIntroduction(text) ? 1 : 0;
+    return { utterance, isCurrent, score: countKnownWords(utterance) + nameAllowance };
+  });
+  const maxScore = Math.max(...readings.map(({ score }) => score));
   return readings
-    .filter((reading) => countKnownWords(reading) === maxCount)
-    .sort((a, b) => isCurrent(b) - isCurrent(a));
+    .filter(({ score }) => score === maxScore)
+    .sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent))
+    .map(({ utterance }) => utterance);
 }
 
 /** Tests for enough words to tell a language, not counting numbers, letters and the names in `commands`. */
 export function hasLanguageEvidence(text: string, commands: Command[]): boolean {
+  if (hasCommand(commands, 'selectCustomer')) return false;
   const names = commands.flatMap((command) => {
     if (command.type === 'setName') return [command.name];
     return command.type === 'setVehicle' ? [command.make, command.model] : [];

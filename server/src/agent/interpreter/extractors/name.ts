@@ -49,6 +49,19 @@ function findBareName(text: string, phrasebook: Phrasebook): string[] | undefine
     .find((words) => words.length > 0);
 }
 
+/** Accepts a stop word in a two-word answer that is capitalized as a name: "An Nguyen", "Thanh Do". */
+function findCapitalizedName({ text, original, phrasebook }: Utterance): string[] | undefined {
+  const words = splitWords(text);
+  const { answers, intents } = phrasebook;
+  const hasInterjection = [answers.yes, answers.no, intents.patterns.greeting].some((pattern) =>
+    pattern.test(text),
+  );
+  const isCapitalized = /^\p{Lu}\p{Ll}+ \p{Lu}\p{Ll}+\.?$/u.test(original);
+  return isCapitalized && !hasInterjection && words.some((word) => isNameWord(word, phrasebook))
+    ? words
+    : undefined;
+}
+
 /** Tests whether `words` are wholly an answer to something else, such as "tomorrow" or "oil change". */
 function isOtherAnswer(words: string[], phrasebook: Phrasebook): boolean {
   const { answers, dates, times, topics } = phrasebook;
@@ -66,7 +79,8 @@ function isOtherAnswer(words: string[], phrasebook: Phrasebook): boolean {
   return matches.length > 0 && getContentWords(scanner.remainder, phrasebook).length === 0;
 }
 
-function findNameWords({ text, original, phrasebook }: Utterance, isNameExpected: boolean): string[] {
+function findNameWords(utterance: Utterance, isNameExpected: boolean): string[] {
+  const { text, original, phrasebook } = utterance;
   const { nameRewrites, nameIntroduction, weakNameIntroduction } = phrasebook.identity;
   const nameText = applySpelling(applyRewrites(text, nameRewrites), phrasebook.vocabulary.stopWords);
 
@@ -79,6 +93,7 @@ function findNameWords({ text, original, phrasebook }: Utterance, isNameExpected
     ? [
         ...weakNames,
         ...findIntroducedNames(nameText, phrasebook.identity.nameAnswerPrefix, phrasebook),
+        findCapitalizedName({ ...utterance, text: nameText }),
         findBareName(nameText, phrasebook),
       ]
     : weakNames.filter((words) => /^\p{Lu}\p{Ll}/u.test(restoreSpelling(words, original) ?? ''));
@@ -113,19 +128,14 @@ function findCustomerId(words: string[], customers: InterpreterContext['customer
   return null;
 }
 
-/** Extracts the caller's name. Without `isNameExpected`, it needs an introduction such as "my name is". */
-export function extractName(
-  utterance: Utterance,
-  customers: InterpreterContext['customers'],
-  isNameExpected: boolean,
-): { command: Command; words: string[] } | null {
+/** Selects the one of `customers` whom `name` identifies, or else passes the name on. */
+export function createNameCommand(name: string, customers: InterpreterContext['customers']): Command {
+  const customerId = findCustomerId(splitWords(normalizeName(name)), customers);
+  return customerId ? { type: 'selectCustomer', customerId } : { type: 'setName', name };
+}
+
+/** Finds the caller's name. Without `isNameExpected`, it needs an introduction such as "my name is". */
+export function findName(utterance: Utterance, isNameExpected: boolean): string | null {
   const words = findNameWords(utterance, isNameExpected);
-  if (words.join('').length < 2) return null;
-  const customerId = findCustomerId(words, customers);
-  return {
-    command: customerId
-      ? { type: 'selectCustomer', customerId }
-      : { type: 'setName', name: formatName(words, utterance.original) },
-    words,
-  };
+  return words.join('').length >= 2 ? formatName(words, utterance.original) : null;
 }

@@ -84,8 +84,9 @@ export const vocabulary: Vocabulary = {
     'a couple( of)?': '2',
     'a few(?= days| weeks)': '3',
     '(12 )?noon|12 midday': '12 pm',
-    // "One" as a pronoun is not one o'clock.
-    '(that|this|the|which|either|any|last|other|another|middle|later|earlier|earliest|latest|#[0-9]+|[0-9:]+|oclock|am|pm|(?<=the )[a-z]+|need|want|book|schedule|have|get) 1(?! (oclock|pm|[0-5][0-9])( |$))':
+    // "One" as a pronoun is no hour or minute: "that one", "the ten thirty one".
+    'the ([0-9]+) 31': 'the $1 30 option',
+    '(that|this|the|which|either|any|last|other|another|middle|later|earlier|earliest|latest|#[0-9]+|oclock|am|pm|(?<=the )[a-z0-9:]+|need|want|book|schedule|have|get) 1(?! (oclock|pm|[0-5][0-9])( |$))':
       '$1 option',
     '(between|(?<!(move|change|switch|reschedule|push) .*)from) ([0-9:]+( [0-5][0-9])?( [ap]m| oclock)?) (and|to)(?= [0-9])':
       'after $3 until',

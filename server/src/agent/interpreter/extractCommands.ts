@@ -1,3 +1,4 @@
+import { hasCommand } from '../commands.ts';
 import { extractDetails } from './details.ts';
 import { type Answer, classifyAnswer, classifyBareAnswer } from './extractors/answer.ts';
 import { extractFeatures } from './extractors/features.ts';
@@ -22,10 +23,6 @@ const FIELD_INTENTS = [
   ['service', 'changeService'],
   ['schedule', 'changeSchedule'],
 ] as const;
-
-export function hasCommand(commands: Command[], ...types: Command['type'][]): boolean {
-  return commands.some(({ type }) => types.includes(type));
-}
 
 /** Tests whether `commands` alter the slot, service or vehicle that the agent has just offered or read back. */
 export function changesOffer(commands: Command[], context: InterpreterContext): boolean {
