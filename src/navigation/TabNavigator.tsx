@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSessionStore } from '../hooks/useSession';
 import { AccountScreen } from '../screens/AccountScreen';
 import { AppointmentsScreen } from '../screens/AppointmentsScreen';
 import { InboxScreen } from '../screens/InboxScreen';
@@ -12,13 +13,18 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
+  const unreadCount = useSessionStore('inboxCounts', (state) => state.counts.unread);
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
       <Tab.Screen
         name="Inbox"
         component={InboxScreen}
-        options={{ title: t('tabs.inbox'), tabBarIcon: createTabIcon('inbox', 'inbox-outline') }}
+        options={{
+          title: t('tabs.inbox'),
+          tabBarBadge: unreadCount,
+          tabBarIcon: createTabIcon('inbox', 'inbox-outline'),
+        }}
       />
       <Tab.Screen
         name="Appointments"

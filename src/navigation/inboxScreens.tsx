@@ -1,7 +1,10 @@
+import type { InboxFilters } from '../api/inbox';
+import { NewMessageScreen } from '../screens/NewMessageScreen';
 import { Stack } from './stack';
 
-export type InboxTabParams = undefined;
+/** `filters` replaces the inbox's current search and filters. */
+export type InboxTabParams = { filters?: Partial<InboxFilters> } | undefined;
 
-export type InboxParamList = Record<never, never>;
+export type InboxParamList = { NewMessage: undefined };
 
-export const inboxScreens = <Stack.Group>{null}</Stack.Group>;
+export const inboxScreens = <Stack.Screen name="NewMessage" component={NewMessageScreen} />;

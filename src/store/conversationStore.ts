@@ -52,7 +52,11 @@ function indexConversations(conversations: Conversation[]): ConversationsById {
   return Object.fromEntries(conversations.map((conversation) => [conversation.id, conversation]));
 }
 
-export function createConversationStore({ http, cache }: StoreContext): StoreApi<ConversationState> {
+export function createConversationStore({
+  http,
+  cache,
+  getStores,
+}: StoreContext): StoreApi<ConversationState> {
   const snapshot = cache.read('conversations', zSnapshot);
 
   const store = createStore<ConversationState>((set, get) => {
@@ -70,6 +74,12 @@ export function createConversationStore({ http, cache }: StoreContext): StoreApi
       return conversation;
     }
 
+    /** The counts follow events, which do not arrive while the socket is down. */
+    function storeChange(conversation: Conversation): Conversation {
+      void getStores().inboxCounts.getState().reloadCounts();
+      return storeResponse(conversation);
+    }
+
     return {
       conversationsById: indexConversations(snapshot?.conversations ?? []),
       openedIds: snapshot?.openedIds ?? [],
@@ -79,9 +89,9 @@ export function createConversationStore({ http, cache }: StoreContext): StoreApi
         return getConversation(http, id).then(storeResponse);
       },
       startConversation: (recipient) => postConversation(http, recipient).then(storeResponse),
-      updateConversation: (id, changes) => patchConversation(http, id, changes).then(storeResponse),
-      markConversationRead: (id, sequence) => postConversationRead(http, id, sequence).then(storeResponse),
-      markConversationUnread: (id) => postConversationUnread(http, id).then(storeResponse),
+      updateConversation: (id, changes) => patchConversation(http, id, changes).then(storeChange),
+      markConversationRead: (id, sequence) => postConversationRead(http, id, sequence).then(storeChange),
+      markConversationUnread: (id) => postConversationUnread(http, id).then(storeChange),
       applyEvent(event) {
         if ('conversation' in event) upsertConversations([event.conversation]);
       },

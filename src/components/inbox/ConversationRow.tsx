@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import type { Conversation, SearchMatch } from '../../api/generated';
+import { useSession, useSessionStore } from '../../hooks/useSession';
+import { sizes, spacing, type ColorName } from '../../theme';
+import { formatConversationTitle, getFirstName } from '../../utils/names';
+import { Avatar, CountBadge, PressableScale, Tag, Text } from '../ui';
+import { CHANNEL_BADGES } from './channelBadges';
+import { HighlightedText } from './HighlightedText';
+import { MatchLine } from './MatchLine';
+import { formatActivityTime, formatPreview, getRowTags } from './rowContent';
+
+interface Props extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  conversation: Conversation;
+  match: SearchMatch | null;
+  onPress: () => void;
+}
+
+export const ROW_TEXT_INSET = spacing.row + sizes.avatar + spacing.md;
+
+/** "You", a colleague's first name, or undefined without a `userId`. */
+function useShortStaffName(userId: string | null | undefined): string | undefined {
+  const { t } = useTranslation();
+  const session = useSession();
+  const name = useSessionStore('staff', (state) => state.staffMembers.find(({ id }) => id === userId)?.name);
+  return userId === session.userId ? t('you') : name && getFirstName(name);
+}
+
+function getPreviewColor({ lastMessage, unreadCount }: Conversation): ColorName {
+  if (lastMessage?.hasFailed || lastMessage?.isMissedCall) return 'danger';
+  return unreadCount > 0 ? 'text' : 'textMuted';
+}
+
+export function ConversationRow({ conversation, match, ...pressableProps }: Props): ReactElement {
+  const { t } = useTranslation('inbox');
+  const { channel, customer, lastMessage, unreadCount } = conversation;
+  const assigneeName = useShortStaffName(conversation.assigneeId);
+  const authorName = useShortStaffName(lastMessage?.authorId);
+
+  const isUnread = unreadCount > 0;
+  const isNameMatch = match?.field === 'name' || match?.field === 'similarName';
+  const title = formatConversationTitle(conversation);
+  const time = formatActivityTime(conversation.lastActivityAt);
+  const preview = lastMessage ? formatPreview(lastMessage, authorName) : '';
+  const tags = getRowTags(conversation, match);
+
+  const labelParts = [
+    title,
+    t(`channelNames.${channel}`),
+    isUnread && t('row.unread', { count: unreadCount }),
+    ...tags.map(({ label }) => label),
+    match && !isNameMatch ? match.excerpt : preview,
+    time,
+    assigneeName && t('row.assignee', { name: assigneeName }),
+  ];
+
+  const assignee = assigneeName ? (
+    <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.assignee}>
+      {assigneeName}
+    </Text>
+  ) : null;
+
+  return (
+    <PressableScale {...pressableProps} aria-label={labelParts.filter(Boolean).join(', ')} style={styles.row}>
+      <Avatar name={customer.name} badge={CHANNEL_BADGES[channel]} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text
+            variant="headline"
+            weight={isUnread ? 'bold' : 'medium'}
+            numberOfLines={1}
+            style={styles.flexibleText}
+          >
+            {isNameMatch ? <HighlightedText match={match} variant="headline" /> : title}
+          </Text>
+          <Text
+            variant={isUnread ? 'tag' : 'caption'}
+            color={isUnread ? 'primary' : 'textMuted'}
+            maxFontSizeMultiplier={1.3}
+          >
+            {time}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          {match && !isNameMatch ? (
+            <MatchLine match={match} />
+          ) : (
+            <Text
+              variant="small"
+              color={getPreviewColor(conversation)}
+              numberOfLines={1}
+              style={styles.flexibleText}
+            >
+              {preview}
+            </Text>
+          )}
+          {tags.length === 0 && assignee}
+          <CountBadge count={unreadCount} />
+        </View>
+        {tags.length > 0 && (
+          <View style={[styles.line, styles.tagLine]}>
+            <View style={styles.tags}>
+              {tags.map((tag) => (
+                <Tag key={tag.label} {...tag} />
+              ))}
+            </View>
+            {assignee}
+          </View>
+        )}
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.row, paddingVertical: spacing.md },
+  lines: { flex: 1, justifyContent: 'center', gap: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  flexibleText: { flex: 1 },
+  tagLine: { marginTop: 5 },
+  tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: spacing.xs },
+  assignee: { maxWidth: '30%' },
+});

@@ -1,0 +1,76 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
+import { useSession } from '../../hooks/useSession';
+import type { InboxEntry } from '../../store/inboxEntries';
+import { spacing } from '../../theme';
+import { formatIsoDate } from '../../utils/dates';
+import { CardSegment, PullToRefresh, useBottomInset } from '../ui';
+import { ROW_TEXT_INSET } from './ConversationRow';
+import { InboxListFooter } from './InboxListFooter';
+import { InboxListHeader } from './InboxListHeader';
+import { InboxPlaceholder } from './InboxPlaceholder';
+import { InboxRow } from './InboxRow';
+import { useGestureLock } from './useGestureLock';
+
+/** A scrolled list keeps its position when a row is inserted above; one at the top reveals the new row. */
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 8 };
+
+export function InboxList({ entries }: { entries: InboxEntry[] }): ReactElement {
+  const { refreshInbox, loadNextPage } = useSession().stores.inbox.getState();
+  const bottomInset = useBottomInset();
+  const currentDate = formatIsoDate(useCurrentMinute());
+  const { displayedValue: displayedEntries, setGestureActive } = useGestureLock(entries);
+  const handleSwipeChange = useCallback(
+    (isSwiping: boolean) => setGestureActive('swipe', isSwiping),
+    [setGestureActive],
+  );
+  const listRef = useRef<FlashListRef<InboxEntry>>(null);
+  useScrollToTop(listRef);
+
+  function renderEntry({ item, index }: ListRenderItemInfo<InboxEntry>): ReactElement {
+    return (
+      <CardSegment
+        isFirst={index === 0}
+        isLast={index === displayedEntries.length - 1}
+        dividerInset={ROW_TEXT_INSET}
+      >
+        <InboxRow {...item} currentDate={currentDate} onSwipeChange={handleSwipeChange} />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <View
+      style={styles.container}
+      onTouchStart={() => setGestureActive('touch', true)}
+      onTouchEnd={() => setGestureActive('touch', false)}
+      onTouchCancel={() => setGestureActive('touch', false)}
+    >
+      <FlashList
+        ref={listRef}
+        data={displayedEntries}
+        keyExtractor={(entry) => entry.conversation.id}
+        renderItem={renderEntry}
+        ListHeaderComponent={<InboxListHeader entryCount={displayedEntries.length} />}
+        ListEmptyComponent={InboxPlaceholder}
+        ListFooterComponent={InboxListFooter}
+        refreshControl={<PullToRefresh onRefresh={refreshInbox} />}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        onScrollBeginDrag={() => setGestureActive('scroll', true)}
+        onScrollEndDrag={() => setGestureActive('scroll', false)}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

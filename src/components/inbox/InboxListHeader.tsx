@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsOffline, useSessionStore } from '../../hooks/useSession';
+import { spacing } from '../../theme';
+import { Banner, SectionTitle } from '../ui';
+
+/** The notices above the first row, and the number of search results. */
+export function InboxListHeader({ entryCount }: { entryCount: number }): ReactElement {
+  const { t } = useTranslation(['inbox', 'common']);
+  const isOffline = useIsOffline();
+  const { queryText, result, error, refreshInbox } = useSessionStore('inbox', (state) => state);
+  const hasQuery = queryText.trim() !== '';
+  const hasRefreshFailed = error !== null && !isOffline && entryCount > 0;
+
+  return (
+    <View>
+      {hasRefreshFailed && (
+        <Banner
+          icon="alert-circle-outline"
+          tone="danger"
+          message={t('refreshFailed')}
+          action={{ label: t('common:retry'), onPress: () => void refreshInbox() }}
+          style={styles.notice}
+        />
+      )}
+      {hasQuery && entryCount > 0 && (
+        <SectionTitle
+          title={t(result?.nextCursor ? 'search.partialCount' : 'search.count', { count: entryCount })}
+          style={styles.count}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: 10 },
+  count: { marginTop: spacing.xs, marginBottom: spacing.sm },
+});

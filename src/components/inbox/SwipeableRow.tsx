@@ -1,0 +1,77 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, {
+  SwipeDirection,
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { usePlatform } from '../../platform';
+import { createThemedStyles, toneColors, useTheme } from '../../theme';
+import { Icon, Text } from '../ui';
+import type { RowAction } from './useRowActions';
+
+interface Props {
+  /** Revealed at the leading edge by a swipe to the right. */
+  leadingAction: RowAction;
+  trailingAction: RowAction;
+  onSwipeChange: (isSwiping: boolean) => void;
+  children: ReactNode;
+}
+
+const ACTION_WIDTH = 104;
+const TRIGGER_DISTANCE = 72;
+
+/** Triggers an action when a swipe is released past `TRIGGER_DISTANCE`, then springs back. */
+export function SwipeableRow({
+  leadingAction,
+  trailingAction,
+  onSwipeChange,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { haptics } = usePlatform();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  function triggerAction(direction: SwipeDirection): void {
+    haptics.trigger('impact');
+    swipeableRef.current?.close();
+    (direction === SwipeDirection.RIGHT ? leadingAction : trailingAction).onTrigger();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      leftThreshold={TRIGGER_DISTANCE}
+      rightThreshold={TRIGGER_DISTANCE}
+      overshootLeft={false}
+      overshootRight={false}
+      renderLeftActions={() => <ActionPanel action={leadingAction} />}
+      renderRightActions={() => <ActionPanel action={trailingAction} />}
+      onSwipeableOpenStartDrag={() => onSwipeChange(true)}
+      onSwipeableWillOpen={triggerAction}
+      onSwipeableWillClose={() => onSwipeChange(false)}
+      childrenContainerStyle={styles.foreground}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+/** Hidden from screen readers, which get the same actions from the row. */
+function ActionPanel({ action: { icon, label, tone } }: { action: RowAction }): ReactElement {
+  const styles = useStyles();
+  const backgroundColor = useTheme().colors[toneColors[tone].foreground];
+
+  return (
+    <View aria-hidden style={[styles.panel, { backgroundColor }]}>
+      <Icon name={icon} color="surface" />
+      <Text variant="tag" color="surface" align="center" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  foreground: { backgroundColor: colors.surface },
+  panel: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+}));

@@ -1,0 +1,38 @@
+import type { BusinessHours, Dealership } from '../api/generated';
+import { i18n } from '../i18n';
+import { formatClockTime, formatIsoDate, toDayjs } from './dates';
+
+const DAYS_PER_WEEK = 7;
+
+function findHours({ businessHours, holidays }: Dealership, date: string): BusinessHours[] {
+  if (holidays.some((holiday) => holiday.date === date)) return [];
+  return businessHours
+    .filter(({ weekday }) => weekday === toDayjs(date).day())
+    .sort((first, second) => first.open.localeCompare(second.open));
+}
+
+/** "18:00" gives "6 PM", and "07:30" gives "7:30 AM". */
+function formatShortTime(time: string): string {
+  return formatClockTime(time).replace(':00', '');
+}
+
+/** "Open until 6 PM", "Opens at 7:30 AM" or "Opens Mon 7:30 AM", in the dealership's time zone. */
+export function formatOpeningStatus(dealership: Dealership, nowMs: number): string {
+  const today = formatIsoDate(nowMs, dealership.timezone);
+  const timeOfDay = toDayjs(nowMs, dealership.timezone).format('HH:mm');
+
+  const remainingHours = findHours(dealership, today).find(({ close }) => timeOfDay < close);
+  if (remainingHours) {
+    return timeOfDay >= remainingHours.open
+      ? i18n.t('inbox:hours.openUntil', { time: formatShortTime(remainingHours.close) })
+      : i18n.t('inbox:hours.opensToday', { time: formatShortTime(remainingHours.open) });
+  }
+
+  for (let dayOffset = 1; dayOffset < DAYS_PER_WEEK; dayOffset++) {
+    const day = toDayjs(today).add(dayOffset, 'day');
+    const [hours] = findHours(dealership, formatIsoDate(day));
+    if (hours)
+      return i18n.t('inbox:hours.opensOn', { weekday: day.format('ddd'), time: formatShortTime(hours.open) });
+  }
+  return i18n.t('inbox:hours.closed');
+}
