@@ -2,19 +2,20 @@ import type { AgentReply, AgentResponse, AgentSession, AgentTurn } from '../../a
 import type { SpeechEngines } from '../../speech/speechEngines.ts';
 import type { AiCallRequest } from '../aiCallRunner.ts';
 import { AudioChannel } from './audioChannel.ts';
-import { TurnQueue } from './turnQueue.ts';
+import type { TurnQueue } from './turnQueue.ts';
 
 export const MAX_CALL_DURATION_MS = 10 * 60_000;
 
 /** Receives what is said, as it happens. */
 export interface DialogueRecorder {
-  recordTurn(turn: AgentTurn): void;
+  recordTurn(turn: AgentTurn, language: string): void;
   recordResponse(response: AgentResponse): void;
   /** Resolves once everything recorded so far is stored. Never rejects. */
   flush(): Promise<void>;
 }
 
 interface DialogueOptions extends Pick<AiCallRequest, 'leg' | 'ringStaff'> {
+  turns: TurnQueue;
   session: AgentSession;
   speech: SpeechEngines;
   recorder: DialogueRecorder;
@@ -25,13 +26,14 @@ export type DialogueResult = 'ended' | 'handedOver';
 /** Passes a caller's turns to an agent session, one at a time, and the replies back to the leg. */
 export class Dialogue {
   readonly #options: DialogueOptions;
-  readonly #turns = new TurnQueue();
+  readonly #turns: TurnQueue;
   /** Null on a leg that carries typed text. */
   readonly #audio: AudioChannel | null;
   #synthesisError: Error | null = null;
 
   constructor(options: DialogueOptions) {
     this.#options = options;
+    this.#turns = options.turns;
     this.#audio = options.leg.medium === 'audio' ? this.#createAudioChannel() : null;
   }
 
@@ -39,24 +41,16 @@ export class Dialogue {
   async run(): Promise<DialogueResult> {
     const { leg } = this.#options;
     const timeLimit = setTimeout(() => this.#turns.enqueue({ type: 'timeLimit' }), MAX_CALL_DURATION_MS);
-    leg.on('digit', this.#handleDigit).on('text', this.#handleText).on('ended', this.#handleEnd);
+    leg.on('ended', this.#handleEnd);
     if (leg.state === 'ended') this.#turns.close();
     try {
       return await this.#exchangeTurns();
     } finally {
       clearTimeout(timeLimit);
-      leg.off('digit', this.#handleDigit).off('text', this.#handleText).off('ended', this.#handleEnd);
+      leg.off('ended', this.#handleEnd);
       this.#audio?.close();
     }
   }
-
-  requestHandOver(): void {
-    this.#turns.enqueue({ type: 'takeover' });
-  }
-
-  readonly #handleDigit = (digit: string): void => this.#turns.enqueue({ type: 'digit', digit });
-
-  readonly #handleText = (text: string): void => this.#turns.enqueue({ type: 'text', text });
 
   readonly #handleEnd = (): void => void this.#closeTurnQueue();
 
@@ -88,8 +82,8 @@ export class Dialogue {
       if (!turn) return 'ended';
 
       this.#audio?.cancelPrompt();
-      recorder.recordTurn(turn);
       const response = await session.handleTurn(turn);
+      recorder.recordTurn(turn, response.language);
       // After a hang-up the caller's last words still count, but the reply to them is never spoken.
       if (leg.state !== 'ended') result = await this.#deliverResponse(response, turn);
     }

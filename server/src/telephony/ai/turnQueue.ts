@@ -1,10 +1,17 @@
 import type { AgentTurn } from '../../agent/agentSession.ts';
+import type { CallLeg } from '../callLeg.ts';
 
-/** Buffers the turns of a call for a single consumer, which takes them one at a time. */
+/** Buffers the turns of a call, the leg's keys and typed text among them, for a single consumer. */
 export class TurnQueue {
+  readonly #leg: CallLeg;
   readonly #turns: AgentTurn[] = [];
   #isClosed = false;
   #notifyConsumer: (() => void) | null = null;
+
+  constructor(leg: CallLeg) {
+    this.#leg = leg;
+    leg.on('digit', this.#handleDigit).on('text', this.#handleText);
+  }
 
   enqueue(turn: AgentTurn): void {
     this.#turns.push(turn);
@@ -16,6 +23,7 @@ export class TurnQueue {
   }
 
   close(): void {
+    this.#leg.off('digit', this.#handleDigit).off('text', this.#handleText);
     this.#isClosed = true;
     this.#notifyConsumer?.();
   }
@@ -27,4 +35,8 @@ export class TurnQueue {
     }
     return this.#turns.shift();
   }
+
+  readonly #handleDigit = (digit: string): void => this.enqueue({ type: 'digit', digit });
+
+  readonly #handleText = (text: string): void => this.enqueue({ type: 'text', text });
 }

@@ -72,10 +72,10 @@ describe('handing over', () => {
   const personRequest = { ...responses, start: createResponse(['One moment.'], 'ringStaff') };
 
   it('announces a takeover and leaves the leg connected', async () => {
-    const { leg, dialogue, caller, result } = await startDialogue({ responses });
+    const { leg, turnQueue, caller, result } = await startDialogue({ responses });
     await caller.sendSilence(PROMPT_MS);
 
-    dialogue.requestHandOver();
+    turnQueue.enqueue({ type: 'takeover' });
     await caller.sendSilence(PROMPT_MS);
 
     expect(await result).toBe('handedOver');
@@ -84,21 +84,21 @@ describe('handing over', () => {
   });
 
   it('stops listening to the leg after a takeover', async () => {
-    const { leg, dialogue, caller } = await startDialogue({ responses });
+    const { leg, turnQueue, caller } = await startDialogue({ responses });
 
-    dialogue.requestHandOver();
+    turnQueue.enqueue({ type: 'takeover' });
     await caller.sendSilence(PROMPT_MS);
 
     expect(['audio', 'digit', 'text', 'hold'].flatMap((event) => leg.listeners(event))).toEqual([]);
   });
 
   it('does not hang up when a takeover arrives during the goodbye', async () => {
-    const { leg, dialogue, caller } = await startDialogue({
+    const { leg, turnQueue, caller } = await startDialogue({
       responses: { ...responses, start: createResponse(['Goodbye.'], 'end') },
     });
     await caller.sendSilence(200);
 
-    dialogue.requestHandOver();
+    turnQueue.enqueue({ type: 'takeover' });
     await caller.sendSilence(PROMPT_MS);
 
     expect(leg.state).toBe('answered');

@@ -1,5 +1,6 @@
 import { onTestFinished } from 'vitest';
 import { Dialogue } from '../../../src/telephony/ai/dialogue.ts';
+import { TurnQueue } from '../../../src/telephony/ai/turnQueue.ts';
 import { FakeCallLeg } from '../../fakes/fakeTelephonyGateway.ts';
 import { createAudioCaller, createReadableSpeechEngines } from './audioCaller.ts';
 
@@ -34,8 +35,10 @@ export async function startDialogue({
 
   const turns = [];
   const recordedReplies = [];
+  const turnQueue = new TurnQueue(leg);
   const dialogue = new Dialogue({
     leg,
+    turns: turnQueue,
     ringStaff,
     speech: createReadableSpeechEngines(speech),
     session: {
@@ -54,5 +57,5 @@ export async function startDialogue({
   });
 
   const result = dialogue.run().catch((error) => error);
-  return { leg, dialogue, result, turns, recordedReplies, caller: createAudioCaller(leg) };
+  return { leg, turnQueue, result, turns, recordedReplies, caller: createAudioCaller(leg) };
 }

@@ -1,0 +1,59 @@
+import type { AgentSessionFactory } from '../../agent/agentSession.ts';
+import type { ServiceContext } from '../../services/context.ts';
+import type { SpeechEngines } from '../../speech/speechEngines.ts';
+import type { AiCall, AiCallRequest } from '../aiCallRunner.ts';
+import { CallRecorder } from './callRecorder.ts';
+import { Dialogue, type DialogueResult } from './dialogue.ts';
+import { TurnQueue } from './turnQueue.ts';
+
+interface AiCallDependencies {
+  speech: SpeechEngines;
+  createSession: AgentSessionFactory;
+}
+
+/** Joins an answered leg, the speech engines and a new agent session, and stores the call as it happens. */
+export function startAiCall(
+  context: ServiceContext,
+  dependencies: AiCallDependencies,
+  request: AiCallRequest,
+): AiCall {
+  const { leg } = request;
+  // Subscribed before the session is loaded, so that an early key press or typed turn is not lost.
+  const turns = new TurnQueue(leg);
+
+  const finished = runDialogue(context, dependencies, request, turns)
+    .catch((error: unknown) =>
+      context.logger.error({ err: error, callId: request.call.id }, 'AI call failed'),
+    )
+    .finally(() => turns.close());
+
+  return {
+    finished,
+    handOver() {
+      turns.enqueue({ type: 'takeover' });
+      return finished;
+    },
+  };
+}
+
+async function runDialogue(
+  context: ServiceContext,
+  { speech, createSession }: AiCallDependencies,
+  { leg, call, ringStaff }: AiCallRequest,
+  turns: TurnQueue,
+): Promise<void> {
+  const { id: callId, ...caller } = call;
+  const session = await createSession({
+    ...caller,
+    canTranscribe: leg.medium === 'text' || speech.recognizer !== null,
+  });
+  const recorder = new CallRecorder(context, callId, session);
+
+  let result: DialogueResult = 'ended';
+  try {
+    result = await new Dialogue({ leg, ringStaff, turns, session, speech, recorder }).run();
+  } finally {
+    recorder.recordResult(result);
+    await recorder.flush();
+  }
+}
