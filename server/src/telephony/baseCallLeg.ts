@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import {
   SAMPLE_RATE_HZ,
@@ -11,6 +12,7 @@ import { SampleQueue } from './media/sampleQueue.ts';
 
 /** The state machine and playback queue that every CallLeg shares. Subclasses add signaling and transport. */
 export abstract class BaseCallLeg extends EventEmitter<CallLegEvents> implements CallLeg {
+  readonly id = randomUUID();
   readonly medium: CallLeg['medium'];
   #state: CallLegState = 'ringing';
   #endReason: CallLegEndReason | null = null;

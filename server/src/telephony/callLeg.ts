@@ -37,6 +37,8 @@ export interface CallLegEvents {
  * Every method is a no-op once the leg has ended.
  */
 export interface CallLeg extends EventEmitter<CallLegEvents> {
+  /** A UUID. The record of an incoming call has the id of the caller's leg. */
+  readonly id: string;
   /** A `text` leg carries typed turns in place of audio, as real-time text does. Both carry digits. */
   readonly medium: 'audio' | 'text';
   readonly state: CallLegState;

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { GatewayStatus } from '../../src/channels/gateway.ts';
 import { BaseCallLeg } from '../../src/telephony/baseCallLeg.ts';
@@ -11,7 +10,6 @@ import type {
 
 /** A leg whose remote party is driven by a test or by the simulator. It has no timer of its own. */
 export class FakeCallLeg extends BaseCallLeg implements IncomingCallLeg {
-  readonly id = randomUUID();
   /** The typed turns that the server sent to the remote party. */
   readonly sentTurns: TextMessage[][] = [];
   /** Emits each typed turn as the server sends it. */

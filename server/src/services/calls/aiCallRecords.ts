@@ -1,0 +1,76 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.ts';
+import { transcriptTurns } from '../../db/schema/calls.ts';
+import { customers } from '../../db/schema/customers.ts';
+import type { TranscriptTurn } from '../../schemas/calls.ts';
+import type { ServiceContext } from '../context.ts';
+import { appendEvent } from '../events/eventLog.ts';
+import { updateMessage } from '../messages/appendMessage.ts';
+import { sanitizeText } from '../messages/sanitizeText.ts';
+import { indexConversationText } from '../search/searchIndex.ts';
+import { getSecondsSinceAnswer, lockCallConversation, updateCall } from './callRecords.ts';
+
+interface AiOutcome {
+  /** The caller, who on a shared number may differ from the conversation's customer. */
+  customerId: string;
+  summary: string;
+  needsAttention: boolean;
+  /** The caller's language, or null while it is uncertain. */
+  language: string | null;
+}
+
+/** Stores one turn as it happens, so that a crash loses none of the transcript. */
+export async function appendCallTurn(
+  context: ServiceContext,
+  callId: string,
+  turn: Omit<TranscriptTurn, 'offsetSec'>,
+): Promise<void> {
+  const text = sanitizeText(turn.text);
+  const now = context.clock.now();
+  await context.db.transaction(async (tx) => {
+    const conversation = await lockCallConversation(tx, callId);
+    const call = await updateCall(tx, callId, {});
+    await tx.insert(transcriptTurns).values({
+      ...turn,
+      callId,
+      text,
+      sequence: sql`(select count(*) + 1 from transcript_turns where call_id = ${callId})`,
+      offsetSec: getSecondsSinceAnswer(call, now),
+    });
+    await indexConversationText(tx, conversation.id, text);
+  });
+}
+
+/** Stores the result so far; a later result of the same call replaces it. It never clears `needsAttention`. */
+export async function saveAiOutcome(
+  context: ServiceContext,
+  callId: string,
+  outcome: AiOutcome,
+): Promise<void> {
+  const { language } = outcome;
+  const summary = sanitizeText(outcome.summary);
+  await context.db.transaction(async (tx) => {
+    if (language) await savePreferredLanguage(tx, outcome.customerId, language);
+    const conversation = await lockCallConversation(tx, callId);
+    const call = await updateCall(tx, callId, { summary, language: language ?? undefined });
+
+    const attentionSince = outcome.needsAttention ? context.clock.now() : undefined;
+    await updateMessage(
+      tx,
+      conversation,
+      call.messageId,
+      { body: summary },
+      { aiHandled: true, attentionSince },
+    );
+    await indexConversationText(tx, conversation.id, summary);
+  });
+}
+
+async function savePreferredLanguage(tx: Transaction, customerId: string, language: string): Promise<void> {
+  const [customer] = await tx
+    .update(customers)
+    .set({ preferredLanguage: language })
+    .where(and(eq(customers.id, customerId), isNull(customers.anonymizedAt)))
+    .returning();
+  if (customer) await appendEvent(tx, customer.dealershipId, 'customer.updated', customer.id);
+}

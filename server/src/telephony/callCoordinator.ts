@@ -1,0 +1,131 @@
+import type { GatewayStatus } from '../channels/gateway.ts';
+import { ValidationError } from '../errors.ts';
+import { createCallback } from '../services/calls/callbacks.ts';
+import { closeInterruptedCalls } from '../services/calls/callLifecycle.ts';
+import { createIncomingCall, findCalledDealership } from '../services/calls/incomingCalls.ts';
+import type { Actor, ServiceContext } from '../services/context.ts';
+import { addMilliseconds, MINUTE_MS } from '../utils/durations.ts';
+import { CallbackCall } from './routing/callbackCall.ts';
+import { InboundCall } from './routing/inboundCall.ts';
+import type { CallDependencies, LiveCall } from './routing/liveCall.ts';
+import type { CallGateways } from './telephonyEnvironment.ts';
+import type { IncomingCall } from './telephonyGateway.ts';
+
+const RECOVERY_INTERVAL_MS = MINUTE_MS;
+
+interface CallCoordinatorOptions extends Omit<CallDependencies, 'trunk'> {
+  /** Null in a process that does not hold the SIP trunk. */
+  gateways: CallGateways | null;
+}
+
+/** Starts and owns the live calls of this process. */
+export class CallCoordinator {
+  readonly #options: CallCoordinatorOptions;
+  readonly #context: ServiceContext;
+  readonly #liveCalls = new Map<string, LiveCall>();
+  readonly #routingTasks = new Set<Promise<void>>();
+  #recoveryTimer: NodeJS.Timeout | undefined;
+  #isStopping = false;
+
+  constructor(options: CallCoordinatorOptions) {
+    this.#options = options;
+    this.#context = options.context;
+  }
+
+  get liveCalls(): ReadonlyMap<string, LiveCall> {
+    return this.#liveCalls;
+  }
+
+  /** Null when no SIP trunk is configured. */
+  getTrunkStatus(): GatewayStatus | null {
+    return this.#options.gateways?.trunk.getStatus() ?? null;
+  }
+
+  getGateways(): CallGateways {
+    if (!this.#options.gateways) throw new ValidationError('calls_not_connected', 'Calls are not connected.');
+    return this.#options.gateways;
+  }
+
+  async start(): Promise<void> {
+    if (!this.#options.gateways) return;
+    const { clock } = this.#context;
+    const startedAt = clock.now();
+    await this.#options.gateways.trunk.start((call) => this.#receiveCall(call));
+    await this.#recoverCalls(startedAt);
+    this.#recoveryTimer = setInterval(() => {
+      // A newer record may belong to a call that is about to become live.
+      void this.#recoverCalls(addMilliseconds(clock.now(), -RECOVERY_INTERVAL_MS));
+    }, RECOVERY_INTERVAL_MS);
+  }
+
+  /** Hangs up every call, and resolves when their records are closed and flagged. */
+  async stop(): Promise<void> {
+    this.#isStopping = true;
+    clearInterval(this.#recoveryTimer);
+    await Promise.all(this.#routingTasks);
+    const liveCalls = [...this.#liveCalls.values()];
+    for (const call of liveCalls) call.interrupt();
+    await Promise.all(liveCalls.map((call) => call.runToCompletion()));
+    await this.#options.gateways?.trunk.stop();
+  }
+
+  /** Returns the id of the call. */
+  async startCallback(actor: Actor, conversationId: string): Promise<string> {
+    const dependencies = this.#getDependencies();
+    const callback = await createCallback(this.#context, actor, conversationId);
+    if (callback.isNew) this.#runCall(new CallbackCall(dependencies, callback, actor.userId));
+    return callback.id;
+  }
+
+  #receiveCall(call: IncomingCall): void {
+    if (this.#isStopping) {
+      call.leg.hangUp();
+      return;
+    }
+    const task = this.#routeCall(call)
+      .catch((error: unknown) => {
+        // Rejecting the call lets the carrier use its failover route.
+        this.#context.logger.error({ err: error }, 'Routing an incoming call failed');
+        call.leg.hangUp();
+      })
+      .finally(() => this.#routingTasks.delete(task));
+    this.#routingTasks.add(task);
+  }
+
+  async #routeCall(call: IncomingCall): Promise<void> {
+    const { leg, callerNumber, dialedNumbers } = call;
+    const dealership = await findCalledDealership(this.#context.db, dialedNumbers);
+    // A call from the dealership's own number is one of our legs that a phone forwarded back to us.
+    if (!dealership || callerNumber === dealership.dealershipNumber) {
+      this.#context.logger.warn(
+        { isForwardingLoop: Boolean(dealership) },
+        'Rejected a call that has no route',
+      );
+      leg.hangUp();
+      return;
+    }
+    const conversation = await createIncomingCall(this.#context, {
+      id: leg.id,
+      dealershipId: dealership.id,
+      callerNumber,
+    });
+    this.#runCall(new InboundCall(this.#getDependencies(), { ...call, dealership, conversation }));
+  }
+
+  #runCall(call: LiveCall): void {
+    this.#liveCalls.set(call.id, call);
+    void call.runToCompletion().then(() => this.#liveCalls.delete(call.id));
+  }
+
+  #getDependencies(): CallDependencies {
+    return { ...this.#options, trunk: this.getGateways().trunk };
+  }
+
+  async #recoverCalls(startedUntil: Date): Promise<void> {
+    try {
+      await closeInterruptedCalls(this.#context, startedUntil, (callId) => this.#liveCalls.has(callId));
+    } catch (error) {
+      this.#context.logger.error({ err: error }, 'Closing interrupted calls failed');
+    }
+  }
+}

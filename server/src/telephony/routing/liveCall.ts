@@ -1,0 +1,123 @@
+import type { CallEndReason } from '../../schemas/calls.ts';
+import { endCall, updateCallState } from '../../services/calls/callLifecycle.ts';
+import type { CallUpdate } from '../../services/calls/callRecords.ts';
+import type { ServiceContext } from '../../services/context.ts';
+import type { SpeechSynthesizer } from '../../speech/speechSynthesizer.ts';
+import type { StartAiCall } from '../aiCallRunner.ts';
+import type { CallLeg } from '../callLeg.ts';
+import type { TelephonyGateway } from '../telephonyGateway.ts';
+import { CallBridge } from './callBridge.ts';
+
+export interface CallDependencies {
+  context: ServiceContext;
+  trunk: TelephonyGateway;
+  synthesizer: SpeechSynthesizer;
+  startAiCall: StartAiCall;
+}
+
+/** A call in progress: its legs, the controls of its staff member, and the writes to its record. */
+export abstract class LiveCall {
+  readonly id: string;
+  /** The staff member who placed, answered or took over the call. */
+  staffId: string | null = null;
+  hasEnded = false;
+  protected readonly dependencies: CallDependencies;
+  protected readonly bridge = new CallBridge();
+  readonly #legs = new Set<CallLeg>();
+  #connectingAppLeg: CallLeg | undefined;
+  #isInterrupted = false;
+  #lastWrite = Promise.resolve();
+  #completion: Promise<void> | undefined;
+
+  constructor(dependencies: CallDependencies, id: string) {
+    this.dependencies = dependencies;
+    this.id = id;
+  }
+
+  /** Starts the call, once. Resolves when every leg is released and the record is closed; never rejects. */
+  runToCompletion(): Promise<void> {
+    return (this.#completion ??= this.#runAndRelease());
+  }
+
+  /** Resolves when the record reflects every change made so far. */
+  waitForWrites(): Promise<void> {
+    return this.#lastWrite;
+  }
+
+  setMuted(isMuted: boolean): void {
+    this.bridge.isMuted = isMuted;
+    this.saveState({ isMuted });
+  }
+
+  /** The current staff leg stays up until `appLeg` has connected, so a failed move does not drop the call. */
+  moveToApp(appLeg: CallLeg): void {
+    this.#connectingAppLeg?.hangUp();
+    this.#connectingAppLeg = this.addLeg(appLeg);
+    void appLeg.waitForAnswer().then((isConnected) => {
+      if (!isConnected) return;
+      this.#connectingAppLeg = undefined;
+      this.saveState({ staffLeg: 'app' });
+      this.bridge.setStaffLeg(appLeg);
+    });
+  }
+
+  /** The staff member pressed End. Resolves when the record shows the result. */
+  async hangUpStaffLeg(): Promise<void> {
+    this.#hangUpLegs();
+    await this.runToCompletion();
+  }
+
+  /** Ends the call because the server is stopping. */
+  interrupt(): void {
+    this.#isInterrupted = true;
+    this.#hangUpLegs();
+  }
+
+  /** Takes the call from its first ring to the point where it is over. */
+  protected abstract runCallFlow(): Promise<CallEndReason>;
+
+  /** Ties `leg` to this call, which hangs it up at the end. */
+  protected addLeg(leg: CallLeg): CallLeg {
+    this.#legs.add(leg);
+    leg.once('ended', () => this.#legs.delete(leg));
+    if (this.hasEnded) leg.hangUp();
+    return leg;
+  }
+
+  protected saveState(update: CallUpdate): void {
+    if (!this.hasEnded) this.enqueueWrite((context) => updateCallState(context, this.id, update));
+  }
+
+  /** Writes run in order and in the background, so a slow or failing database does not disturb the audio. */
+  protected enqueueWrite(write: (context: ServiceContext) => Promise<void>): void {
+    const { context } = this.dependencies;
+    this.#lastWrite = this.#lastWrite
+      .then(() => write(context))
+      .catch((error: unknown) =>
+        context.logger.error({ err: error, callId: this.id }, 'Writing a call record failed'),
+      );
+  }
+
+  protected async waitForBridgeEnd(customerLeg: CallLeg): Promise<CallEndReason> {
+    const legEndReasons = [await customerLeg.waitForEnd(), this.bridge.staffLeg?.endReason];
+    return legEndReasons.some((reason) => reason === 'media_timeout' || reason === 'failed')
+      ? 'dropped'
+      : 'completed';
+  }
+
+  async #runAndRelease(): Promise<void> {
+    const flowEndReason = await this.runCallFlow().catch((error: unknown): CallEndReason => {
+      this.dependencies.context.logger.error({ err: error, callId: this.id }, 'Call flow failed');
+      return 'failed';
+    });
+    const endReason = this.#isInterrupted ? 'interrupted' : flowEndReason;
+    this.#hangUpLegs();
+    this.enqueueWrite((context) => endCall(context, this.id, endReason));
+    await this.#lastWrite;
+  }
+
+  #hangUpLegs(): void {
+    this.hasEnded = true;
+    for (const leg of this.#legs) leg.hangUp();
+  }
+}
