@@ -1,6 +1,11 @@
 CREATE TYPE "public"."appointment_booker" AS ENUM('ai', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."appointment_status" AS ENUM('booked', 'confirmed', 'cancelled', 'completed');--> statement-breakpoint
+CREATE TYPE "public"."ai_reason" AS ENUM('afterHours', 'overflow', 'sentToAi');--> statement-breakpoint
+CREATE TYPE "public"."call_end_reason" AS ENUM('completed', 'missed', 'abandoned', 'cancelled', 'staffNoAnswer', 'busy', 'noAnswer', 'refused', 'failed', 'dropped', 'interrupted');--> statement-breakpoint
 CREATE TYPE "public"."call_handler" AS ENUM('staff', 'ai', 'missed');--> statement-breakpoint
+CREATE TYPE "public"."call_status" AS ENUM('ringing', 'connecting', 'withAi', 'ringingStaff', 'dialingCustomer', 'connected', 'ended');--> statement-breakpoint
+CREATE TYPE "public"."speaker" AS ENUM('customer', 'ai');--> statement-breakpoint
+CREATE TYPE "public"."staff_leg_type" AS ENUM('app', 'mobile', 'desk');--> statement-breakpoint
 CREATE TYPE "public"."conversation_channel" AS ENUM('call', 'sms', 'email', 'webchat');--> statement-breakpoint
 CREATE TYPE "public"."conversation_status" AS ENUM('open', 'waiting', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."author_type" AS ENUM('customer', 'staff', 'ai', 'system');--> statement-breakpoint
@@ -37,13 +42,34 @@ CREATE TABLE "calls" (
 	"message_id" uuid NOT NULL,
 	"conversation_id" uuid NOT NULL,
 	"direction" "direction" NOT NULL,
+	"status" "call_status" NOT NULL,
+	"end_reason" "call_end_reason",
 	"handled_by" "call_handler",
 	"started_at" timestamp (3) with time zone NOT NULL,
+	"answered_at" timestamp (3) with time zone,
 	"duration_sec" integer DEFAULT 0 NOT NULL,
+	"ringing_user_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"ai_answers_at" timestamp (3) with time zone,
+	"staff_id" uuid,
+	"staff_leg" "staff_leg_type",
+	"is_muted" boolean DEFAULT false NOT NULL,
+	"ai_reason" "ai_reason",
 	"language" text,
 	"summary" text,
+	"progress" jsonb,
 	CONSTRAINT "calls_message_unique" UNIQUE("message_id"),
-	CONSTRAINT "calls_duration_not_negative" CHECK ("calls"."duration_sec" >= 0)
+	CONSTRAINT "calls_duration_not_negative" CHECK ("calls"."duration_sec" >= 0),
+	CONSTRAINT "calls_end_reason_when_ended" CHECK (("calls"."status" = 'ended') = ("calls"."end_reason" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "transcript_turns" (
+	"call_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"speaker" "speaker" NOT NULL,
+	"text" text NOT NULL,
+	"language" text NOT NULL,
+	"offset_sec" integer NOT NULL,
+	CONSTRAINT "transcript_turns_call_id_sequence_pk" PRIMARY KEY("call_id","sequence")
 );
 --> statement-breakpoint
 CREATE TABLE "carrier_messages" (
@@ -125,6 +151,7 @@ CREATE TABLE "dealerships" (
 	"ai_questions" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"ai_languages" text[] DEFAULT '{"en","es","fr"}' NOT NULL,
 	"slot_capacity" integer DEFAULT 2 NOT NULL,
+	"import_date_order" text,
 	CONSTRAINT "dealerships_number_unique" UNIQUE("dealership_number"),
 	CONSTRAINT "dealerships_inbound_mailbox_unique" UNIQUE("inbound_mailbox"),
 	CONSTRAINT "dealerships_number_e164" CHECK ("dealerships"."dealership_number" ~ '^[+][1-9][0-9]{6,14}$'),
@@ -343,6 +370,8 @@ ALTER TABLE "appointments" ADD CONSTRAINT "appointments_notification_message_id_
 ALTER TABLE "calls" ADD CONSTRAINT "calls_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_staff_id_staff_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcript_turns" ADD CONSTRAINT "transcript_turns_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "carrier_messages" ADD CONSTRAINT "carrier_messages_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "concatenated_texts" ADD CONSTRAINT "concatenated_texts_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "concatenated_texts" ADD CONSTRAINT "concatenated_texts_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -389,6 +418,7 @@ CREATE INDEX "appointments_call" ON "appointments" USING btree ("call_id");--> s
 CREATE INDEX "appointments_notification" ON "appointments" USING btree ("notification_message_id");--> statement-breakpoint
 CREATE INDEX "calls_started" ON "calls" USING btree ("dealership_id","started_at");--> statement-breakpoint
 CREATE INDEX "calls_conversation" ON "calls" USING btree ("conversation_id");--> statement-breakpoint
+CREATE INDEX "calls_active" ON "calls" USING btree ("dealership_id") WHERE "calls"."status" <> 'ended';--> statement-breakpoint
 CREATE INDEX "carrier_messages_message" ON "carrier_messages" USING btree ("message_id");--> statement-breakpoint
 CREATE INDEX "concatenated_texts_sender" ON "concatenated_texts" USING btree ("dealership_id","sender","reference");--> statement-breakpoint
 CREATE INDEX "conversations_activity" ON "conversations" USING btree ("dealership_id","last_activity_at","id");--> statement-breakpoint
