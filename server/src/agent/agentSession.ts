@@ -59,15 +59,18 @@ export interface AgentResponse {
   progress: AgentProgress;
 }
 
-export type AgentAttentionReason =
-  | 'emergency'
-  | 'personRequested'
-  | 'messageTaken'
-  | 'callbackRequested'
-  | 'salesLead'
-  | 'notUnderstood'
-  | 'unsupportedLanguage'
-  | 'abandoned';
+export const ATTENTION_REASONS = [
+  'emergency',
+  'personRequested',
+  'messageTaken',
+  'callbackRequested',
+  'salesLead',
+  'notUnderstood',
+  'unsupportedLanguage',
+  'abandoned',
+] as const;
+
+export type AgentAttentionReason = (typeof ATTENTION_REASONS)[number];
 
 export interface AgentOutcome {
   /** In the dealership's language. */
@@ -84,7 +87,8 @@ export interface AgentOutcome {
 
 export interface AgentSessionOptions {
   dealershipId: string;
-  conversationId: string;
+  /** The call record, to which a booked appointment links. */
+  callId: string;
   /** The customer that the call was matched to or created for. */
   customerId: string;
   /** E.164, or null when the caller ID is withheld or invalid. */

@@ -1,0 +1,174 @@
+import type { Dialogue } from '../dialogue.ts';
+import type { CallerAppointment, ChangeTask, Slot } from '../dialogueState.ts';
+import { createKeyMenu, createYesNoQuestion, type Question } from '../question.ts';
+import { getSlotDate } from '../slots.ts';
+import { storeCallerLanguage } from './callerDetails.ts';
+import { apologizeForTakenSlot, completeAppointmentTask } from './confirmation.ts';
+import { abandonTask, takeMessage } from './followUp.ts';
+import { advanceSchedule, resetSchedule } from './scheduling.ts';
+import { createSlotFilter, isUnrestricted, matchesFilter } from './slotSelection.ts';
+
+const MAX_LISTED_APPOINTMENTS = 4;
+
+export function keepAppointment(dialogue: Dialogue): void {
+  dialogue.acknowledge('noProblem');
+  dialogue.say('nothingChanged');
+  abandonTask(dialogue);
+}
+
+/** The appointment may be under another number, which only staff can look up. */
+function reportMissingAppointment(dialogue: Dialogue): void {
+  dialogue.say('noAppointment');
+  dialogue.addSummary('appointmentNotFound');
+  dialogue.completeTask();
+  takeMessage(dialogue, 'messageTaken');
+}
+
+export function tellAppointments(dialogue: Dialogue): void {
+  const { appointments } = dialogue.state.caller;
+  if (appointments.length === 0) return reportMissingAppointment(dialogue);
+
+  for (const { serviceName, slot } of appointments.slice(0, MAX_LISTED_APPOINTMENTS)) {
+    dialogue.say('existingAppointment', { service: serviceName, slot });
+  }
+  dialogue.addSummary('appointmentChecked');
+  dialogue.completeTask();
+}
+
+function selectAppointment(dialogue: Dialogue, task: ChangeTask, appointment: CallerAppointment): void {
+  task.appointmentId = appointment.id;
+  if (task.type === 'cancel') return;
+
+  const { schedule } = task;
+  // In "move my Tuesday appointment", the day names the appointment and not its new time.
+  if (matchesFilter(appointment.slot, schedule.filter)) {
+    const dates = schedule.filter.dates.filter((date) => date !== getSlotDate(appointment.slot));
+    resetSchedule(schedule, dates.length > 0 ? { ...schedule.filter, dates } : createSlotFilter());
+  }
+  schedule.needsPreference = isUnrestricted(schedule.filter);
+  dialogue.say('existingAppointment', { service: appointment.serviceName, slot: appointment.slot });
+}
+
+/** Returns the appointment that the caller must mean: their only one, or the only one on a day that they named. */
+export function inferAppointment(dialogue: Dialogue, task: ChangeTask): CallerAppointment | undefined {
+  const { appointments } = dialogue.state.caller;
+  const { dates } = task.schedule.filter;
+  const candidates =
+    appointments.length === 1
+      ? appointments
+      : appointments.filter(({ slot }) => dates.includes(getSlotDate(slot)));
+  return (
+    dialogue.findAppointment(task.appointmentId) ?? (candidates.length === 1 ? candidates[0] : undefined)
+  );
+}
+
+function askWhichAppointment(dialogue: Dialogue, task: ChangeTask): Question {
+  const appointments = dialogue.state.caller.appointments.slice(0, MAX_LISTED_APPOINTMENTS);
+  const slots = appointments.map(({ slot }) => slot);
+  const selectIndex = (index: number): void => {
+    const appointment = appointments[index];
+    if (appointment) selectAppointment(dialogue, task, appointment);
+  };
+  return {
+    expectedAnswer: 'slot',
+    offeredSlots: slots,
+    prompts: [{ key: 'askWhichAppointment', values: { slots } }],
+    keypad: createKeyMenu(
+      slots.map((slot, index) => ({
+        prompt: { key: 'keyAppointment', values: { slots: [slot] } },
+        onSelect: () => selectIndex(index),
+      })),
+    ),
+    onSelectSlot: selectIndex,
+  };
+}
+
+async function cancelAppointment(dialogue: Dialogue, appointment: CallerAppointment): Promise<void> {
+  const { caller } = dialogue.state;
+  await storeCallerLanguage(dialogue);
+  await dialogue.records.cancelAppointment(appointment.id);
+
+  caller.appointments = caller.appointments.filter(({ id }) => id !== appointment.id);
+  dialogue.say('cancelled');
+  dialogue.addSummary('cancelled', { service: appointment.serviceName, slot: appointment.slot });
+  await completeAppointmentTask(dialogue, appointment);
+}
+
+function confirmCancellation(dialogue: Dialogue, appointment: CallerAppointment): Question {
+  const { serviceName: service, slot } = appointment;
+  return createYesNoQuestion({
+    isBinding: true,
+    offeredSlots: [slot],
+    prompts: [{ key: 'existingAppointment', values: { service, slot } }, { key: 'askCancel' }],
+    onConfirm: () => cancelAppointment(dialogue, appointment),
+    onDeny: () => keepAppointment(dialogue),
+  });
+}
+
+async function moveAppointment(
+  dialogue: Dialogue,
+  task: ChangeTask,
+  appointment: CallerAppointment,
+  slot: Slot,
+): Promise<void> {
+  await storeCallerLanguage(dialogue);
+  const isMoved = await dialogue.records.rescheduleAppointment(appointment.id, slot);
+  if (!isMoved) return apologizeForTakenSlot(dialogue, task.schedule);
+
+  dialogue.say('allSet');
+  dialogue.say('seeYou', { slots: [slot] });
+  dialogue.addSummary('rescheduled', {
+    service: appointment.serviceName,
+    previousSlot: appointment.slot,
+    slot,
+  });
+  appointment.slot = slot;
+  await completeAppointmentTask(dialogue, appointment);
+}
+
+async function advanceReschedule(
+  dialogue: Dialogue,
+  task: ChangeTask,
+  appointment: CallerAppointment,
+): Promise<Question | null> {
+  const { schedule } = task;
+  const scheduleQuestion = await advanceSchedule(dialogue, schedule, {
+    serviceTypeId: appointment.serviceTypeId,
+    appointment,
+  });
+  const slot = schedule.selectedSlot;
+  if (scheduleQuestion || !slot) return scheduleQuestion;
+
+  return createYesNoQuestion({
+    isBinding: true,
+    offeredSlots: [slot],
+    prompts: [
+      { key: 'readBackReschedule', values: { service: appointment.serviceName, slot } },
+      { key: 'askReschedule' },
+    ],
+    onConfirm: () => moveAppointment(dialogue, task, appointment, slot),
+    onDeny: () => {
+      schedule.needsPreference = true;
+      dialogue.acknowledge('noProblem');
+    },
+  });
+}
+
+/** Returns the next question of a reschedule or a cancellation, or null when the task has ended. */
+export async function advanceAppointmentChange(
+  dialogue: Dialogue,
+  task: ChangeTask,
+): Promise<Question | null> {
+  if (dialogue.state.caller.appointments.length === 0) {
+    reportMissingAppointment(dialogue);
+    return null;
+  }
+
+  const appointment = inferAppointment(dialogue, task);
+  if (!appointment) return askWhichAppointment(dialogue, task);
+  if (!task.appointmentId) selectAppointment(dialogue, task, appointment);
+
+  return task.type === 'cancel'
+    ? confirmCancellation(dialogue, appointment)
+    : advanceReschedule(dialogue, task, appointment);
+}

@@ -1,0 +1,206 @@
+import type { Dialogue } from '../dialogue.ts';
+import type { Schedule, Slot, SlotFilter } from '../dialogueState.ts';
+import type { SchedulePreference } from '../interpreter/types.ts';
+import type { Prompt, TemplatePrompt } from '../prompts/renderPrompts.ts';
+import { createKeyMenu, type Question } from '../question.ts';
+import { addDays, getSlotDate, getSlotDates, getSlotTime } from '../slots.ts';
+import { takeMessage } from './followUp.ts';
+import { getHoursOnDate } from './hours.ts';
+import {
+  createSlotFilter,
+  getTimeDistance,
+  hasExactTime,
+  hasTimeBound,
+  isUnrestricted,
+  matchesFilter,
+  mergePreference,
+  selectMatchingSlots,
+  selectNearestSlots,
+} from './slotSelection.ts';
+
+const SEARCH_DAYS = 21;
+/** Alternatives may precede the requested date by this many days. */
+const LOOKBACK_DAYS = 2;
+const SPOKEN_OFFER_COUNT = 2;
+const KEYPAD_OFFER_COUNT = 3;
+
+interface SlotSearch {
+  serviceTypeId: string;
+  /** The appointment being moved. */
+  appointment?: { id: string; slot: Slot };
+}
+
+export function createSchedule(): Schedule {
+  return { filter: createSlotFilter(), needsPreference: false, offer: null, selectedSlot: null };
+}
+
+/** Discards the offer and the selection, so that slots are searched again with `filter`. */
+export function resetSchedule(schedule: Schedule, filter: SlotFilter): void {
+  Object.assign(schedule, createSchedule(), { filter });
+}
+
+/** Searches again for the selected slot, which yields its nearest alternatives if it is not open. */
+export function recheckSchedule(schedule: Schedule): void {
+  const slot = schedule.selectedSlot;
+  const filter = slot
+    ? createSlotFilter({
+        dates: [getSlotDate(slot)],
+        earliestTime: getSlotTime(slot),
+        latestTime: getSlotTime(slot),
+      })
+    : schedule.filter;
+  resetSchedule(schedule, filter);
+}
+
+/** `appointmentSlot` is what "later" refers to before any slot has been offered. */
+export function applyPreference(
+  dialogue: Dialogue,
+  schedule: Schedule,
+  preference: SchedulePreference,
+  appointmentSlot?: Slot,
+): void {
+  const { selectedSlot, offer, needsPreference } = schedule;
+  const currentSlots = selectedSlot
+    ? [selectedSlot]
+    : (offer?.slots ?? (appointmentSlot ? [appointmentSlot] : []));
+  const filter = mergePreference(schedule.filter, preference, currentSlots);
+  const isRestatement = selectedSlot && !needsPreference && matchesFilter(selectedSlot, filter);
+  if (isRestatement) return;
+
+  resetSchedule(schedule, filter);
+  if (currentSlots.length > 0) dialogue.acknowledge('checking');
+}
+
+async function findOpenSlots(dialogue: Dialogue, filter: SlotFilter, search: SlotSearch): Promise<Slot[]> {
+  const requestedDate = filter.dates[0] ?? getSlotDate(filter.afterSlot ?? filter.beforeSlot ?? dialogue.now);
+  const lookbackDate = addDays(requestedDate, -LOOKBACK_DAYS);
+  const fromDate = lookbackDate > dialogue.today ? lookbackDate : dialogue.today;
+  const slots = await dialogue.records.findOpenSlots({
+    serviceTypeId: search.serviceTypeId,
+    from: fromDate,
+    to: addDays(fromDate, SEARCH_DAYS),
+    excludedAppointmentId: search.appointment?.id,
+  });
+  return slots.filter((slot) => slot !== search.appointment?.slot);
+}
+
+function explainMismatch(dialogue: Dialogue, filter: SlotFilter): void {
+  const day = filter.dates.length === 1 ? filter.dates[0] : undefined;
+  const hours = day ? getHoursOnDate(dialogue, day) : null;
+  const isOutsideHours =
+    hours && ((filter.earliestTime ?? '') >= hours.close || (filter.latestTime ?? '24:00') < hours.open);
+
+  if (filter.beforeSlot) dialogue.say('nothingEarlier');
+  else if (day && !hours) dialogue.say('dayClosed', { day });
+  else if (isOutsideHours) dialogue.say('dayHours', { day, hours });
+  else if (day && !hasTimeBound(filter)) dialogue.say('dayUnavailable', { day });
+  else dialogue.say('timeUnavailable');
+}
+
+/** Later answers refine the alternatives, so a time that they do not meet is dropped from the filter. */
+function offerAlternatives(schedule: Schedule, slots: Slot[]): void {
+  const { earliestTime, latestTime, excludedDates } = schedule.filter;
+  const isTimeMet = slots.every((slot) => getTimeDistance(slot, schedule.filter) === 0);
+  const timeRange = isTimeMet ? { earliestTime, latestTime } : {};
+  schedule.filter = createSlotFilter({ dates: getSlotDates(slots), excludedDates, ...timeRange });
+  schedule.offer = { kind: 'nearest', slots };
+}
+
+async function searchSlots(dialogue: Dialogue, schedule: Schedule, search: SlotSearch): Promise<void> {
+  const { filter } = schedule;
+  const offerCount = dialogue.state.usesKeypad ? KEYPAD_OFFER_COUNT : SPOKEN_OFFER_COUNT;
+  const openSlots = await findOpenSlots(dialogue, filter, search);
+  const slots = selectMatchingSlots(openSlots, filter, offerCount);
+
+  if (slots[0] && hasExactTime(filter)) {
+    schedule.selectedSlot = slots[0];
+  } else if (slots[0]) {
+    schedule.offer = { kind: isUnrestricted(filter) ? 'soonest' : 'matching', slots };
+  } else if (openSlots.length > 0) {
+    if (!dialogue.hasSaid('slotTaken')) explainMismatch(dialogue, filter);
+    offerAlternatives(schedule, selectNearestSlots(openSlots, filter, offerCount));
+  }
+}
+
+function askForPreference(schedule: Schedule): Question {
+  const offerSoonest = (): void => resetSchedule(schedule, createSlotFilter());
+  return {
+    expectedAnswer: 'schedule',
+    prompts: [{ key: 'askSchedule' }],
+    retryPrompts: [{ key: 'askScheduleAgain' }, { key: 'askSchedule' }],
+    onSkip: offerSoonest,
+  };
+}
+
+function describeSlotKey(slot: Slot, previousSlot: Slot | undefined): TemplatePrompt {
+  return previousSlot?.startsWith(getSlotDate(slot))
+    ? { key: 'keyTime', values: { time: getSlotTime(slot) } }
+    : { key: 'keySlot', values: { slots: [slot] } };
+}
+
+function askForSlot(
+  dialogue: Dialogue,
+  schedule: Schedule,
+  { kind, slots }: NonNullable<Schedule['offer']>,
+): Question {
+  const offerKey = ({ soonest: 'offerSoonest', matching: 'offerSlots', nearest: 'offerNearest' } as const)[
+    kind
+  ];
+  const offer: Prompt = { key: offerKey, values: { slots } };
+  const choiceKey = slots.length === 1 ? 'askSingleSlot' : 'askWhichSlot';
+  const [date] = getSlotDates(slots);
+
+  const selectSlot = (index: number): void => {
+    schedule.selectedSlot = slots[index] ?? null;
+    dialogue.acknowledge('great');
+  };
+  const offerOtherTimes = (): void => {
+    const excludedSlots = [...schedule.filter.excludedSlots, ...slots];
+    resetSchedule(schedule, createSlotFilter({ afterSlot: `${date}T00:00`, excludedSlots }));
+  };
+  const offerNextDay = (): void => resetSchedule(schedule, createSlotFilter({ afterSlot: `${date}T23:59` }));
+
+  return {
+    expectedAnswer: 'slot',
+    offeredSlots: slots,
+    prompts: [offer, { key: kind === 'matching' ? choiceKey : 'askSlotOrOtherDay' }],
+    retryPrompts: [offer, { key: 'askSlotAgain' }],
+    keypad: createKeyMenu([
+      ...slots.map((slot, index) => ({
+        prompt: describeSlotKey(slot, slots[index - 1]),
+        onSelect: () => selectSlot(index),
+      })),
+      { prompt: { key: 'keyOtherTimes' }, onSelect: offerOtherTimes },
+      { prompt: { key: 'keyOtherDay' }, onSelect: offerNextDay },
+    ]),
+    onSelectSlot: selectSlot,
+    // A bare yes to two times takes the first. The read-back lets the caller correct that.
+    onConfirm: () => selectSlot(0),
+    onDeny: () => {
+      schedule.needsPreference = true;
+      dialogue.acknowledge('noProblem');
+    },
+  };
+}
+
+/**
+ * Returns the next question about the time. Returns null once a slot is selected,
+ * or when nothing is open, in which case the task has become a message.
+ */
+export async function advanceSchedule(
+  dialogue: Dialogue,
+  schedule: Schedule,
+  search: SlotSearch,
+): Promise<Question | null> {
+  if (schedule.needsPreference) {
+    if (!dialogue.state.usesKeypad) return askForPreference(schedule);
+    resetSchedule(schedule, createSlotFilter());
+  }
+  if (!schedule.selectedSlot && !schedule.offer) await searchSlots(dialogue, schedule, search);
+  if (schedule.selectedSlot) return null;
+  if (schedule.offer) return askForSlot(dialogue, schedule, schedule.offer);
+
+  dialogue.say('noOpenSlots');
+  takeMessage(dialogue, 'messageTaken');
+  return null;
+}

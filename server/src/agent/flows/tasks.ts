@@ -1,0 +1,145 @@
+import { findCommand, hasCommand } from '../commands.ts';
+import type { Dialogue } from '../dialogue.ts';
+import type { BookingTask, ChangeTask } from '../dialogueState.ts';
+import type { Command } from '../interpreter/types.ts';
+import type { Question } from '../question.ts';
+import {
+  advanceAppointmentChange,
+  inferAppointment,
+  keepAppointment,
+  tellAppointments,
+} from './appointmentChange.ts';
+import { abortBooking, advanceBooking, clearBookingField, createBookingTask } from './booking.ts';
+import { tellRepairStatus } from './repairStatus.ts';
+import { applyPreference, createSchedule } from './scheduling.ts';
+import { setService } from './serviceStep.ts';
+import { createSlotFilter, matchesFilter, mergePreference } from './slotSelection.ts';
+import { describeVehicle, selectVehicle } from './vehicleStep.ts';
+
+export function startBooking(dialogue: Dialogue): void {
+  const { state } = dialogue;
+  if (state.task?.type === 'book') state.task.isRequested = true;
+  else state.task = createBookingTask(true);
+}
+
+export function startAppointmentChange(dialogue: Dialogue, type: ChangeTask['type']): void {
+  const { state } = dialogue;
+  const { task } = state;
+  if (task?.type === type) return;
+
+  // With nothing on file, or a time under discussion, "change it" and "cancel it" mean the draft.
+  const isAboutDraft =
+    task?.type === 'book' && (state.caller.appointments.length === 0 || task.schedule.selectedSlot);
+  if (isAboutDraft)
+    return type === 'cancel' ? abortBooking(dialogue) : clearBookingField(dialogue, task, 'schedule');
+
+  const recentId = task && 'appointmentId' in task ? task.appointmentId : null;
+  state.task = { type, appointmentId: recentId, schedule: { ...createSchedule(), needsPreference: true } };
+}
+
+export function abortTask(dialogue: Dialogue): void {
+  if (dialogue.state.task?.type === 'book') abortBooking(dialogue);
+  else keepAppointment(dialogue);
+}
+
+/** Whether `commands` only repeat the booking that was just made, as "Tuesday at nine, great" does. */
+function isRestatingBooking(dialogue: Dialogue, commands: Command[]): boolean {
+  const appointment = dialogue.findAppointment(dialogue.state.appointmentId);
+  if (!appointment || dialogue.state.task || hasCommand(commands, 'setVehicle', 'changeField')) return false;
+
+  const { serviceTypeId, vehicleId, slot } = appointment;
+  const preference = findCommand(commands, 'setSchedule');
+  return (
+    (findCommand(commands, 'startFlow')?.flow ?? 'book') === 'book' &&
+    (findCommand(commands, 'setService')?.serviceTypeId ?? serviceTypeId) === serviceTypeId &&
+    (findCommand(commands, 'selectVehicle')?.vehicleId ?? vehicleId) === vehicleId &&
+    (preference
+      ? matchesFilter(slot, mergePreference(createSlotFilter(), preference, [slot]))
+      : hasCommand(commands, 'confirm') && hasCommand(commands, 'startFlow'))
+  );
+}
+
+/** Details given with no request, such as "anything on Tuesday?", imply one. */
+function startImpliedTask(dialogue: Dialogue, commands: Command[]): void {
+  const { state } = dialogue;
+  const bookedAppointment = dialogue.findAppointment(state.appointmentId);
+  const isAboutVehicle = hasCommand(commands, 'setService', 'setVehicle', 'selectVehicle');
+
+  if (bookedAppointment && !isAboutVehicle && hasCommand(commands, 'setSchedule', 'changeField')) {
+    state.task = { type: 'reschedule', appointmentId: bookedAppointment.id, schedule: createSchedule() };
+  } else if (isAboutVehicle || hasCommand(commands, 'setSchedule')) {
+    startBooking(dialogue);
+  }
+}
+
+function startTask(dialogue: Dialogue, commands: Command[]): void {
+  const { state } = dialogue;
+  const flow = findCommand(commands, 'startFlow')?.flow;
+  const staffReason = findCommand(commands, 'requestStaff')?.reason;
+  const isInquiry =
+    staffReason === 'price' || staffReason === 'question' || hasCommand(commands, 'askQuestion');
+
+  if (flow === 'reschedule' || flow === 'cancel') startAppointmentChange(dialogue, flow);
+  else if (state.task?.type === 'reschedule' && !hasCommand(commands, 'setService')) return;
+  else if (!state.task && isInquiry && hasCommand(commands, 'setService'))
+    state.task = createBookingTask(false);
+  else if (flow === 'book') startBooking(dialogue);
+  else if (state.task || staffReason || hasCommand(commands, 'askQuestion', 'askHours')) return;
+  else if (!hasCommand(commands, 'askRepairStatus', 'askAppointment')) startImpliedTask(dialogue, commands);
+}
+
+function applyBookingDetails(dialogue: Dialogue, task: BookingTask, commands: Command[]): void {
+  const field = findCommand(commands, 'changeField')?.field;
+  const service = findCommand(commands, 'setService');
+  const vehicleId = findCommand(commands, 'selectVehicle')?.vehicleId;
+  const vehicle = findCommand(commands, 'setVehicle');
+  const preference = findCommand(commands, 'setSchedule');
+
+  if (field) clearBookingField(dialogue, task, field);
+  if (service || vehicleId || vehicle || preference) task.isReadBackDenied = false;
+  if (preference) {
+    task.isRequested = true;
+    applyPreference(dialogue, task.schedule, preference);
+  }
+  if (vehicleId) selectVehicle(dialogue, task, vehicleId);
+  else if (vehicle) describeVehicle(dialogue, task, vehicle);
+  if (service) setService(dialogue, task, service);
+}
+
+function applyChangeDetails(dialogue: Dialogue, task: ChangeTask, commands: Command[]): void {
+  const preference = findCommand(commands, 'setSchedule');
+  if (hasCommand(commands, 'changeField')) task.schedule.needsPreference = true;
+  if (preference)
+    applyPreference(dialogue, task.schedule, preference, inferAppointment(dialogue, task)?.slot);
+}
+
+/** Starts the task that `commands` ask for or imply, and gives it their details. */
+export function applyTaskCommands(dialogue: Dialogue, commands: Command[]): void {
+  const { state } = dialogue;
+  if (isRestatingBooking(dialogue, commands)) return dialogue.say('allSet');
+
+  const previousTask = state.task;
+  startTask(dialogue, commands);
+  const { task } = state;
+  if (!task) return;
+
+  if (task !== previousTask && (task.type !== 'book' || task.isRequested)) dialogue.acknowledge('canHelp');
+  if (task.type === 'book') applyBookingDetails(dialogue, task, commands);
+  else applyChangeDetails(dialogue, task, commands);
+}
+
+/** Answers the questions about the caller's own records, which wait until the caller is identified. */
+async function answerLookups(dialogue: Dialogue): Promise<void> {
+  for (const lookup of dialogue.state.pendingLookups.splice(0)) {
+    dialogue.acknowledge('checking');
+    if (lookup === 'askRepairStatus') await tellRepairStatus(dialogue);
+    else tellAppointments(dialogue);
+  }
+}
+
+export async function advanceTask(dialogue: Dialogue): Promise<Question | null> {
+  await answerLookups(dialogue);
+  const { task } = dialogue.state;
+  if (!task) return null;
+  return task.type === 'book' ? advanceBooking(dialogue, task) : advanceAppointmentChange(dialogue, task);
+}

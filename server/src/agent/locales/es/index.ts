@@ -1,0 +1,3 @@
+export { formats } from './formats.ts';
+export { prompts } from './prompts.ts';
+export { summaries } from './summaries.ts';

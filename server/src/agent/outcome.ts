@@ -1,0 +1,64 @@
+import type { AgentOutcome, AgentProgress } from './agentSession.ts';
+import type { Dialogue } from './dialogue.ts';
+import type { CallerVehicle, Slot } from './dialogueState.ts';
+import { formatVehicle } from './prompts/promptValues.ts';
+import { getSlotInstant } from './slots.ts';
+
+/** Returns no sentence when there is no task, or when the caller has not asked for the booking on offer. */
+export function summarizeUnfinishedTask(dialogue: Dialogue): string[] {
+  const { task } = dialogue.state;
+  if (!task) return [];
+  if (task.type !== 'book') return [dialogue.formatSummary(`${task.type}Unfinished`)];
+  if (!task.isRequested) return [];
+
+  const service = dialogue.findServiceType(task.serviceTypeId)?.name;
+  return [
+    dialogue.formatSummary(service ? 'serviceBookingUnfinished' : 'bookingUnfinished', { service }),
+    ...task.notes.map((text) => dialogue.formatSummary('notes', { text })),
+  ];
+}
+
+export function getOutcome(dialogue: Dialogue): AgentOutcome {
+  const { state } = dialogue;
+  const unfinishedSentences = summarizeUnfinishedTask(dialogue);
+  if (state.pendingLookups.length > 0) unfinishedSentences.push(dialogue.formatSummary('callerUnknown'));
+  if (state.failureCount > 0 && !state.task && !state.hasCompletedRequest) {
+    unfinishedSentences.push(dialogue.formatSummary('notUnderstood'));
+  }
+
+  const summary = [...state.summarySentences, ...unfinishedSentences].join(' ');
+  return {
+    summary: summary || dialogue.formatSummary('noRequest'),
+    language: state.unsupportedLanguage ?? (state.isLanguageConfirmed ? state.language : null),
+    attentionReason: state.attentionReason ?? (unfinishedSentences.length > 0 ? 'abandoned' : null),
+    appointmentId: state.appointmentId,
+    customerId: state.caller.customerId,
+  };
+}
+
+function formatProgress(
+  dialogue: Dialogue,
+  service?: string,
+  vehicle?: CallerVehicle | null,
+  slot?: Slot | null,
+): AgentProgress {
+  const { language, timezone } = dialogue.dealership;
+  return {
+    service: service ?? null,
+    vehicle: vehicle ? formatVehicle(vehicle, language) : null,
+    time: slot ? getSlotInstant(slot, timezone).toISOString() : null,
+  };
+}
+
+export function getProgress(dialogue: Dialogue): AgentProgress {
+  const { task, appointmentId } = dialogue.state;
+  if (task?.type === 'book') {
+    const service = dialogue.findServiceType(task.serviceTypeId)?.name;
+    return formatProgress(dialogue, service, task.vehicle, task.schedule.selectedSlot);
+  }
+
+  const appointment = dialogue.findAppointment(task ? task.appointmentId : appointmentId);
+  if (!appointment) return formatProgress(dialogue);
+  const slot = task?.type === 'reschedule' ? task.schedule.selectedSlot : appointment.slot;
+  return formatProgress(dialogue, appointment.serviceName, dialogue.findVehicle(appointment.vehicleId), slot);
+}

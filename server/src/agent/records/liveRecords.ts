@@ -1,0 +1,113 @@
+import { bookAppointment } from '../../services/appointments/bookAppointment.ts';
+import { changeAppointment } from '../../services/appointments/changeAppointment.ts';
+import { listUpcomingAppointments } from '../../services/appointments/listAppointments.ts';
+import { findOpenSlots } from '../../services/appointments/slots.ts';
+import { SlotUnavailableError } from '../../services/appointments/validateSlot.ts';
+import type { ServiceContext } from '../../services/context.ts';
+import { getCustomer, updateCustomer } from '../../services/customers/customers.ts';
+import { findRepairStatuses } from '../../services/repairOrders/repairStatus.ts';
+import { findTextingError } from '../../services/texts/findTextingError.ts';
+import { sendAutomaticText } from '../../services/texts/sendAutomaticText.ts';
+import { createVehicle } from '../../services/vehicles/vehicles.ts';
+import { getSlotInstant, toSlot } from '../slots.ts';
+import type { AgentRecords } from './agentRecords.ts';
+
+async function catchUnavailableSlot<Result>(write: Promise<Result>): Promise<Result | null> {
+  try {
+    return await write;
+  } catch (error) {
+    if (error instanceof SlotUnavailableError) return null;
+    throw error;
+  }
+}
+
+/** Reads and writes through the same services as the REST routes. `callId` links a booking to its call. */
+export function createLiveRecords(
+  context: ServiceContext,
+  { id: dealershipId, timezone }: { id: string; timezone: string },
+  callId?: string,
+): AgentRecords {
+  const { db, clock } = context;
+
+  return {
+    async loadCaller(customerId) {
+      const [customer, appointments] = await Promise.all([
+        getCustomer(db, dealershipId, customerId),
+        listUpcomingAppointments(context, dealershipId, customerId),
+      ]);
+      return {
+        customerId,
+        name: customer.name,
+        preferredLanguage: customer.preferredLanguage,
+        // A vehicle that is known only by its VIN cannot be named to a caller.
+        vehicles: customer.vehicles
+          .filter(({ make, model }) => make || model)
+          .map(({ id, year, make, model }) => ({ id, year, make: make || null, model: model || null })),
+        appointments: appointments.map(({ id, serviceTypeId, serviceName, vehicleId, start }) => ({
+          id,
+          serviceTypeId,
+          serviceName,
+          vehicleId,
+          slot: toSlot(start, timezone),
+        })),
+      };
+    },
+
+    async updateCaller(customerId, changes) {
+      await updateCustomer(context, dealershipId, customerId, changes);
+    },
+
+    async createVehicle(customerId, { year, make, model }) {
+      const vehicle = await createVehicle(context, dealershipId, customerId, {
+        year,
+        make: make ?? '',
+        model: model ?? '',
+      });
+      return vehicle.id;
+    },
+
+    async findOpenSlots(query) {
+      const slots = await findOpenSlots(context, { ...query, dealershipId });
+      return slots.map(({ start }) => toSlot(start, timezone));
+    },
+
+    async bookAppointment({ slot, ...booking }) {
+      const start = getSlotInstant(slot, timezone);
+      const appointment = await catchUnavailableSlot(
+        bookAppointment(context, { ...booking, dealershipId, callId, start, bookedBy: 'ai' }),
+      );
+      return appointment?.id ?? null;
+    },
+
+    async rescheduleAppointment(appointmentId, slot) {
+      const start = getSlotInstant(slot, timezone);
+      const appointment = await catchUnavailableSlot(
+        changeAppointment(context, dealershipId, appointmentId, { start, status: 'booked' }),
+      );
+      return appointment !== null;
+    },
+
+    async cancelAppointment(appointmentId) {
+      await changeAppointment(context, dealershipId, appointmentId, { status: 'cancelled' });
+    },
+
+    async findRepairStatuses(customerId) {
+      const statuses = await findRepairStatuses(db, dealershipId, customerId, clock.now());
+      return statuses.map(({ vehicleId, state, promisedAt }) => ({
+        vehicleId,
+        isReady: state === 'ready',
+        promisedSlot: promisedAt && toSlot(promisedAt, timezone),
+      }));
+    },
+
+    async canText(phone) {
+      return (await findTextingError(context, db, dealershipId, phone)) === null;
+    },
+
+    async sendText(customerId, body) {
+      await db.transaction((tx) =>
+        sendAutomaticText(context, tx, { dealershipId, customerId, body, authorType: 'ai' }),
+      );
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import { randomUUID } from 'node:crypto';
+import { asyncNoop } from 'es-toolkit';
+import type { AgentRecords } from './agentRecords.ts';
+
+/** Offers the dealership's real open slots to a caller who has no records, and writes nothing. */
+export function createRehearsalRecords(liveRecords: AgentRecords): AgentRecords {
+  return {
+    findOpenSlots: (query) => liveRecords.findOpenSlots(query),
+    loadCaller: (customerId) =>
+      Promise.resolve({ customerId, name: null, preferredLanguage: null, vehicles: [], appointments: [] }),
+    findRepairStatuses: () => Promise.resolve([]),
+    canText: () => Promise.resolve(true),
+    createVehicle: () => Promise.resolve(randomUUID()),
+    bookAppointment: () => Promise.resolve(randomUUID()),
+    rescheduleAppointment: () => Promise.resolve(true),
+    cancelAppointment: asyncNoop,
+    updateCaller: asyncNoop,
+    sendText: asyncNoop,
+  };
+}

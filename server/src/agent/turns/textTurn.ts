@@ -1,0 +1,91 @@
+import { isDeepStrictEqual } from 'node:util';
+import { Temporal } from 'temporal-polyfill';
+import type { AgentTextTurn } from '../agentSession.ts';
+import { findCommand, hasCommand } from '../commands.ts';
+import type { Dialogue } from '../dialogue.ts';
+import { extendMessage, recordMessage } from '../flows/followUp.ts';
+import { switchLanguage, takeMessageInOtherLanguage } from '../flows/language.ts';
+import { reportDanger } from '../flows/staffRequests.ts';
+import type { Command, Interpretation, InterpreterContext } from '../interpreter/types.ts';
+import type { Question } from '../question.ts';
+import { applyCommands } from './applyCommands.ts';
+import { handleFailure, waitForCaller } from './recovery.ts';
+
+const MIN_MESSAGE_WORD_COUNT = 3;
+
+export function buildInterpreterContext(dialogue: Dialogue, question: Question): InterpreterContext {
+  const { state, dealership } = dialogue;
+  return {
+    language: state.language,
+    enabledLanguages: dealership.aiLanguages,
+    now: Temporal.PlainDateTime.from(dialogue.now),
+    expectedAnswer: question.expectedAnswer,
+    offeredSlots: (question.offeredSlots ?? []).map((slot) => Temporal.PlainDateTime.from(slot)),
+    serviceTypes: dealership.serviceTypes,
+    vehicles: state.caller.vehicles.flatMap(({ id, ...description }) => (id ? { id, ...description } : [])),
+    customers: state.candidateCustomers,
+    questions: dealership.aiQuestions.map(({ id, translations }) => ({
+      id,
+      phrasings: Object.values(translations).map((translation) => translation.question),
+    })),
+  };
+}
+
+/** A caller who has not heard the question cannot be answering it with a yes or no. */
+function dropBlindAnswers(commands: Command[]): Command[] {
+  return commands.filter(({ type }) => type !== 'confirm' && type !== 'deny' && type !== 'greet');
+}
+
+/** Returns whether the commands had any effect. */
+async function tryCommands(
+  dialogue: Dialogue,
+  question: Question,
+  commands: Command[],
+  utterance: string,
+): Promise<boolean> {
+  const previousState = structuredClone(dialogue.state);
+  await applyCommands(dialogue, question, commands, utterance);
+  const isGreeting = question.expectedAnswer === 'request' && hasCommand(commands, 'greet', 'setName');
+  return isGreeting || dialogue.statements.length > 0 || !isDeepStrictEqual(dialogue.state, previousState);
+}
+
+export async function handleText(
+  dialogue: Dialogue,
+  question: Question,
+  turn: AgentTextTurn,
+  interpretation: Interpretation,
+): Promise<void> {
+  const { state } = dialogue;
+  const { text, isContinuation } = turn;
+  const commands = isContinuation ? dropBlindAnswers(interpretation.commands) : interpretation.commands;
+  const { isMessageOpen, failureCount } = state;
+  state.isMessageOpen = false;
+  state.failureCount = 0;
+
+  const language = findCommand(commands, 'switchLanguage')?.language ?? interpretation.language;
+  const isLanguageEnabled = language !== null && dialogue.dealership.aiLanguages.includes(language);
+  const isLanguageChanged = isLanguageEnabled && language !== state.language;
+  if (isLanguageEnabled) switchLanguage(dialogue, language);
+
+  if (hasCommand(commands, 'reportDanger')) return reportDanger(dialogue, text);
+  if (hasCommand(commands, 'repeat')) return dialogue.repeatStatements();
+  if (hasCommand(commands, 'wait') && commands.length === 1) return waitForCaller(dialogue);
+  if (state.followUp?.step === 'message' && !hasCommand(commands, 'deny', 'abort', 'switchLanguage')) {
+    return recordMessage(dialogue, state.followUp, text);
+  }
+  if (language && !isLanguageEnabled && !state.unsupportedLanguage) {
+    return takeMessageInOtherLanguage(dialogue, language, text);
+  }
+
+  const hasEffect = await tryCommands(dialogue, question, commands, text);
+  if (hasEffect || isLanguageChanged || hasCommand(commands, 'switchLanguage')) return;
+
+  const canExtendMessage = isMessageOpen || (isContinuation && state.followUp !== null);
+  if (canExtendMessage && text.trim().split(/\s+/).length >= MIN_MESSAGE_WORD_COUNT) {
+    return extendMessage(dialogue, text);
+  }
+  if (isContinuation) return dialogue.repeatStatements();
+
+  state.failureCount = failureCount;
+  await handleFailure(dialogue, question);
+}
