@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DateSchema, IdSchema, PhoneInputSchema, TimeOfDaySchema, VersionSchema } from './common.ts';
+import { DATE_ORDERS } from './repairOrders.ts';
 
 export const LanguageSchema = z.string().regex(/^[a-z]{2,3}$/, 'Enter a language code such as "es".');
 const GreetingSchema = z.string().trim().max(500);
@@ -52,6 +53,10 @@ const settingsShape = {
   aiQuestions: z.array(AiQuestionSchema).max(40),
   slotCapacity: z.int32().min(1).max(50),
   serviceTypes: z.array(ServiceTypeSchema),
+  importDateOrder: z
+    .enum(DATE_ORDERS)
+    .nullable()
+    .describe('For an imported file whose dates fit both orders.'),
 };
 
 export const DealershipSchema = z
@@ -90,7 +95,7 @@ export const DealershipUpdateSchema = z
         'Closing time must be after opening time.',
       )
       .refine(
-        hasUniqueKeys(({ weekday }) => weekday),
+        hasUniqueKeys(({ weekday }: BusinessHours) => weekday),
         'List each weekday once.',
       ),
     holidays: settingsShape.holidays.refine(

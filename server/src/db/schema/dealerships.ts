@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { AiQuestion, BusinessHours, Holiday } from '../../schemas/dealership.ts';
+import { DATE_ORDERS } from '../../schemas/repairOrders.ts';
 import { matchesE164, recordColumns, versionedRecordColumns } from '../columns.ts';
 
 export const dealerships = pgTable(
@@ -23,6 +24,7 @@ export const dealerships = pgTable(
     aiQuestions: jsonb().$type<AiQuestion[]>().notNull().default([]),
     aiLanguages: text().array().notNull().default(['en', 'es', 'fr']),
     slotCapacity: integer().notNull().default(2),
+    importDateOrder: text({ enum: DATE_ORDERS }),
   },
   (table) => [
     check('dealerships_number_e164', matchesE164(table.dealershipNumber)),
