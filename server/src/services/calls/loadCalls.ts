@@ -1,7 +1,7 @@
 import { and, asc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.ts';
 import { appointments } from '../../db/schema/appointments.ts';
-import { calls } from '../../db/schema/calls.ts';
+import { calls, type CallRow } from '../../db/schema/calls.ts';
 import { staffUsers } from '../../db/schema/staff.ts';
 import { NotFoundError } from '../../errors.ts';
 import type { Call, TranscriptTurn } from '../../schemas/calls.ts';
