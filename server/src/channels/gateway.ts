@@ -15,7 +15,7 @@ export interface Attachment {
 }
 
 export type DeliveryFailureReason =
-  'not_connected' | 'invalid_destination' | 'unreachable' | 'rejected' | 'too_large';
+  'channel_unavailable' | 'invalid_destination' | 'destination_unreachable' | 'rejected' | 'too_large';
 
 /** Thrown by a gateway's send function. A temporary failure may succeed when retried; a permanent one cannot. */
 export class DeliveryError extends Error {
@@ -28,7 +28,7 @@ export class DeliveryError extends Error {
   }
 
   get isPermanent(): boolean {
-    return this.reason !== 'not_connected';
+    return this.reason !== 'channel_unavailable';
   }
 }
 

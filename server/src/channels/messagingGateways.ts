@@ -1,10 +1,10 @@
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import type { EmailGateway } from './email/emailGateway.ts';
-import { createSmtpEmailGateway, emailEnvironmentSchema } from './email/smtpEmailGateway.ts';
-import { createMm4Gateway, mm4EnvironmentSchema } from './mms/mm4Gateway.ts';
+import { createSmtpEmailGateway, EmailEnvironmentSchema } from './email/smtpEmailGateway.ts';
+import { createMm4Gateway, Mm4EnvironmentSchema } from './mms/mm4Gateway.ts';
 import type { MmsGateway } from './mms/mmsGateway.ts';
-import { smppEnvironmentSchema, SmppGateway } from './sms/smppGateway.ts';
+import { SmppEnvironmentSchema, SmppGateway } from './sms/smppGateway.ts';
 import type { SmsGateway } from './sms/smsGateway.ts';
 
 /** A gateway is null when its channel is not configured. */
@@ -24,9 +24,9 @@ export const messagingEnvironmentSchema = z.looseObject({}).transform((environme
   }
 
   return {
-    sms: parseChannel('SMPP_URL', smppEnvironmentSchema),
-    mms: parseChannel('MM4_URL', mm4EnvironmentSchema),
-    email: parseChannel('SMTP_URL', emailEnvironmentSchema),
+    sms: parseChannel('SMPP_URL', SmppEnvironmentSchema),
+    mms: parseChannel('MM4_URL', Mm4EnvironmentSchema),
+    email: parseChannel('SMTP_URL', EmailEnvironmentSchema),
   };
 });
 

@@ -10,11 +10,17 @@ export const FailureReasonSchema = z
     'rejected',
     'too_large',
     'opted_out',
+    'rate_limited',
   ])
   .meta({ id: 'FailureReason' });
 
 export const EmailDetailsSchema = z
-  .object({ subject: z.string(), quotedText: z.string().nullable() })
+  .object({
+    subject: z.string(),
+    quotedText: z.string().nullable(),
+    sender: z.string().optional().describe('Present when the customer has no name, or someone else wrote.'),
+    category: z.enum(['automaticReply', 'salesLead', 'malformed']).optional(),
+  })
   .meta({ id: 'EmailDetails' });
 
 export type FailureReason = z.infer<typeof FailureReasonSchema>;

@@ -2,7 +2,7 @@ import type { DeliveryError, Gateway } from '../../src/channels/gateway.ts';
 
 export interface FakeGateway<Handlers, SentMessage> extends Gateway<Handlers> {
   /** Every message that the gateway accepted, oldest first. */
-  readonly sentMessages: SentMessage[];
+  readonly sentMessages: (SentMessage & { sentAt: Date })[];
   /** Makes one send reject with `error`. Each call queues one more failure. */
   failNextSend(error: DeliveryError): void;
 }
@@ -15,7 +15,7 @@ interface FakeGatewayParts<Handlers, SentMessage> {
 
 /** The lifecycle and send log that the SMS, MMS and email fakes share. */
 export function createFakeGateway<Handlers, SentMessage>(): FakeGatewayParts<Handlers, SentMessage> {
-  const sentMessages: SentMessage[] = [];
+  const sentMessages: (SentMessage & { sentAt: Date })[] = [];
   const queuedErrors: DeliveryError[] = [];
   let activeHandlers: Handlers | null = null;
 
@@ -42,7 +42,7 @@ export function createFakeGateway<Handlers, SentMessage>(): FakeGatewayParts<Han
     recordSend(message) {
       const error = queuedErrors.shift();
       if (error) return Promise.reject(error);
-      sentMessages.push(message);
+      sentMessages.push({ ...message, sentAt: new Date() });
       return Promise.resolve();
     },
   };

@@ -1,16 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { listenPortSchema, startSmtpListener, type SmtpListener } from '../smtp/smtpListener.ts';
-import { createSmtpSender, smtpUrlSchema } from '../smtp/smtpSender.ts';
+import { ListenPortSchema, startSmtpListener, type SmtpListener } from '../smtp/smtpListener.ts';
+import { createSmtpSender, SmtpUrlSchema } from '../smtp/smtpSender.ts';
 import type { EmailGateway } from './emailGateway.ts';
 
-export const emailEnvironmentSchema = z
+export const EmailEnvironmentSchema = z
   .object({
-    SMTP_URL: smtpUrlSchema,
+    SMTP_URL: SmtpUrlSchema,
     SMTP_DOMAIN: z.hostname().toLowerCase(),
     SMTP_LISTEN_HOST: z.string().default('0.0.0.0'),
-    SMTP_LISTEN_PORT: listenPortSchema.default(2525),
+    SMTP_LISTEN_PORT: ListenPortSchema.default(2525),
     SMTP_TLS_KEY_FILE: z.string().optional(),
     SMTP_TLS_CERT_FILE: z.string().optional(),
   })
@@ -27,7 +27,7 @@ export const emailEnvironmentSchema = z
     tlsCertFile: environment.SMTP_TLS_CERT_FILE,
   }));
 
-export type EmailConfig = z.output<typeof emailEnvironmentSchema>;
+export type EmailConfig = z.output<typeof EmailEnvironmentSchema>;
 
 /** Sends through the operator's SMTP relay, and receives as the MX host of `config.domain`. */
 export function createSmtpEmailGateway(config: EmailConfig, logger: Logger): EmailGateway {

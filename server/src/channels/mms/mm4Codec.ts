@@ -24,8 +24,8 @@ const MMS_VERSION = '6.10.0';
 const REPORT_FAILURE_REASONS = new Map<string, DeliveryFailureReason | null>([
   ['retrieved', null],
   ['forwarded', null],
-  ['expired', 'unreachable'],
-  ['unreachable', 'unreachable'],
+  ['expired', 'destination_unreachable'],
+  ['unreachable', 'destination_unreachable'],
   ['rejected', 'rejected'],
   ['unrecognised', 'rejected'],
 ]);

@@ -1,14 +1,14 @@
 import { BlockList, isIPv6 } from 'node:net';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { listenPortSchema, startSmtpListener, type SmtpListener } from '../smtp/smtpListener.ts';
-import { createSmtpSender, smtpUrlSchema } from '../smtp/smtpSender.ts';
+import { ListenPortSchema, startSmtpListener, type SmtpListener } from '../smtp/smtpListener.ts';
+import { createSmtpSender, SmtpUrlSchema } from '../smtp/smtpSender.ts';
 import { decodeMm4Message, decodePhoneNumber, encodeForwardRequest } from './mm4Codec.ts';
 import type { MmsGateway, MmsHandlers } from './mmsGateway.ts';
 
-export const mm4EnvironmentSchema = z
+export const Mm4EnvironmentSchema = z
   .object({
-    MM4_URL: smtpUrlSchema,
+    MM4_URL: SmtpUrlSchema,
     MM4_DOMAIN: z.hostname(),
     MM4_CARRIER_DOMAIN: z.hostname(),
     MM4_ALLOWED_ADDRESSES: z
@@ -16,7 +16,7 @@ export const mm4EnvironmentSchema = z
       .transform((value) => value.split(',').map((entry) => entry.trim()))
       .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
     MM4_LISTEN_HOST: z.string().default('0.0.0.0'),
-    MM4_LISTEN_PORT: listenPortSchema.default(2526),
+    MM4_LISTEN_PORT: ListenPortSchema.default(2526),
     MM4_MAX_MESSAGE_BYTES: z.coerce.number().int().min(100_000).default(500_000),
   })
   .transform((environment) => ({
@@ -29,7 +29,7 @@ export const mm4EnvironmentSchema = z
     maxMessageBytes: environment.MM4_MAX_MESSAGE_BYTES,
   }));
 
-export type Mm4Config = z.output<typeof mm4EnvironmentSchema>;
+export type Mm4Config = z.output<typeof Mm4EnvironmentSchema>;
 
 /** Exchanges MMS with the carrier's MMSC over MM4, which is MIME over SMTP in both directions. */
 export function createMm4Gateway(config: Mm4Config, logger: Logger): MmsGateway {

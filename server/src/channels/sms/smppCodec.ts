@@ -12,7 +12,7 @@ const MESSAGE_TYPE_MASK = 0x3c;
 
 const FINAL_STATES = [
   { code: smpp.MESSAGE_STATE.DELIVERED, name: 'DELIVRD', failureReason: null },
-  { code: smpp.MESSAGE_STATE.EXPIRED, name: 'EXPIRED', failureReason: 'unreachable' },
+  { code: smpp.MESSAGE_STATE.EXPIRED, name: 'EXPIRED', failureReason: 'destination_unreachable' },
   { code: smpp.MESSAGE_STATE.DELETED, name: 'DELETED', failureReason: 'rejected' },
   { code: smpp.MESSAGE_STATE.UNDELIVERABLE, name: 'UNDELIV', failureReason: 'invalid_destination' },
   { code: smpp.MESSAGE_STATE.REJECTED, name: 'REJECTD', failureReason: 'rejected' },

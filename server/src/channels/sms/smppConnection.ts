@@ -38,7 +38,7 @@ export function openSmppConnection(options: SmppConnectionOptions): SmppConnecti
         clearTimeout(timeout);
         pendingRequests.delete(settleRequest);
         if (response) resolve(response);
-        else reject(new DeliveryError('not_connected', closeCause ?? 'SMPP connection is closed'));
+        else reject(new DeliveryError('channel_unavailable', closeCause ?? 'SMPP connection is closed'));
       }
       pendingRequests.add(settleRequest);
       if (!session.send(new smpp.PDU(command, parameters), settleRequest)) settleRequest();

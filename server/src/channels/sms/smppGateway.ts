@@ -8,7 +8,7 @@ import { decodeInboundSms, decodeReceipt, encodeSubmitParameters, normalizeMessa
 import { openSmppConnection, type SmppConnection } from './smppConnection.ts';
 import type { OutboundSms, SmsGateway, SmsHandlers } from './smsGateway.ts';
 
-export const smppEnvironmentSchema = z
+export const SmppEnvironmentSchema = z
   .object({
     SMPP_URL: z.url({ protocol: /^s?smpp$/ }),
     SMPP_SYSTEM_ID: z.string().min(1),
@@ -26,7 +26,7 @@ export const smppEnvironmentSchema = z
     hasDecimalReceiptIds: environment.SMPP_DECIMAL_RECEIPT_IDS,
   }));
 
-export type SmppConfig = z.output<typeof smppEnvironmentSchema>;
+export type SmppConfig = z.output<typeof SmppEnvironmentSchema>;
 
 const DEFAULT_TIMING = {
   responseTimeoutMs: 15_000,
@@ -132,7 +132,7 @@ export class SmppGateway implements SmsGateway {
   private async submitSegment(parameters: object, attemptNumber = 1): Promise<string> {
     await this.submitLimiter.removeTokens(1);
     if (!this.connection || this.status !== 'connected') {
-      throw new DeliveryError('not_connected', `SMPP status is ${this.status}`);
+      throw new DeliveryError('channel_unavailable', `SMPP status is ${this.status}`);
     }
     const response = await this.connection.sendRequest('submit_sm', parameters);
     if (response.command_status === smpp.ESME_ROK) return normalizeMessageId(response.message_id ?? '');
@@ -173,7 +173,7 @@ export class SmppGateway implements SmsGateway {
 }
 
 function getFailureReason(commandStatus: number): DeliveryFailureReason {
-  if (TEMPORARY_STATUSES.includes(commandStatus)) return 'not_connected';
+  if (TEMPORARY_STATUSES.includes(commandStatus)) return 'channel_unavailable';
   if (commandStatus === smpp.ESME_RINVDSTADR) return 'invalid_destination';
   if (commandStatus === smpp.ESME_RINVMSGLEN) return 'too_large';
   return 'rejected';

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerError } from 'smtp-server';
 import { z } from 'zod';
 
-export const listenPortSchema = z.coerce.number().int().min(1).max(65_535);
+export const ListenPortSchema = z.coerce.number().int().min(1).max(65_535);
 
 interface SmtpListenerOptions {
   domain: string;

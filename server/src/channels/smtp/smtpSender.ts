@@ -8,7 +8,7 @@ import {
   type GatewayStatus,
 } from '../gateway.ts';
 
-export const smtpUrlSchema = z.url({ protocol: /^smtps?$/ });
+export const SmtpUrlSchema = z.url({ protocol: /^smtps?$/ });
 
 export type SmtpMessage = Omit<SendMailOptions, 'attachments'> & { attachments?: Attachment[] };
 
@@ -71,7 +71,7 @@ export function createSmtpSender(url: string, logger: Logger): SmtpSender {
 /** A 5xx reply to the greeting or to AUTH concerns the relay's set-up, so the message itself stays retryable. */
 function getFailureReason(error: NodemailerError): DeliveryFailureReason {
   const concernsMessage = error.code === 'EENVELOPE' || error.code === 'EMESSAGE';
-  if (!concernsMessage || error.permanent === false) return 'not_connected';
+  if (!concernsMessage || error.permanent === false) return 'channel_unavailable';
   if (error.command === 'RCPT TO') return 'invalid_destination';
   return error.responseCode === MESSAGE_TOO_LARGE_CODE ? 'too_large' : 'rejected';
 }

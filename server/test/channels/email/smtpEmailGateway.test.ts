@@ -2,7 +2,7 @@ import { pino } from 'pino';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import {
   createSmtpEmailGateway,
-  emailEnvironmentSchema,
+  EmailEnvironmentSchema,
 } from '../../../src/channels/email/smtpEmailGateway.ts';
 import { findFreePort, sendSmtpMessage, startSmtpPeer } from '../../peers/smtpPeer.ts';
 
@@ -26,7 +26,7 @@ beforeEach(async () => {
   relay = await startSmtpPeer();
   listenPort = await findFreePort();
   handlers = { isKnownRecipient: async (address) => address === INBOUND_ADDRESS, onEmail: vi.fn() };
-  const config = emailEnvironmentSchema.parse({
+  const config = EmailEnvironmentSchema.parse({
     SMTP_URL: relay.url,
     SMTP_DOMAIN: 'mail.lanebell.test',
     SMTP_LISTEN_HOST: '127.0.0.1',
@@ -74,7 +74,7 @@ describe('sending', () => {
 
   it.each([
     [550, { reason: 'invalid_destination', isPermanent: true }],
-    [451, { reason: 'not_connected', isPermanent: false }],
+    [451, { reason: 'channel_unavailable', isPermanent: false }],
   ])('classifies reply code %i to RCPT TO', async (replyCode, expectedError) => {
     relay.recipientReplyCode = replyCode;
 

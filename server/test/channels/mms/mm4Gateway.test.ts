@@ -1,6 +1,6 @@
 import { pino } from 'pino';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { createMm4Gateway, mm4EnvironmentSchema } from '../../../src/channels/mms/mm4Gateway.ts';
+import { createMm4Gateway, Mm4EnvironmentSchema } from '../../../src/channels/mms/mm4Gateway.ts';
 import { findFreePort, sendSmtpMessage, startSmtpPeer } from '../../peers/smtpPeer.ts';
 
 const PHOTO = { fileName: 'tire.jpg', contentType: 'image/jpeg', content: Buffer.from('jpeg bytes') };
@@ -26,7 +26,7 @@ afterEach(async () => {
 });
 
 async function startGateway(environment = {}) {
-  const config = mm4EnvironmentSchema.parse({
+  const config = Mm4EnvironmentSchema.parse({
     MM4_URL: mmsc.url,
     MM4_DOMAIN: 'mms.lanebell.test',
     MM4_CARRIER_DOMAIN: 'mms.carrier.test',
@@ -134,7 +134,7 @@ describe('receiving', () => {
 
   it.each([
     ['MM4_delivery_report.REQ', { 'X-Mms-MM-Status-Code': 'Retrieved' }, null],
-    ['MM4_delivery_report.REQ', { 'X-Mms-MM-Status-Code': 'Expired' }, 'unreachable'],
+    ['MM4_delivery_report.REQ', { 'X-Mms-MM-Status-Code': 'Expired' }, 'destination_unreachable'],
     ['MM4_forward.RES', { 'X-Mms-Request-Status-Code': 'Error-content-not-accepted' }, 'rejected'],
   ])('turns %s with %j into a receipt', async (messageType, statusHeader, failureReason) => {
     await startGateway();

@@ -1,7 +1,7 @@
 import { pino } from 'pino';
 import smpp from 'smpp';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { smppEnvironmentSchema, SmppGateway } from '../../../src/channels/sms/smppGateway.ts';
+import { SmppEnvironmentSchema, SmppGateway } from '../../../src/channels/sms/smppGateway.ts';
 import { createTextParameters, SMSC_CREDENTIALS, startSmscPeer } from '../../peers/smscPeer.ts';
 
 const OUTBOUND_SMS = { messageId: 'message-1', from: '+13125550100', to: '+13125550117', body: 'Ready at 4' };
@@ -23,7 +23,7 @@ afterEach(async () => {
 });
 
 async function startGateway({ environment = {}, timing = {} } = {}) {
-  const config = smppEnvironmentSchema.parse({
+  const config = SmppEnvironmentSchema.parse({
     SMPP_URL: smsc.url,
     ...SMSC_CREDENTIALS,
     SMPP_SEGMENTS_PER_SECOND: 1000,
@@ -145,7 +145,7 @@ describe('sending', () => {
   it.each([
     ['ESME_RINVDSTADR', 'invalid_destination', true],
     ['ESME_RSUBMITFAIL', 'rejected', true],
-    ['ESME_RSYSERR', 'not_connected', false],
+    ['ESME_RSYSERR', 'channel_unavailable', false],
   ])('maps %s to the reason %s', async (statusName, reason, isPermanent) => {
     await bindGateway();
     smsc.queuedSubmitStatuses.push(smpp[statusName]);
@@ -258,7 +258,10 @@ describe('receipts', () => {
       message_state: smpp.MESSAGE_STATE.EXPIRED,
     });
 
-    expect(handlers.onReceipt).toHaveBeenCalledWith({ carrierMessageId: 'b7', failureReason: 'unreachable' });
+    expect(handlers.onReceipt).toHaveBeenCalledWith({
+      carrierMessageId: 'b7',
+      failureReason: 'destination_unreachable',
+    });
   });
 
   it('converts a decimal id to hexadecimal with SMPP_DECIMAL_RECEIPT_IDS', async () => {

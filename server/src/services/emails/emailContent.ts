@@ -1,0 +1,39 @@
+import type { Attachment } from '../../channels/gateway.ts';
+import type { EmailDetails } from '../../schemas/delivery.ts';
+import { sanitizeLine, sanitizeText } from '../messages/sanitizeText.ts';
+import { splitQuotedText } from './emailText.ts';
+import type { ParsedEmail } from './parseEmail.ts';
+
+const MAX_TEXT_LENGTH = 100_000;
+const MAX_SUBJECT_LENGTH = 300;
+const MAX_ATTACHMENT_COUNT = 30;
+
+/** What the timeline shows of an email: masked, and within the size limits. */
+export interface EmailContent {
+  body: string;
+  emailDetails: EmailDetails;
+  attachments: Attachment[];
+}
+
+export function prepareEmailContent(email: ParsedEmail): EmailContent {
+  const { body, quotedText } = splitQuotedText(sanitizeText(email.text.slice(0, MAX_TEXT_LENGTH)));
+  // Losing the end of a quoted history is harmless. Losing anything else flags the email for staff.
+  const isTruncated =
+    (email.text.length > MAX_TEXT_LENGTH && quotedText === null) ||
+    email.attachments.length > MAX_ATTACHMENT_COUNT;
+
+  return {
+    body,
+    emailDetails: {
+      subject: sanitizeLine(email.subject, MAX_SUBJECT_LENGTH),
+      quotedText,
+      category: getCategory(email, isTruncated),
+    },
+    attachments: email.attachments.slice(0, MAX_ATTACHMENT_COUNT),
+  };
+}
+
+function getCategory(email: ParsedEmail, isTruncated: boolean): EmailDetails['category'] {
+  if (email.isAutomaticReply || email.deliveryReport) return 'automaticReply';
+  return email.isMalformed || isTruncated ? 'malformed' : undefined;
+}

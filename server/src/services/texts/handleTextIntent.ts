@@ -1,0 +1,119 @@
+import { and, asc, desc, eq, lt, notInArray } from 'drizzle-orm';
+import type { Transaction } from '../../db/database.ts';
+import { appointments } from '../../db/schema/appointments.ts';
+import { conversations, type ConversationRow } from '../../db/schema/conversations.ts';
+import { messages, type MessageRow } from '../../db/schema/messages.ts';
+import { isUpcoming } from '../appointments/appointmentStatus.ts';
+import { handleAffirmativeReply } from '../appointments/handleAffirmativeReply.ts';
+import type { ServiceContext } from '../context.ts';
+import { updateConversation } from '../conversations/conversationRecords.ts';
+import { getDealershipRow } from '../dealerships/getDealership.ts';
+import type { LockedMessage } from '../delivery/sendState.ts';
+import { appendMessage, appendSystemEntry } from '../messages/appendMessage.ts';
+import { classifyText } from './classifyText.ts';
+import { getTextConsent, updateTextConsent } from './consentRecords.ts';
+import { getConsentTexts } from './consentTexts.ts';
+
+/** Acts on a stored inbound text that opts out, opts in, asks for help or says yes to an automatic text. */
+export async function handleTextIntent(
+  context: ServiceContext,
+  tx: Transaction,
+  { conversation, message }: LockedMessage,
+): Promise<void> {
+  const { dealershipId, phone } = conversation;
+  const intent = classifyText(message.body);
+  if (!intent || !phone) return;
+
+  if (intent === 'affirmative') {
+    const promptMessageId = await findAnsweredAutomaticText(tx, message);
+    if (promptMessageId) await handleAffirmativeReply(context, tx, { dealershipId, promptMessageId });
+    return;
+  }
+
+  const now = context.clock.now();
+  if (intent !== 'help') {
+    const isOptedOut = intent === 'optOut';
+    const consent = await getTextConsent(tx, dealershipId, phone);
+    // A repeated keyword changes nothing, so it is confirmed only once.
+    if (consent.isOptedOut === isOptedOut) return;
+    await changeConsent(tx, conversation, { phone, isOptedOut, now });
+  }
+
+  const consentTexts = await getConsentTexts(
+    tx,
+    await getDealershipRow(tx, dealershipId),
+    conversation.customerId,
+  );
+  await appendMessage(
+    tx,
+    conversation,
+    {
+      kind: 'text',
+      direction: 'out',
+      authorType: 'system',
+      body: consentTexts[intent],
+      sendState: 'queued',
+      isConsentReply: true,
+      createdAt: now,
+    },
+    { isActivity: false },
+  );
+}
+
+async function changeConsent(
+  tx: Transaction,
+  conversation: ConversationRow,
+  { phone, isOptedOut, now }: { phone: string; isOptedOut: boolean; now: Date },
+): Promise<void> {
+  await updateTextConsent(tx, conversation.dealershipId, phone, { isOptedOut });
+  await appendSystemEntry(
+    tx,
+    conversation,
+    { type: isOptedOut ? 'optedOut' : 'optedIn' },
+    { authorId: null, createdAt: now },
+  );
+  await publishPhoneConversations(tx, conversation.dealershipId, phone);
+
+  // CANCEL may have been meant for the appointment, and its reminder will no longer arrive.
+  if (isOptedOut && (await hasUpcomingAppointment(tx, conversation.customerId, now))) {
+    await updateConversation(tx, conversation, { attentionSince: now });
+  }
+}
+
+/** Web chats and sales leads with the same number show its consent too. */
+async function publishPhoneConversations(
+  tx: Transaction,
+  dealershipId: string,
+  phone: string,
+): Promise<void> {
+  const rows = await tx
+    .select()
+    .from(conversations)
+    .where(and(eq(conversations.dealershipId, dealershipId), eq(conversations.phone, phone)))
+    .orderBy(asc(conversations.id))
+    .for('no key update');
+  for (const conversation of rows) await updateConversation(tx, conversation, {});
+}
+
+async function hasUpcomingAppointment(tx: Transaction, customerId: string, now: Date): Promise<boolean> {
+  return (await tx.$count(appointments, and(eq(appointments.customerId, customerId), isUpcoming(now)))) > 0;
+}
+
+/** Returns the id of the automatic text that directly precedes `reply`, ignoring what only staff see. */
+async function findAnsweredAutomaticText(tx: Transaction, reply: MessageRow): Promise<string | undefined> {
+  const [previous] = await tx
+    .select()
+    .from(messages)
+    .where(
+      and(
+        eq(messages.conversationId, reply.conversationId),
+        lt(messages.sequence, reply.sequence),
+        notInArray(messages.kind, ['note', 'system']),
+      ),
+    )
+    .orderBy(desc(messages.sequence))
+    .limit(1);
+  const isAutomaticText =
+    previous?.kind === 'text' && (previous.authorType === 'system' || previous.authorType === 'ai');
+  return isAutomaticText ? previous.id : undefined;
+}

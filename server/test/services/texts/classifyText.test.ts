@@ -1,0 +1,61 @@
+import { describe, expect, it } from 'vitest';
+import { classifyText } from '../../../src/services/texts/classifyText.ts';
+
+describe('classifyText', () => {
+  it.each([
+    'STOP',
+    'stop.',
+    ' Stop all ',
+    'QUIT',
+    'End!',
+    'revoke',
+    'Opt-out',
+    'CANCEL',
+    'Unsubscribe',
+    'Arrêt',
+    '🛑 STOP',
+  ])('reads the keyword %j as an opt-out', (body) => {
+    expect(classifyText(body)).toBe('optOut');
+  });
+
+  it.each([
+    'stop texting me',
+    'Please stop',
+    'Wrong number, don’t text me again.',
+    'Can you please take me off your list?',
+    'I want to opt out',
+    'No more texts please',
+    'Por favor, no me manden más mensajes',
+    'Arrêtez de m’envoyer des textos',
+  ])('reads the request %j as an opt-out', (body) => {
+    expect(classifyText(body)).toBe('optOut');
+  });
+
+  it.each([
+    ['START', 'optIn'],
+    ['unstop', 'optIn'],
+    ['Help?', 'help'],
+    ['INFO', 'help'],
+    ['aide', 'help'],
+    ['Yes!', 'affirmative'],
+    ['SÍ', 'affirmative'],
+    ['oui', 'affirmative'],
+  ])('reads %j as %s', (body, expectedIntent) => {
+    expect(classifyText(body)).toBe(expectedIntent);
+  });
+
+  it.each([
+    "I'll stop by at 5",
+    'cancel my appointment',
+    'Please cancel',
+    "Don't stop texting me",
+    "Don't text me before 9",
+    'Stop, do not replace the rotors',
+    'The car will not start',
+    'I need help with my tire',
+    'Yes, but make it ten',
+    '',
+  ])('reads %j as an ordinary message', (body) => {
+    expect(classifyText(body)).toBeNull();
+  });
+});
