@@ -36,5 +36,6 @@ export function createPhotoPicker(permissions: Permissions): PhotoPicker {
       return { status: 'picked', uris: await Promise.all(files.slice(0, maxCount).map(resizePhoto)) };
     },
     deletePhoto: () => Promise.resolve(),
+    deleteAllPhotos: () => Promise.resolve(),
   };
 }

@@ -10,6 +10,7 @@ export interface Login {
 }
 
 export interface TestDealership {
+  id: string;
   dealershipNumber: string;
   inboundEmailAddress: string;
   manager: Login;

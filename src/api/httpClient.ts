@@ -1,6 +1,7 @@
 import axios, { type AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
 import type { PlatformServices } from '../platform';
+import { zErrorResponse } from './generated/zod.gen';
 import { createNetworkError, parseRequestError, RequestError } from './requestError';
 import type { TokenManager } from './tokenManager';
 
@@ -9,7 +10,7 @@ const REQUEST_TIMEOUT_MS = 20_000;
 /** The response schema of a route that answers 204. */
 export const zNoContent = z.unknown().transform((): void => undefined);
 
-interface RawResponse {
+export interface RawResponse {
   status: number;
   data: unknown;
 }
@@ -35,6 +36,11 @@ interface SessionOptions {
   onNetworkError: () => void;
 }
 
+/** A reverse proxy answers this way when it cannot reach the API. */
+function isProxyFailure({ status, data }: RawResponse): boolean {
+  return [502, 503, 504].includes(status) && !zErrorResponse.safeParse(data).success;
+}
+
 /** Without `session`, the client sends no token and serves the public routes. */
 export function createHttpClient(platform: PlatformServices, session?: SessionOptions): HttpClient {
   const axiosInstance = axios.create({
@@ -47,10 +53,11 @@ export function createHttpClient(platform: PlatformServices, session?: SessionOp
 
   async function sendOnce(transport: Transport, accessToken?: string): Promise<RawResponse> {
     const headers: Record<string, string> = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
-    const response = await transport(headers).catch(() => {
+    const response = await transport(headers).catch(() => null);
+    if (!response || isProxyFailure(response)) {
       session?.onNetworkError();
       throw createNetworkError();
-    });
+    }
     session?.onResponse();
     return response;
   }

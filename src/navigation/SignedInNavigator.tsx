@@ -13,6 +13,7 @@ import { TabNavigator } from './TabNavigator';
 export function SignedInNavigator(): ReactElement {
   const hasProfile = useSessionStore('profile', (state) => state.profile !== null);
   const hasDealership = useSessionStore('dealership', (state) => state.dealership !== null);
+  const isManager = useSessionStore('profile', (state) => state.profile?.role === 'manager');
 
   if (!hasProfile || !hasDealership) return <SessionLoadingScreen />;
 
@@ -23,7 +24,7 @@ export function SignedInNavigator(): ReactElement {
       {conversationScreens}
       {callScreens}
       {recordScreens}
-      {settingsScreens}
+      {isManager && settingsScreens}
       {accountScreens}
     </Stack.Navigator>
   );

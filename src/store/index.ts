@@ -1,5 +1,10 @@
 import { createConversationStore } from './conversationStore';
 import { createDealershipStore } from './dealershipStore';
+import { createDraftStore } from './draftStore';
+import { createInboxCountsStore } from './inboxCountsStore';
+import { createInboxStore } from './inboxStore';
+import { createMessageStore } from './messageStore';
+import { createOutboxStore } from './outboxStore';
 import { createProfileStore } from './profileStore';
 import { createStaffStore } from './staffStore';
 import type { StoreContext } from './storeContext';
@@ -7,6 +12,11 @@ import type { StoreContext } from './storeContext';
 const STORE_FACTORIES = {
   conversations: createConversationStore,
   dealership: createDealershipStore,
+  drafts: createDraftStore,
+  inbox: createInboxStore,
+  inboxCounts: createInboxCountsStore,
+  messages: createMessageStore,
+  outbox: createOutboxStore,
   profile: createProfileStore,
   staff: createStaffStore,
 };

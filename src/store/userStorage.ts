@@ -19,8 +19,11 @@ export interface UserStorage {
 
 export async function loadUserStorage(storage: KeyValueStorage, prefix: string): Promise<UserStorage> {
   const storedKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  // An unreadable value counts as absent, so that it cannot block every sign-in.
   const jsonByKey = new Map(
-    await Promise.all(storedKeys.map(async (key) => [key, await storage.getItem(key)] as const)),
+    await Promise.all(
+      storedKeys.map(async (key) => [key, await storage.getItem(key).catch(() => null)] as const),
+    ),
   );
   let isDestroyed = false;
 

@@ -10,7 +10,9 @@ import { loadUserStorage, type UserStorage } from '../store/userStorage';
 import { ignoreError } from '../utils/ignoreError';
 import { createEventDispatcher, type EventDispatcher } from './eventDispatcher';
 import { createEventSocket, type EventSocket } from './eventSocket';
+import { startOutboxSender } from './outboxSender';
 import { startSync } from './syncLifecycle';
+import { startTimelinePrefetch } from './timelinePrefetch';
 
 /** Everything that belongs to one sign-in. None of it is shared with the next user of the phone. */
 export interface Session {
@@ -61,9 +63,13 @@ export async function startSession({
   const socket = createEventSocket(platform, tokenManager);
   const dispatcher = createEventDispatcher(stores);
   const stopSync = startSync({ platform, connection, socket, dispatcher });
+  const stopOutboxSender = startOutboxSender({ http, platform, connection, stores });
+  const stopTimelinePrefetch = startTimelinePrefetch(stores);
 
   function stop(): void {
     stopSync();
+    stopOutboxSender();
+    stopTimelinePrefetch();
     dispatcher.dispose();
     tokenManager.dispose();
   }

@@ -23,7 +23,7 @@ export interface SessionManagerState {
 }
 
 export function createSessionManager(platform: PlatformServices): StoreApi<SessionManagerState> {
-  const { tokenStorage, keyValueStorage, mediaTransfer } = platform;
+  const { tokenStorage, keyValueStorage, mediaTransfer, photoPicker } = platform;
 
   return createStore<SessionManagerState>((set, get) => {
     async function endSession(hasSessionExpired: boolean): Promise<void> {
@@ -75,7 +75,7 @@ export function createSessionManager(platform: PlatformServices): StoreApi<Sessi
         const { session, publicHttp } = get();
         const tokens = await tokenStorage.loadTokens();
         await endSession(false);
-        await session?.unsentStorage.destroy();
+        await Promise.allSettled([session?.unsentStorage.destroy(), photoPicker.deleteAllPhotos()]);
         // Not awaited, so that signing out works offline.
         if (tokens) revokeRefreshToken(publicHttp, tokens.refreshToken).catch(ignoreError);
       },

@@ -60,7 +60,12 @@ export function createTestPlatform(api: FakeApi, overrides: Partial<PlatformServ
     haptics: { trigger: jest.fn() },
     clipboard: { copyText: jest.fn() },
     permissions: createFakePermissions(),
-    photoPicker: { pickPhotos: jest.fn(), deletePhoto: jest.fn(async () => {}) },
+    photoPicker: {
+      pickPhotos: jest.fn(),
+      deletePhoto: jest.fn(async () => {}),
+      deleteAllPhotos: async () => {},
+    },
+    callAudio: { openConnection: jest.fn(), startRingtone: jest.fn(() => () => {}) },
     mediaTransfer: createMediaTransfer(api),
     DateTimePicker,
     hideSplashScreen() {},

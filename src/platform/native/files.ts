@@ -15,3 +15,7 @@ export async function ensureDirectory(path: string): Promise<void> {
     if (!(await BlobUtil.fs.isDir(path))) throw error;
   }
 }
+
+export async function removeIfExists(path: string): Promise<void> {
+  if (await BlobUtil.fs.exists(path)) await BlobUtil.fs.unlink(path);
+}

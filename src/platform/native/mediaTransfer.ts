@@ -1,9 +1,8 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { v4 as createUuid } from 'uuid';
-import { ignoreError } from '../../utils/ignoreError';
 import type { MediaTransfer } from '../media';
-import { ensureDirectory, toFilePath, toFileUri } from './files';
+import { ensureDirectory, removeIfExists, toFilePath, toFileUri } from './files';
 
 const MEDIA_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/media`;
 const TRANSFER_TIMEOUT_MS = 60_000;
@@ -34,10 +33,11 @@ export const mediaTransfer: MediaTransfer = {
       );
       const { status } = response.info();
       if (status !== 200) return { status, body: String(await response.text()) };
-      await BlobUtil.fs.mv(temporaryPath, `${MEDIA_DIRECTORY}/${fileName}`);
+      const path = `${MEDIA_DIRECTORY}/${fileName}`;
+      if (!(await BlobUtil.fs.exists(path))) await BlobUtil.fs.mv(temporaryPath, path);
       return { status, body: '' };
     } finally {
-      BlobUtil.fs.unlink(temporaryPath).catch(ignoreError);
+      await removeIfExists(temporaryPath);
     }
   },
 
@@ -51,7 +51,5 @@ export const mediaTransfer: MediaTransfer = {
     else await BlobUtil.android.actionViewIntent(toFilePath(uri), contentType);
   },
 
-  async clearCache() {
-    if (await BlobUtil.fs.exists(MEDIA_DIRECTORY)) await BlobUtil.fs.unlink(MEDIA_DIRECTORY);
-  },
+  clearCache: () => removeIfExists(MEDIA_DIRECTORY),
 };

@@ -3,7 +3,7 @@ import { Image } from 'react-native-compressor';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { v4 as createUuid } from 'uuid';
 import { JPEG_QUALITY, MAX_PHOTO_DIMENSION, type PhotoPicker } from '../media';
-import { ensureDirectory, toFilePath, toFileUri } from './files';
+import { ensureDirectory, removeIfExists, toFilePath, toFileUri } from './files';
 import { permissions } from './permissions';
 
 // The system may empty the cache directory while a photo still waits in the outbox.
@@ -42,5 +42,6 @@ export const photoPicker: PhotoPicker = {
     }
     return { status: 'picked', uris };
   },
-  deletePhoto: (uri) => BlobUtil.fs.unlink(toFilePath(uri)),
+  deletePhoto: (uri) => removeIfExists(toFilePath(uri)),
+  deleteAllPhotos: () => removeIfExists(PHOTO_DIRECTORY),
 };

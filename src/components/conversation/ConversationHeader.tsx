@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Conversation, ConversationStatus } from '../../api/generated';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useSession, useSessionStore } from '../../hooks/useSession';
+import { useSubmit } from '../../hooks/useSubmit';
+import { spacing } from '../../theme';
+import { formatConversationTitle, getFirstName } from '../../utils/names';
+import { Avatar, IconButton, Text, useToast } from '../ui';
+import { AssignSheet } from './AssignSheet';
+
+interface Props {
+  conversation: Conversation;
+}
+
+const MIN_WIDTH_WITH_AVATAR = 370;
+const MAX_FONT_SCALE = 1.3;
+
+/** The customer's name and the conversation's actions, which follow the back button. */
+export function ConversationHeader({ conversation }: Props): ReactElement {
+  const { t } = useTranslation(['conversation', 'common']);
+  const { userId } = useSession();
+  const { width } = useWindowDimensions();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const { id, channel, status, assigneeId } = conversation;
+  const assignee = useSessionStore('staff', (state) =>
+    state.staffMembers.find((member) => member.id === assigneeId),
+  );
+  const updateConversation = useSessionStore('conversations', (state) => state.updateConversation);
+  const [isAssignSheetOpen, setIsAssignSheetOpen] = useState(false);
+  const isClosed = status === 'closed';
+
+  const assignment = useSubmit(
+    (newAssigneeId: string | null) => updateConversation(id, { assigneeId: newAssigneeId }),
+    showError,
+  );
+  const statusChange = useSubmit(async (newStatus: ConversationStatus) => {
+    await updateConversation(id, { status: newStatus });
+    const previousState = { status, needsAttention: conversation.needsAttention };
+    showToast({
+      message: t(isClosed ? 'header.reopened' : 'header.closed'),
+      action: {
+        label: t('common:undo'),
+        onPress: () => void updateConversation(id, previousState).catch(showError),
+      },
+    });
+  }, showError);
+
+  function getAssigneeLabel(): string {
+    if (assigneeId === null) return t('assign.unassigned');
+    return assigneeId === userId ? t('common:you') : getFirstName(assignee?.name ?? '');
+  }
+
+  return (
+    <View style={styles.header}>
+      {width >= MIN_WIDTH_WITH_AVATAR && <Avatar name={conversation.customer.name} size={38} />}
+      <View style={styles.titles}>
+        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {formatConversationTitle(conversation)}
+        </Text>
+        <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {[t(`channels.${channel}`), t(`statuses.${status}`), getAssigneeLabel()]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+      </View>
+      <View style={styles.actions}>
+        <IconButton
+          icon="account-arrow-right-outline"
+          label={t('header.assign')}
+          isLoading={assignment.isSubmitting}
+          onPress={() => setIsAssignSheetOpen(true)}
+        />
+        <IconButton
+          icon={isClosed ? 'restore' : 'check-circle-outline'}
+          label={t(isClosed ? 'header.reopen' : 'header.close')}
+          isLoading={statusChange.isSubmitting}
+          onPress={() => statusChange.submit(isClosed ? 'open' : 'closed')}
+        />
+      </View>
+      <AssignSheet
+        isOpen={isAssignSheetOpen}
+        onClose={() => setIsAssignSheetOpen(false)}
+        assigneeId={assigneeId}
+        onSelect={assignment.submit}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1 },
+  actions: { flexDirection: 'row', marginStart: -spacing.xs },
+});

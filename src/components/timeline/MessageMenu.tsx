@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { useSessionStore } from '../../hooks/useSession';
+import { usePlatform } from '../../platform';
+import { ignoreError } from '../../utils/ignoreError';
+import { ListCard, ListItem, Sheet, useConfirmation, useToast } from '../ui';
+import { splitAtLinks } from './links';
+import type { TimelineItem } from './timelineItems';
+import { useMessageRetry } from './useMessageRetry';
+
+interface Props {
+  item: TimelineItem;
+  onClose: () => void;
+}
+
+const MAX_LINK_COUNT = 5;
+
+export function MessageMenu({ item, onClose }: Props): ReactElement {
+  const { t } = useTranslation(['conversation', 'common']);
+  const { clipboard } = usePlatform();
+  const showToast = useToast();
+  const requestConfirmation = useConfirmation();
+  const retryMessage = useMessageRetry();
+  const removeMessage = useSessionStore('outbox', (state) => state.removeMessage);
+  const { message, outboxMessage, deliveryState } = item;
+  // A screen reader cannot reach the links inside a bubble, so the menu repeats them.
+  const urls = [...new Set(splitAtLinks(message.body).flatMap(({ url }) => url ?? []))].slice(
+    0,
+    MAX_LINK_COUNT,
+  );
+
+  function copyBody(): void {
+    clipboard.copyText(message.body);
+    showToast({ message: t('common:copied') });
+  }
+
+  async function confirmRemoval(clientMessageId: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: 'delete-outline',
+      title: t('menu.deleteTitle'),
+      message: t('menu.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) removeMessage(clientMessageId);
+  }
+
+  function getActionProps(action: () => unknown): { hasChevron: false; onPress: () => void } {
+    return {
+      hasChevron: false,
+      onPress() {
+        onClose();
+        action();
+      },
+    };
+  }
+
+  return (
+    <Sheet isOpen onClose={onClose} title={t('menu.title')}>
+      <ListCard>
+        {message.body !== '' && (
+          <ListItem icon="content-copy" title={t('menu.copy')} {...getActionProps(copyBody)} />
+        )}
+        {urls.map((url) => (
+          <ListItem
+            key={url}
+            icon="open-in-new"
+            tone="info"
+            title={t('menu.openLink')}
+            subtitle={url}
+            {...getActionProps(() => Linking.openURL(url).catch(ignoreError))}
+          />
+        ))}
+        {deliveryState === 'failed' && (
+          <ListItem icon="refresh" title={t('common:retry')} {...getActionProps(() => retryMessage(item))} />
+        )}
+        {outboxMessage && (
+          <ListItem
+            icon="delete-outline"
+            tone="danger"
+            titleColor="danger"
+            title={t('common:delete')}
+            isDisabled={deliveryState === 'sending'}
+            {...getActionProps(() => confirmRemoval(outboxMessage.clientMessageId))}
+          />
+        )}
+      </ListCard>
+    </Sheet>
+  );
+}
