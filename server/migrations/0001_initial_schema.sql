@@ -1,3 +1,4 @@
+CREATE TYPE "public"."alert_type" AS ENUM('newConversation', 'customerReply', 'needsAttention', 'attentionOverdue', 'aiBooked');--> statement-breakpoint
 CREATE TYPE "public"."appointment_booker" AS ENUM('ai', 'staff');--> statement-breakpoint
 CREATE TYPE "public"."appointment_status" AS ENUM('booked', 'confirmed', 'cancelled', 'completed');--> statement-breakpoint
 CREATE TYPE "public"."ai_reason" AS ENUM('afterHours', 'overflow', 'sentToAi');--> statement-breakpoint
@@ -8,12 +9,25 @@ CREATE TYPE "public"."speaker" AS ENUM('customer', 'ai');--> statement-breakpoin
 CREATE TYPE "public"."staff_leg_type" AS ENUM('app', 'mobile', 'desk');--> statement-breakpoint
 CREATE TYPE "public"."conversation_channel" AS ENUM('call', 'sms', 'email', 'webchat');--> statement-breakpoint
 CREATE TYPE "public"."conversation_status" AS ENUM('open', 'waiting', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."author_type" AS ENUM('customer', 'staff', 'ai', 'system');--> statement-breakpoint
 CREATE TYPE "public"."direction" AS ENUM('in', 'out');--> statement-breakpoint
 CREATE TYPE "public"."message_kind" AS ENUM('text', 'email', 'chat', 'call', 'system', 'note');--> statement-breakpoint
 CREATE TYPE "public"."send_state" AS ENUM('queued', 'sent', 'delivered', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."repair_order_status" AS ENUM('open', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('advisor', 'manager');--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"dealership_id" uuid NOT NULL,
+	"deduplication_key" text NOT NULL,
+	"types" "alert_type"[] NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"assignee_id" uuid,
+	"appointment_id" uuid,
+	"reached_user_ids" uuid[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "appointments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -101,6 +115,8 @@ CREATE TABLE "conversations" (
 	"assignee_id" uuid,
 	"attention_since" timestamp (3) with time zone,
 	"needs_attention" boolean GENERATED ALWAYS AS (attention_since is not null) STORED NOT NULL,
+	"escalated_at" timestamp (3) with time zone,
+	"awaiting_reply_since" timestamp (3) with time zone,
 	"ai_handled" boolean DEFAULT false NOT NULL,
 	"phone" text,
 	"email" text,
@@ -172,6 +188,17 @@ CREATE TABLE "service_types" (
 	CONSTRAINT "service_types_duration_positive" CHECK ("service_types"."duration_min" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"push_token" text NOT NULL,
+	"platform" "device_platform" NOT NULL,
+	CONSTRAINT "devices_session_unique" UNIQUE("session_id"),
+	CONSTRAINT "devices_push_token_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
 CREATE TABLE "email_message_ids" (
 	"dealership_id" uuid NOT NULL,
 	"header_value" text NOT NULL,
@@ -192,6 +219,17 @@ CREATE TABLE "events" (
 	"sequence" bigint,
 	"type" text NOT NULL,
 	"resource_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"dealership_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"role" "staff_role" NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invites_token_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "job_workers" (
@@ -227,6 +265,7 @@ CREATE TABLE "messages" (
 	"attempts" integer DEFAULT 0 NOT NULL,
 	"failure_reason" text,
 	"is_consent_reply" boolean DEFAULT false NOT NULL,
+	"reply_delay_sec" integer,
 	"email_details" jsonb,
 	"system_entry" jsonb,
 	CONSTRAINT "messages_staff_author" CHECK ("messages"."author_type" <> 'staff' or "messages"."author_id" is not null),
@@ -302,6 +341,13 @@ CREATE TABLE "sessions" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"refresh_token_hash" text NOT NULL,
+	"is_from_email_link" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -311,7 +357,7 @@ CREATE TABLE "staff_users" (
 	"dealership_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"email" text NOT NULL,
-	"password_hash" text,
+	"password_hash" text NOT NULL,
 	"role" "staff_role" NOT NULL,
 	"mobile" text,
 	"rings_for_calls" boolean DEFAULT true NOT NULL,
@@ -361,6 +407,10 @@ CREATE TABLE "chat_visitors" (
 	CONSTRAINT "chat_visitors_dealership_id_token_hash_pk" PRIMARY KEY("dealership_id","token_hash")
 );
 --> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_assignee_id_staff_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."staff_users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -382,10 +432,13 @@ ALTER TABLE "unread_counts" ADD CONSTRAINT "unread_counts_conversation_id_conver
 ALTER TABLE "unread_counts" ADD CONSTRAINT "unread_counts_user_id_staff_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."staff_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_types" ADD CONSTRAINT "service_types_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_staff_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."staff_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_message_ids" ADD CONSTRAINT "email_message_ids_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "email_message_ids" ADD CONSTRAINT "email_message_ids_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_counters" ADD CONSTRAINT "event_counters_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -402,6 +455,7 @@ ALTER TABLE "conversation_search" ADD CONSTRAINT "conversation_search_dealership
 ALTER TABLE "customer_search" ADD CONSTRAINT "customer_search_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customer_search" ADD CONSTRAINT "customer_search_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_staff_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."staff_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_links" ADD CONSTRAINT "sign_in_links_user_id_staff_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."staff_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_users" ADD CONSTRAINT "staff_users_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "text_consents" ADD CONSTRAINT "text_consents_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "text_consents" ADD CONSTRAINT "text_consents_disclosure_message_id_messages_id_fk" FOREIGN KEY ("disclosure_message_id") REFERENCES "public"."messages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -410,6 +464,8 @@ ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_customer_id_customers_id_fk" FOR
 ALTER TABLE "chat_origins" ADD CONSTRAINT "chat_origins_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_visitors" ADD CONSTRAINT "chat_visitors_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_visitors" ADD CONSTRAINT "chat_visitors_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "alerts_deduplication" ON "alerts" USING btree ("conversation_id","deduplication_key");--> statement-breakpoint
+CREATE INDEX "alerts_created" ON "alerts" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "appointments_start" ON "appointments" USING btree ("dealership_id","start");--> statement-breakpoint
 CREATE INDEX "appointments_customer" ON "appointments" USING btree ("customer_id","start");--> statement-breakpoint
 CREATE INDEX "appointments_created" ON "appointments" USING btree ("dealership_id","booked_by","created_at");--> statement-breakpoint
@@ -425,6 +481,7 @@ CREATE INDEX "conversations_activity" ON "conversations" USING btree ("dealershi
 CREATE INDEX "conversations_attention" ON "conversations" USING btree ("dealership_id","last_activity_at","id") WHERE "conversations"."needs_attention";--> statement-breakpoint
 CREATE INDEX "conversations_status" ON "conversations" USING btree ("dealership_id","status","last_activity_at","id");--> statement-breakpoint
 CREATE INDEX "conversations_assignee" ON "conversations" USING btree ("assignee_id","last_activity_at","id");--> statement-breakpoint
+CREATE INDEX "conversations_awaiting_reply" ON "conversations" USING btree ("dealership_id") WHERE "conversations"."awaiting_reply_since" is not null;--> statement-breakpoint
 CREATE INDEX "conversations_customer" ON "conversations" USING btree ("customer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_phone_thread" ON "conversations" USING btree ("dealership_id","phone") WHERE "conversations"."channel" in ('call', 'sms');--> statement-breakpoint
 CREATE INDEX "unread_counts_user" ON "unread_counts" USING btree ("user_id");--> statement-breakpoint
@@ -434,9 +491,11 @@ CREATE INDEX "service_types_dealership" ON "service_types" USING btree ("dealers
 CREATE INDEX "email_message_ids_message" ON "email_message_ids" USING btree ("message_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "events_sequence" ON "events" USING btree ("dealership_id","sequence");--> statement-breakpoint
 CREATE INDEX "events_created" ON "events" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_email" ON "invites" USING btree ("dealership_id","email");--> statement-breakpoint
 CREATE INDEX "media_message" ON "media" USING btree ("message_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_sequence" ON "messages" USING btree ("conversation_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_id" ON "messages" USING btree ("conversation_id","client_message_id") WHERE "messages"."client_message_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_staff_replies" ON "messages" USING btree ("dealership_id","created_at","author_id","reply_delay_sec") WHERE "messages"."author_type" = 'staff' and "messages"."kind" in ('text', 'email', 'chat');--> statement-breakpoint
 CREATE INDEX "repair_order_imports_dealership" ON "repair_order_imports" USING btree ("dealership_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "repair_orders_number" ON "repair_orders" USING btree ("number_key","dealership_id");--> statement-breakpoint
 CREATE INDEX "repair_orders_customer" ON "repair_orders" USING btree ("customer_id");--> statement-breakpoint
