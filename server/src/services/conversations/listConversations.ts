@@ -16,12 +16,13 @@ export async function listConversations(
   { db }: ServiceContext,
   actor: Actor,
   request: InboxQuery,
+  additionalFilter?: SQL,
 ): Promise<Page<InboxItem>> {
   const clauses = request.query ? parseSearchQuery(request.query) : undefined;
   // The extra row shows whether there is a next page.
   const scope = {
     dealershipId: actor.dealershipId,
-    filter: buildInboxFilter(actor, request),
+    filter: and(buildInboxFilter(actor, request), additionalFilter),
     limit: request.limit + 1,
   };
   const positions = clauses

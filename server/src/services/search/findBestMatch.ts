@@ -24,17 +24,23 @@ export function findUnmatchedClauses(texts: SearchableText[], clauses: QueryClau
   return clauses.filter((clause) => !findMatchingPrefixes(tokens, clause));
 }
 
+function findClauseRanges(text: string, tokens: Token[], clause: QueryClause): TextRange[] {
+  if (clause.phrase && text.includes(clause.phrase)) {
+    const start = text.indexOf(clause.phrase);
+    return [{ start, end: start + clause.phrase.length }];
+  }
+  return (findMatchingPrefixes(tokens, clause) ?? []).flatMap((prefix) =>
+    tokens.filter(({ term }) => term.startsWith(prefix)).map((token) => getPrefixRange(token, prefix)),
+  );
+}
+
 function describeMatch(
   { field, text, detail, messageId }: SearchableText,
   clauses: QueryClause[],
 ): SearchMatch {
   const singleLineText = text.replace(/\s+/g, ' ').trim();
   const tokens = tokenizeSearchableText({ field, text: singleLineText });
-  const ranges = clauses
-    .flatMap((clause) => findMatchingPrefixes(tokens, clause) ?? [])
-    .flatMap((prefix) =>
-      tokens.filter(({ term }) => term.startsWith(prefix)).map((token) => getPrefixRange(token, prefix)),
-    );
+  const ranges = clauses.flatMap((clause) => findClauseRanges(singleLineText, tokens, clause));
 
   return {
     field,

@@ -29,7 +29,9 @@ const vehicleTexts = sql<SearchableText[]>`array(
   from vehicles where customer_id = customers.id
 )`;
 
-const transcriptLines = sql<string[]>`array_remove(array[calls.summary], null)`;
+const transcriptLines = sql<
+  string[]
+>`array(select text from transcript_turns where call_id = calls.id order by sequence)`;
 
 export function getContactTexts({
   name,

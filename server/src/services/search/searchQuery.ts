@@ -5,6 +5,7 @@ import {
   findBigrams,
   findTokens,
   SYMBOL_PATTERN,
+  UNSPACED_RUN_PATTERN,
   WORD_PATTERN,
   type Token,
 } from './tokenizer.ts';
@@ -13,6 +14,8 @@ import { getQueryTypoTerms } from './typoTerms.ts';
 /** One word of a query. It matches a text that has a term for every prefix of any one alternative. */
 export interface QueryClause {
   alternatives: string[][];
+  /** The typed text, when the prefixes are its character pairs. Highlighted in place of scattered pairs. */
+  phrase?: string;
 }
 
 /** Bounds the index scans of a pasted paragraph. Its first words identify it well enough. */
@@ -33,6 +36,10 @@ function parseCompound({ term, source }: Token): QueryClause {
   return { alternatives: words.length > 1 ? [[term], words] : [[term]] };
 }
 
+function parseUnspacedRun({ source }: Token): QueryClause {
+  return { alternatives: [findBigrams(source).map(({ term }) => term)], phrase: source };
+}
+
 /** Returns the clauses that must all match. No character of `queryText` acts as an operator. */
 export function parseSearchQuery(queryText: string): QueryClause[] {
   // A number copied from a phone's contacts is wrapped in invisible direction marks.
@@ -41,7 +48,7 @@ export function parseSearchQuery(queryText: string): QueryClause[] {
 
   const wordClauses = [
     ...findTokens(text, COMPOUND_PATTERN).map(parseCompound),
-    ...findBigrams(text).map(({ term }) => ({ alternatives: [[term]] })),
+    ...findTokens(text, UNSPACED_RUN_PATTERN).map(parseUnspacedRun),
   ];
   const symbolClauses = uniq(text.match(SYMBOL_PATTERN) ?? []).map((symbol) => ({
     alternatives: [[symbol]],

@@ -20,7 +20,7 @@ export const WORD_PATTERN = new RegExp(WORD, 'gv');
 /** One word, or several joined by punctuation: "O'Brien", "CR-V", an email address. */
 export const COMPOUND_PATTERN = new RegExp(String.raw`${WORD}(?:[\p{P}+]${WORD})*`, 'gv');
 export const SYMBOL_PATTERN = /[\p{S}%&#*]/gu;
-const UNSPACED_RUN_PATTERN = new RegExp(`${UNSPACED_SCRIPTS}+`, 'gv');
+export const UNSPACED_RUN_PATTERN = new RegExp(`${UNSPACED_SCRIPTS}+`, 'gv');
 const PHONE_NUMBER_PATTERN = /\d(?:[ ().-]{0,2}\d){6,14}/g;
 /** A short compound with at least four digits, such as a VIN or a repair order number. */
 const IDENTIFIER_PATTERN = /^(?=.{5,20}$)(?:\D*\d){4}/;

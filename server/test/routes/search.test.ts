@@ -1,0 +1,196 @@
+import { eq, sql } from 'drizzle-orm';
+import { range } from 'es-toolkit';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { customers } from '../../src/db/schema/customers.ts';
+import { repairOrders } from '../../src/db/schema/repairOrders.ts';
+import { vehicles } from '../../src/db/schema/vehicles.ts';
+import { reindexCustomers } from '../../src/services/search/searchIndex.ts';
+import { postMessage, storeCustomerText } from '../support/conversations.ts';
+import { createTestDealership } from '../support/dealerships.ts';
+import { startTestServer } from '../support/testServer.ts';
+
+const server = await startTestServer();
+
+async function updateCustomer(customerId, changes) {
+  await server.db.transaction(async (tx) => {
+    await tx.update(customers).set(changes).where(eq(customers.id, customerId));
+    await reindexCustomers(tx, [customerId]);
+  });
+}
+
+/** Creates Marcus Bell's conversation, vehicle and repair order, and one unrelated conversation. */
+async function createSearchFixture() {
+  const dealership = await createTestDealership(server);
+  await storeCustomerText(server, dealership, { phone: '+17735550199', body: 'Hello' });
+  const text = await storeCustomerText(server, dealership, { body: 'Go ahead with the rotors too' });
+  const owner = { dealershipId: dealership.id, customerId: text.customerId };
+  await server.db
+    .insert(vehicles)
+    .values({ ...owner, vin: '1HGCM82633A004352', year: 2022, make: 'Honda', model: 'Accord' });
+  await server.db.insert(repairOrders).values({
+    ...owner,
+    roNumber: 'R10442',
+    openedAt: '2027-01-08',
+    status: 'open',
+    lines: [{ description: 'Oil change', amountCents: 6995 }],
+    totalCents: 6995,
+    source: 'test',
+  });
+  await updateCustomer(text.customerId, { name: 'Marcus Bell', emails: ['m.bell77@example.com'] });
+
+  async function searchInbox(query, filters = {}) {
+    const response = await dealership.advisor.api
+      .get('/conversations')
+      .query({ query, ...filters })
+      .expect(200);
+    return response.body.items;
+  }
+  return { dealership, ...text, searchInbox };
+}
+
+describe('GET /conversations?query', () => {
+  it.each([
+    ['marc', { field: 'name', excerpt: 'Marcus Bell', highlights: [{ start: 0, end: 4 }] }],
+    ['markus', { field: 'similarName', highlights: [{ start: 0, end: 6 }] }],
+    ['0117', { field: 'phone', excerpt: '(312) 555-0117' }],
+    ['M.Bell77@example.com', { field: 'email', excerpt: 'm.bell77@example.com' }],
+    ['4352', { field: 'vin', excerpt: '1HGCM82633A004352', detail: '2022 Accord' }],
+    ['r10442', { field: 'repairOrder', excerpt: 'R10442', detail: 'Oil change' }],
+    ['accord', { field: 'vehicle', excerpt: '2022 Honda Accord' }],
+    ['bell rotors', { field: 'message', excerpt: 'Go ahead with the rotors too' }],
+  ])('finds the conversation by "%s" and names the field', async (query, expectedMatch) => {
+    const { conversationId, searchInbox } = await createSearchFixture();
+
+    expect(await searchInbox(query)).toMatchObject([{ id: conversationId, match: expectedMatch }]);
+  });
+
+  it('points to the matched message, not to the newest one', async () => {
+    const { dealership, messageId, searchInbox } = await createSearchFixture();
+    await storeCustomerText(server, dealership, { body: 'Thanks' });
+
+    expect(await searchInbox('rotors')).toMatchObject([{ match: { messageId } }]);
+  });
+
+  it('finds a team note as soon as it is stored', async () => {
+    const { dealership, conversationId, searchInbox } = await createSearchFixture();
+
+    await postMessage(dealership.advisor, conversationId, { body: 'Needs a loaner', isNote: true });
+
+    expect(await searchInbox('loaner')).toMatchObject([{ match: { field: 'note' } }]);
+  });
+
+  it('no longer finds a replaced name', async () => {
+    const { customerId, searchInbox } = await createSearchFixture();
+
+    await updateCustomer(customerId, { name: 'Dana Whitfield' });
+
+    expect(await searchInbox('marcus')).toEqual([]);
+  });
+
+  it('combines with the filters', async () => {
+    const { searchInbox } = await createSearchFixture();
+
+    expect(await searchInbox('rotors', { status: 'closed' })).toEqual([]);
+  });
+
+  it("does not find another dealership's conversation", async () => {
+    await createSearchFixture();
+    const { conversationId, searchInbox } = await createSearchFixture();
+
+    expect(await searchInbox('rotors')).toMatchObject([{ id: conversationId }]);
+  });
+
+  it.each(['%', '_', "'", '\\', 'rotors | hello', '!brakes', "x':* | 'rotors"])(
+    'does not treat %s as a wildcard or operator',
+    async (query) => {
+      const { searchInbox } = await createSearchFixture();
+
+      expect(await searchInbox(query)).toEqual([]);
+    },
+  );
+
+  it('finds a match behind more than 1,000 newer conversations', async () => {
+    const { dealership, customerId, conversationId, searchInbox } = await createSearchFixture();
+    await server.db.execute(sql`
+      insert into conversations (dealership_id, customer_id, channel, message_count, last_activity_at)
+      select ${dealership.id}, ${customerId}, 'email', 1, '2028-01-01' from generate_series(1, 1001)`);
+
+    expect(await searchInbox('rotors')).toMatchObject([{ id: conversationId }]);
+  });
+
+  it('keeps the newest text searchable when a conversation outgrows a tsvector', async () => {
+    const { dealership, searchInbox } = await createSearchFixture();
+    // 3,000 distinct words of about 120 bytes per message; together they exceed 1 MB.
+    const buildWord = (index) => `${index.toString(36)}${'ა'.repeat(38)}`;
+    for (const start of [0, 3000, 6000, 9000]) {
+      await storeCustomerText(server, dealership, {
+        body: range(start, start + 3000)
+          .map(buildWord)
+          .join(' '),
+      });
+    }
+
+    expect(await searchInbox(`marcus ${buildWord(9000)}`)).toHaveLength(1);
+  });
+
+  it('finds any stored text by that same text', async () => {
+    const { dealership, searchInbox } = await createSearchFixture();
+    const texts = fc.oneof(fc.string(), fc.string({ unit: 'grapheme' }));
+
+    await fc.assert(
+      fc.asyncProperty(texts, async (text) => {
+        await storeCustomerText(server, dealership, { body: `rotors ${text}` });
+        expect(await searchInbox(`rotors ${text}`)).toHaveLength(1);
+      }),
+      { seed: 1, numRuns: 60 },
+    );
+  });
+
+  it('answers any query without an error', async () => {
+    const { searchInbox } = await createSearchFixture();
+    const queries = fc.oneof(fc.string({ maxLength: 200, size: 'max' }), fc.string({ unit: 'binary' }));
+
+    await fc.assert(
+      fc.asyncProperty(queries, async (query) => Array.isArray(await searchInbox(query))),
+      { seed: 1, numRuns: 60 },
+    );
+  });
+});
+
+describe('GET /customers', () => {
+  async function createPickerFixture() {
+    const fixture = await createSearchFixture();
+    const [customer] = await server.db
+      .insert(customers)
+      .values({ dealershipId: fixture.dealership.id })
+      .returning();
+    await updateCustomer(customer.id, { name: 'Lucía Herrera', phones: ['+13125550142'] });
+
+    async function searchNames(query) {
+      const response = await fixture.dealership.advisor.api.get('/customers').query({ query }).expect(200);
+      return response.body.items.flatMap(({ name }) => name ?? []);
+    }
+    return { ...fixture, searchNames };
+  }
+
+  it.each(['lucia', 'herera', '555-0142'])('finds a customer with no conversation by "%s"', async (query) => {
+    const { searchNames } = await createPickerFixture();
+
+    expect(await searchNames(query)).toEqual(['Lucía Herrera']);
+  });
+
+  it('lists recently active customers first without a query', async () => {
+    const { searchNames } = await createPickerFixture();
+
+    expect(await searchNames('')).toEqual(['Marcus Bell', 'Lucía Herrera']);
+  });
+
+  it('omits deleted customers', async () => {
+    const { customerId, searchNames } = await createPickerFixture();
+
+    await updateCustomer(customerId, { anonymizedAt: server.clock.now() });
+
+    expect(await searchNames('')).toEqual(['Lucía Herrera']);
+  });
+});
