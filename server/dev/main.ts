@@ -1,14 +1,19 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { loadConfig } from '../src/config.ts';
+import '../scripts/buildWidget.ts';
+import { createChatClient } from '../src/agent/interpreter/llm/chatClient.ts';
+import { LlmEnvironmentSchema } from '../src/agent/interpreter/llm/llmEnvironment.ts';
+import { loadConfig, parseEnvironment } from '../src/config.ts';
 import { exitWithError, stopOnSignal } from '../src/lifecycle.ts';
 import { createLogger } from '../src/logger.ts';
 import { startServer } from '../src/server.ts';
 import { systemClock } from '../src/utils/clock.ts';
 import { createFakeAdapters } from '../test/fakes/fakeAdapters.ts';
+import { createDevAppAudio } from './appAudio.ts';
 import { DEV_DATABASE_URL, dropDatabase, generateDatabaseUrl, prepareDatabase } from './databases.ts';
 import { DEV_TOKEN_SECRET } from './logins.ts';
+import { seedSampleDealership } from './seed/seedSampleDealership.ts';
 import { createSimulatorRoutes } from './simulator/index.ts';
 
 /** `--temporary` uses a new database and drops it on exit. `--no-seed` leaves out the sample dealership. */
@@ -34,8 +39,11 @@ async function main(): Promise<void> {
     logger,
     clock: systemClock,
     ...adapters,
+    callGateways: { trunk: adapters.callGateways.trunk, appAudio: createDevAppAudio(logger) },
+    chatClient: createChatClient(parseEnvironment(LlmEnvironmentSchema, process.env)),
     additionalRoutes: createSimulatorRoutes(adapters),
   });
+  if (!flags['no-seed']) await seedSampleDealership(server.context);
   console.log(`API  http://localhost:${server.port}`);
 
   await stopOnSignal(server, logger);

@@ -3,6 +3,7 @@ import helmet from 'helmet';
 import { NotFoundError } from './errors.ts';
 import { handleError } from './middleware/handleError.ts';
 import { logRequests } from './middleware/logRequests.ts';
+import { restrictChatOrigin } from './middleware/restrictChatOrigin.ts';
 import type { Route } from './routes/defineRoute.ts';
 import type { RouteContext } from './routes/routeContext.ts';
 
@@ -19,6 +20,7 @@ export function createApp(context: RouteContext, routes: Route[]): Express {
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
+  app.use('/chat/:id', restrictChatOrigin(context));
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
 
   for (const route of routes) {

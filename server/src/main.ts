@@ -1,5 +1,5 @@
-import { createMessagingGateways, messagingEnvironmentSchema } from './channels/messagingGateways.ts';
-import { loadConfig, parseEnvironment } from './config.ts';
+import { createAdapters } from './adapters.ts';
+import { loadConfig } from './config.ts';
 import { exitWithError, stopOnSignal } from './lifecycle.ts';
 import { createLogger } from './logger.ts';
 import { startServer } from './server.ts';
@@ -13,7 +13,7 @@ async function main(): Promise<void> {
     config,
     logger,
     clock: systemClock,
-    gateways: createMessagingGateways(parseEnvironment(messagingEnvironmentSchema, process.env), logger),
+    ...createAdapters(process.env, logger),
   });
   logger.info({ port: server.port }, 'Listening');
   await stopOnSignal(server, logger);

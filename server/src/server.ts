@@ -1,25 +1,30 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { promisify } from 'node:util';
 import type { Logger } from 'pino';
+import type { Adapters } from './adapters.ts';
+import { createAgent } from './agent/agent.ts';
 import { createApp } from './app.ts';
-import type { MessagingGateways } from './channels/messagingGateways.ts';
 import type { Config } from './config.ts';
 import { connectDatabase } from './db/database.ts';
 import { assertMigrated } from './db/migrate.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
+import { ChatPoller } from './realtime/chatPoller.ts';
 import { startEventSocketServer } from './realtime/eventSocketServer.ts';
 import type { Route } from './routes/defineRoute.ts';
 import { routes } from './routes/index.ts';
 import type { RouteContext } from './routes/routeContext.ts';
+import type { ServiceContext } from './services/context.ts';
+import { startMessagingGateways, stopMessagingGateways } from './services/delivery/startMessagingGateways.ts';
+import { warmPromptCache } from './speech/speechEngines.ts';
+import { startAiCall } from './telephony/ai/aiCall.ts';
+import { CallCoordinator } from './telephony/callCoordinator.ts';
 import type { Clock } from './utils/clock.ts';
 
-export interface ServerOptions {
+export interface ServerOptions extends Adapters {
   config: Config;
   logger: Logger;
   clock: Clock;
-  gateways: MessagingGateways;
   /** Mounted after the API's own routes. */
   additionalRoutes?: Route[];
 }
@@ -35,11 +40,15 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { config, logger, clock, gateways, additionalRoutes = [] } = options;
   const db = await connectDatabase(config.databaseUrl, logger);
   await assertMigrated(db);
-  const context: RouteContext = { db, config, logger, clock, gateways };
+  const context = createRouteContext({ db, config, logger, clock, gateways }, options);
+
+  await startMessagingGateways(context);
+  const jobRunner = config.jobConcurrency > 0 ? await startJobRunner(context) : undefined;
+  await context.calls.start();
+  if (context.telephony) void warmPromptCache(context.speech, context.agent.listFixedReplies(), logger);
 
   const httpServer = createServer(createApp(context, [...routes, ...additionalRoutes]));
   const eventSockets = startEventSocketServer(context, httpServer);
-  const jobRunner = config.jobConcurrency > 0 ? await startJobRunner(context) : undefined;
   await once(httpServer.listen(config.port, config.host), 'listening');
 
   return {
@@ -47,9 +56,33 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     port: (httpServer.address() as AddressInfo).port,
     stop: async () => {
       await eventSockets.stop();
-      await promisify(httpServer.close.bind(httpServer))();
+      await context.chatPoller.stop();
+      await once(httpServer.close(), 'close');
+      await context.calls.stop();
       await jobRunner?.stop();
+      await stopMessagingGateways(context);
       await db.$client.end();
     },
+  };
+}
+
+function createRouteContext(
+  context: ServiceContext,
+  { callGateways, speech, chatClient }: Adapters,
+): RouteContext {
+  const agent = createAgent(context, chatClient);
+  const calls = new CallCoordinator({
+    context,
+    gateways: callGateways,
+    synthesizer: speech.synthesizer,
+    startAiCall: (request) => startAiCall(context, { speech, createSession: agent.createSession }, request),
+  });
+  return {
+    ...context,
+    agent,
+    calls,
+    speech,
+    telephony: callGateways?.trunk ?? null,
+    chatPoller: new ChatPoller(context),
   };
 }

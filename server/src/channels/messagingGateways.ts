@@ -15,7 +15,7 @@ export interface MessagingGateways {
 }
 
 /** Parses the whole environment. A channel is configured by its URL, which makes its other variables required. */
-export const messagingEnvironmentSchema = z.looseObject({}).transform((environment, context) => {
+export const MessagingEnvironmentSchema = z.looseObject({}).transform((environment, context) => {
   function parseChannel<Config>(urlVariable: string, schema: z.ZodType<Config>): Config | null {
     if (!environment[urlVariable]) return null;
     const { data, error } = schema.safeParse(environment);
@@ -31,7 +31,7 @@ export const messagingEnvironmentSchema = z.looseObject({}).transform((environme
 });
 
 export function createMessagingGateways(
-  config: z.output<typeof messagingEnvironmentSchema>,
+  config: z.output<typeof MessagingEnvironmentSchema>,
   logger: Logger,
 ): MessagingGateways {
   return {

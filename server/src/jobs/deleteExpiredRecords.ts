@@ -1,4 +1,6 @@
+import { deleteAlertsBefore } from '../services/alerts/alertReceipts.ts';
 import { deleteExpiredSessions } from '../services/auth/sessions.ts';
+import { deleteExpiredSignInLinks } from '../services/auth/signInLinks.ts';
 import type { ServiceContext } from '../services/context.ts';
 import { deleteEventsBefore } from '../services/events/eventLog.ts';
 import { deleteUnattachedMedia } from '../services/media/mediaFiles.ts';
@@ -13,6 +15,8 @@ export async function deleteExpiredRecords(context: ServiceContext): Promise<voi
   const now = context.clock.now();
   await deleteEventsBefore(context.db, addMilliseconds(now, -EVENT_RETENTION_MS));
   await deleteUnattachedMedia(context, addMilliseconds(now, -UNATTACHED_MEDIA_RETENTION_MS));
+  await deleteAlertsBefore(context.db, addMilliseconds(now, -EVENT_RETENTION_MS));
   await deleteExpiredSessions(context);
+  await deleteExpiredSignInLinks(context);
   await deleteExpiredRateLimits(context.db, now);
 }

@@ -1,6 +1,13 @@
 import type { JobHelpers } from 'graphile-worker';
+import { emailUnreachedRecipients } from '../services/alerts/alertReceipts.ts';
+import { escalateOverdueConversations } from '../services/alerts/escalateOverdueConversations.ts';
+import { sendAppointmentReminders } from '../services/appointments/sendAppointmentReminders.ts';
 import type { ServiceContext } from '../services/context.ts';
+import { deliverQueuedMessages } from '../services/delivery/deliverQueuedMessages.ts';
+import { deliverSystemEmail } from '../services/emails/systemEmail.ts';
 import type { JobPayloads } from '../services/jobQueue.ts';
+import { storeIncompleteText } from '../services/texts/reassembleText.ts';
+import { deleteExpiredCarrierRecords } from './deleteExpiredCarrierRecords.ts';
 import { deleteExpiredRecords } from './deleteExpiredRecords.ts';
 
 export type JobHandler<Payload> = (
@@ -9,13 +16,24 @@ export type JobHandler<Payload> = (
   helpers: JobHelpers,
 ) => Promise<void>;
 
-/** A handler that throws is retried with exponential backoff. */
-export const jobHandlers: { [Name in keyof JobPayloads]?: JobHandler<JobPayloads[Name]> } = {};
+interface RecurringJob {
+  /** A cron expression in UTC. */
+  schedule: string;
+  handler: (context: ServiceContext) => Promise<void>;
+}
 
-/** Each runs in one process per tick. `schedule` is a cron expression in UTC. */
-export const recurringJobs: Record<
-  string,
-  { schedule: string; handler: (context: ServiceContext) => Promise<void> }
-> = {
+/** A handler that throws is retried with exponential backoff. */
+export const jobHandlers: { [Name in keyof JobPayloads]: JobHandler<JobPayloads[Name]> } = {
+  deliverMessage: deliverQueuedMessages,
+  deliverSystemEmail,
+  emailUnreachedRecipients,
+  storeIncompleteText,
+};
+
+/** Each runs in one process per tick. */
+export const recurringJobs: Record<string, RecurringJob> = {
+  escalateOverdueConversations: { schedule: '* * * * *', handler: escalateOverdueConversations },
+  sendAppointmentReminders: { schedule: '*/10 * * * *', handler: sendAppointmentReminders },
   deleteExpiredRecords: { schedule: '17 * * * *', handler: deleteExpiredRecords },
+  deleteExpiredCarrierRecords: { schedule: '37 * * * *', handler: deleteExpiredCarrierRecords },
 };

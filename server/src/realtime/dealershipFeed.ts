@@ -61,7 +61,7 @@ export class DealershipFeed {
     const events = await listEventsAfter(this.context.db, this.dealershipId, oldestEventId, EVENT_BATCH_SIZE);
     if (events.length === EVENT_BATCH_SIZE) this.mayHaveNewEvents = true;
 
-    const serializeEvent = await loadEventPayloads(this.context.db, this.dealershipId, events);
+    const serializeEvent = await loadEventPayloads(this.context, this.dealershipId, events);
     for (const subscriber of subscribers) {
       for (const event of events.filter(({ sequence }) => sequence > subscriber.lastEventId)) {
         const frame = serializeEvent(event, subscriber.actor);

@@ -1,8 +1,9 @@
 import type { Queryable } from '../db/database.ts';
 import type { ServerEvent } from '../schemas/events.ts';
+import { loadAlerts } from '../services/alerts/loadAlerts.ts';
 import { loadAppointments } from '../services/appointments/loadAppointments.ts';
 import { loadCalls } from '../services/calls/loadCalls.ts';
-import type { Actor } from '../services/context.ts';
+import type { Actor, ServiceContext } from '../services/context.ts';
 import { loadConversations, personalizeConversation } from '../services/conversations/loadConversations.ts';
 import { getDealership } from '../services/dealerships/getDealership.ts';
 import type { LoggedEvent } from '../services/events/eventLog.ts';
@@ -17,10 +18,12 @@ type EventSerializer = (event: LoggedEvent, recipient: Actor) => ServerEvent | u
 
 /** Loads the resources of a batch of events once, for all the sockets that will receive them. */
 export async function loadEventPayloads(
-  db: Queryable,
+  context: ServiceContext,
   dealershipId: string,
   events: LoggedEvent[],
 ): Promise<EventSerializer> {
+  const { db } = context;
+
   async function loadResources<Resource extends { id: string }>(
     resourceName: string,
     load: ResourceLoader<Resource>,
@@ -31,14 +34,17 @@ export async function loadEventPayloads(
     return indexById(ids.length > 0 ? await load(db, dealershipId, [...new Set(ids)]) : []);
   }
 
-  const [conversations, messages, calls, appointments, staffMembers, dealerships] = await Promise.all([
-    loadResources('conversation', loadConversations),
-    loadResources('message', loadMessages),
-    loadResources('call', loadCalls),
-    loadResources('appointment', loadAppointments),
-    loadResources('staff', listStaffMembers),
-    loadResources('dealership', async () => [await getDealership(db, dealershipId)]),
-  ]);
+  const [conversations, messages, calls, appointments, staffMembers, dealerships, alerts] = await Promise.all(
+    [
+      loadResources('conversation', loadConversations),
+      loadResources('message', loadMessages),
+      loadResources('call', loadCalls),
+      loadResources('appointment', loadAppointments),
+      loadResources('staff', listStaffMembers),
+      loadResources('dealership', async () => [await getDealership(db, dealershipId)]),
+      loadResources('alert', (_db, _dealershipId, ids) => loadAlerts(context, dealershipId, ids)),
+    ],
+  );
 
   return ({ sequence: id, type, resourceId }, recipient) => {
     switch (type) {
@@ -70,6 +76,10 @@ export async function loadEventPayloads(
       case 'dealership.updated': {
         const dealership = dealerships.get(resourceId);
         return dealership && { id, type, dealership };
+      }
+      case 'alert.created': {
+        const alert = alerts.get(resourceId)?.personalize(recipient.sessionId);
+        return alert && { id, type, alert };
       }
       case 'customer.updated':
       case 'customer.deleted':

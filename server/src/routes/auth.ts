@@ -1,10 +1,13 @@
 import {
   CredentialsSchema,
+  LinkTokenSchema,
   RefreshTokenInputSchema,
+  SignInLinkInputSchema,
   SignInResultSchema,
   TokenPairSchema,
 } from '../schemas/auth.ts';
 import { refreshSession, signOut } from '../services/auth/sessions.ts';
+import { requestSignInLink, signInWithLink } from '../services/auth/signInLinks.ts';
 import { signInWithPassword } from '../services/auth/signInWithPassword.ts';
 import { defineRoute } from './defineRoute.ts';
 
@@ -18,6 +21,25 @@ export const authRoutes = [
     body: CredentialsSchema,
     response: SignInResultSchema,
     handler: ({ context, body }) => signInWithPassword(context, body),
+  }),
+  defineRoute({
+    operationId: 'requestSignInLink',
+    summary: 'Emails a single-use sign-in link, if the address has an account',
+    method: 'post',
+    path: '/auth/link',
+    access: 'public',
+    body: SignInLinkInputSchema,
+    handler: ({ context, body }) => requestSignInLink(context, body.email),
+  }),
+  defineRoute({
+    operationId: 'signInWithLink',
+    summary: "Signs in with a link's token; answers 422 `link_expired` otherwise",
+    method: 'post',
+    path: '/auth/link/redeem',
+    access: 'public',
+    body: LinkTokenSchema,
+    response: SignInResultSchema,
+    handler: ({ context, body }) => signInWithLink(context, body.token),
   }),
   defineRoute({
     operationId: 'refreshSession',

@@ -1,3 +1,4 @@
+import { alertRoutes } from './alerts.ts';
 import { appointmentRoutes } from './appointments.ts';
 import { authRoutes } from './auth.ts';
 import { callRoutes } from './calls.ts';
@@ -7,11 +8,11 @@ import { conversationRoutes } from './conversations.ts';
 import { customerRoutes } from './customers.ts';
 import { dealershipRoutes } from './dealership.ts';
 import type { Route } from './defineRoute.ts';
-import { deviceRoutes } from './devices.ts';
 import { healthRoutes } from './health.ts';
 import { inboxRoutes } from './inbox.ts';
 import { insightRoutes } from './insights.ts';
 import { inviteRoutes } from './invites.ts';
+import { linkPageRoutes } from './linkPages.ts';
 import { mediaRoutes } from './media.ts';
 import { messageRoutes } from './messages.ts';
 import { profileRoutes } from './profile.ts';
@@ -26,8 +27,9 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
   ...inviteRoutes,
+  ...linkPageRoutes,
   ...profileRoutes,
-  ...deviceRoutes,
+  ...alertRoutes,
   ...staffRoutes,
   ...dealershipRoutes,
   ...rehearsalRoutes,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { AlertSchema } from './alerts.ts';
 import { AppointmentSchema } from './appointments.ts';
 import { CallSchema } from './calls.ts';
 import { IdSchema } from './common.ts';
@@ -24,6 +25,7 @@ const ServerEventSchema = z
     z.object({ id, type: z.literal('dealership.updated'), dealership: DealershipSchema }),
     z.object({ id, type: z.literal('staff.updated'), staffMember: StaffMemberSchema }),
     z.object({ id, type: z.literal('savedReplies.updated') }),
+    z.object({ id, type: z.literal('alert.created'), alert: AlertSchema }),
   ])
   .meta({ id: 'ServerEvent' });
 

@@ -16,7 +16,7 @@ export const AuthorTypeSchema = z.enum(AUTHOR_TYPES).meta({ id: 'AuthorType' });
 
 const SystemEntrySchema = z
   .object({
-    type: z.enum(['assigned', 'unassigned', 'closed', 'reopened', 'optedOut', 'optedIn']),
+    type: z.enum(['assigned', 'unassigned', 'closed', 'reopened', 'optedOut', 'optedIn', 'missedCall']),
     assigneeId: IdSchema.optional(),
     assigneeName: z.string().optional(),
   })
@@ -48,14 +48,16 @@ export const MessageSchema = z
   .meta({ id: 'Message' });
 
 export const MessageQuerySchema = z.object({
-  cursor: z.string().max(200).optional(),
+  cursor: z.coerce.number().int().min(1).optional().describe('Returns the messages before this sequence.'),
+  after: z.coerce.number().int().min(0).optional().describe('Returns the messages after this sequence.'),
   around: IdSchema.optional().describe('Centers the page on this message.'),
   limit: z.coerce.number().int().min(1).max(100).default(40),
 });
 
-export const MessagePageSchema = createPageSchema(MessageSchema)
-  .extend({ newerCursor: z.string().nullable() })
-  .meta({ id: 'MessagePage', description: 'Newest first. `nextCursor` leads to older messages.' });
+export const MessagePageSchema = createPageSchema(MessageSchema).meta({
+  id: 'MessagePage',
+  description: 'Newest first. `nextCursor` leads to older messages.',
+});
 
 export const MessageInputSchema = z
   .object({
@@ -73,5 +75,4 @@ export const MessageInputSchema = z
 export type SystemEntry = z.infer<typeof SystemEntrySchema>;
 export type Message = z.infer<typeof MessageSchema>;
 export type MessageQuery = z.infer<typeof MessageQuerySchema>;
-export type MessagePage = z.infer<typeof MessagePageSchema>;
 export type MessageInput = z.infer<typeof MessageInputSchema>;

@@ -3,7 +3,7 @@ import { IdSchema, PhoneInputSchema, TimeOfDaySchema } from './common.ts';
 
 export const STAFF_ROLES = ['advisor', 'manager'] as const;
 
-const StaffRoleSchema = z.enum(STAFF_ROLES).meta({ id: 'StaffRole' });
+export const StaffRoleSchema = z.enum(STAFF_ROLES).meta({ id: 'StaffRole' });
 
 export const StaffNameSchema = z.string().trim().min(1, 'Enter a name.').max(80);
 
@@ -34,9 +34,26 @@ export const ProfileSchema = z
   .meta({ id: 'Profile' });
 
 export const ProfileChangesSchema = z
-  .object({ name: StaffNameSchema, mobile: PhoneInputSchema.nullable(), ringsForCalls: z.boolean() })
+  .object({
+    name: StaffNameSchema,
+    mobile: PhoneInputSchema.nullable(),
+    ringsForCalls: z.boolean(),
+    notifPrefs: z.object(NotificationPreferencesSchema.shape).partial(),
+    quietStart: TimeOfDaySchema.nullable(),
+    quietEnd: TimeOfDaySchema.nullable(),
+  })
   .partial()
+  .refine(
+    ({ quietStart, quietEnd }) =>
+      quietStart && quietEnd ? quietStart !== quietEnd : quietStart === quietEnd,
+    {
+      path: ['quietEnd'],
+      message: 'Quiet hours need a start and a different end.',
+    },
+  )
   .meta({ id: 'ProfileChanges' });
+
+export const StaffChangesSchema = z.object({ role: StaffRoleSchema }).meta({ id: 'StaffChanges' });
 
 export type StaffRole = z.infer<typeof StaffRoleSchema>;
 export type NotificationPreferences = z.infer<typeof NotificationPreferencesSchema>;

@@ -6,6 +6,7 @@ import { jobWorkers } from '../db/schema/jobWorkers.ts';
 export interface JobPayloads {
   deliverMessage: { messageId: string; conversationId: string };
   storeIncompleteText: { concatenatedTextId: string };
+  emailUnreachedRecipients: { alertId: string };
   deliverSystemEmail: { encryptedEmail: string };
 }
 

@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { messagingEnvironmentSchema } from '../../src/channels/messagingGateways.ts';
+import { MessagingEnvironmentSchema } from '../../src/channels/messagingGateways.ts';
 
-describe('messagingEnvironmentSchema', () => {
+describe('MessagingEnvironmentSchema', () => {
   it('leaves a channel unconfigured when its URL is absent', () => {
-    expect(messagingEnvironmentSchema.parse({})).toEqual({ sms: null, mms: null, email: null });
+    expect(MessagingEnvironmentSchema.parse({})).toEqual({ sms: null, mms: null, email: null });
   });
 
   it('names the variables that a configured channel lacks', () => {
-    const { error } = messagingEnvironmentSchema.safeParse({ SMPP_URL: 'smpp://127.0.0.1:2775' });
+    const { error } = MessagingEnvironmentSchema.safeParse({ SMPP_URL: 'smpp://127.0.0.1:2775' });
 
     expect(error.issues.map((issue) => issue.path[0])).toEqual(['SMPP_SYSTEM_ID', 'SMPP_PASSWORD']);
   });

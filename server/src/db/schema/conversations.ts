@@ -37,6 +37,10 @@ export const conversations = pgTable(
     needsAttention: boolean()
       .notNull()
       .generatedAlwaysAs(sql`attention_since is not null`),
+    /** When the managers were told that the current need for attention is overdue. */
+    escalatedAt: timestamp(INSTANT),
+    /** When the oldest written message that staff have not answered arrived. */
+    awaitingReplySince: timestamp(INSTANT),
     aiHandled: boolean().notNull().default(false),
     /** The destination of texts and callbacks. */
     phone: text(),
@@ -56,6 +60,9 @@ export const conversations = pgTable(
       .where(sql`${table.needsAttention}`),
     index('conversations_status').on(table.dealershipId, table.status, table.lastActivityAt, table.id),
     index('conversations_assignee').on(table.assigneeId, table.lastActivityAt, table.id),
+    index('conversations_awaiting_reply')
+      .on(table.dealershipId)
+      .where(sql`${table.awaitingReplySince} is not null`),
     index('conversations_customer').on(table.customerId),
     uniqueIndex('conversations_phone_thread')
       .on(table.dealershipId, table.phone)

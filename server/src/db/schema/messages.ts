@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  index,
   integer,
   jsonb,
   pgEnum,
@@ -44,6 +45,8 @@ export const messages = pgTable(
     failureReason: text().$type<FailureReason>(),
     /** The answer to STOP or HELP, which is sent to an opted-out number too. */
     isConsentReply: boolean().notNull().default(false),
+    /** On the first staff reply to a waiting customer: how long they had waited. */
+    replyDelaySec: integer(),
     emailDetails: jsonb().$type<EmailDetails>(),
     systemEntry: jsonb().$type<SystemEntry>(),
   },
@@ -52,6 +55,9 @@ export const messages = pgTable(
     uniqueIndex('messages_client_id')
       .on(table.conversationId, table.clientMessageId)
       .where(sql`${table.clientMessageId} is not null`),
+    index('messages_staff_replies')
+      .on(table.dealershipId, table.createdAt, table.authorId, table.replyDelaySec)
+      .where(sql`${table.authorType} = 'staff' and ${table.kind} in ('text', 'email', 'chat')`),
     check('messages_staff_author', sql`${table.authorType} <> 'staff' or ${table.authorId} is not null`),
     // Only a queued message is dispatched, so this keeps a team note from ever reaching a customer.
     check(

@@ -13,7 +13,7 @@ export const staffUsers = pgTable(
     ...tenantColumns,
     name: text().notNull(),
     email: text().notNull(),
-    passwordHash: text(),
+    passwordHash: text().notNull(),
     role: staffRole().notNull(),
     mobile: text(),
     ringsForCalls: boolean().notNull().default(true),

@@ -14,11 +14,21 @@ import { deriveNextSecret, generateToken, hashToken, signAccessToken, verifyAcce
 /** A session ends after this long without a refresh. */
 const SESSION_IDLE_TIMEOUT_MS = 60 * DAY_MS;
 
-export async function createSession(context: ServiceContext, userId: string): Promise<TokenPair> {
+export async function createSession(
+  context: ServiceContext,
+  userId: string,
+  { isFromEmailLink = false } = {},
+): Promise<TokenPair> {
   const secret = generateToken();
   const session = await context.db
     .insert(sessions)
-    .values({ userId, refreshTokenHash: hashToken(secret), expiresAt: getSessionExpiry(context) })
+    .values({
+      userId,
+      isFromEmailLink,
+      createdAt: context.clock.now(),
+      refreshTokenHash: hashToken(secret),
+      expiresAt: getSessionExpiry(context),
+    })
     .returning()
     .then(getOnlyRow);
   return issueTokens(context, session.id, secret);

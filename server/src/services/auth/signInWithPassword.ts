@@ -19,7 +19,7 @@ export async function signInWithPassword(
   const remainingAttemptCount = await consumeRateLimit(context.db, SIGN_IN_LIMIT, email);
 
   const user = await findActiveStaffByEmail(context.db, email);
-  const isPasswordCorrect = await verifyPassword(user?.passwordHash ?? null, password);
+  const isPasswordCorrect = await verifyPassword(user?.passwordHash, password);
   if (!user || !isPasswordCorrect) {
     const retryAfterSec = remainingAttemptCount === 0 ? COOLDOWN_SEC : undefined;
     if (retryAfterSec) await blockRateLimit(context.db, SIGN_IN_LIMIT, email, retryAfterSec);
@@ -32,7 +32,7 @@ export async function signInWithPassword(
   return { ...(await createSession(context, user.id)), user: serializeProfile(user) };
 }
 
-async function verifyPassword(passwordHash: string | null, password: string): Promise<boolean> {
+async function verifyPassword(passwordHash: string | undefined, password: string): Promise<boolean> {
   if (passwordHash) return argon2.verify(passwordHash, password);
 
   // Hashing costs the same as verifying, which keeps the response time uniform.

@@ -39,11 +39,11 @@ export async function changeConversation(
       await appendSystemEntry(tx, conversation, { type: isClosing ? 'closed' : 'reopened' }, author);
     }
 
-    const needsAttention = changes.needsAttention ?? (conversation.needsAttention && !isClosing);
+    const needsAttention = changes.needsAttention ?? (isClosing ? false : undefined);
     await updateConversation(tx, conversation, {
       status,
       assigneeId,
-      attentionSince: needsAttention ? now : null,
+      ...(needsAttention !== undefined && { attentionSince: needsAttention ? now : null, alert: null }),
     });
   });
   return getConversation(context, actor, conversationId);

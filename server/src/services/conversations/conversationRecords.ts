@@ -5,12 +5,17 @@ import { getOnlyRow } from '../../db/queries.ts';
 import { conversations, type ConversationRow } from '../../db/schema/conversations.ts';
 import { NotFoundError } from '../../errors.ts';
 import type { ReplyKind } from '../../schemas/conversations.ts';
+import { raiseAlert, type NewAlert } from '../alerts/raiseAlert.ts';
 import { appendEvent, appendEvents } from '../events/eventLog.ts';
+import { reindexCustomers } from '../search/searchIndex.ts';
 
 /** `attentionSince` is the one way to change `needsAttention`: an instant raises it and null clears it. */
 export type ConversationUpdate = Partial<
   Omit<ConversationRow, 'id' | 'dealershipId' | 'version' | 'needsAttention'>
->;
+> & {
+  /** Defaults to a needs-attention alert when `attentionSince` is an instant. Null raises none. */
+  alert?: NewAlert | null;
+};
 
 export async function getConversationRow(
   db: Queryable,
@@ -53,11 +58,13 @@ export async function insertConversation(
 export async function updateConversation(
   tx: Transaction,
   conversation: ConversationRow,
-  update: ConversationUpdate,
+  { alert, ...update }: ConversationUpdate,
 ): Promise<ConversationRow> {
   const updatedConversation = await tx
     .update(conversations)
     .set({
+      // Clearing attention means that staff have dealt with the customer, which ends every wait.
+      ...(update.attentionSince === null && { escalatedAt: null, awaitingReplySince: null }),
       ...update,
       // Raising attention again keeps the first instant, from which the wait is measured.
       attentionSince:
@@ -68,6 +75,17 @@ export async function updateConversation(
     .returning()
     .then(getOnlyRow);
   await appendEvent(tx, conversation.dealershipId, 'conversation.updated', conversation.id);
+  if (update.customerId || update.phone || update.email)
+    await reindexCustomers(tx, [updatedConversation.customerId]);
+
+  if (alert) {
+    await raiseAlert(tx, updatedConversation, alert);
+  } else if (alert === undefined && update.attentionSince) {
+    await raiseAlert(tx, updatedConversation, {
+      types: ['needsAttention'],
+      createdAt: update.attentionSince,
+    });
+  }
   return updatedConversation;
 }
 
@@ -77,15 +95,25 @@ export async function publishCustomerConversations(
   dealershipId: string,
   customerIds: string[],
 ): Promise<void> {
+  await updateConversations(tx, dealershipId, inArray(conversations.customerId, customerIds), {});
+}
+
+/** Updates and publishes every conversation that matches `condition`, locking them in id order. */
+export async function updateConversations(
+  tx: Transaction,
+  dealershipId: string,
+  condition: SQL,
+  update: Pick<ConversationUpdate, 'assigneeId'>,
+): Promise<void> {
   const lockedConversationIds = tx
     .select({ id: conversations.id })
     .from(conversations)
-    .where(inArray(conversations.customerId, customerIds))
+    .where(condition)
     .orderBy(asc(conversations.id))
     .for('no key update');
   const rows = await tx
     .update(conversations)
-    .set({ version: NEXT_VERSION })
+    .set({ ...update, version: NEXT_VERSION })
     .where(inArray(conversations.id, lockedConversationIds))
     .returning({ id: conversations.id });
   await appendEvents(

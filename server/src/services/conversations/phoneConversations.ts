@@ -7,7 +7,6 @@ import { NotFoundError, ValidationError } from '../../errors.ts';
 import type { Conversation, ConversationInput } from '../../schemas/conversations.ts';
 import type { Actor, ServiceContext } from '../context.ts';
 import { findOrCreateCustomer } from '../customers/matchCustomer.ts';
-import { reindexCustomers } from '../search/searchIndex.ts';
 import { insertConversation, updateConversation } from './conversationRecords.ts';
 import { getConversation } from './loadConversations.ts';
 
@@ -50,11 +49,9 @@ export async function findOrCreatePhoneConversation(
     .for('no key update');
   if (!conversation)
     return insertConversation(tx, { dealershipId, customerId, phone, channel, lastActivityAt: now });
-  if (conversation.customerId === customerId) return conversation;
-
-  const movedConversation = await updateConversation(tx, conversation, { customerId });
-  await reindexCustomers(tx, [customerId]);
-  return movedConversation;
+  return conversation.customerId === customerId
+    ? conversation
+    : updateConversation(tx, conversation, { customerId });
 }
 
 /** Opens a text thread for "New message". The inbox lists it once it has a message. */

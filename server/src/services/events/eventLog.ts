@@ -1,10 +1,13 @@
 import { and, asc, eq, gt, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 import type { Queryable, Transaction } from '../../db/database.ts';
 import { eventCounters, events } from '../../db/schema/events.ts';
 import type { EventType } from '../../schemas/events.ts';
 
 /** Past this many missed events, a refetch costs less than a replay. */
 const MAX_REPLAY_COUNT = 2000;
+/** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 5000;
 
 export interface LoggedEvent {
   sequence: number;
@@ -28,8 +31,9 @@ export async function appendEvents(
   type: EventType,
   resourceIds: string[],
 ): Promise<void> {
-  if (resourceIds.length === 0) return;
-  await tx.insert(events).values(resourceIds.map((resourceId) => ({ dealershipId, type, resourceId })));
+  for (const batch of chunk(resourceIds, INSERT_BATCH_SIZE)) {
+    await tx.insert(events).values(batch.map((resourceId) => ({ dealershipId, type, resourceId })));
+  }
 }
 
 export async function listEventsAfter(

@@ -23,7 +23,26 @@ export async function appendCustomerMessage(
     { ...message, direction: 'in', authorType: 'customer' },
     {
       isActivity: true,
-      conversationUpdate: { status: 'open', channel: CHANNEL_BY_KIND[message.kind], ...conversationUpdate },
+      conversationUpdate: {
+        status: 'open',
+        channel: CHANNEL_BY_KIND[message.kind],
+        ...(message.kind !== 'call' &&
+          buildReplyRequest(conversation, message.createdAt, Boolean(conversationUpdate.attentionSince))),
+        ...conversationUpdate,
+      },
     },
   );
+}
+
+/** A call needs none of this: it rings, and alerts by its outcome. */
+function buildReplyRequest(
+  conversation: ConversationRow,
+  createdAt: Date,
+  needsAttention: boolean,
+): ConversationUpdate {
+  const type = conversation.messageCount === 0 ? 'newConversation' : 'customerReply';
+  return {
+    awaitingReplySince: conversation.awaitingReplySince ?? createdAt,
+    alert: { types: needsAttention ? ['needsAttention', type] : [type], createdAt },
+  };
 }

@@ -1,6 +1,5 @@
 import { and, between, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
-import { z } from 'zod';
 import type { Queryable } from '../../db/database.ts';
 import type { ConversationRow } from '../../db/schema/conversations.ts';
 import type { MediaRow } from '../../db/schema/media.ts';
@@ -8,14 +7,12 @@ import { messages, type MessageRow } from '../../db/schema/messages.ts';
 import { staffUsers } from '../../db/schema/staff.ts';
 import { NotFoundError } from '../../errors.ts';
 import type { Call } from '../../schemas/calls.ts';
-import type { Message, MessagePage, MessageQuery } from '../../schemas/messages.ts';
+import type { Page } from '../../schemas/common.ts';
+import type { Message, MessageQuery } from '../../schemas/messages.ts';
 import { loadCallsByMessageId } from '../calls/loadCalls.ts';
 import type { Actor, ServiceContext } from '../context.ts';
 import { getConversationRow } from '../conversations/conversationRecords.ts';
-import { decodeCursor, encodeCursor } from '../cursors.ts';
 import { isPhoto, listMessageMedia, serializeMedia } from '../media/mediaFiles.ts';
-
-const CursorSchema = z.union([z.object({ before: z.int32().min(1) }), z.object({ after: z.int32().min(0) })]);
 
 export async function loadMessages(
   db: Queryable,
@@ -36,7 +33,7 @@ export async function listMessages(
   actor: Actor,
   conversationId: string,
   query: MessageQuery,
-): Promise<MessagePage> {
+): Promise<Page<Message>> {
   const conversation = await getConversationRow(db, actor.dealershipId, conversationId);
   const { oldest, newest } = await findSequenceRange(db, conversation, query);
 
@@ -46,8 +43,7 @@ export async function listMessages(
   );
   return {
     items: await selectMessages(db, actor.dealershipId, isInPage),
-    nextCursor: oldest > 1 ? encodeCursor({ before: oldest }) : null,
-    newerCursor: newest < conversation.messageCount ? encodeCursor({ after: newest }) : null,
+    nextCursor: oldest > 1 ? String(oldest) : null,
   };
 }
 
@@ -58,17 +54,16 @@ async function findSequenceRange(
   query: MessageQuery,
 ): Promise<{ oldest: number; newest: number }> {
   const { messageCount } = conversation;
-  const cursor = query.cursor ? decodeCursor(query.cursor, CursorSchema) : undefined;
-  if (cursor && 'after' in cursor) {
+  if (query.after !== undefined) {
     return {
-      oldest: Math.min(cursor.after, messageCount) + 1,
-      newest: Math.min(cursor.after + query.limit, messageCount),
+      oldest: Math.min(query.after, messageCount) + 1,
+      newest: Math.min(query.after + query.limit, messageCount),
     };
   }
 
   let newest = messageCount;
-  if (cursor) {
-    newest = Math.min(cursor.before - 1, messageCount);
+  if (query.cursor !== undefined) {
+    newest = Math.min(query.cursor - 1, messageCount);
   } else if (query.around) {
     const target = await getMessage(db, conversation.dealershipId, query.around);
     if (target.conversationId !== conversation.id) throw new NotFoundError('Message');
@@ -112,7 +107,7 @@ function serializeMessage(
   related: { authorName: string | null; files: MediaRow[]; call: Call | null },
 ): Message {
   const [photos, attachments] = partition(related.files.map(serializeMedia), isPhoto);
-  const { dealershipId, isConsentReply, createdAt, ...columns } = message;
+  const { dealershipId, isConsentReply, replyDelaySec, createdAt, ...columns } = message;
   return {
     ...columns,
     createdAt: createdAt.toISOString(),

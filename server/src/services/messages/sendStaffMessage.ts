@@ -1,7 +1,6 @@
-import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import type { ConversationRow } from '../../db/schema/conversations.ts';
-import { messages, type MessageRow } from '../../db/schema/messages.ts';
+import type { MessageRow } from '../../db/schema/messages.ts';
 import { NotFoundError } from '../../errors.ts';
 import type { Message, MessageInput } from '../../schemas/messages.ts';
 import type { Actor, ServiceContext } from '../context.ts';
@@ -9,11 +8,12 @@ import { lockConversation, type ConversationUpdate } from '../conversations/conv
 import { enqueueDelivery } from '../delivery/enqueueDelivery.ts';
 import { consumeRateLimit, type RateLimit } from '../rateLimits.ts';
 import { appendMessage, updateMessage } from './appendMessage.ts';
+import { findRepeatedMessage } from './findRepeatedMessage.ts';
 import { getMessage } from './loadMessages.ts';
 import { validateReply } from './validateReply.ts';
 
 const STAFF_MESSAGE_LIMIT: RateLimit = { name: 'staffMessage', maxCount: 120, windowSec: 60 };
-const AFTER_STAFF_REPLY: ConversationUpdate = { status: 'waiting', attentionSince: null };
+export const AFTER_STAFF_REPLY: ConversationUpdate = { status: 'waiting', attentionSince: null };
 
 /** Idempotent on `clientMessageId`: a repeated request returns the first message and delivers nothing. */
 export async function sendStaffMessage(
@@ -26,12 +26,7 @@ export async function sendStaffMessage(
 
   const { id } = await context.db.transaction(async (tx) => {
     const conversation = await lockConversation(tx, actor.dealershipId, conversationId);
-    const [existingMessage] = await tx
-      .select()
-      .from(messages)
-      .where(
-        and(eq(messages.conversationId, conversationId), eq(messages.clientMessageId, input.clientMessageId)),
-      );
+    const existingMessage = await findRepeatedMessage(tx, conversationId, input.clientMessageId);
     return existingMessage ?? appendStaffMessage(context, tx, actor, conversation, input);
   });
   return getMessage(context.db, actor.dealershipId, id);
@@ -86,7 +81,16 @@ async function appendStaffMessage(
   return appendMessage(
     tx,
     conversation,
-    { ...message, kind, sendState: 'queued' },
+    {
+      ...message,
+      kind,
+      sendState: 'queued',
+      replyDelaySec: getReplyDelaySec(conversation, message.createdAt),
+    },
     { isActivity: true, conversationUpdate: AFTER_STAFF_REPLY },
   );
+}
+
+export function getReplyDelaySec({ awaitingReplySince }: ConversationRow, repliedAt: Date): number | null {
+  return awaitingReplySince && Math.round((repliedAt.getTime() - awaitingReplySince.getTime()) / 1000);
 }

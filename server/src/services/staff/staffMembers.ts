@@ -1,5 +1,6 @@
 import { and, asc, eq } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/queries.ts';
 import { staffUsers, type StaffUserRow } from '../../db/schema/staff.ts';
 import { ValidationError } from '../../errors.ts';
 import type { StaffMember } from '../../schemas/staff.ts';
@@ -35,4 +36,15 @@ export async function createStaffUser(
 
   await appendEvent(tx, user.dealershipId, 'staff.updated', user.id);
   return user;
+}
+
+export async function getStaffUser(db: Queryable, userId: string): Promise<StaffUserRow> {
+  return db.select().from(staffUsers).where(eq(staffUsers.id, userId)).then(getOnlyRow);
+}
+
+export async function listActiveStaffUsers(db: Queryable, dealershipId: string): Promise<StaffUserRow[]> {
+  return db
+    .select()
+    .from(staffUsers)
+    .where(and(eq(staffUsers.dealershipId, dealershipId), eq(staffUsers.active, true)));
 }

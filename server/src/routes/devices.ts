@@ -1,3 +1,0 @@
-import type { Route } from './defineRoute.ts';
-
-export const deviceRoutes: Route[] = [];
