@@ -7,6 +7,7 @@ import type { ServiceContext } from '../../src/services/context.ts';
 import { toLocalDateTime } from '../../src/services/dealerships/businessHours.ts';
 import { createDealership, type DealershipInput } from '../../src/services/dealerships/createDealership.ts';
 import { findDealershipByNumber, listServiceTypes } from '../../src/services/dealerships/getDealership.ts';
+import { recordImport } from '../../src/services/repairOrders/importHistory.ts';
 import { createStaffUser } from '../../src/services/staff/staffMembers.ts';
 import { addChatOrigin } from '../../src/services/webChat/chatOrigins.ts';
 import { DEV_PASSWORD_HASH } from '../logins.ts';
