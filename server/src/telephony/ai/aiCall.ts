@@ -42,11 +42,9 @@ async function runDialogue(
   { leg, call, ringStaff }: AiCallRequest,
   turns: TurnQueue,
 ): Promise<void> {
-  const { id: callId, ...caller } = call;
-  const session = await createSession({
-    ...caller,
-    canTranscribe: leg.medium === 'text' || speech.recognizer !== null,
-  });
+  const { id: callId, dealershipId, customerId, callerNumber } = call;
+  const canTranscribe = leg.medium === 'text' || speech.recognizer !== null;
+  const session = await createSession({ callId, dealershipId, customerId, callerNumber, canTranscribe });
   const recorder = new CallRecorder(context, callId, session);
 
   let result: DialogueResult = 'ended';

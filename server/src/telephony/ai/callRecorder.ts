@@ -38,7 +38,7 @@ export class CallRecorder implements DialogueRecorder {
     this.#storeTurn('ai', replies.map((reply) => reply.text).join(' '));
     this.#enqueueWrite(() => updateCallState(this.#context, this.#callId, { language, progress }));
 
-    // A booking must survive a crash, and an emergency must not wait for the end of the call.
+    // A booking's summary must survive a crash, and an emergency must not wait for the end of the call.
     const outcome = this.#session.getOutcome();
     const isEmergency = outcome.attentionReason === 'emergency';
     const isChanged = outcome.summary !== this.#savedOutcome?.summary;
