@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LiveCallActions } from '../components/calls/LiveCallActions';
+import { LiveCallHeader } from '../components/calls/LiveCallHeader';
+import { LiveTranscript } from '../components/calls/LiveTranscript';
+import { useScreenCall } from '../hooks/useCalls';
+import type { RootScreenProps } from '../navigation/types';
+import { createThemedStyles, spacing } from '../theme';
+
+export function LiveCallScreen({ navigation, route }: RootScreenProps<'LiveCall'>): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const call = useScreenCall(route.params.callId);
+  if (!call) return null;
+
+  return (
+    <View style={styles.screen}>
+      <LiveCallHeader call={call} />
+      <LiveTranscript call={call} />
+      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+        <LiveCallActions
+          call={call}
+          onTakenOver={() => navigation.replace('CallInProgress', { callId: call.id })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  footer: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+}));
