@@ -2,7 +2,7 @@ import type { GatewayStatus } from '../channels/gateway.ts';
 import { ValidationError } from '../errors.ts';
 import { createCallback } from '../services/calls/callbacks.ts';
 import { closeInterruptedCalls } from '../services/calls/callLifecycle.ts';
-import { createIncomingCall, findCalledDealership } from '../services/calls/incomingCalls.ts';
+import { createIncomingCall, findCallRoute } from '../services/calls/incomingCalls.ts';
 import type { Actor, ServiceContext } from '../services/context.ts';
 import { addMilliseconds, MINUTE_MS } from '../utils/durations.ts';
 import { CallbackCall } from './routing/callbackCall.ts';
@@ -92,24 +92,15 @@ export class CallCoordinator {
     this.#routingTasks.add(task);
   }
 
-  async #routeCall(call: IncomingCall): Promise<void> {
-    const { leg, callerNumber, dialedNumbers } = call;
-    const dealership = await findCalledDealership(this.#context.db, dialedNumbers);
-    // A call from the dealership's own number is one of our legs that a phone forwarded back to us.
-    if (!dealership || callerNumber === dealership.dealershipNumber) {
-      this.#context.logger.warn(
-        { isForwardingLoop: Boolean(dealership) },
-        'Rejected a call that has no route',
-      );
+  async #routeCall({ leg, ...parties }: IncomingCall): Promise<void> {
+    const route = await findCallRoute(this.#context, parties);
+    if (!route) {
+      this.#context.logger.warn('Rejected a call to a number that belongs to no dealership');
       leg.hangUp();
       return;
     }
-    const conversation = await createIncomingCall(this.#context, {
-      id: leg.id,
-      dealershipId: dealership.id,
-      callerNumber,
-    });
-    this.#runCall(new InboundCall(this.#getDependencies(), { ...call, dealership, conversation }));
+    const conversation = await createIncomingCall(this.#context, leg.id, route);
+    this.#runCall(new InboundCall(this.#getDependencies(), { ...route, leg, conversation }));
   }
 
   #runCall(call: LiveCall): void {

@@ -1,6 +1,8 @@
 import type { CallLeg } from '../callLeg.ts';
 import { startRingback } from '../media/tones.ts';
 
+const MAX_BACKLOG_MS = 100;
+
 /**
  * Copies audio between one staff leg and the customer's leg. Only decoded samples cross it, so no signaling
  * or address of one leg can reach the other.
@@ -53,5 +55,8 @@ export class CallBridge {
 }
 
 function forwardFrame(frame: Int16Array, destination: CallLeg | undefined): void {
-  if (destination?.state === 'answered') destination.playAudio(frame);
+  if (destination?.state !== 'answered') return;
+  // Frames arrive as fast as they leave, so a backlog would delay the rest of the call.
+  if (destination.queuedPlaybackMs > MAX_BACKLOG_MS) destination.clearPlayback();
+  destination.playAudio(frame);
 }

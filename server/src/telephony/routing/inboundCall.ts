@@ -1,16 +1,18 @@
 import type { ConversationRow } from '../../db/schema/conversations.ts';
-import type { DealershipRow } from '../../db/schema/dealerships.ts';
 import { ValidationError } from '../../errors.ts';
 import type { AiReason, CallEndReason } from '../../schemas/calls.ts';
 import { CallConflictError } from '../../services/calls/callConflictError.ts';
-import { consumeOutboundQuota, isDestinationAllowed } from '../../services/calls/destinationPolicy.ts';
-import { listStaffIdsToRing, markAnsweredByStaff } from '../../services/calls/incomingCalls.ts';
+import { consumeOutboundQuota } from '../../services/calls/destinationPolicy.ts';
+import {
+  listStaffIdsToRing,
+  markAnsweredByStaff,
+  type CallRoute,
+} from '../../services/calls/incomingCalls.ts';
 import { isOpenAt } from '../../services/dealerships/businessHours.ts';
 import { addMilliseconds } from '../../utils/durations.ts';
 import type { AiCall } from '../aiCallRunner.ts';
-import type { CallLeg } from '../callLeg.ts';
+import type { CallLeg, IncomingCallLeg } from '../callLeg.ts';
 import { startRingback } from '../media/tones.ts';
-import type { IncomingCall } from '../telephonyGateway.ts';
 import { playAnnouncement } from './announcements.ts';
 import { LiveCall, type CallDependencies } from './liveCall.ts';
 import { RingGroup, type StaffAnswer } from './ringGroup.ts';
@@ -18,8 +20,8 @@ import { RingGroup, type StaffAnswer } from './ringGroup.ts';
 const MISSED_CALL_TIMEOUT_MS = 60_000;
 const NOT_RINGING = { ringingUserIds: [], aiAnswersAt: null };
 
-interface InboundCallDetails extends IncomingCall {
-  dealership: DealershipRow;
+interface InboundCallDetails extends CallRoute {
+  leg: IncomingCallLeg;
   conversation: ConversationRow;
 }
 
@@ -86,7 +88,7 @@ export class InboundCall extends LiveCall {
     if (isForAi) await this.#runAiCall(ringOutcome);
     if (this.#joiningLeg && (await this.#joiningLeg.waitForAnswer()))
       return this.#bridgeToStaff(this.#joiningLeg);
-    if (isForAi && leg.state === 'ended') return 'completed';
+    if (isForAi && leg.state === 'ended') return this.#joiningLeg ? 'dropped' : 'completed';
 
     await playAnnouncement(this.dependencies, leg, { key: 'nobodyAvailable', language: dealership.language });
     return isForAi ? 'dropped' : 'missed';
@@ -100,7 +102,7 @@ export class InboundCall extends LiveCall {
     const timeoutMs = aiEnabled ? dealership.overflowRingSec * 1000 : MISSED_CALL_TIMEOUT_MS;
     const [userIds, deskNumber] = await Promise.all([
       listStaffIdsToRing(db, dealership.id),
-      this.#findDeskNumber(),
+      this.#reserveDeskCall(),
     ]);
     // A takeover that is already under way makes ringing unnecessary.
     if (await this.#joiningLeg?.waitForAnswer()) return 'answered';
@@ -127,14 +129,11 @@ export class InboundCall extends LiveCall {
     return result;
   }
 
-  /** Returns null when there is no desk phone or it must not be dialed. */
-  async #findDeskNumber(): Promise<string | null> {
+  /** Counts a call to the desk phone against its quota. Returns null when the desk phone does not ring. */
+  async #reserveDeskCall(): Promise<string | null> {
     const { context } = this.dependencies;
-    const { dealership, callerNumber, dialedNumbers } = this.#details;
-    const { deskNumber } = dealership;
-    if (!deskNumber || !isDestinationAllowed(context, deskNumber)) return null;
-    // A desk phone that forwarded this call would forward ours too.
-    if ([callerNumber, ...dialedNumbers].includes(deskNumber)) return null;
+    const { dealership, deskNumber } = this.#details;
+    if (!deskNumber) return null;
     try {
       await consumeOutboundQuota(context, { dealershipId: dealership.id, to: deskNumber, kind: 'deskCall' });
       return deskNumber;
@@ -181,7 +180,7 @@ export class InboundCall extends LiveCall {
   }
 
   #returnToAi(): void {
-    this.saveState({ status: 'withAi' });
+    if (!this.#ringGroup?.isRinging) this.saveState({ status: 'withAi' });
   }
 
   #bridgeToStaff(staffLeg: CallLeg): Promise<CallEndReason> {
