@@ -7,6 +7,7 @@ import {
   listCustomerConversations,
   updateCustomer,
 } from '../services/customers/customers.ts';
+import { deleteCustomer } from '../services/customers/deleteCustomer.ts';
 import { defineRoute } from './defineRoute.ts';
 
 export const customerRoutes = [
@@ -42,6 +43,15 @@ export const customerRoutes = [
     response: CustomerSchema,
     handler: ({ context, actor, params, body }) =>
       updateCustomer(context, actor.dealershipId, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteCustomer',
+    summary: "Deletes a customer's records and anonymizes their conversations",
+    method: 'delete',
+    path: '/customers/:id',
+    access: 'manager',
+    params: IdParamsSchema,
+    handler: ({ context, actor, params }) => deleteCustomer(context, actor.dealershipId, params.id),
   }),
   defineRoute({
     operationId: 'listCustomerConversations',

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DateSchema, EmailInputSchema, IdSchema, InstantSchema, PhoneInputSchema } from './common.ts';
 import { VehicleSchema } from './vehicles.ts';
 
-const MAX_CONTACT_COUNT = 10;
+export const MAX_CONTACT_COUNT = 10;
 
 export const CustomerSchema = z
   .object({

@@ -4,6 +4,7 @@ import { appointments } from '../../db/schema/appointments.ts';
 import { ValidationError } from '../../errors.ts';
 import type { Appointment, AppointmentInput } from '../../schemas/appointments.ts';
 import { addMilliseconds, MINUTE_MS } from '../../utils/durations.ts';
+import { raiseBookingAlert } from '../alerts/raiseAlert.ts';
 import type { ServiceContext } from '../context.ts';
 import { publishCustomerConversations } from '../conversations/conversationRecords.ts';
 import { getCustomerRow } from '../customers/customerRecords.ts';
@@ -42,6 +43,7 @@ export async function bookAppointment(context: ServiceContext, booking: Booking)
       .then(getOnlyRow);
     await appendEvent(tx, dealership.id, 'appointment.created', id);
     await publishCustomerConversations(tx, dealership.id, [customer.id]);
+    if (booking.callId) await raiseBookingAlert(tx, booking.callId, id, now);
     return getAppointment(tx, dealership.id, id);
   });
 }

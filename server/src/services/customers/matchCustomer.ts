@@ -1,4 +1,4 @@
-import { and, arrayContains, asc, desc, eq, exists, max, sql } from 'drizzle-orm';
+import { and, arrayContains, asc, desc, eq, exists, max, sql, type SQL } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/database.ts';
 import { acquireAdvisoryLock, getOnlyRow } from '../../db/queries.ts';
 import { conversations } from '../../db/schema/conversations.ts';
@@ -9,7 +9,25 @@ import { reindexCustomers } from '../search/searchIndex.ts';
 /** An E.164 number or a lowercase email address. */
 export type Contact = { phone: string } | { email: string };
 
-/** Best match first: a customer with an open repair order, then the most recently active. */
+/** ORDER BY terms for customers who share a contact: an open repair order first, then the latest activity. */
+export function buildCustomerPriority(db: Queryable): SQL[] {
+  const openRepairOrders = db
+    .select({ id: repairOrders.id })
+    .from(repairOrders)
+    .where(and(eq(repairOrders.customerId, customers.id), eq(repairOrders.status, 'open')));
+  const lastActivityAt = db
+    .select({ value: max(conversations.lastActivityAt) })
+    .from(conversations)
+    .where(eq(conversations.customerId, customers.id));
+  return [
+    desc(exists(openRepairOrders)),
+    sql`${lastActivityAt} desc nulls last`,
+    desc(customers.updatedAt),
+    asc(customers.id),
+  ];
+}
+
+/** Best match first. */
 export async function findCustomersByContact(
   db: Queryable,
   dealershipId: string,
@@ -19,25 +37,11 @@ export async function findCustomersByContact(
     'phone' in contact
       ? arrayContains(customers.phones, [contact.phone])
       : arrayContains(customers.emails, [contact.email]);
-  const openRepairOrders = db
-    .select({ id: repairOrders.id })
-    .from(repairOrders)
-    .where(and(eq(repairOrders.customerId, customers.id), eq(repairOrders.status, 'open')));
-  const lastActivityAt = db
-    .select({ value: max(conversations.lastActivityAt) })
-    .from(conversations)
-    .where(eq(conversations.customerId, customers.id));
-
   return db
     .select()
     .from(customers)
     .where(and(eq(customers.dealershipId, dealershipId), hasContact))
-    .orderBy(
-      desc(exists(openRepairOrders)),
-      sql`${lastActivityAt} desc nulls last`,
-      desc(customers.updatedAt),
-      asc(customers.id),
-    );
+    .orderBy(...buildCustomerPriority(db));
 }
 
 /** Contacts are not unique, so no constraint stops concurrent first messages from creating two customers. */

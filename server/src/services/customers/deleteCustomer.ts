@@ -1,0 +1,113 @@
+import { and, asc, eq, inArray, ne } from 'drizzle-orm';
+import { compact, union, uniq } from 'es-toolkit';
+import type { Transaction } from '../../db/database.ts';
+import { appointments } from '../../db/schema/appointments.ts';
+import { calls } from '../../db/schema/calls.ts';
+import { concatenatedTexts } from '../../db/schema/concatenatedTexts.ts';
+import { conversations, type ConversationRow } from '../../db/schema/conversations.ts';
+import { customers, type CustomerRow } from '../../db/schema/customers.ts';
+import { repairOrders } from '../../db/schema/repairOrders.ts';
+import { textConsents } from '../../db/schema/textConsents.ts';
+import { vehicles } from '../../db/schema/vehicles.ts';
+import { ValidationError } from '../../errors.ts';
+import type { ServiceContext } from '../context.ts';
+import { lockDealership } from '../dealerships/getDealership.ts';
+import { appendEvent } from '../events/eventLog.ts';
+import { removeMediaContent } from '../media/mediaFiles.ts';
+import { deleteRepairOrders, lockRepairOrders } from '../repairOrders/customerRepairOrders.ts';
+import { reindexCustomers } from '../search/searchIndex.ts';
+import { listVehicles } from '../vehicles/vehicles.ts';
+import { anonymizeConversations } from './anonymizeConversations.ts';
+import { lockCustomer } from './customerRecords.ts';
+import type { CustomerIdentifiers } from './identifierMask.ts';
+import { maskOtherConversations } from './maskOtherConversations.ts';
+
+/** Removes a customer's records and attachments. Their conversations are kept, with every identifier masked. */
+export async function deleteCustomer(
+  context: ServiceContext,
+  dealershipId: string,
+  customerId: string,
+): Promise<void> {
+  const deletedFiles = await context.db.transaction(async (tx) => {
+    await lockDealership(tx, dealershipId);
+    await lockRepairOrders(tx, dealershipId);
+    const customer = await lockCustomer(tx, dealershipId, customerId);
+    const ownConversations = await lockCustomerConversations(tx, customer.id);
+    await assertNoActiveCall(tx, ownConversations);
+    const identifiers = await collectIdentifiers(tx, customer, ownConversations);
+
+    const files = await anonymizeConversations(tx, ownConversations, identifiers);
+    await deleteCustomerRecords(tx, customer, identifiers.phones, context.clock.now());
+    await maskOtherConversations(tx, customer, identifiers);
+    await reindexCustomers(tx, [customer.id]);
+    await appendEvent(tx, dealershipId, 'customer.deleted', customer.id);
+    return files;
+  });
+  await removeMediaContent(context, deletedFiles);
+}
+
+async function lockCustomerConversations(tx: Transaction, customerId: string): Promise<ConversationRow[]> {
+  return tx
+    .select()
+    .from(conversations)
+    .where(eq(conversations.customerId, customerId))
+    .orderBy(asc(conversations.id))
+    .for('no key update');
+}
+
+/** The rest of the call would write the customer's name into its transcript and summary again. */
+async function assertNoActiveCall(tx: Transaction, ownConversations: ConversationRow[]): Promise<void> {
+  const conversationIds = ownConversations.map(({ id }) => id);
+  const callCount = await tx.$count(
+    calls,
+    and(inArray(calls.conversationId, conversationIds), ne(calls.status, 'ended')),
+  );
+  if (callCount > 0) {
+    throw new ValidationError('customer_on_call', 'This customer is on a call. Delete them after it ends.');
+  }
+}
+
+/** A conversation or an order can hold a contact or a VIN that was since removed from the customer. */
+async function collectIdentifiers(
+  tx: Transaction,
+  customer: CustomerRow,
+  ownConversations: ConversationRow[],
+): Promise<CustomerIdentifiers> {
+  const ownVehicles = await listVehicles(tx, customer.id);
+  const orders = await tx.select().from(repairOrders).where(eq(repairOrders.customerId, customer.id));
+  return {
+    name: customer.name,
+    phones: union(customer.phones, compact(ownConversations.map(({ phone }) => phone))),
+    emails: union(customer.emails, compact(ownConversations.map(({ email }) => email))),
+    vins: uniq(compact([...ownVehicles, ...orders].map(({ vin }) => vin))),
+    roNumbers: orders.map(({ roNumber }) => roNumber),
+  };
+}
+
+async function deleteCustomerRecords(
+  tx: Transaction,
+  { id: customerId, dealershipId }: CustomerRow,
+  phones: string[],
+  now: Date,
+): Promise<void> {
+  await tx.delete(appointments).where(eq(appointments.customerId, customerId));
+  await deleteRepairOrders(tx, dealershipId, customerId);
+  await tx.delete(vehicles).where(eq(vehicles.customerId, customerId));
+  await tx
+    .delete(concatenatedTexts)
+    .where(and(eq(concatenatedTexts.dealershipId, dealershipId), inArray(concatenatedTexts.sender, phones)));
+  // An opt-out is the only record that keeps the number, because it must still be honored.
+  await tx
+    .delete(textConsents)
+    .where(
+      and(
+        eq(textConsents.dealershipId, dealershipId),
+        inArray(textConsents.phone, phones),
+        eq(textConsents.isOptedOut, false),
+      ),
+    );
+  await tx
+    .update(customers)
+    .set({ name: null, phones: [], emails: [], preferredLanguage: null, anonymizedAt: now })
+    .where(eq(customers.id, customerId));
+}
