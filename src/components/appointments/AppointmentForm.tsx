@@ -1,0 +1,130 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Appointment } from '../../api/generated';
+import { useCustomer } from '../../hooks/useCustomer';
+import { useIsOffline, useSessionStore } from '../../hooks/useSession';
+import { useSubmit } from '../../hooks/useSubmit';
+import { isActiveAppointment } from '../../store/appointmentFilter';
+import { DestructiveButton } from '../customers/DestructiveButton';
+import {
+  Banner,
+  Button,
+  FormField,
+  ListCard,
+  ScreenHeader,
+  ScreenLayout,
+  Section,
+  useUnsavedChangesGuard,
+} from '../ui';
+import { AiBookingBanner } from './AiBookingBanner';
+import { AppointmentFormError } from './AppointmentFormError';
+import { MAX_NOTES_LENGTH, zAppointmentForm, type AppointmentFormValues } from './appointmentFormSchema';
+import { CustomerField } from './CustomerField';
+import { DateField } from './DateField';
+import { ServiceField } from './ServiceField';
+import { StatusField } from './StatusField';
+import { TimeSection } from './TimeSection';
+import { useSaveAppointment } from './useSaveAppointment';
+import { useSlots } from './useSlots';
+import { VehicleField } from './VehicleField';
+
+interface Props {
+  /** When these change, as after a colleague's edit, the fields that the user has not edited follow. */
+  baseValues: AppointmentFormValues;
+  /** Absent for a new appointment. */
+  appointment?: Appointment;
+}
+
+export function AppointmentForm({ baseValues, appointment }: Props): ReactElement {
+  const { t } = useTranslation('appointments');
+  const isOffline = useIsOffline();
+  const updateAppointment = useSessionStore('appointments', (state) => state.updateAppointment);
+  const form = useForm({
+    resolver: zodResolver(zAppointmentForm),
+    defaultValues: baseValues,
+    values: baseValues,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const fieldProps = { form, appointment };
+  const [customerId, serviceTypeId, date, start] = useWatch({
+    control: form.control,
+    name: ['customerId', 'serviceTypeId', 'date', 'start'],
+  });
+  const customerQuery = useCustomer(customerId || null);
+  const slotsQuery = useSlots(date, serviceTypeId, appointment);
+  const saveAppointment = useSaveAppointment(fieldProps);
+  const hasChanges = Object.values(form.formState.dirtyFields).some(Boolean);
+  const { leaveScreen } = useUnsavedChangesGuard(hasChanges);
+  const { submit, isSubmitting, error, clearError } = useSubmit((values: AppointmentFormValues) =>
+    saveAppointment(values).then(leaveScreen),
+  );
+
+  useEffect(() => form.subscribe({ formState: { values: true }, callback: clearError }), [form, clearError]);
+
+  function changeDate(newDate: string): void {
+    form.setValue('date', newDate, { shouldDirty: true });
+    form.setValue('start', newDate === baseValues.date ? baseValues.start : '', { shouldDirty: true });
+  }
+
+  /** Saves edited notes too, since they often give the reason. */
+  async function cancelAppointment(appointmentId: string): Promise<void> {
+    await updateAppointment(appointmentId, { status: 'cancelled', notes: form.getValues('notes') });
+    leaveScreen();
+  }
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title={t(appointment ? 'form.title' : 'new')} />}
+      footer={
+        <>
+          <AppointmentFormError form={form} slots={slotsQuery.slots ?? []} submitError={error} />
+          <Button
+            label={t(appointment ? 'form.save' : 'form.book')}
+            isLoading={isSubmitting}
+            isDisabled={isOffline || (appointment && !hasChanges)}
+            onPress={() => void form.handleSubmit(submit)()}
+          />
+        </>
+      }
+    >
+      {isOffline && <Banner icon="cloud-off-outline" message={t('form.offline')} />}
+      {appointment?.bookedBy === 'ai' && <AiBookingBanner appointment={appointment} />}
+      <ListCard>
+        <CustomerField {...fieldProps} customer={customerQuery.customer} />
+        <VehicleField {...fieldProps} customerQuery={customerQuery} />
+        <ServiceField {...fieldProps} />
+        <DateField date={date} onChange={changeDate} />
+      </ListCard>
+      {appointment && <StatusField form={form} appointment={appointment} />}
+      <TimeSection
+        query={slotsQuery}
+        date={date}
+        start={start}
+        onDateChange={changeDate}
+        onStartChange={(newStart) =>
+          form.setValue('start', newStart, { shouldDirty: true, shouldValidate: true })
+        }
+      />
+      <Section title={t('form.notes')}>
+        <FormField
+          control={form.control}
+          name="notes"
+          label={t('form.notes')}
+          placeholder={t('form.notesPlaceholder')}
+          isLabelHidden
+          multiline
+          characterLimit={MAX_NOTES_LENGTH}
+        />
+      </Section>
+      {appointment && isActiveAppointment(appointment) && (
+        <DestructiveButton
+          icon="calendar-remove-outline"
+          texts={t('cancel', { returnObjects: true })}
+          onConfirm={() => cancelAppointment(appointment.id)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,66 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getAppointment } from '../api/appointments';
+import { getErrorMessage } from '../api/errorMessage';
+import type { HttpClient } from '../api/httpClient';
+import { AppointmentForm } from '../components/appointments/AppointmentForm';
+import {
+  getNewAppointmentValues,
+  getStoredAppointmentValues,
+} from '../components/appointments/appointmentFormSchema';
+import { ErrorState, ScreenHeader, ScreenLayout, SkeletonList } from '../components/ui';
+import { useServerData } from '../hooks/useServerData';
+import { useDealership, useSessionStore } from '../hooks/useSession';
+import type { RootScreenProps } from '../navigation/types';
+
+export function AppointmentFormScreen({
+  route: { params },
+}: RootScreenProps<'AppointmentForm'>): ReactElement {
+  return 'appointmentId' in params ? (
+    <StoredAppointmentForm {...params} />
+  ) : (
+    <NewAppointmentForm {...params} />
+  );
+}
+
+function NewAppointmentForm(presetValues: { customerId?: string; date?: string }): ReactElement {
+  const dealership = useDealership();
+  const [baseValues] = useState(() => getNewAppointmentValues(dealership, presetValues));
+  return <AppointmentForm baseValues={baseValues} />;
+}
+
+function StoredAppointmentForm({ appointmentId }: { appointmentId: string }): ReactElement {
+  const { t } = useTranslation('appointments');
+  const { timezone } = useDealership();
+  const appointment = useSessionStore('appointments', (state) =>
+    state.appointments.find(({ id }) => id === appointmentId),
+  );
+  const upsertAppointments = useSessionStore('appointments', (state) => state.upsertAppointments);
+  const load = useCallback(
+    async (http: HttpClient) => upsertAppointments([await getAppointment(http, appointmentId)]),
+    [appointmentId, upsertAppointments],
+  );
+  const { error, reload } = useServerData(load, { reloadOn: (event) => event.type === 'customer.deleted' });
+
+  if (appointment) {
+    return (
+      <AppointmentForm
+        appointment={appointment}
+        baseValues={getStoredAppointmentValues(appointment, timezone)}
+      />
+    );
+  }
+  return (
+    <ScreenLayout header={<ScreenHeader title={t('form.title')} />}>
+      {error ? (
+        <ErrorState
+          message={t('form.loadFailed')}
+          detail={getErrorMessage(error)}
+          onRetry={() => void reload()}
+        />
+      ) : (
+        <SkeletonList />
+      )}
+    </ScreenLayout>
+  );
+}
