@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { DeliveryError } from '../../src/channels/gateway.ts';
 import { CUSTOMER_PHONE, postMessage, storeCustomerText } from '../support/conversations.ts';
 import { createTestDealership } from '../support/dealerships.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -85,7 +86,7 @@ describe('POST /conversations/:id/messages/:messageId/retry', () => {
   it('delivers a message that the carrier had rejected', async () => {
     await server.runJobs();
     const { dealership, advisor, conversationId, path } = await createConversation();
-    server.gateways.sms.failNextSend('rejected');
+    server.gateways.sms.failNextSend(new DeliveryError('rejected', 'submit_sm failed'));
     const message = await postMessage(advisor, conversationId);
     expect(await deliverTexts(dealership)).toHaveLength(0);
 
