@@ -1,6 +1,5 @@
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { parseLanguageCode } from './languageCodes.ts';
 import { postToEndpoint, type SpeechEndpoint } from './speechEndpoint.ts';
 import type { SpeechRecognizer, Transcription } from './speechRecognizer.ts';
 import { encodeWav } from './wav.ts';
@@ -16,7 +15,7 @@ interface HttpRecognizerOptions extends SpeechEndpoint {
 /** Whisper models describe sounds as `[BLANK_AUDIO]`, `(coughs)` or `*sighs*`. */
 const SOUND_ANNOTATION = /\[[^\]]*\]|\([^)]*\)|\*[^*]*\*/g;
 
-const ResponseSchema = z.object({ text: z.string(), language: z.string().nullish() });
+const ResponseSchema = z.object({ text: z.string() });
 
 /** Creates the adapter for a `/v1/audio/transcriptions` endpoint. */
 export function createHttpRecognizer(options: HttpRecognizerOptions): SpeechRecognizer {
@@ -45,8 +44,5 @@ function parseTranscription(responseBody: Buffer): Transcription {
   if (!data) throw new Error('Transcription response has no text field');
 
   const text = data.text.replace(SOUND_ANNOTATION, ' ').replace(/\s+/g, ' ').trim();
-  return {
-    text: /[\p{L}\p{N}]/u.test(text) ? text : '',
-    language: data.language ? parseLanguageCode(data.language) : undefined,
-  };
+  return { text: /[\p{L}\p{N}]/u.test(text) ? text : '' };
 }

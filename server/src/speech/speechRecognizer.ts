@@ -1,8 +1,6 @@
 export interface Transcription {
   /** Empty when the audio holds no words. */
   text: string;
-  /** The engine's guess as an ISO 639 code. Unreliable on short utterances. */
-  language?: string;
 }
 
 export interface SpeechRecognizer {

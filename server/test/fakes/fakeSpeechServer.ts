@@ -90,7 +90,10 @@ function createTranscriptionHandler(options: FakeSpeechServerOptions): RequestHa
 
     if (engine === 'whisper.cpp') {
       const code = language === 'auto' ? spokenLanguage : (language ?? 'en');
-      response.json({ text, language: languageNames.of(code)?.toLowerCase() });
+      response.json({
+        text: code === spokenLanguage ? text : ' [foreign language]',
+        language: languageNames.of(code)?.toLowerCase(),
+      });
     } else if (language === 'auto') {
       response.status(400).json({ error: 'Unsupported language: auto' });
     } else {

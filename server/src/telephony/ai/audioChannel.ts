@@ -116,7 +116,6 @@ export class AudioChannel {
       this.#options.onTurn({
         type: 'text',
         text: utterance.text,
-        detectedLanguage: utterance.language,
         isContinuation: utterance.isContinuation || this.#hasSpokenBeforePrompt,
       });
     } else if (this.#prompt && utterance.voiceMs > MAX_NOISE_MS) {
