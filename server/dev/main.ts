@@ -13,7 +13,7 @@ import { createFakeAdapters } from '../test/fakes/fakeAdapters.ts';
 import { createDevAppAudio } from './appAudio.ts';
 import { DEV_DATABASE_URL, dropDatabase, generateDatabaseUrl, prepareDatabase } from './databases.ts';
 import { DEV_TOKEN_SECRET } from './logins.ts';
-import { seedSampleDealership } from './seed/seedSampleDealership.ts';
+import { SAMPLE_LOGINS, seedSampleDealership } from './seed/seedSampleDealership.ts';
 import { createSimulatorRoutes } from './simulator/index.ts';
 
 /** `--temporary` uses a new database and drops it on exit. `--no-seed` leaves out the sample dealership. */
@@ -44,7 +44,8 @@ async function main(): Promise<void> {
     additionalRoutes: createSimulatorRoutes(adapters),
   });
   if (!flags['no-seed']) await seedSampleDealership(server.context);
-  console.log(`API  http://localhost:${server.port}`);
+  console.log(`API      http://localhost:${server.port}`);
+  if (!flags['no-seed']) console.log(SAMPLE_LOGINS);
 
   await stopOnSignal(server, logger);
   if (flags.temporary) {

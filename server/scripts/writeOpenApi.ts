@@ -76,5 +76,4 @@ const document = new OpenApiGeneratorV31([
   security: [{ accessToken: [] }],
 });
 
-const [outputPath = 'openapi.json'] = process.argv.slice(2);
-await writeFile(outputPath, `${JSON.stringify(document, null, 2)}\n`);
+await writeFile(new URL('../openapi.json', import.meta.url), `${JSON.stringify(document, null, 2)}\n`);

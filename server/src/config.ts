@@ -8,6 +8,7 @@ const ConfigSchema = z
     MEDIA_DIRECTORY: z.string(),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    METRICS_PORT: z.coerce.number().int().min(1).max(65_535).optional(),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(1),
     JOB_CONCURRENCY: z.coerce.number().int().min(0).max(16).default(8),
     ALLOWED_REGIONS: z
@@ -23,6 +24,7 @@ const ConfigSchema = z
     mediaDirectory: variables.MEDIA_DIRECTORY,
     host: variables.HOST,
     port: variables.PORT,
+    metricsPort: variables.METRICS_PORT,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     jobConcurrency: variables.JOB_CONCURRENCY,
     allowedRegions: variables.ALLOWED_REGIONS.split(','),

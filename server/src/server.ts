@@ -9,6 +9,7 @@ import type { Config } from './config.ts';
 import { connectDatabase } from './db/database.ts';
 import { assertMigrated } from './db/migrate.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
+import { startMetricsServer } from './metrics.ts';
 import { ChatPoller } from './realtime/chatPoller.ts';
 import { startEventSocketServer } from './realtime/eventSocketServer.ts';
 import type { Route } from './routes/defineRoute.ts';
@@ -49,12 +50,16 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const httpServer = createServer(createApp(context, [...routes, ...additionalRoutes]));
   const eventSockets = startEventSocketServer(context, httpServer);
+  const metricsServer = config.metricsPort
+    ? await startMetricsServer(config.metricsPort, { context, httpServer, eventSockets })
+    : undefined;
   await once(httpServer.listen(config.port, config.host), 'listening');
 
   return {
     context,
     port: (httpServer.address() as AddressInfo).port,
     stop: async () => {
+      metricsServer?.close();
       await eventSockets.stop();
       await context.chatPoller.stop();
       await once(httpServer.close(), 'close');

@@ -10,12 +10,15 @@ import { findDealershipByNumber, listServiceTypes } from '../../src/services/dea
 import { recordImport } from '../../src/services/repairOrders/importHistory.ts';
 import { createStaffUser } from '../../src/services/staff/staffMembers.ts';
 import { addChatOrigin } from '../../src/services/webChat/chatOrigins.ts';
-import { DEV_PASSWORD_HASH } from '../logins.ts';
+import { DEV_PASSWORD, DEV_PASSWORD_HASH } from '../logins.ts';
 import { CALLERS } from './callers.ts';
 import { CORRESPONDENTS } from './correspondents.ts';
 import { buildRegularCustomers } from './regularCustomers.ts';
 import { seedCustomer } from './seedCustomer.ts';
 import type { SeedContext, StaffKey } from './types.ts';
+
+export const SAMPLE_LOGINS = `Manager  alex@lakeside.example / ${DEV_PASSWORD}
+Advisor  sam@lakeside.example / ${DEV_PASSWORD}`;
 
 const SAMPLE_DEALERSHIP: DealershipInput = {
   name: 'Lakeside Motors',
