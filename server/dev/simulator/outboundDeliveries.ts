@@ -16,6 +16,7 @@ const OutboundDeliverySchema = z.object({
   subject: z.string().nullable().default(null),
   photoUrls: z.array(z.string()).default([]),
   callId: z.string().nullable().default(null),
+  callState: z.enum(['ringing', 'answered', 'ended']).optional(),
   sentAt: z.date().optional(),
 });
 
@@ -83,7 +84,7 @@ function normalizeRecipient(input: string): string {
   return recipient.includes('@') ? recipient : (normalizePhoneNumber(recipient) ?? recipient);
 }
 
-function listDeliveries({ gateways }: FakeAdapters): z.input<typeof OutboundDeliverySchema>[] {
+function listDeliveries({ gateways, callGateways }: FakeAdapters): z.input<typeof OutboundDeliverySchema>[] {
   const messages = [
     ...gateways.sms.sentMessages.map((sms) => ({ ...sms, id: sms.messageId, channel: 'sms' as const })),
     ...gateways.mms.sentMessages.map((mms) => ({
@@ -101,7 +102,15 @@ function listDeliveries({ gateways }: FakeAdapters): z.input<typeof OutboundDeli
       photoUrls: getPhotoUrls(email),
     })),
   ];
-  return sortBy(messages, ['sentAt']);
+  const calls = callGateways.trunk.dialedCalls.map(({ leg, callerId, to }) => ({
+    id: leg.id,
+    channel: 'call' as const,
+    from: callerId,
+    to,
+    callId: leg.id,
+    callState: leg.state,
+  }));
+  return [...sortBy(messages, ['sentAt']), ...calls];
 }
 
 function getPhotoUrls({

@@ -1,6 +1,6 @@
-import { BlockList, isIPv6 } from 'node:net';
 import type { Logger } from 'pino';
 import { z } from 'zod';
+import { createAddressFilter } from '../../utils/addressFilter.ts';
 import { ListenPortSchema, startSmtpListener, type SmtpListener } from '../smtp/smtpListener.ts';
 import { createSmtpSender, SmtpUrlSchema } from '../smtp/smtpSender.ts';
 import { decodeMm4Message, decodePhoneNumber, encodeForwardRequest } from './mm4Codec.ts';
@@ -66,15 +66,4 @@ export function createMm4Gateway(config: Mm4Config, logger: Logger): MmsGateway 
     },
     sendMms: (mms) => sender.sendMessage(encodeForwardRequest(mms, config)),
   };
-}
-
-function createAddressFilter(allowedAddresses: string[]): (ipAddress: string) => boolean {
-  const getFamily = (address: string): 'ipv4' | 'ipv6' => (isIPv6(address) ? 'ipv6' : 'ipv4');
-  const allowList = new BlockList();
-  for (const entry of allowedAddresses) {
-    const [address = '', prefixLength] = entry.split('/');
-    if (prefixLength) allowList.addSubnet(address, Number(prefixLength), getFamily(address));
-    else allowList.addAddress(address, getFamily(address));
-  }
-  return (ipAddress) => allowList.check(ipAddress, getFamily(ipAddress));
 }

@@ -10,40 +10,52 @@ import { updateConversation } from '../conversations/conversationRecords.ts';
 import { getDealershipRow } from '../dealerships/getDealership.ts';
 import type { LockedMessage } from '../delivery/sendState.ts';
 import { appendMessage, appendSystemEntry } from '../messages/appendMessage.ts';
-import { classifyText } from './classifyText.ts';
+import { classifyText, type TextIntent } from './classifyText.ts';
 import { getTextConsent, updateTextConsent } from './consentRecords.ts';
 import { getConsentTexts } from './consentTexts.ts';
 
-/** Acts on a stored inbound text that opts out, opts in, asks for help or says yes to an automatic text. */
+/**
+ * Acts on a stored inbound text that opts out, opts in, asks for help or says yes to an automatic text.
+ * `conversation` is as it was before that text.
+ */
 export async function handleTextIntent(
   context: ServiceContext,
   tx: Transaction,
   { conversation, message }: LockedMessage,
 ): Promise<void> {
-  const { dealershipId, phone } = conversation;
+  const { dealershipId, phone, awaitingReplySince } = conversation;
   const intent = classifyText(message.body);
   if (!intent || !phone) return;
 
+  const now = context.clock.now();
   if (intent === 'affirmative') {
     const promptMessageId = await findAnsweredAutomaticText(tx, message);
-    if (promptMessageId) await handleAffirmativeReply(context, tx, { dealershipId, promptMessageId });
-    return;
-  }
-
-  const now = context.clock.now();
-  if (intent !== 'help') {
+    if (!promptMessageId) return;
+    await handleAffirmativeReply(context, tx, { dealershipId, promptMessageId });
+  } else if (intent === 'help') {
+    await queueConsentReply(tx, conversation, intent, now);
+  } else {
     const isOptedOut = intent === 'optOut';
     const consent = await getTextConsent(tx, dealershipId, phone);
     // A repeated keyword changes nothing, so it is confirmed only once.
-    if (consent.isOptedOut === isOptedOut) return;
-    await changeConsent(tx, conversation, { phone, isOptedOut, now });
+    if (consent.isOptedOut !== isOptedOut) {
+      await changeConsent(tx, conversation, { phone, isOptedOut, now });
+      await queueConsentReply(tx, conversation, intent, now);
+    }
   }
 
-  const consentTexts = await getConsentTexts(
-    tx,
-    await getDealershipRow(tx, dealershipId),
-    conversation.customerId,
-  );
+  // Such a text needs no answer from staff, so it does not count as a customer waiting.
+  await updateConversation(tx, conversation, { awaitingReplySince });
+}
+
+async function queueConsentReply(
+  tx: Transaction,
+  conversation: ConversationRow,
+  intent: Exclude<TextIntent, 'affirmative'>,
+  createdAt: Date,
+): Promise<void> {
+  const dealership = await getDealershipRow(tx, conversation.dealershipId);
+  const body = (await getConsentTexts(tx, dealership, conversation.customerId))[intent];
   await appendMessage(
     tx,
     conversation,
@@ -51,10 +63,10 @@ export async function handleTextIntent(
       kind: 'text',
       direction: 'out',
       authorType: 'system',
-      body: consentTexts[intent],
+      body,
       sendState: 'queued',
       isConsentReply: true,
-      createdAt: now,
+      createdAt,
     },
     { isActivity: false },
   );

@@ -39,9 +39,10 @@ export async function storeSegment(
 
   // References have 8 bits, so one sender can reuse a reference for a different text.
   const candidates = await findTextsWithReference(tx, segment, now);
-  if (candidates.some((text) => text.segments[index]?.digest === digest)) return;
-  const { id, segments } =
-    candidates.find((text) => text.segments[index] === null) ?? (await insertEmptyText(tx, segment, now));
+  const textWithGap = candidates.find((text) => text.segments[index] === null);
+  const isRepeated = candidates.some((text) => text.segments[index]?.digest === digest);
+  if (isRepeated && !textWithGap) return;
+  const { id, segments } = textWithGap ?? (await insertEmptyText(tx, segment, now));
 
   const text = await updateText(tx, id, { segments: segments.with(index, { digest, content }) });
   if (text.messageId || isComplete(text)) await publishText(context, tx, text);

@@ -1,0 +1,76 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { CUSTOMER_PHONE } from '../../support/conversations.ts';
+import { createMessagingFixture, createNoisePhoto } from '../../support/messaging.ts';
+import { startTestServer } from '../../support/testServer.ts';
+
+const server = await startTestServer();
+let fixture;
+
+beforeEach(async () => {
+  fixture = await createMessagingFixture(server);
+});
+
+describe('receiving an SMS', () => {
+  it('opens an unread conversation with a nameless customer for a new number', async () => {
+    await fixture.receiveText('Is my car ready?');
+
+    expect(await fixture.listConversations()).toMatchObject([
+      { channel: 'sms', status: 'open', unreadCount: 1, phone: CUSTOMER_PHONE, customer: { name: null } },
+    ]);
+  });
+
+  it('gives five simultaneous texts from a new number one conversation', async () => {
+    await Promise.all(['1', '2', '3', '4', '5'].map((body) => fixture.receiveText(body)));
+
+    expect(await fixture.listConversations()).toMatchObject([{ messageCount: 5 }]);
+  });
+
+  it('matches a number that the carrier gives in national form', async () => {
+    await fixture.receiveText('First');
+
+    await fixture.receiveText('Second', { from: '3125550117' });
+
+    expect(await fixture.listConversations()).toHaveLength(1);
+  });
+
+  it('keeps a text from a short code, with no way to reply', async () => {
+    await fixture.receiveText('Your parts order has shipped', { from: '72345' });
+
+    expect(await fixture.getConversation()).toMatchObject({ phone: null, replyKind: null, messageCount: 1 });
+  });
+
+  it('acknowledges a text to a number that no dealership has', async () => {
+    await expect(fixture.receiveText('Hello', { to: '+19995550100' })).resolves.toBeUndefined();
+  });
+
+  it('masks a card number before it is stored', async () => {
+    await fixture.receiveText('Use 4111 1111 1111 1111');
+
+    expect((await fixture.getLastMessage()).body).toBe('Use •••• •••• •••• 1111');
+  });
+});
+
+describe('receiving an MMS', () => {
+  it('shows a photo as a photo and a PDF as an attachment', async () => {
+    const attachments = [
+      { fileName: 'tire.jpg', contentType: 'image/jpeg', content: await createNoisePhoto(40, 30) },
+      { fileName: 'quote.pdf', contentType: 'application/pdf', content: Buffer.from('%PDF-1.7\n') },
+    ];
+
+    await fixture.receiveMms({ body: 'Is this bad?', attachments });
+
+    expect(await fixture.getLastMessage()).toMatchObject({
+      body: 'Is this bad?',
+      photoUrls: [expect.any(String)],
+      attachments: [{ fileName: 'quote.pdf', contentType: 'application/pdf' }],
+    });
+  });
+
+  it('stores a redelivered message once', async () => {
+    await fixture.receiveMms({ messageId: 'carrier-1', body: 'Hello' });
+
+    await fixture.receiveMms({ messageId: 'carrier-1', body: 'Hello' });
+
+    expect(await fixture.listMessages()).toHaveLength(1);
+  });
+});
