@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { checkSpeechStatus, getChannels } from '../api/channels';
+import { zChannelOverview } from '../api/generated/zod.gen';
+import { ChatOriginsSection } from '../components/channels/ChatOriginsSection';
+import { ConnectionsSection } from '../components/channels/ConnectionsSection';
+import { CopyCard } from '../components/channels/CopyCard';
+import { LastImportSection } from '../components/channels/LastImportSection';
+import { SpeechSection } from '../components/channels/SpeechSection';
+import {
+  Banner,
+  ErrorState,
+  PullToRefresh,
+  ScreenHeader,
+  ScreenLayout,
+  Section,
+  SkeletonList,
+} from '../components/ui';
+import { useServerData } from '../hooks/useServerData';
+import { useIsOffline } from '../hooks/useSession';
+
+const OVERVIEW_CACHE = { key: 'channels', schema: zChannelOverview };
+
+export function ChannelsScreen(): ReactElement {
+  const { t } = useTranslation(['channels', 'common']);
+  const isOffline = useIsOffline();
+  const overviewQuery = useServerData(getChannels, { cache: OVERVIEW_CACHE });
+  const speechQuery = useServerData(checkSpeechStatus);
+  const overview = overviewQuery.data;
+  const reloadAll = (): Promise<unknown> => Promise.all([overviewQuery.reload(), speechQuery.reload()]);
+  const header = <ScreenHeader title={t('title')} />;
+
+  if (!overview) {
+    return (
+      <ScreenLayout header={header}>
+        {overviewQuery.error ? (
+          <ErrorState message={t('loadFailed')} onRetry={() => void reloadAll()} />
+        ) : (
+          <Section title={t('connections.title')}>
+            <SkeletonList rowCount={5} />
+          </Section>
+        )}
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout header={header} refreshControl={<PullToRefresh onRefresh={reloadAll} />}>
+      {isOffline && <Banner icon="cloud-off-outline" message={t('offline')} />}
+      {!isOffline && !!overviewQuery.error && (
+        <Banner
+          icon="cloud-alert-outline"
+          message={t('reloadFailed')}
+          action={{ label: t('common:retry'), onPress: () => void reloadAll() }}
+        />
+      )}
+      <ConnectionsSection overview={overview} />
+      <SpeechSection status={speechQuery.data} isLoading={speechQuery.isLoading} />
+      <LastImportSection lastImport={overview.lastImport} />
+      {overview.inboundEmailAddress !== null && (
+        <Section title={t('forwarding.title')}>
+          <CopyCard
+            instructions={t('forwarding.instructions')}
+            value={overview.inboundEmailAddress}
+            buttonLabel={t('forwarding.copy')}
+          />
+        </Section>
+      )}
+      <Section title={t('widget.title')}>
+        <CopyCard
+          instructions={t('widget.instructions')}
+          value={overview.widgetSnippet}
+          buttonLabel={t('widget.copy')}
+        />
+      </Section>
+      <ChatOriginsSection
+        origins={overview.chatOrigins}
+        onAdded={overviewQuery.setData}
+        onRemoved={overviewQuery.reload}
+      />
+    </ScreenLayout>
+  );
+}
