@@ -1,0 +1,12 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Lanebell simulator</title>
+    <link rel="icon" href="data:," />
+  </head>
+  <body>
+    <script type="module" src="./simulator/main.tsx"></script>
+  </body>
+</html>
