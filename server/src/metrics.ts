@@ -62,10 +62,12 @@ function registerGauges(registry: Registry, { context, eventSockets }: MetricSou
       sql`run_at <= now() and locked_at is null and attempts < max_attempts`,
     ),
   );
-  for (const [channel, gateway] of Object.entries({ ...context.gateways, sip: context.telephony })) {
-    if (gateway)
-      addGauge(`lanebell_${channel}_connected`, '1 while connected', () =>
-        Number(gateway.getStatus() === 'connected'),
-      );
+  addGauge('lanebell_sip_connected', '1 while connected', () =>
+    Number(context.calls.getTrunkStatus() === 'connected'),
+  );
+  for (const channel of ['sms', 'mms', 'email'] as const) {
+    addGauge(`lanebell_${channel}_connected`, '1 while connected', () =>
+      Number(context.gateways[channel]?.getStatus() === 'connected'),
+    );
   }
 }

@@ -46,7 +46,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await startMessagingGateways(context);
   const jobRunner = config.jobConcurrency > 0 ? await startJobRunner(context) : undefined;
   await context.calls.start();
-  if (context.telephony) void warmPromptCache(context.speech, context.agent.listFixedReplies(), logger);
+  if (options.callGateways) void warmPromptCache(context.speech, context.agent.listFixedReplies(), logger);
 
   const httpServer = createServer(createApp(context, [...routes, ...additionalRoutes]));
   const eventSockets = startEventSocketServer(context, httpServer);
@@ -87,7 +87,6 @@ function createRouteContext(
     agent,
     calls,
     speech,
-    telephony: callGateways?.trunk ?? null,
     chatPoller: new ChatPoller(context),
   };
 }

@@ -3,7 +3,6 @@ import type { ChatPoller } from '../realtime/chatPoller.ts';
 import type { ServiceContext } from '../services/context.ts';
 import type { SpeechEngines } from '../speech/speechEngines.ts';
 import type { CallCoordinator } from '../telephony/callCoordinator.ts';
-import type { TelephonyGateway } from '../telephony/telephonyGateway.ts';
 
 /** What a route handler can reach: the services, and the parts of this process that are built on them. */
 export interface RouteContext extends ServiceContext {
@@ -11,5 +10,4 @@ export interface RouteContext extends ServiceContext {
   calls: CallCoordinator;
   chatPoller: ChatPoller;
   speech: SpeechEngines;
-  telephony: TelephonyGateway | null;
 }

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { runOnce } from 'graphile-worker';
 import supertest from 'supertest';
-import { afterAll, beforeEach } from 'vitest';
+import { afterAll, beforeEach, vi } from 'vitest';
 import { loadConfig } from '../../src/config.ts';
 import { buildRunnerOptions } from '../../src/jobs/jobRunner.ts';
 import { createLogger } from '../../src/logger.ts';
@@ -40,9 +40,20 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     await environment.dispose();
   });
 
+  function countJobs(condition) {
+    return context.db.$count(sql`graphile_worker.jobs`, condition);
+  }
+
   /** Runs the jobs that are due, and the jobs that those enqueue. */
   async function runJobs() {
-    await runOnce(buildRunnerOptions(context));
+    do {
+      await runOnce(buildRunnerOptions(context));
+      // runOnce can return before it has recorded the result of its last job.
+      await vi.waitUntil(async () => (await countJobs(sql`locked_at is not null`)) === 0, {
+        timeout: 15_000,
+        interval: 5,
+      });
+    } while ((await countJobs(sql`run_at <= now() and attempts = 0`)) > 0);
   }
 
   /** Also runs the jobs that are waiting for a retry or for their `runAt`. */
