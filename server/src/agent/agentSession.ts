@@ -2,8 +2,6 @@
 export interface AgentTextTurn {
   type: 'text';
   text: string;
-  /** The recognizer's guess, when it gives one. */
-  detectedLanguage?: string;
   /** The caller kept talking after their previous turn and has not heard the latest question. */
   isContinuation?: boolean;
 }

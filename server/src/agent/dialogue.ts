@@ -1,6 +1,13 @@
+import { uniqBy } from 'es-toolkit';
 import type { Dealership, ServiceType } from '../schemas/dealership.ts';
 import type { AgentAttentionReason, AgentReply } from './agentSession.ts';
-import type { CallerAppointment, CallerVehicle, DialogueState, Slot } from './dialogueState.ts';
+import type {
+  CallerAppointment,
+  CallerVehicle,
+  DialogueState,
+  Slot,
+  SummarySentence,
+} from './dialogueState.ts';
 import type { PromptTranslator } from './interpreter/promptTranslator.ts';
 import type { PromptKey, SummaryKey } from './prompts/locale.ts';
 import type { PromptValues } from './prompts/promptValues.ts';
@@ -13,6 +20,22 @@ export interface DialogueEnvironment {
   records: AgentRecords;
   translator: PromptTranslator | null;
 }
+
+/** The inbox shows only the start of a summary, so danger and appointments lead and answered questions trail. */
+const SUMMARY_RANKS: Partial<Record<SummaryKey, number>> = {
+  emergency: 0,
+  booked: 1,
+  bookedWithVehicle: 1,
+  rescheduled: 1,
+  cancelled: 1,
+  bookingUnfinished: 1,
+  serviceBookingUnfinished: 1,
+  notes: 1,
+  hoursGiven: 3,
+  questionAnswered: 3,
+  appointmentChecked: 3,
+};
+const DEFAULT_SUMMARY_RANK = 2;
 
 /** What flows work on during one turn: the state that they change, and the reply that they build. */
 export class Dialogue {
@@ -76,13 +99,14 @@ export class Dialogue {
     return renderPrompts(prompts, { language: this.state.language, today: this.today, translator });
   }
 
-  formatSummary(key: SummaryKey, values: PromptValues = {}): string {
-    return renderSummary(key, values, this.dealership.language, this.today);
+  formatSummary(key: SummaryKey, values: PromptValues = {}): SummarySentence {
+    const text = renderSummary(key, values, this.dealership.language, this.today);
+    return { text, rank: SUMMARY_RANKS[key] ?? DEFAULT_SUMMARY_RANK };
   }
 
   addSummary(key: SummaryKey, values?: PromptValues): void {
     const sentence = this.formatSummary(key, values);
-    if (!this.state.summarySentences.includes(sentence)) this.state.summarySentences.push(sentence);
+    this.state.summarySentences = uniqBy([...this.state.summarySentences, sentence], ({ text }) => text);
   }
 
   /** The first reason stands, except that an emergency replaces any other. */

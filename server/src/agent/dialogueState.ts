@@ -108,8 +108,8 @@ export const DialogueStateSchema = z.object({
   followUp: FollowUpSchema.nullable(),
   /** Selects "Anything else?" over "How can I help?". */
   hasCompletedRequest: z.boolean(),
-  /** Words that match no request extend the message that was just taken. */
-  isMessageOpen: z.boolean(),
+  /** What the next words may continue: the message just taken, or the hours just given ("and tomorrow?"). */
+  openTopic: z.enum(['message', 'hours']).nullable(),
   hasRungStaff: z.boolean(),
   failureCount: z.int(),
   silenceCount: z.int(),
@@ -118,12 +118,14 @@ export const DialogueStateSchema = z.object({
   /** What the last response stated before its question, for "say that again". */
   lastStatements: z.array(z.object({ text: z.string(), language: z.string(), isFixed: z.boolean() })),
 
-  summarySentences: z.array(z.string()),
+  /** The summary lists its sentences by ascending rank. */
+  summarySentences: z.array(z.object({ text: z.string(), rank: z.int() })),
   attentionReason: z.enum(ATTENTION_REASONS).nullable(),
   appointmentId: IdSchema.nullable(),
 });
 
 export type DialogueState = z.infer<typeof DialogueStateSchema>;
+export type SummarySentence = DialogueState['summarySentences'][number];
 export type Slot = z.infer<typeof SlotSchema>;
 export type Caller = z.infer<typeof CallerSchema>;
 export type CallerVehicle = z.infer<typeof VehicleSchema>;
@@ -153,7 +155,7 @@ export function createDialogueState(details: CallDetails): DialogueState {
     pendingLookups: [],
     followUp: null,
     hasCompletedRequest: false,
-    isMessageOpen: false,
+    openTopic: null,
     hasRungStaff: false,
     failureCount: 0,
     silenceCount: 0,

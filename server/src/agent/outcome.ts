@@ -1,11 +1,12 @@
+import { sortBy } from 'es-toolkit';
 import type { AgentOutcome, AgentProgress } from './agentSession.ts';
 import type { Dialogue } from './dialogue.ts';
-import type { CallerVehicle, Slot } from './dialogueState.ts';
+import type { CallerVehicle, Slot, SummarySentence } from './dialogueState.ts';
 import { formatVehicle } from './prompts/promptValues.ts';
 import { getSlotInstant } from './slots.ts';
 
 /** Returns no sentence when there is no task, or when the caller has not asked for the booking on offer. */
-export function summarizeUnfinishedTask(dialogue: Dialogue): string[] {
+export function summarizeUnfinishedTask(dialogue: Dialogue): SummarySentence[] {
   const { task } = dialogue.state;
   if (!task) return [];
   if (task.type !== 'book') return [dialogue.formatSummary(`${task.type}Unfinished`)];
@@ -26,9 +27,10 @@ export function getOutcome(dialogue: Dialogue): AgentOutcome {
     unfinishedSentences.push(dialogue.formatSummary('notUnderstood'));
   }
 
-  const summary = [...state.summarySentences, ...unfinishedSentences].join(' ');
+  const sentences = sortBy([...state.summarySentences, ...unfinishedSentences], ['rank']);
+  if (sentences.length === 0) sentences.push(dialogue.formatSummary('noRequest'));
   return {
-    summary: summary || dialogue.formatSummary('noRequest'),
+    summary: sentences.map(({ text }) => text).join(' '),
     language: state.unsupportedLanguage ?? (state.isLanguageConfirmed ? state.language : null),
     attentionReason: state.attentionReason ?? (unfinishedSentences.length > 0 ? 'abandoned' : null),
     appointmentId: state.appointmentId,

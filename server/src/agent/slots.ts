@@ -1,9 +1,15 @@
+import { memoize } from 'es-toolkit';
 import { Temporal } from 'temporal-polyfill';
-import { toLocalDateTime } from '../services/dealerships/businessHours.ts';
 import type { Slot } from './dialogueState.ts';
 
+/** The Swedish short format is "2027-01-12 09:30". A search converts hundreds of slots, and Temporal takes 30x as long. */
+const getSlotFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
+);
+
 export function toSlot(instant: Date | string, timezone: string): Slot {
-  return toLocalDateTime(new Date(instant), timezone).toPlainDateTime().toString({ smallestUnit: 'minute' });
+  return getSlotFormat(timezone).format(new Date(instant)).replace(' ', 'T');
 }
 
 export function getSlotInstant(slot: Slot, timezone: string): Date {

@@ -79,6 +79,8 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
+export const TimeZoneSchema = z.string().refine(isTimeZone, 'Enter a time zone such as America/Chicago.');
+
 function hasUniqueKeys<Item>(getKey: (item: Item) => unknown): (items: Item[]) => boolean {
   return (items) => new Set(items.map(getKey)).size === items.length;
 }
@@ -87,7 +89,7 @@ export const DealershipUpdateSchema = z
   .object({
     ...settingsShape,
     version: VersionSchema.describe('The version that the changes are based on.'),
-    timezone: z.string().refine(isTimeZone, 'Enter a time zone such as America/Chicago.'),
+    timezone: TimeZoneSchema,
     deskNumber: PhoneInputSchema.nullable(),
     businessHours: settingsShape.businessHours
       .refine(

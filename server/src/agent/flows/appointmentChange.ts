@@ -18,6 +18,7 @@ export function keepAppointment(dialogue: Dialogue): void {
 
 /** The appointment may be under another number, which only staff can look up. */
 function reportMissingAppointment(dialogue: Dialogue): void {
+  dialogue.acknowledgement = 'checking';
   dialogue.say('noAppointment');
   dialogue.addSummary('appointmentNotFound');
   dialogue.completeTask();

@@ -8,7 +8,7 @@ import { apologizeForTakenSlot, completeAppointmentTask } from './confirmation.t
 import { abandonTask } from './followUp.ts';
 import { advanceSchedule, createSchedule } from './scheduling.ts';
 import { askForService } from './serviceStep.ts';
-import { hasExactTime, matchesFilter } from './slotSelection.ts';
+import { hasExactTime, isUnrestricted, matchesFilter } from './slotSelection.ts';
 import { askForVehicle, clearVehicle } from './vehicleStep.ts';
 
 const MAX_NOTES_LENGTH = 1000;
@@ -30,7 +30,7 @@ export function createBookingTask(isRequested: boolean): BookingTask {
 
 export function abortBooking(dialogue: Dialogue): void {
   dialogue.acknowledge('noProblem');
-  dialogue.say('nothingBooked');
+  dialogue.say(dialogue.findAppointment(dialogue.state.appointmentId) ? 'nothingChanged' : 'nothingBooked');
   abandonTask(dialogue);
 }
 
@@ -95,7 +95,11 @@ function offerBooking(dialogue: Dialogue, task: BookingTask): Question {
 
 function findDuplicate(dialogue: Dialogue, task: BookingTask): CallerAppointment | undefined {
   if (task.isDuplicateAllowed || task.vehicle?.id === null) return undefined;
-  return dialogue.state.caller.appointments.find(
+  const { appointments } = dialogue.state.caller;
+  // A day with no service, as in "can I come Wednesday?", is most likely about an existing appointment.
+  if (!task.serviceTypeId) return isUnrestricted(task.schedule.filter) ? undefined : appointments[0];
+
+  return appointments.find(
     ({ serviceTypeId, vehicleId }) =>
       serviceTypeId === task.serviceTypeId && vehicleId === (task.vehicle?.id ?? null),
   );
@@ -123,7 +127,8 @@ function askAboutDuplicate(
     },
     onDeny: () => {
       task.isDuplicateAllowed = true;
-      task.isRequested = false;
+      task.isRequested = task.serviceTypeId === null;
+      dialogue.addSummary('appointmentChecked');
     },
   });
 }
@@ -175,13 +180,12 @@ export async function advanceBooking(dialogue: Dialogue, task: BookingTask): Pro
   if (!task.isRequested) return offerBooking(dialogue, task);
 
   const serviceType = dialogue.findServiceType(task.serviceTypeId);
-  if (!serviceType) return askForService(dialogue, task);
-
-  const vehicleQuestion = askForVehicle(dialogue, task);
+  const vehicleQuestion = serviceType && askForVehicle(dialogue, task);
   if (vehicleQuestion) return vehicleQuestion;
 
   const duplicate = findDuplicate(dialogue, task);
   if (duplicate) return askAboutDuplicate(dialogue, task, duplicate);
+  if (!serviceType) return askForService(dialogue, task);
 
   const scheduleQuestion = await advanceSchedule(dialogue, task.schedule, { serviceTypeId: serviceType.id });
   const slot = task.schedule.selectedSlot;

@@ -36,7 +36,7 @@ export function recordMessage(dialogue: Dialogue, followUp: FollowUp, text: stri
 }
 
 export function extendMessage(dialogue: Dialogue, text: string): void {
-  dialogue.state.isMessageOpen = true;
+  dialogue.state.openTopic = 'message';
   dialogue.say('messageExtended');
   dialogue.addSummary('message', { text });
 }
@@ -50,7 +50,7 @@ function finishFollowUp(dialogue: Dialogue, followUp: FollowUp): void {
   const { state } = dialogue;
   state.followUp = null;
   state.hasCompletedRequest = true;
-  state.isMessageOpen = true;
+  state.openTopic = 'message';
   if (FINAL_REASONS.includes(followUp.reason)) dialogue.endCall();
 }
 

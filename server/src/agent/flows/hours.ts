@@ -56,4 +56,5 @@ export function tellHours(dialogue: Dialogue, day?: string): void {
   else tellWeeklyHours(dialogue);
   dialogue.addSummary('hoursGiven');
   dialogue.state.hasCompletedRequest = true;
+  dialogue.state.openTopic = dialogue.state.task ? null : 'hours';
 }

@@ -15,6 +15,7 @@ export async function selectCustomer(dialogue: Dialogue, customerId: string): Pr
 /** No customer's records may be read or changed, so staff take it from here. */
 export function takeMessageFromUnknownCaller(dialogue: Dialogue, name?: string): void {
   dialogue.state.pendingLookups = [];
+  dialogue.acknowledgement = null;
   dialogue.say('callerUnknown');
   dialogue.addSummary('callerUnknown');
   if (name) dialogue.addSummary('callerName', { name });

@@ -7,7 +7,7 @@ import { advanceFollowUp } from './followUp.ts';
 import { tellHours } from './hours.ts';
 import { askWhoIsCalling } from './identification.ts';
 import { listLanguageOptions } from './language.ts';
-import { requestPerson } from './staffRequests.ts';
+import { requestPerson } from './inquiries.ts';
 import { advanceTask, startAppointmentChange, startBooking } from './tasks.ts';
 
 function listMainMenuOptions(dialogue: Dialogue): KeyOption[] {
@@ -51,11 +51,12 @@ function askForRequest(dialogue: Dialogue): Question {
   }
   return {
     expectedAnswer: 'request',
-    prompts: [{ key: 'askAnythingElse' }],
+    prompts: [{ key: dialogue.hasSaid('emergency') ? 'askIfSafe' : 'askAnythingElse' }],
     keypad: { prompts: [{ key: 'keyHangUp' }], options },
     onConfirm: () => {
-      state.hasCompletedRequest = false;
       dialogue.acknowledge('sure');
+      dialogue.say('askRequest');
+      dialogue.exit = 'keepListening';
     },
     onDeny: () => dialogue.endCall(),
   };

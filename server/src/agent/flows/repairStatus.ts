@@ -11,14 +11,11 @@ export async function tellRepairStatus(dialogue: Dialogue): Promise<void> {
     if (vehicle && caller.vehicles.length > 1) dialogue.say('aboutVehicle', { vehicle });
     dialogue.say(isReady ? 'repairReady' : 'repairInProgress');
     dialogue.addSummary(isReady ? 'repairReady' : 'repairInProgress');
-    if (!isReady && promisedSlot && promisedSlot > dialogue.now)
-      dialogue.say('repairPromised', { slots: [promisedSlot] });
+    if (!isReady && promisedSlot) dialogue.say('repairPromised', { slots: [promisedSlot] });
   }
 
   // Without a promised time that still lies ahead, only an advisor can say when it will be ready.
-  const lacksEstimate = statuses.some(
-    ({ isReady, promisedSlot }) => !isReady && (promisedSlot ?? '') <= dialogue.now,
-  );
+  const lacksEstimate = statuses.some(({ isReady, promisedSlot }) => !isReady && !promisedSlot);
   if (statuses.length === 0) dialogue.say('repairStatusUnknown');
   if (statuses.length === 0 || lacksEstimate) {
     dialogue.say('willAskTeam');

@@ -7,6 +7,7 @@ import { addDays, getSlotDate, getSlotDates, getSlotTime } from '../slots.ts';
 import { takeMessage } from './followUp.ts';
 import { getHoursOnDate } from './hours.ts';
 import {
+  acceptsAnyTime,
   createSlotFilter,
   getTimeDistance,
   hasExactTime,
@@ -60,6 +61,11 @@ export function applyPreference(
   appointmentSlot?: Slot,
 ): void {
   const { selectedSlot, offer, needsPreference } = schedule;
+  if (offer && !needsPreference && acceptsAnyTime(preference)) {
+    schedule.selectedSlot ??= offer.slots[0] ?? null;
+    return dialogue.acknowledge('great');
+  }
+
   const currentSlots = selectedSlot
     ? [selectedSlot]
     : (offer?.slots ?? (appointmentSlot ? [appointmentSlot] : []));
@@ -68,7 +74,7 @@ export function applyPreference(
   if (isRestatement) return;
 
   resetSchedule(schedule, filter);
-  if (currentSlots.length > 0) dialogue.acknowledge('checking');
+  dialogue.acknowledge(currentSlots.length > 0 ? 'checking' : 'gotIt');
 }
 
 async function findOpenSlots(dialogue: Dialogue, filter: SlotFilter, search: SlotSearch): Promise<Slot[]> {
@@ -90,8 +96,11 @@ function explainMismatch(dialogue: Dialogue, filter: SlotFilter): void {
   const isOutsideHours =
     hours && ((filter.earliestTime ?? '') >= hours.close || (filter.latestTime ?? '24:00') < hours.open);
 
+  dialogue.acknowledgement = 'checking';
   if (filter.beforeSlot) dialogue.say('nothingEarlier');
   else if (day && !hours) dialogue.say('dayClosed', { day });
+  else if (day === dialogue.today && hours && getSlotTime(dialogue.now) >= hours.close)
+    dialogue.say('closedNow');
   else if (isOutsideHours) dialogue.say('dayHours', { day, hours });
   else if (day && !hasTimeBound(filter)) dialogue.say('dayUnavailable', { day });
   else dialogue.say('timeUnavailable');
@@ -114,6 +123,7 @@ async function searchSlots(dialogue: Dialogue, schedule: Schedule, search: SlotS
 
   if (slots[0] && hasExactTime(filter)) {
     schedule.selectedSlot = slots[0];
+    dialogue.say('timeAvailable');
   } else if (slots[0]) {
     schedule.offer = { kind: isUnrestricted(filter) ? 'soonest' : 'matching', slots };
   } else if (openSlots.length > 0) {

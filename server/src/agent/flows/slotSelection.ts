@@ -57,6 +57,11 @@ export function matchesFilter(slot: Slot, filter: SlotFilter): boolean {
   );
 }
 
+/** "Any time is fine", with nothing said about the day. */
+export function acceptsAnyTime({ time, dates, excludedDates, shift }: SchedulePreference): boolean {
+  return time !== undefined && !time.from && !time.to && !dates && !excludedDates && !shift;
+}
+
 function applyShift(
   filter: SlotFilter,
   shift: SchedulePreference['shift'],

@@ -16,6 +16,14 @@ import { setService } from './serviceStep.ts';
 import { createSlotFilter, matchesFilter, mergePreference } from './slotSelection.ts';
 import { describeVehicle, selectVehicle } from './vehicleStep.ts';
 
+const INQUIRY_COMMANDS: Command['type'][] = [
+  'requestStaff',
+  'askQuestion',
+  'askHours',
+  'askRepairStatus',
+  'askAppointment',
+];
+
 export function startBooking(dialogue: Dialogue): void {
   const { state } = dialogue;
   if (state.task?.type === 'book') state.task.isRequested = true;
@@ -42,7 +50,7 @@ export function abortTask(dialogue: Dialogue): void {
   else keepAppointment(dialogue);
 }
 
-/** Whether `commands` only repeat the booking that was just made, as "Tuesday at nine, great" does. */
+/** Whether `commands` add nothing to the booking that was just made, as in "yes, book it" or "Tuesday at nine, great". */
 function isRestatingBooking(dialogue: Dialogue, commands: Command[]): boolean {
   const appointment = dialogue.findAppointment(dialogue.state.appointmentId);
   if (!appointment || dialogue.state.task || hasCommand(commands, 'setVehicle', 'changeField')) return false;
@@ -50,13 +58,18 @@ function isRestatingBooking(dialogue: Dialogue, commands: Command[]): boolean {
   const { serviceTypeId, vehicleId, slot } = appointment;
   const preference = findCommand(commands, 'setSchedule');
   return (
+    hasCommand(commands, 'startFlow', 'setSchedule') &&
     (findCommand(commands, 'startFlow')?.flow ?? 'book') === 'book' &&
     (findCommand(commands, 'setService')?.serviceTypeId ?? serviceTypeId) === serviceTypeId &&
     (findCommand(commands, 'selectVehicle')?.vehicleId ?? vehicleId) === vehicleId &&
-    (preference
-      ? matchesFilter(slot, mergePreference(createSlotFilter(), preference, [slot]))
-      : hasCommand(commands, 'confirm') && hasCommand(commands, 'startFlow'))
+    matchesFilter(slot, mergePreference(createSlotFilter(), preference ?? {}, [slot]))
   );
+}
+
+function answerRestatement(dialogue: Dialogue, commands: Command[]): void {
+  dialogue.say('allSet');
+  if (!hasCommand(commands, 'setSchedule'))
+    dialogue.state.task = { ...createBookingTask(false), isDuplicateAllowed: true };
 }
 
 /** Details given with no request, such as "anything on Tuesday?", imply one. */
@@ -72,20 +85,24 @@ function startImpliedTask(dialogue: Dialogue, commands: Command[]): void {
   }
 }
 
+function isServiceInquiry(commands: Command[]): boolean {
+  const staffReason = findCommand(commands, 'requestStaff')?.reason;
+  const isInquiry =
+    staffReason === 'price' || staffReason === 'question' || hasCommand(commands, 'askDuration');
+  return isInquiry && hasCommand(commands, 'setService');
+}
+
 function startTask(dialogue: Dialogue, commands: Command[]): void {
   const { state } = dialogue;
   const flow = findCommand(commands, 'startFlow')?.flow;
-  const staffReason = findCommand(commands, 'requestStaff')?.reason;
-  const isInquiry =
-    staffReason === 'price' || staffReason === 'question' || hasCommand(commands, 'askQuestion');
+  if (flow === 'reschedule' || flow === 'cancel') return startAppointmentChange(dialogue, flow);
 
-  if (flow === 'reschedule' || flow === 'cancel') startAppointmentChange(dialogue, flow);
-  else if (state.task?.type === 'reschedule' && !hasCommand(commands, 'setService')) return;
-  else if (!state.task && isInquiry && hasCommand(commands, 'setService'))
-    state.task = createBookingTask(false);
-  else if (flow === 'book') startBooking(dialogue);
-  else if (state.task || staffReason || hasCommand(commands, 'askQuestion', 'askHours')) return;
-  else if (!hasCommand(commands, 'askRepairStatus', 'askAppointment')) startImpliedTask(dialogue, commands);
+  // While an appointment is being moved, "book me for Thursday" gives its new time.
+  const isNewBooking =
+    flow === 'book' && (state.task?.type !== 'reschedule' || hasCommand(commands, 'setService'));
+  if (!state.task && isServiceInquiry(commands)) state.task = createBookingTask(false);
+  else if (isNewBooking) startBooking(dialogue);
+  else if (!state.task && !hasCommand(commands, ...INQUIRY_COMMANDS)) startImpliedTask(dialogue, commands);
 }
 
 function applyBookingDetails(dialogue: Dialogue, task: BookingTask, commands: Command[]): void {
@@ -116,7 +133,7 @@ function applyChangeDetails(dialogue: Dialogue, task: ChangeTask, commands: Comm
 /** Starts the task that `commands` ask for or imply, and gives it their details. */
 export function applyTaskCommands(dialogue: Dialogue, commands: Command[]): void {
   const { state } = dialogue;
-  if (isRestatingBooking(dialogue, commands)) return dialogue.say('allSet');
+  if (isRestatingBooking(dialogue, commands)) return answerRestatement(dialogue, commands);
 
   const previousTask = state.task;
   startTask(dialogue, commands);

@@ -86,6 +86,8 @@ export function askForVehicle(dialogue: Dialogue, task: BookingTask): Question |
   return {
     expectedAnswer: 'vehicle',
     prompts: [{ key: task.vehicle ? 'askVehicleModel' : 'askVehicle' }],
+    retryPrompts: [{ key: 'askVehicleAgain' }],
+    onDeny: skipVehicle,
     onSkip: skipVehicle,
   };
 }

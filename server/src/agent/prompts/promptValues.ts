@@ -14,6 +14,7 @@ export interface PromptValues {
   name?: string;
   text?: string;
   digit?: string;
+  minutes?: string;
   /** A language code. */
   language?: string;
   /** A service type's name. */
@@ -23,7 +24,7 @@ export interface PromptValues {
   /** Spoken with its full date. */
   slot?: Slot;
   previousSlot?: Slot;
-  /** Alternatives, spoken with "today" and "tomorrow" where those apply. */
+  /** Alternatives, spoken as "today", "tomorrow" or a weekday when they fall within a week. */
   slots?: Slot[];
   /** "YYYY-MM-DD". */
   day?: string;
@@ -68,9 +69,10 @@ function formatDate(isoDate: string, language: string): string {
 
 function formatRelativeDate(isoDate: string, language: string, today: string): string {
   const dayOffset = (Date.parse(isoDate) - Date.parse(today)) / DAY_MS;
-  return dayOffset === 0 || dayOffset === 1
-    ? new Intl.RelativeTimeFormat(language, { numeric: 'auto' }).format(dayOffset, 'day')
-    : formatDate(isoDate, language);
+  if (dayOffset < 0 || dayOffset >= 7) return formatDate(isoDate, language);
+  if (dayOffset <= 1)
+    return new Intl.RelativeTimeFormat(language, { numeric: 'auto' }).format(dayOffset, 'day');
+  return getSpokenFormats(language).formatWeekday(formatDatePart(new Date(isoDate), 'weekday', language));
 }
 
 function formatTime(time: string, language: string): string {

@@ -20,6 +20,7 @@ export interface BookingRequest {
 export interface RepairStatus {
   vehicleId: string | null;
   isReady: boolean;
+  /** Null when no time was promised, or that time has passed. */
   promisedSlot: Slot | null;
 }
 

@@ -5,12 +5,16 @@ import type { DialogueState } from '../dialogueState.ts';
 import { addPhoneDigits, isCallerIdentified, setCallerName } from '../flows/callerDetails.ts';
 import { tellHours } from '../flows/hours.ts';
 import { selectCustomer, takeMessageFromUnknownCaller } from '../flows/identification.ts';
-import { answerQuestion, requestStaff } from '../flows/staffRequests.ts';
+import { answerQuestion, requestStaff, tellDuration } from '../flows/inquiries.ts';
 import { abortTask, applyTaskCommands } from '../flows/tasks.ts';
 import type { Command } from '../interpreter/types.ts';
 import type { Question } from '../question.ts';
 
 const COURTESY_COMMANDS: Command['type'][] = ['confirm', 'deny', 'abort', 'greet', 'goodbye'];
+
+function isCourtesyOnly(commands: Command[]): boolean {
+  return commands.every(({ type }) => COURTESY_COMMANDS.includes(type));
+}
 
 async function applyCallerCommands(dialogue: Dialogue, commands: Command[]): Promise<void> {
   const customerId = findCommand(commands, 'selectCustomer')?.customerId;
@@ -33,8 +37,11 @@ function isQuestionSuperseded(
   previousState: DialogueState,
 ): boolean {
   const { task, phoneDigits } = dialogue.state;
-  if (question.expectedAnswer === 'request')
-    return commands.some(({ type }) => !COURTESY_COMMANDS.includes(type));
+  if (question.expectedAnswer === 'request') {
+    // "Okay, thanks" and "okay, bye" do not announce another request.
+    const isClosingRemark = hasCommand(commands, 'confirm') && hasCommand(commands, 'greet', 'goodbye');
+    return isClosingRemark || !isCourtesyOnly(commands);
+  }
   if (question.offeredSlots) return !isDeepStrictEqual(task, previousState.task);
   return task?.type !== previousState.task?.type || phoneDigits !== previousState.phoneDigits;
 }
@@ -47,6 +54,7 @@ async function applyAnswer(question: Question, commands: Command[]): Promise<voi
 function applyInquiries(dialogue: Dialogue, commands: Command[], utterance: string): void {
   for (const command of commands) {
     if (command.type === 'askAssistantIdentity') dialogue.say('assistantIdentity');
+    if (command.type === 'askDuration') tellDuration(dialogue, utterance);
     if (command.type === 'askHours') tellHours(dialogue, command.date?.toString());
     if (command.type === 'askQuestion') answerQuestion(dialogue, command.questionId, utterance);
     if (command.type === 'askRepairStatus' || command.type === 'askAppointment') {
@@ -86,8 +94,10 @@ export async function applyCommands(
   utterance: string,
 ): Promise<void> {
   const { state } = dialogue;
-  const isCourtesyOnly = commands.every(({ type }) => COURTESY_COMMANDS.includes(type));
-  if (hasCommand(commands, 'abort') && isCourtesyOnly) return abortRequest(dialogue, question);
+  // A bare no to "What does it need?" or "What day suits you?" withdraws the request.
+  const isRefusal = hasCommand(commands, 'deny') && state.task !== null && !question.onDeny;
+  if ((hasCommand(commands, 'abort') || isRefusal) && isCourtesyOnly(commands))
+    return abortRequest(dialogue, question);
 
   const previousState = structuredClone(state);
   const slotIndex = findCommand(commands, 'selectSlot')?.index;

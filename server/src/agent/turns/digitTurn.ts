@@ -1,6 +1,6 @@
 import type { Dialogue } from '../dialogue.ts';
 import { addPhoneDigits, submitPhoneDigits } from '../flows/callerDetails.ts';
-import { requestPerson } from '../flows/staffRequests.ts';
+import { requestPerson } from '../flows/inquiries.ts';
 import type { Question } from '../question.ts';
 import { handleFailure } from './recovery.ts';
 

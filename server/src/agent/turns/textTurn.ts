@@ -31,9 +31,21 @@ export function buildInterpreterContext(dialogue: Dialogue, question: Question):
   };
 }
 
-/** A caller who has not heard the question cannot be answering it with a yes or no. */
-function dropBlindAnswers(commands: Command[]): Command[] {
-  return commands.filter(({ type }) => type !== 'confirm' && type !== 'deny' && type !== 'greet');
+/** Adjusts the commands for what the interpreter does not know: what the caller has just heard. */
+function resolveCommands({ state }: Dialogue, turn: AgentTextTurn, commands: Command[]): Command[] {
+  const [command] = commands;
+  if (
+    state.openTopic === 'hours' &&
+    commands.length === 1 &&
+    command?.type === 'setSchedule' &&
+    !command.time
+  ) {
+    return [{ type: 'askHours', date: command.dates?.[0] ?? null }];
+  }
+  // A caller who has not heard the question cannot be answering it with a yes or no.
+  return turn.isContinuation
+    ? commands.filter(({ type }) => !['confirm', 'deny', 'greet'].includes(type))
+    : commands;
 }
 
 /** Returns whether the commands had any effect. */
@@ -57,15 +69,14 @@ export async function handleText(
 ): Promise<void> {
   const { state } = dialogue;
   const { text, isContinuation } = turn;
-  const commands = isContinuation ? dropBlindAnswers(interpretation.commands) : interpretation.commands;
-  const { isMessageOpen, failureCount } = state;
-  state.isMessageOpen = false;
+  const commands = resolveCommands(dialogue, turn, interpretation.commands);
+  const { openTopic, failureCount, language: previousLanguage } = state;
+  state.openTopic = null;
   state.failureCount = 0;
 
   const language = findCommand(commands, 'switchLanguage')?.language ?? interpretation.language;
   const isLanguageEnabled = language !== null && dialogue.dealership.aiLanguages.includes(language);
-  const isLanguageChanged = isLanguageEnabled && language !== state.language;
-  if (isLanguageEnabled) switchLanguage(dialogue, language);
+  if (isLanguageEnabled && !state.unsupportedLanguage) switchLanguage(dialogue, language);
 
   if (hasCommand(commands, 'reportDanger')) return reportDanger(dialogue, text);
   if (hasCommand(commands, 'repeat')) return dialogue.repeatStatements();
@@ -78,14 +89,17 @@ export async function handleText(
   }
 
   const hasEffect = await tryCommands(dialogue, question, commands, text);
-  if (hasEffect || isLanguageChanged || hasCommand(commands, 'switchLanguage')) return;
-
-  const canExtendMessage = isMessageOpen || (isContinuation && state.followUp !== null);
-  if (canExtendMessage && text.trim().split(/\s+/).length >= MIN_MESSAGE_WORD_COUNT) {
-    return extendMessage(dialogue, text);
+  const canExtendMessage = openTopic === 'message' || (isContinuation && state.followUp !== null);
+  if (hasEffect || state.language !== previousLanguage || hasCommand(commands, 'switchLanguage')) {
+    // Words are getting through, so the key menus are no longer needed.
+    state.canTranscribe = true;
+    state.usesKeypad = false;
+  } else if (canExtendMessage && text.split(/\s+/).length >= MIN_MESSAGE_WORD_COUNT) {
+    extendMessage(dialogue, text);
+  } else if (isContinuation) {
+    dialogue.repeatStatements();
+  } else {
+    state.failureCount = failureCount;
+    await handleFailure(dialogue, question);
   }
-  if (isContinuation) return dialogue.repeatStatements();
-
-  state.failureCount = failureCount;
-  await handleFailure(dialogue, question);
 }

@@ -10,7 +10,7 @@ export const formats: SpokenFormats = {
   formatDate: ({ weekday, month, day }) => `on ${weekday}, ${month} ${day}`,
   formatTime: (time) => `at ${formatClockTime(time)}`,
   formatTimeRange: (start, end) => `from ${formatClockTime(start)} to ${formatClockTime(end)}`,
-  formatWeekday: (weekday) => weekday,
+  formatWeekday: (weekday) => `on ${weekday}`,
   formatWeekdayRange: (first, last) => `${first} to ${last}`,
   vehicleFieldOrder: ['year', 'make', 'model'],
 };

@@ -2,9 +2,9 @@
 export const summaries = {
   booked: 'Booked {service} {slot}.',
   bookedWithVehicle: 'Booked {service} for the {vehicle} {slot}.',
-  rescheduled: 'Moved {service}: now {slot}, was {previousSlot}.',
+  rescheduled: 'Moved the {service} appointment. It is now {slot} (was {previousSlot}).',
   cancelled: 'Cancelled {service} {slot}.',
-  notes: 'Caller’s words: “{text}”',
+  notes: 'Note: “{text}”',
   bookingUnfinished: 'Started a booking but did not finish.',
   serviceBookingUnfinished: 'Started booking {service} but did not finish.',
   rescheduleUnfinished: 'Asked to move an appointment, which is unchanged.',

@@ -5,7 +5,7 @@ export const summaries: Locale['summaries'] = {
   bookedWithVehicle: 'Agendó {service} para su {vehicle} {slot}.',
   rescheduled: 'Cambió su cita de {service}: ahora {slot}, antes {previousSlot}.',
   cancelled: 'Canceló la cita de {service} que tenía {slot}.',
-  notes: 'En sus palabras: “{text}”',
+  notes: 'Nota: “{text}”',
   bookingUnfinished: 'Empezó a agendar una cita, pero no terminó.',
   serviceBookingUnfinished: 'Empezó a agendar {service}, pero no terminó.',
   rescheduleUnfinished: 'Pidió cambiar una cita, que sigue igual.',

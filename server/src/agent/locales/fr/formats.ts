@@ -14,7 +14,7 @@ export const formats: SpokenFormats = {
   formatDate: ({ weekday, month, day }) => `le ${weekday} ${day === 1 ? 'premier' : day} ${month}`,
   formatTime: (time) => `à ${formatClockTime(time)}`,
   formatTimeRange: (start, end) => `de ${formatClockTime(start)} à ${formatClockTime(end)}`,
-  formatWeekday: (weekday) => `le ${weekday}`,
+  formatWeekday: (weekday) => weekday,
   formatWeekdayRange: (first, last) => `du ${first} au ${last}`,
   vehicleFieldOrder: ['make', 'model', 'year'],
 };

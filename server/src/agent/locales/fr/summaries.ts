@@ -5,7 +5,7 @@ export const summaries: Locale['summaries'] = {
   bookedWithVehicle: 'Rendez-vous pris : {service} ({vehicle}) {slot}.',
   rescheduled: 'Rendez-vous déplacé : {service} {slot}, auparavant {previousSlot}.',
   cancelled: 'Rendez-vous annulé : {service} {slot}.',
-  notes: 'Ses mots : « {text} »',
+  notes: 'Note : « {text} »',
   bookingUnfinished: 'Prise de rendez-vous inachevée.',
   serviceBookingUnfinished: 'Prise de rendez-vous inachevée : {service}.',
   rescheduleUnfinished: 'A demandé à déplacer un rendez-vous, qui reste inchangé.',

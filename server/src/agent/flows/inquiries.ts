@@ -64,12 +64,24 @@ export function answerQuestion(dialogue: Dialogue, questionId: string, utterance
   state.hasCompletedRequest = true;
 }
 
+/** Gives the scheduled duration of the service under discussion. */
+export function tellDuration(dialogue: Dialogue, utterance: string): void {
+  const { task, appointmentId, caller } = dialogue.state;
+  const appointment =
+    dialogue.findAppointment(task && task.type !== 'book' ? task.appointmentId : appointmentId) ??
+    caller.appointments[0];
+  const serviceType = dialogue.findServiceType(
+    task?.type === 'book' ? task.serviceTypeId : (appointment?.serviceTypeId ?? null),
+  );
+  if (serviceType) dialogue.say('serviceDuration', { minutes: String(serviceType.durationMin) });
+  else forwardQuestion(dialogue, 'question', utterance);
+}
+
 export function reportDanger(dialogue: Dialogue, utterance: string): void {
-  const { state } = dialogue;
   dialogue.say('emergency');
   if (dialogue.dealership.dealershipNumber.startsWith('+1')) dialogue.say('emergencyNumber');
   dialogue.say('emergencyFlagged');
 
-  state.summarySentences.unshift(dialogue.formatSummary('emergency', { text: utterance }));
+  dialogue.addSummary('emergency', { text: utterance });
   forwardRequest(dialogue, 'emergency');
 }

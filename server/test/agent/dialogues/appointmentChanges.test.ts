@@ -1,0 +1,127 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { startTestServer } from '../../support/testServer.ts';
+import { AFTER_HOURS, createDialogueFixture, TUESDAY_9_AM } from '../../support/dialogues.ts';
+
+const server = await startTestServer();
+const THURSDAY_2_PM = '2027-01-14T14:00';
+
+beforeEach(() => server.clock.setTime(AFTER_HOURS));
+
+async function startCallWithAppointments(slots = [TUESDAY_9_AM], callOptions = {}) {
+  const fixture = await createDialogueFixture(server, { slotCapacity: 1 });
+  const customer = await fixture.addCustomer();
+  for (const slot of slots) await fixture.addAppointment(customer, slot);
+  return { ...fixture, call: await fixture.startCall(callOptions) };
+}
+
+describe('rescheduling', () => {
+  it.each([
+    [['I need to move my appointment', 'Thursday at two']],
+    [['I want to reschedule my oil change to Thursday at two']],
+    [['I need to change my Tuesday appointment to Thursday', 'two pm']],
+    [['I need an oil change on Thursday at two', 'yes', 'yes']],
+  ])('moves the appointment after %j', async (utterances) => {
+    const { call } = await startCallWithAppointments();
+
+    await call.sendTurns(...utterances, 'yes');
+
+    expect(await call.listAppointments()).toMatchObject([{ slot: THURSDAY_2_PM, status: 'booked' }]);
+  });
+
+  it('does not count the appointment against its own new time', async () => {
+    const { call } = await startCallWithAppointments();
+
+    await call.sendTurns('I need to move my appointment to 9:30', 'yes');
+
+    expect(await call.listAppointments()).toMatchObject([{ slot: '2027-01-12T09:30' }]);
+  });
+
+  it('keeps the old time when the new slot was taken after the offer', async () => {
+    const { call, fillSlot } = await startCallWithAppointments();
+    await call.sendTurns('I need to move my appointment', 'Thursday at two');
+    await fillSlot(THURSDAY_2_PM);
+
+    const { text } = await call.sendTurns('yes');
+
+    expect(text).toContain('that time was just taken');
+    expect(await call.listAppointments()).toMatchObject([{ slot: TUESDAY_9_AM }]);
+  });
+
+  it('moves an appointment that was booked moments ago', async () => {
+    const { call } = await startCallWithAppointments([]);
+
+    await call.sendTurns(
+      'Oil change for the Accord on Tuesday at nine',
+      'yes',
+      'actually, make it eleven',
+      'yes',
+    );
+
+    expect(await call.listAppointments()).toMatchObject([{ slot: '2027-01-12T11:00' }]);
+  });
+
+  it('works by keypad', async () => {
+    const { call } = await startCallWithAppointments([TUESDAY_9_AM], { canTranscribe: false });
+
+    await call.pressKeys('411');
+
+    expect(await call.listAppointments()).toMatchObject([{ slot: '2027-01-09T08:00' }]);
+  });
+});
+
+describe('cancelling', () => {
+  it.each([
+    ['yes', 'cancelled'],
+    ['no', 'booked'],
+    ["no, don't cancel it", 'booked'],
+    ["I'm not sure", 'booked'],
+  ])('answered with "%s" leaves the appointment %s', async (answer, status) => {
+    const { call } = await startCallWithAppointments();
+
+    await call.sendTurns('I need to cancel my appointment', answer);
+
+    expect(await call.listAppointments()).toMatchObject([{ status }]);
+  });
+
+  it('asks which of several appointments', async () => {
+    const { call } = await startCallWithAppointments([TUESDAY_9_AM, THURSDAY_2_PM]);
+
+    await call.sendTurns('I need to cancel my appointment', 'the Thursday one', 'yes');
+
+    expect(await call.listAppointments()).toMatchObject([{ status: 'booked' }, { status: 'cancelled' }]);
+  });
+
+  it('takes a message when no appointment is on file', async () => {
+    const { call } = await startCallWithAppointments([]);
+
+    const { text } = await call.sendTurns('I need to cancel my appointment');
+
+    expect(text).toContain(
+      'I don’t see an upcoming appointment for this number. What message can I give the team?',
+    );
+  });
+
+  it('drops only the draft when it is said at a read-back', async () => {
+    const { call } = await startCallWithAppointments();
+
+    await call.sendTurns('I need an alignment for the Accord on Thursday at two', 'cancel it', 'yes');
+
+    expect(await call.listAppointments()).toMatchObject([{ slot: TUESDAY_9_AM, status: 'booked' }]);
+  });
+
+  it('works by keypad', async () => {
+    const { call } = await startCallWithAppointments([TUESDAY_9_AM], { canTranscribe: false });
+
+    await call.pressKeys('51');
+
+    expect(await call.listAppointments()).toMatchObject([{ status: 'cancelled' }]);
+  });
+});
+
+it('tells a caller when their appointment is', async () => {
+  const { call } = await startCallWithAppointments();
+
+  const { text } = await call.sendTurns('When is my appointment?');
+
+  expect(text).toContain('Your oil change appointment is on Tuesday, January 12 at 9 AM.');
+});
