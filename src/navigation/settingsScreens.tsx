@@ -1,5 +1,36 @@
+import { AiAnsweringScreen } from '../screens/AiAnsweringScreen';
+import { AiQuestionScreen } from '../screens/AiQuestionScreen';
+import { AiQuestionsScreen } from '../screens/AiQuestionsScreen';
+import { BusinessHoursScreen } from '../screens/BusinessHoursScreen';
+import { RehearsalScreen } from '../screens/RehearsalScreen';
+import { SavedRepliesScreen } from '../screens/SavedRepliesScreen';
+import { SavedReplyScreen } from '../screens/SavedReplyScreen';
+import { ServicesScreen } from '../screens/ServicesScreen';
 import { Stack } from './stack';
 
-export type SettingsParamList = Record<never, never>;
+export type SettingsParamList = {
+  AiAnswering: undefined;
+  AiQuestions: undefined;
+  /** Without `questionId`, adds a question. */
+  AiQuestion: { questionId?: string; initialQuestion?: string };
+  Rehearsal: undefined;
+  BusinessHours: undefined;
+  Services: undefined;
+  SavedReplies: undefined;
+  /** Without `savedReplyId`, adds a reply. */
+  SavedReply: { savedReplyId?: string };
+};
 
-export const settingsScreens = <Stack.Group>{null}</Stack.Group>;
+/** Registered for managers only. */
+export const settingsScreens = (
+  <Stack.Group>
+    <Stack.Screen name="AiAnswering" component={AiAnsweringScreen} />
+    <Stack.Screen name="AiQuestions" component={AiQuestionsScreen} />
+    <Stack.Screen name="AiQuestion" component={AiQuestionScreen} />
+    <Stack.Screen name="Rehearsal" component={RehearsalScreen} />
+    <Stack.Screen name="BusinessHours" component={BusinessHoursScreen} />
+    <Stack.Screen name="Services" component={ServicesScreen} />
+    <Stack.Screen name="SavedReplies" component={SavedRepliesScreen} />
+    <Stack.Screen name="SavedReply" component={SavedReplyScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSavedReplies } from '../../hooks/useSavedReplies';
+import { useDealership } from '../../hooks/useSession';
+import { ListCard, ListItem, Section } from '../ui';
+import { summarizeOpenDays } from './weekdays';
+
+export function DealershipSettingsSection(): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const navigation = useNavigation();
+  const { aiEnabled, businessHours, serviceTypes } = useDealership();
+  const { data: savedReplies } = useSavedReplies();
+
+  return (
+    <Section title={t('account.dealershipSettings')}>
+      <ListCard>
+        <ListItem
+          icon="creation"
+          title={t('ai.title')}
+          value={t(aiEnabled ? 'common:on' : 'common:off')}
+          onPress={() => navigation.navigate('AiAnswering')}
+        />
+        <ListItem
+          icon="clock-outline"
+          tone="info"
+          title={t('hours.title')}
+          value={summarizeOpenDays(businessHours)}
+          onPress={() => navigation.navigate('BusinessHours')}
+        />
+        <ListItem
+          icon="wrench-outline"
+          tone="warning"
+          title={t('services.title')}
+          value={String(serviceTypes.length)}
+          onPress={() => navigation.navigate('Services')}
+        />
+        <ListItem
+          icon="text-box-outline"
+          title={t('savedReplies.title')}
+          value={savedReplies?.length.toString()}
+          onPress={() => navigation.navigate('SavedReplies')}
+        />
+      </ListCard>
+    </Section>
+  );
+}
