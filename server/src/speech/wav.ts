@@ -5,6 +5,8 @@ import { SAMPLE_RATE_HZ } from '../telephony/callLeg.ts';
 // Resampling one sentence takes longer than an RTP frame, so it must stay off the event loop.
 const decoderPool = new Piscina<{ bytes: Uint8Array; outputRateHz: number }, Int16Array>({
   filename: new URL('./wavDecoder.worker.js', import.meta.url).href,
+  // Without this the worker inherits a loader such as tsx, which breaks its CommonJS imports.
+  execArgv: [],
   minThreads: 0,
   maxThreads: 2,
   idleTimeout: Infinity,

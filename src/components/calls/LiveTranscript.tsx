@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type NativeScrollEvent } from 'react-native';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import type { Call } from '../../api/generated';
 import { useCaller } from '../../hooks/useCaller';
 import { useCallDurationSec } from '../../hooks/useCalls';
