@@ -46,6 +46,11 @@ export default defineConfig({
   cacheDir: '../node_modules/.vite',
   plugins: [rnw({ babel: { plugins: [[WORKLETS_PLUGIN, { omitNativeOnlyData: true }]] } })],
   optimizeDeps: { rolldownOptions: { plugins: [dependencyWorklets] } },
+  build: {
+    rolldownOptions: {
+      input: ['index.html', 'simulator.html'].map((page) => path.join(import.meta.dirname, page)),
+    },
+  },
   server: {
     host: '127.0.0.1',
     port: 5173,

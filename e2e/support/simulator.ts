@@ -2,10 +2,12 @@ import type { APIRequestContext } from '@playwright/test';
 import type { TestDealership } from './fixtures';
 
 interface OutboundDelivery {
+  id: string;
   channel: string;
   from: string;
   to: string;
   body: string;
+  photoUrls: string[];
   callId: string | null;
 }
 

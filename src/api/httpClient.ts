@@ -24,7 +24,7 @@ export interface HttpClient {
   post: RequestWithBody;
   put: RequestWithBody;
   patch: RequestWithBody;
-  delete: (path: string) => Promise<void>;
+  delete: (path: string, params?: object) => Promise<void>;
   /** Applies the same authorization and error handling to another transport, such as a file transfer. */
   send: <T>(transport: Transport, schema: z.ZodType<T>) => Promise<T>;
 }
@@ -93,7 +93,7 @@ export function createHttpClient(platform: PlatformServices, session?: SessionOp
     post: (url, schema, data) => request({ method: 'POST', url, data }, schema),
     put: (url, schema, data) => request({ method: 'PUT', url, data }, schema),
     patch: (url, schema, data) => request({ method: 'PATCH', url, data }, schema),
-    delete: (url) => request({ method: 'DELETE', url }, zNoContent),
+    delete: (url, params) => request({ method: 'DELETE', url, params }, zNoContent),
     send,
   };
 }

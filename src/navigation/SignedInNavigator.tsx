@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useSessionStore } from '../hooks/useSession';
 import { SessionLoadingScreen } from '../screens/SessionLoadingScreen';
 import { accountScreens } from './accountScreens';
+import { CallHost } from './CallHost';
 import { callScreens } from './callScreens';
 import { conversationScreens } from './conversationScreens';
 import { inboxScreens } from './inboxScreens';
@@ -18,7 +19,7 @@ export function SignedInNavigator(): ReactElement {
   if (!hasProfile || !hasDealership) return <SessionLoadingScreen />;
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator layout={(props) => <CallHost {...props} />} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {inboxScreens}
       {conversationScreens}

@@ -7,6 +7,7 @@ import { Composer } from '../components/composer/Composer';
 import { ConversationHeader } from '../components/conversation/ConversationHeader';
 import { ConversationNotices } from '../components/conversation/ConversationNotices';
 import { TypingIndicator } from '../components/conversation/TypingIndicator';
+import { VehicleBar } from '../components/customers/VehicleBar';
 import { Timeline } from '../components/timeline/Timeline';
 import type { TimelineItem } from '../components/timeline/timelineItems';
 import { useTimeline } from '../components/timeline/useTimeline';
@@ -43,6 +44,7 @@ export function ConversationScreen({ route, navigation }: RootScreenProps<'Conve
         </View>
         {conversation && <ConversationHeader conversation={conversation} />}
       </View>
+      {conversation && <VehicleBar conversation={conversation} />}
       {conversation && <ConversationNotices conversation={conversation} timeline={timeline} />}
       <View style={styles.timeline}>
         <Timeline

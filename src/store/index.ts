@@ -1,4 +1,7 @@
+import { createAppointmentStore } from './appointmentStore';
+import { createCallStore } from './callStore';
 import { createConversationStore } from './conversationStore';
+import { createCustomerStore } from './customerStore';
 import { createDealershipStore } from './dealershipStore';
 import { createDraftStore } from './draftStore';
 import { createInboxCountsStore } from './inboxCountsStore';
@@ -6,11 +9,15 @@ import { createInboxStore } from './inboxStore';
 import { createMessageStore } from './messageStore';
 import { createOutboxStore } from './outboxStore';
 import { createProfileStore } from './profileStore';
+import { createStaffCallStore } from './staffCallStore';
 import { createStaffStore } from './staffStore';
 import type { StoreContext } from './storeContext';
 
 const STORE_FACTORIES = {
+  appointments: createAppointmentStore,
+  calls: createCallStore,
   conversations: createConversationStore,
+  customers: createCustomerStore,
   dealership: createDealershipStore,
   drafts: createDraftStore,
   inbox: createInboxStore,
@@ -19,6 +26,7 @@ const STORE_FACTORIES = {
   outbox: createOutboxStore,
   profile: createProfileStore,
   staff: createStaffStore,
+  staffCall: createStaffCallStore,
 };
 
 export type Stores = { [Name in keyof typeof STORE_FACTORIES]: ReturnType<(typeof STORE_FACTORIES)[Name]> };

@@ -5,6 +5,7 @@ import { useSavedReplies } from '../../hooks/useSavedReplies';
 import { useDealership, useIsManager, useProfile } from '../../hooks/useSession';
 import { getFirstName } from '../../utils/names';
 import { fillSavedReply } from '../../utils/savedReplyFields';
+import { formatShortVehicleName } from '../../utils/vehicles';
 import { EmptyState, ErrorState, ListCard, ListItem, Section, Sheet, SkeletonList } from '../ui';
 
 interface Props {
@@ -33,7 +34,7 @@ export function ComposerMenu({
   const fieldValues = {
     customer: getFirstName(name ?? ''),
     vehicle: vehicle
-      ? [vehicle.year, vehicle.model].filter(Boolean).join(' ')
+      ? formatShortVehicleName(vehicle)
       : t('savedReplies.unknownVehicle', { lng: dealership.language }),
     staff: getFirstName(useProfile().name),
     dealership: dealership.name,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Conversation } from '../../api/generated';
+import { CallBackButton } from '../calls/CallBackButton';
 import { Banner } from '../ui';
 
 interface Props {
@@ -20,6 +21,7 @@ export function ReplyUnavailableNotice({ conversation }: Props): ReactElement {
   return (
     <>
       <Banner icon="message-off-outline" message={t('composer.optedOut')} />
+      <CallBackButton conversation={conversation} variant="button" />
     </>
   );
 }

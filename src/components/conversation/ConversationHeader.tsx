@@ -7,6 +7,7 @@ import { useSession, useSessionStore } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { spacing } from '../../theme';
 import { formatConversationTitle, getFirstName } from '../../utils/names';
+import { CallBackButton } from '../calls/CallBackButton';
 import { Avatar, IconButton, Text, useToast } from '../ui';
 import { AssignSheet } from './AssignSheet';
 
@@ -67,6 +68,7 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
         </Text>
       </View>
       <View style={styles.actions}>
+        <CallBackButton conversation={conversation} />
         <IconButton
           icon="account-arrow-right-outline"
           label={t('header.assign')}

@@ -4,6 +4,7 @@ import { shallow } from 'zustand/shallow';
 import type { Message } from '../../api/generated';
 import { createThemedStyles } from '../../theme';
 import { formatRelativeDay } from '../../utils/dates';
+import { CallEntry } from '../calls/CallEntry';
 import { Text } from '../ui';
 import { EmailCard } from './EmailCard';
 import { MessageBubble } from './MessageBubble';
@@ -24,6 +25,8 @@ function isBubble({ kind }: Message): boolean {
 
 function renderMessage(item: TimelineItem, customerName: string): ReactElement {
   const { message } = item;
+  // The key resets the entry's expanded transcript when the list recycles the row.
+  if (message.call) return <CallEntry key={message.id} call={message.call} />;
   if (isBubble(message)) return <MessageBubble item={item} />;
   if (message.kind === 'email') return <EmailCard item={item} customerName={customerName} />;
   if (message.kind === 'note') return <TeamNote item={item} />;
