@@ -101,12 +101,12 @@ export const DealershipUpdateSchema = z
         'List each weekday once.',
       ),
     holidays: settingsShape.holidays.refine(
-      hasUniqueKeys(({ date }) => date),
+      hasUniqueKeys(({ date }: Holiday) => date),
       'List each date once.',
     ),
     aiLanguages: settingsShape.aiLanguages.refine(hasUniqueKeys(String), 'List each language once.'),
     aiQuestions: settingsShape.aiQuestions.refine(
-      hasUniqueKeys(({ id }) => id),
+      hasUniqueKeys(({ id }: AiQuestion) => id),
       'List each question once.',
     ),
     serviceTypes: z

@@ -5,7 +5,7 @@ import { findCommand, hasCommand } from '../commands.ts';
 import type { Dialogue } from '../dialogue.ts';
 import { extendMessage, recordMessage } from '../flows/followUp.ts';
 import { switchLanguage, takeMessageInOtherLanguage } from '../flows/language.ts';
-import { reportDanger } from '../flows/staffRequests.ts';
+import { reportDanger } from '../flows/inquiries.ts';
 import type { Command, Interpretation, InterpreterContext } from '../interpreter/types.ts';
 import type { Question } from '../question.ts';
 import { applyCommands } from './applyCommands.ts';
