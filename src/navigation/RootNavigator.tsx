@@ -1,8 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { OverlayProvider } from '../components/ui';
 import { useSessionManager } from '../hooks/useAppStores';
 import { usePlatform } from '../platform';
+import { RenderErrorScreen } from '../screens/RenderErrorScreen';
 import { createNavigationTheme, useTheme } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
 import { signInScreens } from './signInScreens';
@@ -21,14 +23,16 @@ export function RootNavigator(): ReactElement | null {
 
   // The key discards the previous user's navigation history, sheets and toasts.
   return (
-    <NavigationContainer key={session?.userId} theme={createNavigationTheme(theme)}>
-      <OverlayProvider>
-        {session ? (
-          <SignedInNavigator />
-        ) : (
-          <Stack.Navigator screenOptions={{ headerShown: false }}>{signInScreens}</Stack.Navigator>
-        )}
-      </OverlayProvider>
-    </NavigationContainer>
+    <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+      <NavigationContainer key={session?.userId} theme={createNavigationTheme(theme)}>
+        <OverlayProvider>
+          {session ? (
+            <SignedInNavigator />
+          ) : (
+            <Stack.Navigator screenOptions={{ headerShown: false }}>{signInScreens}</Stack.Navigator>
+          )}
+        </OverlayProvider>
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }

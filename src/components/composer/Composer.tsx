@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import type { Conversation } from '../../api/generated';
 import { sizes, spacing } from '../../theme';
 import { Banner, FieldError, IconButton, OptionSheet } from '../ui';
@@ -24,6 +24,7 @@ export function Composer({ conversation, onSend }: Props): ReactElement {
     photos.clearError();
     onSend();
   });
+  const inputRef = useRef<TextInput>(null);
   const [openSheet, setOpenSheet] = useState<'menu' | 'photoSource' | null>(null);
   const { body, isNote, characterLimit } = composer;
   const canReply =
@@ -33,6 +34,7 @@ export function Composer({ conversation, onSend }: Props): ReactElement {
   function startNote(): void {
     setOpenSheet(null);
     composer.setIsNote(true);
+    inputRef.current?.focus();
   }
 
   function appendSavedReply(text: string): void {
@@ -82,7 +84,12 @@ export function Composer({ conversation, onSend }: Props): ReactElement {
             />
           </View>
         )}
-        <ComposerInput conversation={conversation} composer={composer} isDisabled={isDisabled} />
+        <ComposerInput
+          ref={inputRef}
+          conversation={conversation}
+          composer={composer}
+          isDisabled={isDisabled}
+        />
         <IconButton
           variant="primary"
           icon={isNote ? 'lock-plus-outline' : 'arrow-up'}

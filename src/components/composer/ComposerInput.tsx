@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import type { Conversation } from '../../api/generated';
 import { createThemedStyles } from '../../theme';
 import { getFirstName } from '../../utils/names';
@@ -8,6 +8,7 @@ import { BaseInput, Text } from '../ui';
 import type { ComposerState } from './useComposer';
 
 interface Props {
+  ref: Ref<TextInput>;
   conversation: Conversation;
   composer: ComposerState;
   isDisabled: boolean;
@@ -19,7 +20,7 @@ const MAX_VISIBLE_LINE_COUNT = 5;
 /** A longer name would wrap the placeholder. */
 const MAX_PLACEHOLDER_NAME_LENGTH = 10;
 
-export function ComposerInput({ conversation, composer, isDisabled }: Props): ReactElement {
+export function ComposerInput({ ref, conversation, composer, isDisabled }: Props): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
   const styles = useStyles();
   const { body, isNote, characterLimit, setBody } = composer;
@@ -37,6 +38,7 @@ export function ComposerInput({ conversation, composer, isDisabled }: Props): Re
     <View style={[styles.field, isNote && styles.noteField, isTooLong && styles.invalidField]}>
       <View style={styles.inputRow}>
         <BaseInput
+          ref={ref}
           multiline
           aria-label={t(isNote ? 'composer.noteLabel' : 'composer.replyLabel')}
           placeholder={getPlaceholder()}

@@ -1,7 +1,12 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement, type Ref } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  View,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import type { Conversation } from '../../api/generated';
 import { usePlatform } from '../../platform';
 import { createThemedStyles } from '../../theme';
@@ -16,7 +21,7 @@ import { useReadMarking } from './useReadMarking';
 import type { TimelineData } from './useTimeline';
 
 export interface TimelineListProps {
-  listRef: Ref<FlashListRef<TimelineItem>>;
+  listRef: RefObject<FlashListRef<TimelineItem> | null>;
   conversation: Conversation;
   timeline: TimelineData;
   /** The list opens at this message instead of the newest one. */
@@ -47,6 +52,7 @@ export function TimelineList({
   const [initialIndex] = useState(() =>
     items.findIndex(({ message }) => message.id === highlightedMessageId),
   );
+  const listHeightRef = useRef(0);
   const menuItem = items.find(({ key }) => key === menuItemKey);
   const customerName = formatConversationTitle(conversation);
 
@@ -76,6 +82,13 @@ export function TimelineList({
     setIsScrolledUp(
       contentSize.height - contentOffset.y - layoutMeasurement.height > NEWEST_BUTTON_MIN_DISTANCE,
     );
+  }
+
+  /** Keeps the newest message visible when the keyboard, a notice or a taller composer shrinks the list. */
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const hasShrunk = layout.height < listHeightRef.current;
+    listHeightRef.current = layout.height;
+    if (hasShrunk && !isScrolledUp && !newer.hasMore) listRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
@@ -108,6 +121,7 @@ export function TimelineList({
         ListFooterComponent={<PagingIndicator paging={newer} retryLabel={t('timeline.loadNewer')} />}
         onViewableItemsChanged={handleViewableItemsChange}
         onScroll={handleScroll}
+        onLayout={handleLayout}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

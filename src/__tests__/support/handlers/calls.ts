@@ -1,0 +1,5 @@
+import type { Handlers } from './types';
+
+export const callHandlers: Handlers = {
+  'GET /calls/active': () => ({ items: [], nextCursor: null }),
+};
