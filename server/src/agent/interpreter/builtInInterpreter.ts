@@ -1,4 +1,4 @@
-import { hasCommand } from '../commands.ts';
+import { findCommand, hasCommand } from '../commands.ts';
 import { isCompleteAnswer } from './completeness.ts';
 import { extractCommands } from './extractCommands.ts';
 import { detectLanguage, hasLanguageEvidence, listLikelyReadings } from './languageDetection.ts';
@@ -11,7 +11,8 @@ export const MAX_UTTERANCE_LENGTH = 1000;
 /** Interprets an utterance with the phrasebooks alone. */
 export function interpretUtterance(rawText: string, context: InterpreterContext): Interpretation {
   const text = rawText.slice(0, MAX_UTTERANCE_LENGTH).normalize('NFC').trim();
-  const results = listLikelyReadings(text, context).map((utterance) => ({
+  const readings = listLikelyReadings(text, context);
+  const results = readings.map((utterance) => ({
     utterance,
     ...extractCommands(utterance, context),
   }));
@@ -19,13 +20,16 @@ export function interpretUtterance(rawText: string, context: InterpreterContext)
     best.commands.length === 0 && !best.isHedged && result.commands.length > 0 ? result : best,
   );
 
-  const language = hasLanguageEvidence(text, commands) ? detectLanguage(utterance) : null;
+  const language = hasLanguageEvidence(text, commands) ? detectLanguage(utterance, readings) : null;
   // Words that another language shares with a built-in one give unreliable commands, but danger is never dropped.
   if (language && !BUILT_IN_LANGUAGES.includes(language) && !hasCommand(commands, 'reportDanger')) {
     return { commands: [], language, isUnsure: true, isComplete: false };
   }
 
-  const isUnsure = commands.length === 0 && context.expectedAnswer !== 'message';
+  // An unmatched question may be a rewording of one that the manager has answered.
+  const isUnmatchedQuestion =
+    commands.length === 1 && findCommand(commands, 'requestStaff')?.reason === 'question';
+  const isUnsure = isUnmatchedQuestion || (commands.length === 0 && context.expectedAnswer !== 'message');
   return {
     commands,
     language,

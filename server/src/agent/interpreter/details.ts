@@ -1,3 +1,4 @@
+import { findControlIntent } from './extractors/intents.ts';
 import { createNameCommand, findName } from './extractors/name.ts';
 import { findPhoneNumber } from './extractors/phone.ts';
 import { extractSchedule } from './extractors/schedule.ts';
@@ -21,7 +22,8 @@ export function extractDetails(
   const utterance = { ...fullUtterance };
   const commands: (Command | null)[] = [];
 
-  const isNameExpected = context.expectedAnswer === 'name' && requests.commands.length === 0;
+  const isNameExpected =
+    context.expectedAnswer === 'name' && requests.commands.length === 0 && !findControlIntent(utterance);
   const name = findName(utterance, isNameExpected);
   if (name) {
     commands.push(createNameCommand(name, context.customers));
@@ -38,6 +40,11 @@ export function extractDetails(
   const vehicleMention = findVehicle(utterance, context);
   if (!requests.claimsVehicle) commands.push(chooseVehicle(vehicleMention?.vehicle, utterance, context));
   if (vehicleMention) utterance.numericText = vehicleMention.remainder;
+
+  utterance.numericText = utterance.numericText.replace(
+    utterance.phrasebook.schedule.existingAppointment,
+    '_',
+  );
 
   if (!requests.claimsService) commands.push(extractService(utterance, context));
   if (!requests.claimsSchedule) commands.push(extractSchedule(utterance, context));

@@ -1,14 +1,13 @@
 import { hasCommand } from '../commands.ts';
 import { extractDetails } from './details.ts';
 import { type Answer, classifyAnswer, classifyBareAnswer } from './extractors/answer.ts';
-import { extractFeatures } from './extractors/features.ts';
-import { hasIntent } from './extractors/intents.ts';
+import { findControlIntent, hasIntent } from './extractors/intents.ts';
 import { findRequestedLanguage } from './extractors/languageRequest.ts';
-import { splitWords, TextScanner } from './patterns.ts';
+import { splitWords } from './patterns.ts';
 import type { Intent } from './phrasebook.ts';
 import { extractRequests } from './requests.ts';
 import type { Command, InterpreterContext } from './types.ts';
-import { getContentWords, type Utterance } from './utterance.ts';
+import { consistsOf, getContentWords, type Utterance } from './utterance.ts';
 
 export interface ExtractedCommands {
   commands: Command[];
@@ -32,24 +31,19 @@ export function changesOffer(commands: Command[], context: InterpreterContext): 
   );
 }
 
-function isOnlyIntent(utterance: Utterance, intent: Intent): boolean {
-  const scanner = new TextScanner(utterance.text);
-  const matches = scanner.consume(utterance.phrasebook.intents.patterns[intent]);
-  return matches.length > 0 && getContentWords(scanner.remainder, utterance.phrasebook).length === 0;
-}
-
 function extractMessageCommand(utterance: Utterance, context: InterpreterContext): Command | null {
-  if (splitWords(utterance.original).length > MAX_MESSAGE_COMMAND_WORD_COUNT) return null;
+  const { original, text, phrasebook } = utterance;
+  if (splitWords(original).length > MAX_MESSAGE_COMMAND_WORD_COUNT) return null;
   const language = findRequestedLanguage(utterance, context);
   if (language) return { type: 'switchLanguage', language };
-  const type = (['abort', 'wait', 'repeat'] as const).find((intent) => isOnlyIntent(utterance, intent));
-  if (type) return { type };
+  const type = findControlIntent(utterance);
+  if (type && consistsOf(text, [phrasebook.intents.patterns[type]], phrasebook)) return { type };
   return classifyBareAnswer(utterance) === 'no' && !hasIntent(utterance, 'message') ? { type: 'deny' } : null;
 }
 
 /** Extracts a command that steers the dialogue. It applies only when the caller gave no request or detail. */
 function extractControlCommand(utterance: Utterance, context: InterpreterContext): Command | null {
-  const type = (['abort', 'repeat', 'wait'] as const).find((intent) => hasIntent(utterance, intent));
+  const type = findControlIntent(utterance);
   if (type) return { type };
   const [field] = FIELD_INTENTS.find(([, intent]) => hasIntent(utterance, intent)) ?? [];
   return field && context.expectedAnswer !== 'request' ? { type: 'changeField', field } : null;
@@ -57,11 +51,19 @@ function extractControlCommand(utterance: Utterance, context: InterpreterContext
 
 /** Classifies an utterance in which nothing else was found. */
 function extractFallbackCommand(utterance: Utterance, context: InterpreterContext): Command | null {
-  if (isOnlyIntent(utterance, 'greeting')) return { type: 'greet' };
-  const { questionTopics, stems } = extractFeatures(utterance);
-  const isOpenQuestion =
-    context.expectedAnswer === 'request' && stems.length > 0 && hasIntent(utterance, 'question');
-  return questionTopics.length > 0 || isOpenQuestion ? { type: 'requestStaff', reason: 'question' } : null;
+  const { text, numericText, phrasebook } = utterance;
+  const { answers, intents, schedule } = phrasebook;
+  const isOpenPrompt = context.expectedAnswer === 'request';
+  const courtesies = [
+    intents.patterns.greeting,
+    ...(isOpenPrompt ? [answers.acknowledgement, answers.approval] : []),
+  ];
+  if (consistsOf(text, courtesies, phrasebook)) return { type: 'greet' };
+  if (!isOpenPrompt) return null;
+
+  if (schedule.existingAppointment.test(numericText)) return { type: 'askAppointment' };
+  const isQuestion = hasIntent(utterance, 'question') && getContentWords(text, phrasebook).length > 0;
+  return isQuestion ? { type: 'requestStaff', reason: 'question' } : null;
 }
 
 function getAnswer(utterance: Utterance, context: InterpreterContext, commands: Command[]): Answer | null {
@@ -86,7 +88,7 @@ export function extractCommands(utterance: Utterance, context: InterpreterContex
   if (controlCommand) return { commands: [controlCommand], isHedged: false };
 
   const impliesBooking = context.expectedAnswer === 'request' && hasCommand(details, 'setService');
-  if (impliesBooking && !hasCommand(commands, 'startFlow'))
+  if (impliesBooking && !hasCommand(commands, 'startFlow') && !requests.isServiceInquiry)
     commands.push({ type: 'startFlow', flow: 'book' });
 
   const isGoodbye = commands.length === 0 && hasIntent(utterance, 'goodbye');

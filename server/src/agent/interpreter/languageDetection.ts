@@ -1,26 +1,16 @@
 import { eld } from 'eld/small';
 import { hasCommand } from '../commands.ts';
 import { splitWords } from './patterns.ts';
-import type { Phrasebook } from './phrasebook.ts';
 import { BUILT_IN_LANGUAGES, PHRASEBOOKS } from './phrasebooks.ts';
 import type { Command, InterpreterContext } from './types.ts';
-import { createUtterance, normalizeName, type Utterance } from './utterance.ts';
+import { createUtterance, isKnownWord, normalizeName, type Utterance } from './utterance.ts';
 
 /** Shorter utterances, such as "OK" or "no", belong to several languages. */
 const MIN_WORD_COUNT = 4;
 /** How far the statistical detector must favor a language that has no phrasebook over those that have one. */
-const MIN_SCORE_MARGIN = 0.1;
+const MIN_SCORE_MARGIN = 0.05;
 
 const wordSegmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
-
-function isKnownWord(word: string, { vocabulary, dates }: Phrasebook): boolean {
-  return (
-    vocabulary.stopWords.has(word) ||
-    vocabulary.numberTable.has(word) ||
-    dates.weekdays.includes(word) ||
-    dates.months.includes(word)
-  );
-}
 
 /** Single letters are skipped, because a spelled name would otherwise look French. */
 function countKnownWords({ text, phrasebook }: Utterance): number {
@@ -69,7 +59,7 @@ export function hasLanguageEvidence(text: string, commands: Command[]): boolean 
 }
 
 /** Returns the language of the utterance, which may be one without a phrasebook, or null if the evidence conflicts. */
-export function detectLanguage(utterance: Utterance): string | null {
+export function detectLanguage(utterance: Utterance, readings: Utterance[]): string | null {
   const result = eld.detect(utterance.original);
   const scores = result.getScores();
   const { language } = utterance.phrasebook;
@@ -78,6 +68,8 @@ export function detectLanguage(utterance: Utterance): string | null {
   const knownShare = countKnownWords(utterance) / splitWords(utterance.original).length;
   const margin =
     (scores[result.language] ?? 0) - Math.max(...BUILT_IN_LANGUAGES.map((code) => scores[code] ?? 0));
+  const isEquallyLikely = readings.some(({ phrasebook }) => phrasebook.language === result.language);
+  if (isEquallyLikely && knownShare > 0 && result.isReliable()) return result.language;
   if (result.isReliable() && margin >= MIN_SCORE_MARGIN && knownShare <= 0.5) return result.language;
   return knownShare >= 0.5 ? language : null;
 }

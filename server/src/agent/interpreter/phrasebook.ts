@@ -28,7 +28,10 @@ export interface Vocabulary {
 export type Intent =
   | 'book'
   | 'reschedule'
+  /** "Can I push it to eleven?" While a booking is under way, this only asks for another slot. */
+  | 'impliedReschedule'
   | 'cancel'
+  | 'duration'
   | 'abort'
   | 'changeSchedule'
   | 'changeService'
@@ -43,6 +46,8 @@ export type Intent =
   | 'sales'
   | 'price'
   | 'question'
+  /** "Do you do windshields?" */
+  | 'serviceOffer'
   | 'danger'
   | 'repeat'
   | 'wait'
@@ -59,6 +64,10 @@ export interface IntentPhrases {
 
 export interface AnswerPhrases {
   yes: RegExp;
+  /** A word that may only mean "I heard you": "okay, how much is it?". */
+  acknowledgement: RegExp;
+  /** A no to "anything else?" that would be a yes to an offer: "that is it". */
+  dismissal: RegExp;
   /** Approval that counts as a yes only in reply to an offer: "sounds good". */
   approval: RegExp;
   /** Agreement that contains a negative word: "no problem". */
@@ -78,7 +87,7 @@ export interface DatePhrases {
   months: string[];
   /** Monday first. */
   weekdays: string[];
-  /** Groups: `day`, and optionally `month` (name or number) or `nextMonth`. */
+  /** Groups: `day`, and optionally `month` (name, abbreviation or number) or `nextMonth`. */
   calendarDates: RegExp[];
   /** Groups: `weekday`, and optionally `thisWeek` or `nextWeek`. */
   weekday: RegExp;
@@ -106,6 +115,8 @@ export interface TimePhrases {
 export interface SchedulePhrases {
   /** Date and time words that request nothing: "good morning", "since Monday". */
   ignored: RegExp;
+  /** The day and time of an appointment that the caller already has: "my Tuesday appointment". */
+  existingAppointment: RegExp;
   afterPrefix: RegExp;
   beforePrefix: RegExp;
   /** Like `afterPrefix` and `beforePrefix`, but including the day or time itself. */
@@ -123,6 +134,10 @@ export interface SchedulePhrases {
   earlier: RegExp;
   later: RegExp;
   otherDay: RegExp;
+  /** These three refer to the first offered slot. */
+  sameDay: RegExp;
+  sameTime: RegExp;
+  weekAfter: RegExp;
   /** Groups: `position` (from 1), `middle` or `last`. A match with no group is the first option. */
   options: RegExp[];
 }

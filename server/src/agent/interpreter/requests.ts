@@ -1,13 +1,18 @@
+import { type CommandOfType, hasCommand } from '../commands.ts';
+import { extractFeatures } from './extractors/features.ts';
 import { hasIntent } from './extractors/intents.ts';
 import { findRequestedLanguage } from './extractors/languageRequest.ts';
 import { findQuestion } from './extractors/question.ts';
 import { extractDate } from './extractors/schedule.ts';
+import { findServiceTypeId } from './extractors/service.ts';
 import type { Command, InterpreterContext } from './types.ts';
 import type { Utterance } from './utterance.ts';
 
 export interface Requests {
   commands: Command[];
-  /** True when a service in the utterance belongs to a question: "how much is an oil change?". */
+  /** True when the caller asks about a service without asking to book it: "how much is an oil change?". */
+  isServiceInquiry: boolean;
+  /** True when a service in the utterance belongs to another request: "cancel my oil change". */
   claimsService: boolean;
   /** True when a day in the utterance belongs to a question: "are you open Saturday?". */
   claimsSchedule: boolean;
@@ -19,35 +24,59 @@ export interface Requests {
 const FLOWS = ['reschedule', 'cancel', 'book'] as const;
 const STAFF_REASONS = ['sales', 'person', 'message', 'price'] as const;
 
+const QUERY_INTENTS = [
+  ['repairStatus', 'askRepairStatus'],
+  ['appointmentQuery', 'askAppointment'],
+  ['assistantIdentity', 'askAssistantIdentity'],
+] as const;
+
+function findFlow(utterance: Utterance, context: InterpreterContext): (typeof FLOWS)[number] | undefined {
+  const isImplied = context.expectedAnswer === 'request' && hasIntent(utterance, 'impliedReschedule');
+  return FLOWS.find((flow) => hasIntent(utterance, flow)) ?? (isImplied ? 'reschedule' : undefined);
+}
+
+/** `isAnswered` means that the manager has written an answer, which staff then need not give. */
+function findStaffReason(
+  utterance: Utterance,
+  context: InterpreterContext,
+  isAnswered: boolean,
+): CommandOfType<'requestStaff'>['reason'] | undefined {
+  if (hasIntent(utterance, 'assistantIdentity')) return undefined;
+  const reason = STAFF_REASONS.find((name) => hasIntent(utterance, name));
+  if (isAnswered) return reason === 'price' ? undefined : reason;
+  const asksAboutTopic =
+    hasIntent(utterance, 'question') && extractFeatures(utterance).questionTopics.length > 0;
+  const asksAboutUnlistedService =
+    hasIntent(utterance, 'serviceOffer') && !findServiceTypeId(utterance, context);
+  return reason ?? (asksAboutTopic || asksAboutUnlistedService ? 'question' : undefined);
+}
+
 /** Extracts what the caller wants done or answered, as opposed to the details of a booking. */
 export function extractRequests(utterance: Utterance, context: InterpreterContext): Requests {
-  const question = findQuestion(utterance, context.questions);
   const language = findRequestedLanguage(utterance, context);
-  const asksHours = hasIntent(utterance, 'hours') && !question;
-  const asksRepairStatus = hasIntent(utterance, 'repairStatus');
-  const asksAppointment = hasIntent(utterance, 'appointmentQuery');
-  const asksIdentity = hasIntent(utterance, 'assistantIdentity');
-  const flow = FLOWS.find((name) => hasIntent(utterance, name));
-  const reason = asksIdentity
-    ? undefined
-    : STAFF_REASONS.find((name) => hasIntent(utterance, name) && !(question && name === 'price'));
+  const flow = findFlow(utterance, context);
+  const question = findQuestion(utterance, context.questions);
+  const reason = findStaffReason(utterance, context, question !== null);
 
-  const commands: Command[] = [];
+  const commands: Command[] = QUERY_INTENTS.filter(([intent]) => hasIntent(utterance, intent)).map(
+    ([, type]) => ({ type }),
+  );
   if (language) commands.push({ type: 'switchLanguage', language });
   if (flow) commands.push({ type: 'startFlow', flow });
   if (reason) commands.push({ type: 'requestStaff', reason });
   if (question) commands.push({ type: 'askQuestion', questionId: question.id });
-  if (asksHours) commands.push({ type: 'askHours', date: extractDate(utterance, context) });
-  if (asksRepairStatus) commands.push({ type: 'askRepairStatus' });
-  if (asksAppointment) commands.push({ type: 'askAppointment' });
-  if (asksIdentity) commands.push({ type: 'askAssistantIdentity' });
+  if (!question && hasIntent(utterance, 'hours'))
+    commands.push({ type: 'askHours', date: extractDate(utterance, context) });
+  if (!question && hasIntent(utterance, 'duration')) commands.push({ type: 'askDuration' });
 
-  const isAboutOtherWork = asksRepairStatus || asksAppointment || reason !== undefined;
+  const isForStaff = reason === 'sales' || reason === 'person' || reason === 'message';
+  const isAboutOtherWork = isForStaff || hasCommand(commands, 'askRepairStatus', 'askAppointment');
   return {
     commands,
+    isServiceInquiry: reason === 'price' || hasCommand(commands, 'askDuration'),
     claimsService:
       flow !== 'book' && (flow !== undefined || isAboutOtherWork || question?.isAboutService === true),
-    claimsSchedule: flow === undefined && (isAboutOtherWork || asksHours),
+    claimsSchedule: flow === undefined && (isAboutOtherWork || hasCommand(commands, 'askHours')),
     claimsVehicle: reason === 'sales',
   };
 }

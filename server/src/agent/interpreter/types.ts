@@ -90,6 +90,8 @@ export type Command =
   | { type: 'askQuestion'; questionId: string }
   | { type: 'askRepairStatus' }
   | { type: 'askAppointment' }
+  /** "How long does it take?" */
+  | { type: 'askDuration' }
   /** "Are you a real person?" */
   | { type: 'askAssistantIdentity' }
   /** A request that only staff can answer. `question` is one that the manager has not answered. */
@@ -109,7 +111,7 @@ export interface Interpretation {
   commands: Command[];
   /** The utterance's language, enabled or not. Null when it cannot be told, as for "OK" or a name. */
   language: string | null;
-  /** True when nothing was understood or the caller hedged ("I'm not sure"). */
+  /** True when nothing was understood, as for "I'm not sure", or only that some question was asked. */
   isUnsure: boolean;
   /** True when the utterance answers the prompt and does not stop mid-sentence, so an early reply is safe. */
   isComplete: boolean;

@@ -1,5 +1,5 @@
 import { replaceNumberWords } from './numbers.ts';
-import { applyRewrites, splitWords } from './patterns.ts';
+import { applyRewrites, splitWords, TextScanner } from './patterns.ts';
 import type { Phrasebook } from './phrasebook.ts';
 
 /** An utterance as read in one language. */
@@ -54,6 +54,24 @@ export function createUtterance(original: string, phrasebook: Phrasebook): Utter
 export function getContentWords(text: string, phrasebook: Phrasebook): string[] {
   return splitWords(text).filter(
     (word) => /^[\p{L}\d]/u.test(word) && !phrasebook.vocabulary.stopWords.has(word),
+  );
+}
+
+/** Tests for a stop word, a number, a weekday or a month. */
+export function isKnownWord(word: string, { vocabulary, dates }: Phrasebook): boolean {
+  return (
+    vocabulary.stopWords.has(word) ||
+    vocabulary.numberTable.has(word) ||
+    dates.weekdays.includes(word) ||
+    dates.months.includes(word)
+  );
+}
+
+/** Tests whether `text` matches at least one of `patterns` and has no other content. */
+export function consistsOf(text: string, patterns: RegExp[], phrasebook: Phrasebook): boolean {
+  const scanner = new TextScanner(text);
+  return (
+    scanner.consume(...patterns).length > 0 && getContentWords(scanner.remainder, phrasebook).length === 0
   );
 }
 

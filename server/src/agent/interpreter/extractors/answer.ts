@@ -1,7 +1,20 @@
 import { findMatch, TextScanner } from '../patterns.ts';
-import { getContentWords, type Utterance } from '../utterance.ts';
+import type { Phrasebook } from '../phrasebook.ts';
+import { getContentWords, isKnownWord, type Utterance } from '../utterance.ts';
 
 export type Answer = 'yes' | 'no' | 'unsure';
+
+/** Approval counts only if it can be about nothing else: "good" is a yes, and "good question" is not. */
+function isApproval(statement: string, phrasebook: Phrasebook): boolean {
+  const scanner = new TextScanner(statement);
+  const matches = scanner.consume(phrasebook.answers.approval);
+  return (
+    matches.length > 0 &&
+    getContentWords(scanner.remainder, phrasebook).every(
+      (word) => /\d/.test(word) || isKnownWord(word, phrasebook),
+    )
+  );
+}
 
 /**
  * Classifies the reply to an offer or a yes/no question. A false yes books an unwanted appointment, while a missed
@@ -17,11 +30,14 @@ export function classifyAnswer({ text, phrasebook }: Utterance): Answer | null {
 
   // "Good morning" approves nothing, and "I do not need anything else" rejects nothing.
   scanner.consume(intents.patterns.goodbye, intents.patterns.greeting);
-  const statement = scanner.remainder.slice(0, findMatch(scanner.remainder, answers.questionStart)?.start);
-  const hasYes = answers.yes.test(statement);
+  const question = findMatch(scanner.remainder, answers.questionStart);
+  if (question) scanner.consume(answers.acknowledgement);
+  const statement = scanner.remainder.slice(0, question?.start);
+
+  const hasYes = (findMatch(scanner.remainder, answers.yes)?.start ?? Infinity) < statement.length;
   if (answers.negation.test(statement)) return hasYes ? 'unsure' : 'no';
   if (answers.condition.test(statement)) return null;
-  return hasYes || hasNegativeIdiom || answers.approval.test(statement) ? 'yes' : null;
+  return hasYes || hasNegativeIdiom || isApproval(statement, phrasebook) ? 'yes' : null;
 }
 
 /** Classifies the reply to an open question, where "my horn does not work" is a request and not a no. */
@@ -31,7 +47,8 @@ export function classifyBareAnswer({ text, phrasebook }: Utterance): Answer | nu
 
   const scanner = new TextScanner(text);
   scanner.consume(answers.negativeIdiom, intents.patterns.goodbye, intents.patterns.greeting);
-  const hasNo = scanner.consume(answers.no).length > 0;
+  const hasNo = scanner.consume(answers.no, answers.dismissal).length > 0;
+  scanner.consume(answers.acknowledgement);
   const hasYes = scanner.consume(answers.yes).length > 0;
   scanner.consume(answers.approval);
   if (getContentWords(scanner.remainder, phrasebook).length > 0) return null;

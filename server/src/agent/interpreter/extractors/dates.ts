@@ -20,6 +20,8 @@ export interface DayRangeMention extends Span {
 type Groups = PatternMatch['groups'];
 type DayRange = Pick<DayRangeMention, 'from' | 'to'>;
 
+/** An offer this close, such as Monday on a Friday, is the soonest opening and not a choice of week. */
+const MAX_NEARBY_OFFER_DAYS = 3;
 const ISO_DATE = matchAny(`(?<year>20[0-9]{2})/${MONTH_NUMBER}/${DAY}`);
 
 export function isBefore(date: Temporal.PlainDate, otherDate: Temporal.PlainDate): boolean {
@@ -45,7 +47,8 @@ function listCandidateMonths(
   const months = Array.from({ length: 13 }, (_, index) => firstMonth.add({ months: index }));
   if (groups.nextMonth) return months.slice(1, 2);
   if (!groups.month) return months;
-  const monthNumber = Number(groups.month) || phrases.months.indexOf(groups.month) + 1;
+  const monthNumber =
+    Number(groups.month) || phrases.months.findIndex((name) => name.startsWith(groups.month ?? '')) + 1;
   return months.filter(({ month }) => month === monthNumber);
 }
 
@@ -76,7 +79,8 @@ function resolveWeekday(
   if (offeredDate) return offeredDate;
 
   // After an offer in a later week, "Wednesday" means the Wednesday of that week.
-  const dateInWeek = getDayInWeek(offeredDates[0] ?? today, dayOfWeek);
+  const distantDate = offeredDates.slice(0, 1).find((date) => today.until(date).days > MAX_NEARBY_OFFER_DAYS);
+  const dateInWeek = getDayInWeek(distantDate ?? today, dayOfWeek);
   return isBefore(today, dateInWeek) ? dateInWeek : getNextWeekday(today.add({ days: 1 }), dayOfWeek);
 }
 

@@ -9,3 +9,8 @@ export function hasIntent({ text, phrasebook }: Utterance, intent: Intent): bool
     .consume(patterns[intent])
     .some(({ start }) => !negationPrefix.test(text.slice(0, start)));
 }
+
+/** Finds a request to steer the dialogue itself. */
+export function findControlIntent(utterance: Utterance): 'abort' | 'repeat' | 'wait' | undefined {
+  return (['abort', 'repeat', 'wait'] as const).find((intent) => hasIntent(utterance, intent));
+}

@@ -5,6 +5,9 @@ import type { InterpreterContext } from '../types.ts';
 import { getContentWords, normalizeName, type Utterance } from '../utterance.ts';
 import { extractFeatures } from './features.ts';
 
+/** "Sí, español por favor". */
+const MAX_UNCUED_WORD_COUNT = 4;
+
 /** Each detectable language by its own name and by its name in every built-in language. */
 const LANGUAGES_BY_NAME = new Map(
   Object.values(eld.info().Languages).flatMap((language) =>
@@ -25,6 +28,7 @@ export function findRequestedLanguage(utterance: Utterance, context: Interpreter
 
   // Without a cue, "Tom French" is a name and "a polish" is a service.
   const isOnlyName =
+    splitWords(utterance.original).length <= MAX_UNCUED_WORD_COUNT &&
     getContentWords(scanner.remainder, phrasebook).length === 0 &&
     extractFeatures(utterance).serviceConcepts.length === 0;
   const hasCue = names.some(({ start }) => phrasebook.intents.languageCue.test(text.slice(0, start)));

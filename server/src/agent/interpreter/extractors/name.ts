@@ -1,16 +1,13 @@
 import { applyRewrites, splitWords, TextScanner } from '../patterns.ts';
 import type { Phrasebook } from '../phrasebook.ts';
 import type { Command, InterpreterContext } from '../types.ts';
-import {
-  capitalizeWords,
-  getContentWords,
-  normalizeName,
-  restoreSpelling,
-  type Utterance,
-} from '../utterance.ts';
+import { capitalizeWords, consistsOf, normalizeName, restoreSpelling, type Utterance } from '../utterance.ts';
+import { findPhoneNumber } from './phone.ts';
 import { applySpelling, isSimilarName } from './spelling.ts';
+import { isVehicleName } from './vehicle.ts';
 
 const MAX_NAME_WORD_COUNT = 6;
+const CAPITALIZED_WORDS = /\p{Lu}\p{Ll}+( \p{Lu}\p{Ll}\p{L}*)+/gu;
 
 /** Parts of surnames. Callers keep their names in every language, so these belong to no phrasebook. */
 const NAME_PARTICLES = new Set(
@@ -64,39 +61,59 @@ function findCapitalizedName({ text, original, phrasebook }: Utterance): string[
 
 /** Tests whether `words` are wholly an answer to something else, such as "tomorrow" or "oil change". */
 function isOtherAnswer(words: string[], phrasebook: Phrasebook): boolean {
-  const { answers, dates, times, topics } = phrasebook;
-  const scanner = new TextScanner(words.join(' '));
-  const matches = scanner.consume(
+  const { answers, dates, intents, times, topics } = phrasebook;
+  const patterns = [
     answers.no,
     answers.hedge,
     answers.approval,
     dates.weekday,
     ...dates.relativeDays.map(([pattern]) => pattern),
-    ...Object.values(times.periods),
-    ...Object.values(topics.services),
+    ...[times.periods, topics.services, intents.patterns].flatMap((group) => Object.values<RegExp>(group)),
     topics.symptom,
+  ];
+  return consistsOf(words.join(' '), patterns, phrasebook);
+}
+
+/** Finds full names that have no introduction. They are trusted only beside a phone number: "Jim Jones, 312...". */
+function findContactNames({ original, numericText, phrasebook }: Utterance): string[][] {
+  if (!findPhoneNumber(numericText, false)) return [];
+  return (original.match(CAPITALIZED_WORDS) ?? [])
+    .map((name) => splitWords(normalizeName(name)))
+    .filter((words) => words.every((word) => isNameWord(word, phrasebook)));
+}
+
+/** A name that nobody asked for must be capitalized, and must not be a vehicle or a month: "it's for March". */
+function isVolunteeredName(words: string[], { original, phrasebook }: Utterance): boolean {
+  const name = words.join(' ');
+  return (
+    /^\p{Lu}\p{Ll}/u.test(restoreSpelling(words, original) ?? '') &&
+    !isVehicleName(name) &&
+    !phrasebook.dates.months.includes(name)
   );
-  return matches.length > 0 && getContentWords(scanner.remainder, phrasebook).length === 0;
 }
 
 function findNameWords(utterance: Utterance, isNameExpected: boolean): string[] {
-  const { text, original, phrasebook } = utterance;
-  const { nameRewrites, nameIntroduction, weakNameIntroduction } = phrasebook.identity;
-  const nameText = applySpelling(applyRewrites(text, nameRewrites), phrasebook.vocabulary.stopWords);
+  const { phrasebook } = utterance;
+  const { nameRewrites, nameIntroduction, weakNameIntroduction, nameAnswerPrefix } = phrasebook.identity;
+  const text = applySpelling(applyRewrites(utterance.text, nameRewrites), phrasebook.vocabulary.stopWords);
+  const bareName = isNameExpected ? findBareName(text, phrasebook) : undefined;
 
-  // First and last names may be introduced separately.
-  const introducedWords = findIntroducedNames(nameText, nameIntroduction, phrasebook).flat();
-  if (introducedWords.length > 0) return [...new Set(introducedWords)];
+  // First and last names may be given separately: "Billie, last name Smith".
+  const introducedNames = findIntroducedNames(text, nameIntroduction, phrasebook);
+  if (introducedNames.flat().length === 1 && bareName?.length === 1 && text.startsWith(bareName.join()))
+    introducedNames.unshift(bareName);
+  if (introducedNames.length > 0)
+    return [...new Set(introducedNames.map((words) => words.join(' ')))].flatMap(splitWords);
 
-  const weakNames = findIntroducedNames(nameText, weakNameIntroduction, phrasebook);
+  const weakNames = findIntroducedNames(text, weakNameIntroduction, phrasebook);
   const candidates = isNameExpected
     ? [
         ...weakNames,
-        ...findIntroducedNames(nameText, phrasebook.identity.nameAnswerPrefix, phrasebook),
-        findCapitalizedName({ ...utterance, text: nameText }),
-        findBareName(nameText, phrasebook),
+        ...findIntroducedNames(text, nameAnswerPrefix, phrasebook),
+        findCapitalizedName({ ...utterance, text }),
+        bareName,
       ]
-    : weakNames.filter((words) => /^\p{Lu}\p{Ll}/u.test(restoreSpelling(words, original) ?? ''));
+    : [...weakNames, ...findContactNames(utterance)].filter((words) => isVolunteeredName(words, utterance));
   return candidates.find((words) => words && !isOtherAnswer(words, phrasebook)) ?? [];
 }
 

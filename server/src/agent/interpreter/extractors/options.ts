@@ -30,5 +30,6 @@ export function findBareNumberIndex(
 ): number | null {
   const [word, ...otherWords] = getContentWords(numericText, phrasebook);
   const isClockTime = phrasebook.times.clockTimes.some((pattern) => pattern.test(numericText));
-  return otherWords.length === 0 && !isClockTime ? convertToIndex(Number(word), optionCount) : null;
+  const isBareNumber = otherWords.length === 0 && phrasebook.times.bareHour.test(numericText);
+  return isBareNumber && !isClockTime ? convertToIndex(Number(word), optionCount) : null;
 }

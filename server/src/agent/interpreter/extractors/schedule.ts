@@ -1,5 +1,6 @@
 import type { Temporal } from 'temporal-polyfill';
 import { TextScanner } from '../patterns.ts';
+import type { SchedulePhrases } from '../phrasebook.ts';
 import type { Command, InterpreterContext, SchedulePreference } from '../types.ts';
 import type { Utterance } from '../utterance.ts';
 import { getDatePreference } from './datePreference.ts';
@@ -9,6 +10,20 @@ import { getTimePreference, isInTimeRange } from './timePreference.ts';
 
 const SHIFTS = ['otherDay', 'later', 'earlier'] as const;
 
+/** Consumes phrases that are relative to an offered slot: "same time", "the week after". */
+function consumeSlotReferences(
+  scanner: TextScanner,
+  phrases: SchedulePhrases,
+  slot: Temporal.PlainDateTime,
+): SchedulePreference {
+  const [date, time] = [slot.toPlainDate(), slot.toPlainTime()];
+  const preference: SchedulePreference = {};
+  if (scanner.consume(phrases.sameTime).length > 0) preference.time = { from: time, to: time };
+  if (scanner.consume(phrases.sameDay).length > 0) preference.dates = [date];
+  if (scanner.consume(phrases.weekAfter).length > 0) preference.dates = [date.add({ weeks: 1 })];
+  return preference;
+}
+
 function extractPreference(
   { numericText, phrasebook }: Utterance,
   context: InterpreterContext,
@@ -17,14 +32,19 @@ function extractPreference(
   const scanner = new TextScanner(numericText);
   scanner.consume(phrases.ignored);
   const isEarliest = scanner.consume(phrases.earliest).length > 0;
+  const [offeredSlot] = context.offeredSlots;
+  const slotReferences = offeredSlot && consumeSlotReferences(scanner, phrases, offeredSlot);
   const clauses = consumeScheduleClauses(scanner, phrasebook, context);
 
-  const preference: SchedulePreference = getDatePreference(clauses, context.now.toPlainDate());
+  const preference: SchedulePreference = {
+    ...slotReferences,
+    ...getDatePreference(clauses, context.now.toPlainDate()),
+  };
   const time = getTimePreference(clauses);
   if (time) preference.time = time;
 
   const shift = SHIFTS.find((name) => phrases[name].test(scanner.remainder));
-  if (shift && context.offeredSlots.length > 0 && !preference.dates && !time) return { ...preference, shift };
+  if (shift && offeredSlot && !preference.dates && !time) return { ...preference, shift };
 
   if (isEarliest || phrases.anyDay.test(scanner.remainder)) preference.dates ??= [];
   if (isEarliest || phrases.anyTime.test(scanner.remainder)) preference.time ??= { from: null, to: null };

@@ -1,6 +1,7 @@
-import { maskSpan, TextScanner } from '../patterns.ts';
+import { maxBy } from 'es-toolkit';
+import { maskSpan, splitWords, TextScanner } from '../patterns.ts';
 import type { Command, InterpreterContext } from '../types.ts';
-import type { Utterance } from '../utterance.ts';
+import { normalizeName, type Utterance } from '../utterance.ts';
 import {
   countShared,
   countSharedStems,
@@ -32,31 +33,46 @@ function maskRejectedServices(utterance: Utterance): Utterance {
   return { ...utterance, text: rejections.reduce(maskSpan, text) };
 }
 
+function isServiceExpected({ expectedAnswer }: InterpreterContext): boolean {
+  return expectedAnswer === 'request' || expectedAnswer === 'service';
+}
+
+/** Returns the id of the service type that the utterance names or describes. */
+export function findServiceTypeId(utterance: Utterance, context: InterpreterContext): string | undefined {
+  const { text, phrasebook } = utterance;
+  const request = extractFeatures(maskRejectedServices(utterance));
+  // Half of a name is enough ("the coating"), except in a symptom: a broken window needs no "Window tint".
+  const minStemShare = isServiceExpected(context) && !phrasebook.topics.symptom.test(text) ? 0.5 : 1;
+  const scoredTypes = context.serviceTypes
+    .map(({ id, name }) => ({ id, score: scoreServiceType(getLabelFeatures(name), request, minStemShare) }))
+    .filter(({ score }) => score > 0);
+  if (scoredTypes.length > 0 || request.serviceConcepts.length === 0)
+    return maxBy(scoredTypes, ({ score }) => score)?.id;
+
+  // A one-word answer picks the type with that word in its name: "tires" for "Tire rotation".
+  return context.serviceTypes.find(
+    ({ name }) => countSharedStems(splitWords(normalizeName(name)), [text]) > 0,
+  )?.id;
+}
+
 /** Maps a named service or a symptom to a service type, and anything else about the vehicle to the diagnostic type. */
 export function extractService(utterance: Utterance, context: InterpreterContext): Command | null {
-  const request = extractFeatures(maskRejectedServices(utterance));
+  const conceptCount = extractFeatures(maskRejectedServices(utterance)).serviceConcepts.length;
   const hasSymptom = utterance.phrasebook.topics.symptom.test(utterance.text);
   const isAdditional = hasIntent(utterance, 'additionalService');
-  // Half of a name is enough ("the coating"), except in a symptom: a broken window needs no "Window tint".
-  const isServiceExpected = context.expectedAnswer === 'request' || context.expectedAnswer === 'service';
-  const minStemShare = isServiceExpected && !hasSymptom ? 0.5 : 1;
 
-  const [bestMatch] = context.serviceTypes
-    .map(({ id, name }) => ({ id, score: scoreServiceType(getLabelFeatures(name), request, minStemShare) }))
-    .filter(({ score }) => score > 0)
-    .sort((a, b) => b.score - a.score);
-  if (bestMatch) {
-    const hasDetails = hasSymptom || request.serviceConcepts.length > 1;
+  const serviceTypeId = findServiceTypeId(utterance, context);
+  if (serviceTypeId) {
     return {
       type: 'setService',
-      serviceTypeId: bestMatch.id,
-      notes: hasDetails ? utterance.original : null,
+      serviceTypeId,
+      notes: hasSymptom || conceptCount > 1 ? utterance.original : null,
       isAdditional,
     };
   }
 
   // In reply to an offer, "that is not working for me" is no symptom.
-  if (request.serviceConcepts.length === 0 && !(hasSymptom && isServiceExpected)) return null;
+  if (conceptCount === 0 && !(hasSymptom && isServiceExpected(context))) return null;
   const diagnosticType = context.serviceTypes.find(({ name }) =>
     getLabelFeatures(name).serviceConcepts.includes('diagnostic'),
   );

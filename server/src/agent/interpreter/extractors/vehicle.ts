@@ -47,8 +47,14 @@ const AMBIGUOUS_KEYS = new Set(AMBIGUOUS_NAMES.split(', ').map(getVehicleKey));
 const MAKE_PATTERN = matchVehicleNames([...MAKES.keys()]);
 const MODEL_PATTERN = matchVehicleNames([...MODELS.keys()]);
 
+export function isVehicleName(text: string): boolean {
+  return text.replace(MAKE_PATTERN, '').replace(MODEL_PATTERN, '').trim() === '';
+}
+
 /** "2019", or "20 19" and "20 0 8" as spoken in pairs. */
 const FULL_YEAR = matchAny('19 ?[3-9][0-9]', '20 ?(0 ?|[1-9])[0-9]');
+/** One word may intervene, which is usually a misheard make. */
+const YEAR_PREFIX = matchEnd('(19|20) ?[0-9]{2}( [a-z]+)?');
 const SHORT_YEAR = matchEnd('(0 ?|[1-9])[0-9]');
 
 function findYear(
@@ -101,8 +107,10 @@ export function findVehicle(utterance: Utterance, context: InterpreterContext): 
   const { numericText, phrasebook } = utterance;
   const isExpected = context.expectedAnswer === 'vehicle';
   const isUnambiguous = (match: PatternMatch): boolean => !AMBIGUOUS_KEYS.has(getVehicleKey(match.text));
-  const followsYear = (match: PatternMatch): boolean =>
-    /(19|20) ?\d\d $/.test(numericText.slice(0, match.start));
+  const followsYear = (match: PatternMatch): boolean => YEAR_PREFIX.test(numericText.slice(0, match.start));
+
+  const hasPrefix = ({ start }: Span): boolean =>
+    phrasebook.identity.vehiclePrefix.test(numericText.slice(0, start));
 
   const makeMatch = findAcceptedName(
     utterance,
@@ -120,16 +128,16 @@ export function findVehicle(utterance: Utterance, context: InterpreterContext): 
         MODELS.get(getVehicleKey(match.text))?.make === make &&
         (isUnambiguous(match) || isExpected || match.start === makeMatch.end + 1)
       );
-    const hasPrefix = phrasebook.identity.vehiclePrefix.test(numericText.slice(0, match.start));
-    return isExpected || followsYear(match) || (hasPrefix && isUnambiguous(match));
+    return isExpected || followsYear(match) || (hasPrefix(match) && isUnambiguous(match));
   });
   const nameMatches = [makeMatch, modelMatch].filter((match) => match !== undefined);
-  if (nameMatches.length === 0 && !isExpected) return null;
 
   const textWithoutNames = nameMatches.reduce(maskSpan, numericText);
   const yearMatch = findYear(textWithoutNames, nameMatches[0]?.start, utterance, context.now.year + 2);
   const lastMatch = nameMatches.at(-1) ?? yearMatch;
   if (!lastMatch) return null;
+  // A year alone needs an article, which tells "it is a 2018" from "since 2018".
+  if (nameMatches.length === 0 && !isExpected && !hasPrefix(lastMatch)) return null;
 
   const remainder = yearMatch ? maskSpan(textWithoutNames, yearMatch) : textWithoutNames;
   const year = yearMatch?.year ?? null;

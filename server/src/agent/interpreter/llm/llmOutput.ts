@@ -26,6 +26,7 @@ const LlmCommandSchema = z.union([
       'abort',
       'askRepairStatus',
       'askAppointment',
+      'askDuration',
       'askAssistantIdentity',
       'reportDanger',
       'repeat',
@@ -101,6 +102,7 @@ An "index" is that of an item in the corresponding list. Dates are YYYY-MM-DD an
 {"type":"askQuestion","index"}: asks one of questions, in any wording or language.
 {"type":"askRepairStatus"}: whether their vehicle is ready.
 {"type":"askAppointment"}: when their appointment is.
+{"type":"askDuration"}: how long a service takes.
 {"type":"askAssistantIdentity"}: whether the agent is a person.
 {"type":"requestStaff","reason":"person"|"message"|"sales"|"price"|"question"}: wants a person, to leave a message, to buy or sell a vehicle, a price, or an answer that is not in questions.
 {"type":"reportDanger"}: a crash, fire, injury or failed brakes.

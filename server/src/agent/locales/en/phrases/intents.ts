@@ -11,6 +11,8 @@ const OTHER = '(different|another|other|wrong)';
 export const intents: IntentPhrases = {
   patterns: {
     book: matchAny(
+      `(check|look at|fix|service) (my|the|our) ${VEHICLE}`,
+
       '(?<!(my|your|the) )(book|schedule|reserve)',
       `(make|set up|get|need|want|like|for|arrange|about|request) (an?|another)( [a-z]+){0,2} ${APPOINTMENT}`,
       `^(an? |new |service )*${APPOINTMENT}`,
@@ -20,12 +22,19 @@ export const intents: IntentPhrases = {
       `${VEHICLE} (serviced|looked at|checked|fixed|repaired)|(needs?|for) (a |some )?(service|servicing|repairs?)`,
     ),
     reschedule: matchAny(
+      '^move it$',
+
       're ?(schedul(e|ed|ing)|book)|postpone',
       `(move|change|switch|push|bump|shift|moving|changing|modify)( back| up)? (my|the|our|an|that) ... ${APPOINTMENT}`,
       '(move|push|bump)( back| up)? my (oil|service|tire|brake|inspection)',
       `${APPOINTMENT} .*((move|change|push|switch) (it|that)|moved|can not make it)`,
       `(can not|not (be able|going) to) make (it to )?(my|the) ... ${APPOINTMENT}`,
     ),
+    impliedReschedule: matchAny(
+      '(move|push|bump|switch|change) (it|that)',
+      '(can not|not (be able|going) to) (make it|come)',
+    ),
+    duration: matchAny('how long(?! are you| have)', 'how much time'),
     cancel: matchAny(
       'cancel(l?ed|l?ing|lation)?',
       'call (it )?off',
@@ -38,7 +47,10 @@ export const intents: IntentPhrases = {
       'start over',
       '^(please )?stop$',
     ),
-    changeSchedule: matchAny(`(${OTHER}|change the|^the|^) ?(time|day|date)(?=$| ,| please| is wrong)`),
+    changeSchedule: matchAny(
+      '(move|push) it',
+      `(${OTHER}|change the|^the|^) ?(time|day|date)(?=$| ,| please| is wrong)`,
+    ),
     changeService: matchAny(`(${OTHER}|change the|^the|^) ?service(?=$| ,| please| is wrong)`),
     changeVehicle: matchAny(
       `(${OTHER}|change the|^the|^) ?${VEHICLE}(?=$| ,| please| is wrong)`,
@@ -80,13 +92,16 @@ export const intents: IntentPhrases = {
     ),
     person: matchAny(
       '(speak|talk|speaking|chat) (to|with) (?!me|you|ya)[a-z]+',
-      `(get|give|want|need|like|reach|have)( me)? (an?|the|my|your)( [a-z]+){0,2} ${STAFF}`,
+      `(get|give|want|need|like|reach|have)( me)? (an?|the|my|your)( [a-z]+){0,2} ${STAFF}(?! to (look|check|fix|take a look))`,
       `(real|live|actual) ${STAFF}|^(an? )?(service )?${STAFF}( being)?(?=$| ,| please| now| ${STAFF})|representative|operator`,
-      '(transfer|connect) me|put me through|customer service|(parts|finance|billing) (department|counter)|front desk',
+      '(transfer|connect) me|put me through|customer service|(parts|finance|billing) (department|counter)|front desk|(order|need|buy) (a part|parts)',
       '(is|get me)( there)? (someone|somebody|anyone|anybody)( there| available| else|$)',
       `(do not want to|tired of|hate) (talk|speak)(ing)? (to|with) (an? )?${MACHINE}s?`,
     ),
     message: matchAny(
+      '(running|be|am)( (a|bit|little|few|about|[0-9]+|five|ten|fifteen|twenty|minutes))* late|returning (your|a|his|her) call|(you|someone) (just )?called me|missed call',
+      'i (left|forgot) my (keys?|wallet|phone|bag|purse|glasses|sunglasses)|complaint|complain|not (happy|satisfied)',
+
       '(leave|take|pass on|pass along) ... (message|voicemail|note)',
       'call me back|(a )?callback|a call back',
       '(someone|somebody) (to )?(call|contact|get back to) me',
@@ -108,10 +123,13 @@ export const intents: IntentPhrases = {
       'what(?! about)|where|which|who|why|how(?! about)',
       '(if|whether) you|can i (?!get|have|book|schedule|come|make|do)[a-z]+|question',
     ),
+    serviceOffer: matchAny('(do|if|whether) you( guys)? (do|offer|sell|fix|repair|replace|install)'),
     danger: matchAny(
+      '(this|it) is an emergency|^emergency$',
+
       '(on|caught|catching|a) fire|flames|(is|started|keeps) smoking|smoke (is )?(coming|pouring|everywhere|from|under)',
       '((an|car|bad) accident|crash|crashed|a wreck|wrecked|a collision|rear ended|rolled over)(?!( [^ ,]+){0,4} (last (week|month|year)|ago))',
-      'brakes? (have |has |just |completely |are |is |totally )*(failed|failing|gone|went out|gave out|stopped working|quit|(do |does |will |did )?not (work|working|respond|responding))',
+      'brakes? (have |has |just |completely |are |is |totally )*(failed|failing|gone|went out|gave out|stopped working|quit|(do |does |will |did )?not (work|working|respond|responding)(?! (very |that |as |so )?(well|good|right|properly)))',
       '(have|got|with) no brakes|^no brakes$|lost (my|the) (brakes|steering)|brake failure|pedal ... to the floor',
       `${VEHICLE} (will|does|can) not stop(?! [a-z]+ing)|i can not (stop|steer|brake)(?=$| ,| the ${VEHICLE})`,
       '(smell|smells|smelling|leaking)( like| of)? (gas|gasoline|fuel)|(gas|fuel) (leak|smell)',
@@ -119,10 +137,12 @@ export const intents: IntentPhrases = {
       '(stuck|stranded|stalled|broke down|broken down|died) ... (highway|freeway|interstate|expressway|tracks)',
     ),
     repeat: matchAny(
+      '(what (time|day)|when) (was|is) that',
+
       'repeat|repeated|replay|pardon|come again|one more time|once more',
       '(say|tell me|hear|what (was|were|are)) ... again',
-      '(did|could|can) not (quite )?(hear|catch|understand|get) (you|that|what|it|the)|did not (hear|understand)$',
-      'what (did you( just)? say|was that)|what you( just)? said|what were (the|my|those) (options|times|choices)',
+      '(did|could|can) not (quite )?(hear|catch|understand|get) (you|that|what|it|the)|did not (hear|understand)(?=$| ,| say| can| please)',
+      'what (did you( just)? say|was that)|missed (that|what)|say that over|what were (the|my|those) (options|times|choices)',
       '^(sorry|what|huh|excuse me|again)( ,)?( what| please)?$',
     ),
     wait: matchAny(
@@ -136,7 +156,8 @@ export const intents: IntentPhrases = {
       'thanks( a lot| so much)?|thank you( (so|very) much)?|appreciate (it|that|you|your help)',
     ),
     goodbye: matchAny(
-      '(good ?)?bye( bye)?|good ?night|farewell|take care(?! of)|take it easy|(see|talk to) (you|ya)',
+      '(good ?)?bye( bye)?|good ?night|farewell|take care(?! of)|take it easy|(see|talk to|catch) (you|ya)',
+      '(nice|good|great|pleasure|enjoyed|thanks for) (to )?(talk|chatt?|speak)(ing)?|talk (later|soon)|until next time',
       'have a (good|nice|great|wonderful) (day|one|night|evening|afternoon|weekend)',
       'that (is|was|will be|would be|should be) (all|everything)(?! (good|correct|fine|wrong))|that will do it',
       'nothing else|all set|(do not|not) need (anything else|any more help)|i am (done|finished)',
@@ -153,14 +174,21 @@ export const intents: IntentPhrases = {
 
 export const answers: AnswerPhrases = {
   yes: matchAny(
+    'that is (correct|right|true|fine|perfect)|that works|i agree|^agreed',
+
     'yes|(?<!make )sure|okay|alright|absolutely|definitely|certainly|of course|affirmative|indeed|you bet|^ya',
   ),
+  acknowledgement: matchAny('okay|alright|^right|i see|^got it'),
+  dismissal: matchAny('that (is|was|will be) it|i am (good|fine|okay|alright)|we are (good|done)'),
   approval: matchAny(
-    'correct|right(?! now| away| after| before)|exactly|true|accurate|agreed?|confirm|confirmed|accept',
+    '^(please )?(cancel|move) it',
+
+    '(sounds|seems|looks|appears)( [a-z]+)? (good|great|fine|perfect|right|correct|true|wonderful)|sounds like a plan',
+    'correct|right(?! now| away| after| before| , about)|exactly|true|accurate|confirm|confirmed|accept',
     'good|great|fine|perfect|perfectly|excellent|wonderful|awesome|fantastic|cool|lovely|nice|super|ideal|deal',
     'works|(will|would|should|could|can) work|suits|will do|(can|will) (do|take|make) (that|it)',
     'go ahead|go for it|please do|(^|, |us |please |just )do (it|that)|book (it|that|me)|lock it in|sign me up|put me down',
-    'that is (it|the one)|you got it|(think|guess|believe|suppose) so|^please$|(like|love) that',
+    'that is (it|the option)|you got it|(think|guess|believe|suppose) so|^please$|(like|love) that',
   ),
   negativeIdiom: matchAny(
     'no (problem|worries|doubt|changes?)|not a problem|(do not see )?why not|not bad|can not wait|(do|would) not mind',

@@ -15,7 +15,7 @@ const months = splitWords(
 );
 const weekdays = splitWords('monday tuesday wednesday thursday friday saturday sunday');
 
-const MONTH = `(?<month>${months.join('|')})`;
+const MONTH = `(?<month>${months.join('|')}|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)`;
 const WEEKDAY = `(${weekdays.join('|')})`;
 const LEADING_WEEKDAY = `(${WEEKDAY} (, )?)?`;
 const WEEK_PART = '((?<early>early|(beginning|start) of)|(?<late>late|end of))';
@@ -57,7 +57,8 @@ export const dates: DatePhrases = {
 
 const MERIDIEM = '( (?<am>a ?m|in the morning)| (?<pm>p ?m|in the (afternoon|evening)|at night))';
 const SUFFIX = `( oclock| ish)?${MERIDIEM}?`;
-const CLOCK = `${HOUR}([: ]${MINUTE})?`;
+/** Recognizers also write 10:30 as "1030". */
+const CLOCK = `${HOUR}(([: ]|(?<!1[3-9]|2[0-3])(?=00|15|30|45))${MINUTE})?`;
 /** What may follow a number that has no "am" or "o'clock". Any other word makes it a quantity: "about 2 weeks". */
 const TIME_END = `(?=$| (,|_+|on|in|or|and|to|until|till|but|if|no|not|is|would|will|should|does|works?|sounds|please|thanks?|then|instead|sharp|okay|at|for|with|before|after|so|because|actually|sorry|i|my|it|that|option|available|${DAY_PERIOD})( |$))`;
 
@@ -72,7 +73,7 @@ export const times: TimePhrases = {
     matchAny(`${CLOCK} (oclock|ish)`),
     matchAny(`${HOUR}(:| (?=00|15|30|45))${MINUTE}`),
     matchAny(
-      `(?<=(^| )(at|around|about|after|before|by|until|till|than|starting|make it|${DAY_PERIOD}) (like )?)${CLOCK}${TIME_END}`,
+      `(?<=(^| )(at|around|about|after|before|by|until|till|than|starting|make it|it to|_+|${DAY_PERIOD}) (like )?)${CLOCK}${TIME_END}`,
     ),
   ],
   bareHour: matchAny(`(?<!(number|option|press) )${CLOCK}${TIME_END}`),
@@ -106,8 +107,10 @@ export const schedule: SchedulePhrases = {
     `(since|last|every|this past|earlier|yesterday) (${RECENT_DAY}|${DAY_PERIOD})`,
     `(started|began|noticed|came on|happened|broke|died|dropped|left|bought|would not start)( (?!and|can|so|need)[a-z]+){0,4}? ${RECENT_DAY}`,
     `(start|starting|starts|squeals|squeaks|stalls|noise|cold) (in the|at) ${DAY_PERIOD}s?`,
-    `(my|have an?) ((today|tomorrow|${WEEKDAY}|${DAY_PERIOD}|[0-9:]+|oclock|[ap]m) )+appointment`,
-    `(have an|cancel my) appointment( (on|at|for|next|today|tomorrow|${WEEKDAY}|${DAY_PERIOD}|[0-9:]+|oclock|[ap]m))+`,
+  ),
+  existingAppointment: matchAny(
+    `(my|(?<!(can|could|may) )i have an?) ((today|tomorrow|${WEEKDAY}|${DAY_PERIOD}|[0-9:]+|oclock|[ap]m) )+appointment`,
+    `((?<!(can|could|may) )i have an|cancel my) appointment( (on|at|for|next|today|tomorrow|${WEEKDAY}|${DAY_PERIOD}|[0-9:]+|oclock|[ap]m))+`,
   ),
   afterPrefix: matchEnd(`(after|past|(?<!no )later than)${FILLER}`),
   beforePrefix: matchEnd(`(before|(?<!no )(earlier|sooner) than)${FILLER}`),
@@ -148,6 +151,9 @@ export const schedule: SchedulePhrases = {
     'not that day',
     'the day after',
   ),
+  sameDay: matchAny('same (day|date)'),
+  sameTime: matchAny('same time'),
+  weekAfter: matchAny('(the|a) week (after(?! next)|later)', 'the following week'),
   options: [
     matchAny('#(?<position>[1-9]) (option|choice|slot|time|appointment|car|vehicle)'),
     matchAny(

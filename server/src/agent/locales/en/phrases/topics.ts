@@ -34,7 +34,7 @@ export const topics: TopicPhrases = {
     bodywork: matchAny('body ?(work|shop)|dents?|bumper|fender|scratch(es|ed)?(?! that)'),
     inspection: matchAny('inspections?|inspect|inspected|smog|emissions?|safety check|check ?up'),
     maintenance: matchAny(
-      '((scheduled|regular|routine) )?maintenance|tune ?up|(mile|k|regular|routine|annual|scheduled) service|spark plugs|fluids',
+      '((scheduled|regular|routine) )?maintenance|tune ?up|(mile|k|regular|routine|annual|scheduled) service|spark ?plugs|fluids',
     ),
   },
   questions: {
@@ -60,13 +60,16 @@ export const topics: TopicPhrases = {
     discount: matchAny('coupons?|discounts?|specials|promotions?|deals'),
   },
   symptom: matchAny(
-    '(grind|squeak|squeal|screech|knock|click|clunk|tick|hiss|thump|leak|stall|jerk|shudder|overheat|sputter|smell|pull|veer|drift|flicker)(s|ed|ing|y)?',
+    '(grind|squeak|squeal|screech|knock|click|clunk|tick|hiss|thump|leak|stall|jerk|shudder|lurch|overheat|sputter|smell|pull|veer|drift|flicker)(s|ed|ing|y)?',
     '(rattl|shak|vibrat|wobbl|whin|scrap|hesitat|misfir|surg)(e|es|ed|ing|ion)|humming|dripping|slipping|slips',
-    'noises?|noisy|(a|weird|strange|funny|loud|odd) sounds?|acting (up|funny|weird)|rough|spongy|soft|sluggish|smoke',
-    'not (start|starting|turn|turning|crank|shift|shifting|work|working|blow|blowing|cold|cooling|charging|run|running|lock|roll|go (up|down))',
-    'will not (open|close|move)|stopped working|(hard|slow) (time )?(to )?start(ing)?|losing|(keeps|is) dying',
+    'noises?|noisy|(a|weird|strange|funny|loud|odd)( [a-z]+)? sound|act(s|ing)? (up|funny|weird)|messed up|rough|spongy|soft|sluggish|smoke',
+    'not (even )?(start|starting|turn|turning|crank|shift|shifting|work|working|blow|blowing|cold|cooling|charging|run|running|lock|roll|go (up|down))',
+    '(it|car|truck) will not [a-z]+|will not (open|close|move)|stopped working|(hard|slow) (time )?(to )?start(ing)?|losing|(keeps|is) dying',
     'lights? (is |are |came |comes |turned |went |stays |keeps |that are )+(on|out|flashing|blinking|coming)',
     'broken|broke|cracked|damaged|dead|died|dies|stuck|flat|worn|loose|nail|blowing (hot|warm|cold)',
+    // A caller who names a part is reporting something about it.
+    'engine|motor|steering|axle|bearing|airbags?|doors?|window|sunroof|mirror|trunk|horn|seat|seat ?belt|gauge|sensor',
+    'dashboard|lights|signal|radio|camera|pump|belt|hose|starter|thermostat|fluid|liquid',
     '(?<!(no|not a) )(problems?|issues?|trouble)|wrong with|(look|looked) at',
   ),
 };

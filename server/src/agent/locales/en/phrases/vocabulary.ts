@@ -26,11 +26,13 @@ const ordinals = [
   ...combineNumbers(tens, ordinalUnits).slice(tens.length),
 ];
 
+const PRONOUN_ONE = 'one(?! (oclock|p ?m|fifteen|thirty|forty|fifty)( |$))';
+
 export const vocabulary: Vocabulary = {
   rewrites: compileRewrites({
     'uh huh|mm+ hmm+|mhm+|yea|yeah|yeap|yep|yup|yah': 'yes',
     '^(uh uh|nuh uh)$|nope|nah|naw|nay': 'no',
-    '(, )?(um+|uh+|erm?|hmm+|ah+)( ,)?': '',
+    '(, )?(um+|uh+|erm?|h?mm+|ah+)( ,)?': '',
     "can'?t|cannot": 'can not',
     "won'?t": 'will not',
     "ain'?t": 'is not',
@@ -63,6 +65,13 @@ export const vocabulary: Vocabulary = {
     'weds?': 'wednesday',
     'thurs?': 'thursday',
     fri: 'friday',
+    'mon(?= [0-9]| at | morning| afternoon)': 'monday',
+    'sat(?= [0-9]| at [0-9]| morning| afternoon)': 'saturday',
+    "o'?clock|o clock": 'oclock',
+    // "One" as a pronoun is no hour or minute: "that one", "the ten thirty one".
+    [`(that|this|the|which|either|any|last|other|another|middle|first|second|third|need|want|book|schedule|have|get) ${PRONOUN_ONE}`]:
+      '$1 option',
+    [`(the( [a-z0-9:]+){1,2})(?<! (at|around|about|after|before|by|number|is)) ${PRONOUN_ONE}`]: '$1 option',
   }),
   numberTable: createNumberTable(
     [['zero', 0], ...belowHundred, ...combineNumbers([['two thousand', 2000]], belowHundred, 'and')],
@@ -70,24 +79,19 @@ export const vocabulary: Vocabulary = {
   ),
   numericRewrites: compileRewrites({
     '([0-9]+) (st|nd|rd|th)': '#$1',
-    '(?<=[0-9] (, )?((oh|o) )*|double )(oh|o)(?! clock)|(?<=an? )(oh|o)(?= [1-9] )': '0',
+    '(?<=[0-9] (, )?((oh|o) )*|double )(oh|o)|(?<=an? )(oh|o)(?= [1-9] )': '0',
     'double ([0-9])': '$1 $1',
     'triple ([0-9])': '$1 $1 $1',
     '([1-9]) hundred( and)? ([1-9][0-9])': '$1$3',
     '([1-9][0-9]?) hundred': '$1 00',
     '([1-9]) thousand': '$1 000',
     'plus(?= [0-9])': '+',
-    'o clock': 'oclock',
     'half(?= past)': '30',
     'quarter(?= past| after| to| till?| of)': '15',
     '(?<=in )a(?= week)|a(?= week from)': '1',
     'a couple( of)?': '2',
     'a few(?= days| weeks)': '3',
     '(12 )?noon|12 midday': '12 pm',
-    // "One" as a pronoun is no hour or minute: "that one", "the ten thirty one".
-    'the ([0-9]+) 31': 'the $1 30 option',
-    '(that|this|the|which|either|any|last|other|another|middle|later|earlier|earliest|latest|#[0-9]+|oclock|am|pm|(?<=the )[a-z0-9:]+|need|want|book|schedule|have|get) 1(?! (oclock|pm|[0-5][0-9])( |$))':
-      '$1 option',
     '(between|(?<!(move|change|switch|reschedule|push) .*)from) ([0-9:]+( [0-5][0-9])?( [ap]m| oclock)?) (and|to)(?= [0-9])':
       'after $3 until',
     'between ([a-z]+day|now|the #[0-9]+) and': '$1 until',
@@ -101,7 +105,7 @@ export const vocabulary: Vocabulary = {
     splitWords(`
       a about actually after afternoon again all already alright also am an and another any anything appointment are
       around as at available back be because been before better book both bring but by call called calling can cancel
-      car cars cell change changed check checked come could day dealership did do does doing done during either else
+      car cars cell change changed check checked come could day dealership did do does doing done during either else everything totally completely quite
       fine first fix fixed for forget from full get getting give go going good got great guys had hang has have having
       he hello help her here hey hi him his hold how i if in instead into is it job just kind know last let like look
       looking make maybe me mean might mine mobile more morning much my name need needs never new next no none not
@@ -109,7 +113,7 @@ export const vocabulary: Vocabulary = {
       provide put rather really repair repairs replace replaced replacement right said same say schedule see service
       services serviced she should so some something sorry sort speak speaking spelled still sure take talk telephone
       tell than thank thanks that the their them then there these they thing think this those time to today tomorrow
-      too truck trucks try under up us vehicle vehicles very wait want wanted was we week well were what when where
+      too truck trucks try under up urgent us vehicle vehicles very wait want wanted was we week well were what when where
       whether which while who why will with wondering work works would yes you your
     `),
   ),
@@ -121,17 +125,26 @@ export const vocabulary: Vocabulary = {
 
 export const identity: IdentityPhrases = {
   nameIntroduction: matchAny(
-    '(my|the|first|last|full|^) ?name (is|would be|will be)( under)?',
+    '(my|the|first|last|full|^|,) ?name (is|would be|will be)( under)?',
     '(first|last) name(?! is)',
     'surname( is)?',
   ),
-  weakNameIntroduction: matchAny('this is', '(?<=^|(hi|hello|hey) (, )?)i am', 'you are speaking (with|to)'),
+  weakNameIntroduction: matchAny(
+    'this is',
+    '(?<=^|(hi|hello|hey) (, )?)i am',
+    'you are speaking (with|to)',
+    '(my|the|s) name( as)?',
+    '(it is|appointment) for',
+    'under',
+    'put (me )?(down|in)( as)?',
+  ),
   nameAnswerPrefix: matchAny(
     '(it|that) (is|will be|would be)',
     'i am',
-    'under',
+    '^is',
     'call me',
-    'put( down)?',
+    'put',
+    'let us (do|say)',
     'just',
     'use',
   ),

@@ -17,11 +17,18 @@ export const intents: IntentPhrases = {
       'disponibilidad|(tienen?|hay) (espacio|lugar|cupo|citas?)|necesita (un )?servicio',
     ),
     reschedule: matchAny(
+      '^(muevala|cambiela)$',
+
       '(reprogram|reagend|aplaz)[a-z]+|posponer(la)?',
       `(cambiar|mover|pasar|adelantar|atrasar|modificar)( (el dia|la hora|la fecha) de)? (mi|la|una|el) ${APPOINTMENT}`,
       `${APPOINTMENT} .*(cambiarla|moverla|pasarla)`,
       `no (puedo|podre|voy a poder) ... (a|para) (mi|la) ${APPOINTMENT}`,
     ),
+    impliedReschedule: matchAny(
+      '(cambiar|mover|pasar)la|la (puedo|puede|podemos) (cambiar|mover|pasar)',
+      'no (puedo|podre|voy a poder) (ir|llegar|asistir)',
+    ),
+    duration: matchAny('cuanto (tiempo|(se )?(tardan?|demoran?|dura))'),
     cancel: matchAny(
       '(cancel|anul)(ar|arla|a|e|ela|ala|en|acion)',
       `ya no (necesito|quiero) (la|mi) ${APPOINTMENT}`,
@@ -29,7 +36,7 @@ export const intents: IntentPhrases = {
     abort: matchAny(
       'olvid[ea]lo|dej[ea]lo( asi)?|(llamo|llamare|marco) (luego|despues|mas tarde)|(luego|despues) (llamo|marco)|empezar de nuevo',
     ),
-    changeSchedule: matchAny(`${CHANGE} ?(hora|horario|dia|fecha)(?=$| ,| por favor)`),
+    changeSchedule: matchAny('(cambiar|mover)la', `${CHANGE} ?(hora|horario|dia|fecha)(?=$| ,| por favor)`),
     changeService: matchAny(`${CHANGE} ?servicio(?=$| ,| por favor)`, 'servicio (diferente|equivocado)'),
     changeVehicle: matchAny(
       `${CHANGE} ?carro(?=$| ,| por favor)`,
@@ -66,6 +73,9 @@ export const intents: IntentPhrases = {
       `no quiero hablar con una? ${MACHINE}`,
     ),
     message: matchAny(
+      '(voy|llegare|voy a llegar)( un poco)? (tarde|retrasad[oa])|me llamaron|llamada perdida',
+      '(deje|olvide) (mi|mis) (llaves|cartera|telefono|bolsa|lentes)|queja|quejarme|reclamo',
+
       '(dejar|dejarle|tomar) (un )?(mensaje|recado)',
       'me (llamen?|marquen?|devuelvan? la llamada|regresen? la llamada)|(pueden?|podrian?) llamarme|me pueden? llamar',
     ),
@@ -81,10 +91,13 @@ export const intents: IntentPhrases = {
       'tienen|ofrecen|aceptan|hacen|venden|hay|donde|cual|cuales|quien|cuanto tiempo|cuanto (tarda|dura)|por que|pregunta|saber si',
       '(^|, )(que|como)(?! tal| le)',
     ),
+    serviceOffer: matchAny('(^|, |si |ustedes )(hacen|ofrecen|venden|arreglan|reparan|instalan)'),
     danger: matchAny(
+      'es una emergencia|^emergencia$',
+
       'fuego|incendi[a-z]+|en llamas|se esta quemando|(sale|saliendo|echa|echando)( mucho)? humo',
       '(accidente|choque|chocaron|chocamos|choco|volco)(?!( [^ ,]+){0,3} (pasad[oa]|hace [^ ]+ (dias|semanas?|mes|meses)))',
-      'sin frenos|no (tengo|tiene) frenos|no frena(?! bien)|no puedo frenar|frenos no (funcionan|responden|sirven)',
+      'sin frenos|no (tengo|tiene) frenos|no frena(?! bien)|no puedo frenar|frenos no (funcionan|responden|sirven)(?! (muy )?bien)',
       '(fallaron|fueron|no (me )?(funcionan|responden|sirven)) los frenos|frenos fallaron',
       '(huele|olor)( mucho)? a gasolina|(fuga de|tirando) gasolina|herid[oa]s?|lesionad[oa]s?|sangrando|ambulancia',
       '(varad|tirad|parad|atrapad)[oa]s? ... (autopista|carretera|freeway|vias)',
@@ -122,7 +135,11 @@ export const answers: AnswerPhrases = {
     '(?<!(saber|ver|solo|pero|y) )si(?! (hay|tienen?|es posible|se puede|puede|pudiera|fuera))',
     'claro|okay|vale|dale|sale|por supuesto|desde luego|de acuerdo|andale|orale|afirmativo',
   ),
+  acknowledgement: matchAny('okay|vale|bueno|ya veo|entiendo'),
+  dismissal: matchAny('asi (esta|estoy|estamos) bien|con eso'),
   approval: matchAny(
+    '^(cancel[ea]la|muevala|cambiela)',
+
     'correcto|exacto|exactamente|cierto|asi es|eso es|confirm(o|ado|ada|ela)|acepto|adelante|listo|hecho|^va$|^por favor$',
     'bien|bueno|perfect[oa]|excelente|genial|estupendo|me (sirve|funciona|conviene|parece|gusta|queda)|(agend|reserv|apart)[ea]l[ao]|hagalo',
   ),

@@ -86,6 +86,8 @@ export const schedule: SchedulePhrases = {
     `(${WEEKDAY}|fin de semana) pasado(?! manana)|todas las (mananas|tardes|noches)|ayer (por|en) la [a-z]+`,
     `(empezo|comenzo|prendio|encendio|note|deje|arranco|ruido|falla|suena|rechinan)( (?!y|puedo|quiero)[a-z]+){0,3}? (desde )?${RECENT_DAY}`,
     '(arranca|arrancar|prende|rechina|ruido) (por|en) las? (mananas?|noches?)',
+  ),
+  existingAppointment: matchAny(
     `((mi|la) cita del?|tengo (una )?cita)( (el|la|las|a|para|por|de|hoy|manana|tarde|${WEEKDAY}|[0-9:]+))+?(?=$| ,| y | pero| (para|al|a) (el|la proxima|manana|${WEEKDAY}))`,
   ),
   afterPrefix: matchEnd(`(despues del?|pasadas?|luego del?)${FILLER}`),
@@ -117,6 +119,9 @@ export const schedule: SchedulePhrases = {
     '(?<!llamo )mas (tarde|tardecito)|(algo|poco|nada|^) ?despues|(muy|demasiado|tan) temprano|otras (horas|opciones)|otros horarios',
   ),
   otherDay: matchAny('otro dia|otros dias|otra fecha|dia siguiente|mas adelante|ese dia no'),
+  sameDay: matchAny('mismo dia'),
+  sameTime: matchAny('misma hora'),
+  weekAfter: matchAny('semana (despues|siguiente)', 'siguiente semana'),
   options: [
     matchAny('#(?<position>[1-9])(?! (de|hora|que|disponible))'),
     matchAny('(numero|opcion) (?<position>[1-9])'),

@@ -63,6 +63,7 @@ export const topics: TopicPhrases = {
     'no (me )?(quiere )?(arranca|prende|enciende|funciona|sirve|enfria|calienta|abre|cierra|sube|baja|carga|acelera)[nr]?',
     'se (me )?(esta )?(apaga|apago|apagando|calienta|calentando|sobrecalienta|prendio|encendio|descompuso|descargo|poncho|rompio)',
     '(rot|descompuest|danad|quebrad|ponchad|pinchad|gastad|fundid|muert|prendid|encendid|estrellad|descargad)[oa]s?',
+    'motor|volante|puertas?|ventanas?|vidrio|espejo|cajuela|claxon|bocina|asiento|cinturon|sensor|tablero|bomba|banda|manguera|liquido',
     '(?<!(no hay|sin) )problemas?|averia|algo (raro|mal)|clavo',
   ),
 };

@@ -58,7 +58,7 @@ export const vocabulary: Vocabulary = {
     ),
   ),
   numericRewrites: compileRewrites({
-    '(?<=la )una|una?(?= (semana|dia)( |$))': '1',
+    '(?<=las? )una|una?(?= (semana|dia)( |$))': '1',
     '(?<=(y|menos) )cuarto|(un )?cuarto(?= para)': '15',
     '(?<=y )media': '30',
     '(al|a|el) mediodia': 'a las 12 pm',

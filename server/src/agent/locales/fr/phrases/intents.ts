@@ -16,16 +16,26 @@ export const intents: IntentPhrases = {
       'disponibilites?|(de la|une) place|un creneau',
     ),
     reschedule: matchAny(
+      '^deplacez le$',
+
       'reprogrammer|replanifier',
       '(deplacer|changer|reporter|decaler|modifier|repousser|avancer|remettre)( (l heure|la date|le jour) de)? (mon|le|un|notre) rendezvous',
       'rendezvous .*le (deplacer|changer|reporter|decaler|repousser)',
       '(peux|pourrai) pas ... (a mon|au) rendezvous',
     ),
+    impliedReschedule: matchAny(
+      'le (deplacer|changer|reporter|decaler|repousser)',
+      '(peux|pourrai) (pas|plus) (venir|etre la)',
+    ),
+    duration: matchAny('combien de temps|c est long'),
     cancel: matchAny('annul(er|ez|e|ation)|decommander|canceller', 'plus besoin (du|de mon) rendezvous'),
     abort: matchAny(
       'laisse[z]? (tomber|faire)|oublie[z]? (ca|cela)|tant pis|je (vais )?rappell?er(ai)?|je rappelle plus tard|recommencer',
     ),
-    changeSchedule: matchAny(`${CHANGE} ?(heure|horaire|jour|date|moment)(?=$| ,| svp)`),
+    changeSchedule: matchAny(
+      'le (deplacer|reporter|decaler)',
+      `${CHANGE} ?(heure|horaire|jour|date|moment)(?=$| ,| svp)`,
+    ),
     changeService: matchAny(`${CHANGE} ?(service|prestation)(?=$| ,| svp)`),
     changeVehicle: matchAny(`${CHANGE} ?voiture(?=$| ,| svp)`, 'je l ai vendue?'),
     additionalService: matchAny(
@@ -59,6 +69,9 @@ export const intents: IntentPhrases = {
       `veux pas parler a une? ${MACHINE}`,
     ),
     message: matchAny(
+      'en retard|vous m avez appelee?|appel manque|retourne votre appel',
+      '(laisse|oublie) (mon|mes) (cles|portefeuille|telephone|sac|lunettes)|plainte|me plaindre|reclamation',
+
       '(laisser|prendre|transmettre) un message',
       'me rappel(er|le|iez)|rappelez moi|etre rappelee?',
     ),
@@ -74,11 +87,16 @@ export const intents: IntentPhrases = {
       '(avez|offrez|proposez|acceptez|faites|vendez|prenez) vous|vous (avez|offrez|proposez|acceptez|faites|vendez)',
       'est ce qu(e)?|y a t il|comment|pourquoi|combien de temps|quel(le)?s?|question|savoir si',
     ),
+    serviceOffer: matchAny(
+      '(faites|offrez|vendez|reparez|installez) vous|vous (faites|offrez|vendez|reparez|installez)',
+    ),
     danger: matchAny(
+      'c est une urgence|^urgence$',
+
       '(en|pris|prend|au|le) feu(?! (rouge|arriere|avant|stop))|incendie|flammes|fumee (qui )?(sort|sous)|(moteur|capot|voiture|ca) fume',
       '(accident|collision|percute|accrochage|tonneau)(?!( [^ ,]+){0,3} (dernier|derniere|passee?|il y a [^ ]+ (jours|semaines?|mois)))',
       '(plus|pas) de freins?|sans freins?|freine plus|(peux|arrive) (plus|pas) (a )?freiner',
-      'freins? (ont |a |viennent de )?(lache|lacher|lachent)|freins (ne )?(fonctionnent|marchent|repondent) (plus|pas)',
+      'freins? (ont |a |viennent de )?(lache|lacher|lachent)|freins (ne )?(fonctionnent|marchent|repondent) (plus|pas)(?! (tres )?bien)',
       '(sent l|odeur d|fuite d) essence|blessee?s?|saigne|ambulance',
       '(panne|bloquee?|coincee?|arretee?) ... (autoroute|voie ferree)',
     ),
@@ -111,7 +129,11 @@ export const answers: AnswerPhrases = {
   yes: matchAny(
     'oui|okay|daccord|bien sur|absolument|tout a fait|certainement|volontiers|entendu|effectivement|affirmatif',
   ),
+  acknowledgement: matchAny('okay|daccord|^bon|je vois'),
+  dismissal: matchAny('ca (ira|va aller)|c est (bon|beau)'),
   approval: matchAny(
+    '^(annulez|deplacez) le',
+
     'exact|exactement|correct|c est (ca|cela)|voila|je confirme|confirme[z]?|allez y|vas y|allons y|avec plaisir|^svp$',
     'parfait|parfaitement|bien|bon|super|excellent|genial|impeccable|nickel|c est beau|ca (marche|va|ira|fonctionne|roule)|me (va|convient)|convient|m arrange|je (le |la )?prends|reservez',
   ),

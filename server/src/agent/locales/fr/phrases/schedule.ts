@@ -85,6 +85,8 @@ export const schedule: SchedulePhrases = {
     `bon (matin|apresmidi|week ?end)|${WEEKDAY} (dernier|passe)|(tous les|chaque|hier) (matins?|soirs?)|depuis ${RECENT_DAY}`,
     `(commence|allume|remarque|depose|laisse|pas demarre)e?( (?!et|je)[a-z]+){0,3}? ${RECENT_DAY}`,
     '(demarre (pas|mal)|demarrer|grince|bruit) le (matin|soir)',
+  ),
+  existingAppointment: matchAny(
     `((mon|le) rendezvous (de|du|d)|j ai (un )?rendezvous)( le)? (aujourdhui|demain|${WEEKDAY}|[0-9]+)( matin| apresmidi)?( a [0-9]+ h( [0-9]+)?)?`,
   ),
   afterPrefix: matchEnd(`apres${FILLER}`),
@@ -113,6 +115,9 @@ export const schedule: SchedulePhrases = {
     '(?<!(a|rappelle) )plus tard|trop tot|(chose|rien|^) ?apres|autres (heures|horaires|creneaux|choix)',
   ),
   otherDay: matchAny('autre (jour|journee|date|semaine)|jour (suivant|d apres)|lendemain|pas ce jour'),
+  sameDay: matchAny('meme (jour|journee)'),
+  sameTime: matchAny('meme heure'),
+  weekAfter: matchAny('semaine (d apres|suivante|plus tard)'),
   options: [
     matchAny(`#(?<position>[1-9])(?! (${months.join('|')}|heure|du))`),
     matchAny('(numero|option|choix) (?<position>[1-9])'),

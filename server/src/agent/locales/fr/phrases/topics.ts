@@ -58,6 +58,7 @@ export const topics: TopicPhrases = {
     'bruits?|vibrations?|fuites?|fuit|perd|odeur|fumee|a coups',
     '(demarre|marche|fonctionne|allume|ouvre|ferme|refroidit|charge|accelere)(nt)? (pas|plus|mal)|(mal a|veut (pas|plus)) demarrer',
     '(cass|bris|crev|us|fissur|grill|brul|allum|coinc|degonfl|decharg)ee?s?|morte|a plat|panne',
+    'moteur|volant|portieres?|vitres?|retroviseur|coffre|klaxon|siege|ceinture|capteur|pompe|courroie|demarreur|roulement|liquide',
     '(?<!(pas de|aucun|sans) )(problemes?|soucis?)|bizarre|anormal|clou',
   ),
 };

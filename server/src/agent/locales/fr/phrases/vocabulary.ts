@@ -84,7 +84,7 @@ export const vocabulary: Vocabulary = {
   }),
   stopWords: new Set(
     splitWords(`
-      a ai aimerais allo alors annuler appelle apres apresmidi au aujourdhui aussi autre aux avant avec avez avoir
+      a ai aimerais allo alors annuler appelle apres apresmidi attendez au aujourdhui aussi autre aux avant avec avez avoir
       besoin bien bon bonjour bonne bonsoir c ca ce cela ces cette changement changer chez combien comme comment d
       daccord dans de demain des desole donc du elle en encore est et etes etre faire fait faites faudrait faut heure
       heures ici il ils j je jour juste l la le les leur m ma madame mais matin me merci mes moi moment mon monsieur n
