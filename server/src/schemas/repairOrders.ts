@@ -55,7 +55,7 @@ export const RepairOrderPageSchema = createPageSchema(RepairOrderSchema);
 const ColumnMappingSchema = z.partialRecord(z.enum(IMPORT_FIELDS), z.string().min(1));
 
 /** Parses `field=Header` pairs. A multipart field that is sent once arrives as a string. */
-const ColumnPairsSchema = z
+export const ColumnPairsSchema = z
   .union([z.string(), z.array(z.string())])
   .transform((pairs): unknown => Object.fromEntries([pairs].flat().map((pair) => pair.split(/=(.*)/, 2))))
   .pipe(ColumnMappingSchema);

@@ -1,8 +1,8 @@
-import { and, desc, eq, isNull, or } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/database.ts';
 import { acquireAdvisoryLock } from '../../db/queries.ts';
 import { deletedRepairOrders, repairOrders } from '../../db/schema/repairOrders.ts';
-import type { VehicleRow } from '../../db/schema/vehicles.ts';
+import { vehicles } from '../../db/schema/vehicles.ts';
 import type { RepairOrder } from '../../schemas/repairOrders.ts';
 import { isReadyStatus } from './sourceStatus.ts';
 
@@ -30,21 +30,23 @@ export async function lockRepairOrders(tx: Transaction, dealershipId: string): P
   await acquireAdvisoryLock(tx, `repair-orders:${dealershipId}`);
 }
 
-/** Gives `vehicle` the orders with its VIN that have no vehicle and belong to no other customer. */
+/** Gives each vehicle the orders with its VIN that have no vehicle and belong to no other customer. */
 export async function attachRepairOrders(
   tx: Transaction,
-  vehicle: Pick<VehicleRow, 'id' | 'dealershipId' | 'customerId' | 'vin'>,
+  ...storedVehicles: { id: string }[]
 ): Promise<void> {
-  if (!vehicle.vin) return;
+  const vehicleIds = storedVehicles.map(({ id }) => id);
   await tx
     .update(repairOrders)
-    .set({ customerId: vehicle.customerId, vehicleId: vehicle.id })
+    .set({ customerId: sql`${vehicles.customerId}`, vehicleId: sql`${vehicles.id}` })
+    .from(vehicles)
     .where(
       and(
-        eq(repairOrders.dealershipId, vehicle.dealershipId),
-        eq(repairOrders.vin, vehicle.vin),
+        inArray(vehicles.id, vehicleIds),
+        eq(repairOrders.dealershipId, vehicles.dealershipId),
+        eq(repairOrders.vin, vehicles.vin),
         isNull(repairOrders.vehicleId),
-        or(isNull(repairOrders.customerId), eq(repairOrders.customerId, vehicle.customerId)),
+        or(isNull(repairOrders.customerId), eq(repairOrders.customerId, vehicles.customerId)),
       ),
     );
 }

@@ -1,0 +1,125 @@
+import { chunk, compact, partition } from 'es-toolkit';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import type { DealershipRow } from '../../db/schema/dealerships.ts';
+import type { ColumnMapping, DateOrder, ImportReport, RowIssue } from '../../schemas/repairOrders.ts';
+import type { ServiceContext } from '../context.ts';
+import { applyChanges, type ImportColumns } from './applyChanges.ts';
+import { lockRepairOrders } from './customerRepairOrders.ts';
+import { namesCustomer } from './importedOrder.ts';
+import { recordImport } from './importHistory.ts';
+import { ImportFileError } from './parsing/errors.ts';
+import { cleanCell } from './parsing/orderDraft.ts';
+import { type ParsedFile, parseImportFile } from './parsing/parseImportFile.ts';
+import { planChanges } from './planChanges.ts';
+
+export const MAX_IMPORT_MEGABYTES = 50;
+/** Orders per transaction. An interrupted import keeps its committed batches, and running it again adds the rest. */
+const BATCH_SIZE = 500;
+const MAX_REPORTED_ISSUE_COUNT = 1000;
+const MAX_FILE_NAME_LENGTH = 120;
+
+type ImportContext = Pick<ServiceContext, 'db' | 'clock'>;
+
+interface ImportInput {
+  fileName: string;
+  content: Buffer;
+  columnMapping?: ColumnMapping;
+  /** Replaces the dealership's setting. Like it, it applies only when the file's dates fit both orders. */
+  dateOrder?: DateOrder;
+  isDryRun?: boolean;
+  onProgress?: (processedCount: number, totalCount: number) => void;
+}
+
+function getDefaultDateOrder({ importDateOrder, dealershipNumber }: DealershipRow): DateOrder | null {
+  return (
+    importDateOrder ?? (parsePhoneNumberFromString(dealershipNumber)?.country === 'US' ? 'monthFirst' : null)
+  );
+}
+
+function limitIssues(issues: RowIssue[]): RowIssue[] {
+  return issues.toSorted((a, b) => a.row - b.row).slice(0, MAX_REPORTED_ISSUE_COUNT);
+}
+
+async function storeFile(
+  { db }: ImportContext,
+  file: ParsedFile,
+  importColumns: ImportColumns,
+  input: ImportInput,
+): Promise<ImportReport> {
+  const counts = { create: 0, update: 0, keep: 0, skip: 0 };
+  const errors = [...file.errors];
+  // Orders that name their customer go first, so that every owner is known when the others are matched by VIN.
+  const orders = partition(file.orders, namesCustomer).flat();
+
+  let processedCount = 0;
+  for (const batch of chunk(orders, BATCH_SIZE)) {
+    await db.transaction(async (tx) => {
+      await lockRepairOrders(tx, importColumns.dealershipId);
+      const changes = await planChanges(tx, importColumns.dealershipId, batch);
+      if (!input.isDryRun) await applyChanges(tx, changes, importColumns);
+      for (const change of changes) {
+        if (change.action === 'reject') errors.push({ row: change.row, message: change.message });
+        else counts[change.action] += 1;
+      }
+    });
+    processedCount += batch.length;
+    input.onProgress?.(processedCount, orders.length);
+  }
+
+  return {
+    createdCount: counts.create,
+    updatedCount: counts.update,
+    unchangedCount: counts.keep,
+    skippedCount: counts.skip,
+    rejectedCount: errors.length,
+    errors: limitIssues(errors),
+    warnings: limitIssues(file.warnings),
+  };
+}
+
+/** Imports a file of repair orders and records the outcome. Throws an `ImportFileError` when it refuses the file. */
+export async function importRepairOrders(
+  context: ImportContext,
+  dealership: DealershipRow,
+  input: ImportInput,
+): Promise<ImportReport> {
+  const fileName = cleanCell(input.fileName.slice(0, MAX_FILE_NAME_LENGTH));
+  const importedAt = context.clock.now();
+
+  async function recordOutcome(outcome: {
+    orderCount: number;
+    rejectedCount: number;
+    failureMessage?: string;
+  }): Promise<void> {
+    if (input.isDryRun) return;
+    await recordImport(context.db, {
+      dealershipId: dealership.id,
+      fileName,
+      createdAt: importedAt,
+      ...outcome,
+    });
+  }
+
+  const file = await parseImportFile(input.content, {
+    columnMapping: input.columnMapping ?? {},
+    defaultDateOrder: input.dateOrder ?? getDefaultDateOrder(dealership),
+    timezone: dealership.timezone,
+    excludedContacts: compact([dealership.dealershipNumber, dealership.deskNumber]),
+  }).catch(async (error: unknown) => {
+    if (error instanceof ImportFileError)
+      await recordOutcome({ orderCount: 0, rejectedCount: 0, failureMessage: error.message });
+    throw error;
+  });
+
+  const report = await storeFile(
+    context,
+    file,
+    { dealershipId: dealership.id, source: fileName, importedAt },
+    input,
+  );
+  await recordOutcome({
+    orderCount: report.createdCount + report.updatedCount + report.unchangedCount,
+    rejectedCount: report.rejectedCount,
+  });
+  return report;
+}

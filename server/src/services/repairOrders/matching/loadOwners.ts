@@ -1,0 +1,63 @@
+import { and, eq, inArray, isNull, max, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { compact, uniq } from 'es-toolkit';
+import type { Transaction } from '../../../db/database.ts';
+import { type CustomerRow, customers } from '../../../db/schema/customers.ts';
+import { repairOrders } from '../../../db/schema/repairOrders.ts';
+import { vehicles } from '../../../db/schema/vehicles.ts';
+import { buildCustomerPriority } from '../../customers/matchCustomer.ts';
+import type { ImportedOrder } from '../importedOrder.ts';
+import type { OwnedVehicle } from './ownerMatcher.ts';
+
+/** The limit keeps the subquery a per-contact index lookup. A join on array overlap would scan every customer. */
+const MAX_CUSTOMERS_PER_CONTACT = 100;
+
+function selectCustomerIds(dealershipId: string, column: AnyPgColumn, contacts: string[]): SQL {
+  return sql`
+    select customer.id from unnest(${sql.param(uniq(contacts))}::text[]) as contact, lateral (
+      select id from ${customers}
+      where ${column} @> array[contact] and ${customers.dealershipId} = ${dealershipId}
+      limit ${MAX_CUSTOMERS_PER_CONTACT}
+    ) as customer`;
+}
+
+/** Locks the customers who have a phone, an email or a VIN of `orders`, and `otherCustomerIds`. Best match first. */
+export async function lockCandidateCustomers(
+  tx: Transaction,
+  dealershipId: string,
+  orders: ImportedOrder[],
+  otherCustomerIds: string[],
+): Promise<CustomerRow[]> {
+  const vins = uniq(compact(orders.map(({ vehicle }) => vehicle.vin)));
+  const phones = orders.flatMap(({ customer }) => customer.phones);
+  const emails = orders.flatMap(({ customer }) => customer.emails);
+  const vinOwners = tx
+    .select({ id: vehicles.customerId })
+    .from(vehicles)
+    .where(and(eq(vehicles.dealershipId, dealershipId), inArray(vehicles.vin, vins)));
+  const { rows } = await tx.execute<{ id: string }>(
+    sql`${selectCustomerIds(dealershipId, customers.phones, phones)} union ${selectCustomerIds(dealershipId, customers.emails, emails)} union ${vinOwners}`,
+  );
+
+  const customerIds = [...rows.map(({ id }) => id), ...otherCustomerIds];
+  return tx
+    .select()
+    .from(customers)
+    .where(and(inArray(customers.id, customerIds), isNull(customers.anonymizedAt)))
+    .orderBy(...buildCustomerPriority(tx))
+    .for('no key update');
+}
+
+/** Returns the vehicles of `customerIds`, oldest record first. */
+export async function loadOwnedVehicles(tx: Transaction, customerIds: string[]): Promise<OwnedVehicle[]> {
+  const lastOrderDate = tx
+    .select({ date: max(repairOrders.openedAt) })
+    .from(repairOrders)
+    .where(eq(repairOrders.vehicleId, vehicles.id));
+  const rows = await tx
+    .select({ vehicle: vehicles, lastOrderDate: sql<string | null>`${lastOrderDate}::text` })
+    .from(vehicles)
+    .where(inArray(vehicles.customerId, customerIds))
+    .orderBy(vehicles.createdAt, vehicles.id);
+  return rows.map((row) => ({ ...row.vehicle, lastOrderDate: row.lastOrderDate }));
+}

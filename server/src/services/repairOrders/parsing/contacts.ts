@@ -1,0 +1,72 @@
+import { EmailInputSchema } from '../../../schemas/common.ts';
+import { normalizePhoneNumber } from '../../../utils/phoneNumbers.ts';
+import { getNameKey, type ImportedOrder } from '../importedOrder.ts';
+import { RowError } from './errors.ts';
+
+/** What advisors type when the dealer system requires a value that the customer did not give. */
+const PLACEHOLDER_EMAIL =
+  /^(no|none|na|n\/a|no[-_. ]?e?mail|declined?|refused|unknown|test)(@|$)|@(no|none|na|noemail|nomail)\./i;
+const PLACEHOLDER_PHONE = /^1?(\d{3})?(\d)\2{6}$|^0*$|^1?1234567890$/;
+const PLACEHOLDER_NAME = /^(cash|cash (customer|sale)|walk[- ]?in|customer|no name)$/i;
+const NAME_SUFFIX = /^(inc|llc|ltd|corp|co|jr|sr|ii|iii|md)\.?$/i;
+
+/** More names than a household has mean that the contact is a default, such as an advisor's own number. */
+const MAX_NAMES_PER_CONTACT = 6;
+
+export function parsePhone(text: string): string | null {
+  if (/\dE\+?\d/i.test(text))
+    throw new RowError('A spreadsheet rounded the number. Format the column as text.');
+  const phoneText = text.replace(/\.00?$/, '');
+  if (PLACEHOLDER_PHONE.test(phoneText.replace(/\D/g, ''))) return null;
+  const phone = normalizePhoneNumber(phoneText);
+  if (!phone) throw new RowError('Expected a phone number with its area code.');
+  return phone;
+}
+
+export function parseEmail(text: string): string | null {
+  return PLACEHOLDER_EMAIL.test(text) ? null : EmailInputSchema.parse(text);
+}
+
+function capitalizeWord(word: string): string {
+  return word.charAt(0).toUpperCase() + word.slice(1).toLowerCase();
+}
+
+/** Turns a dealer system's "BELL,MARCUS" into "Marcus Bell". A name in mixed case keeps its capitals. */
+export function parseCustomerName(text: string): string | null {
+  if (PLACEHOLDER_NAME.test(text) || !/\p{L}/u.test(text)) return null;
+  const [lastName, firstName, ...otherParts] = text.split(',').map((part) => part.trim());
+  const isInverted = firstName !== undefined && otherParts.length === 0 && !NAME_SUFFIX.test(firstName);
+  const name = isInverted ? `${firstName} ${lastName}`.trim() : text;
+  if (name !== name.toUpperCase() && name !== name.toLowerCase()) return name;
+  return name.replace(/mc(?=\p{L}{3})|\p{L}+/giu, (word) =>
+    /^(ii|iii|llc)$/i.test(word) ? word.toUpperCase() : capitalizeWord(word),
+  );
+}
+
+/** Turns "HONDA" into "Honda", and leaves abbreviations such as "GMC", "CR-V" and "RAV4". */
+export function parseVehicleName(text: string): string {
+  return text === text.toUpperCase()
+    ? text.replace(/\b([A-Z]{4,}|KIA|RAM|FIT|RIO)\b/g, capitalizeWord)
+    : text;
+}
+
+/** Removes phones and emails that would merge unrelated customers: `excludedContacts`, and those that many names share. */
+export function removeSharedContacts(orders: ImportedOrder[], excludedContacts: string[]): void {
+  const namesByContact = new Map<string, string[]>();
+  for (const { customer } of orders) {
+    const nameKey = getNameKey(customer.name ?? '');
+    for (const contact of [...customer.phones, ...customer.emails]) {
+      const nameKeys = namesByContact.get(contact) ?? [];
+      if (nameKeys.length <= MAX_NAMES_PER_CONTACT && !nameKeys.includes(nameKey))
+        namesByContact.set(contact, [...nameKeys, nameKey]);
+    }
+  }
+
+  const isPersonal = (contact: string): boolean =>
+    !excludedContacts.includes(contact) &&
+    (namesByContact.get(contact)?.length ?? 0) <= MAX_NAMES_PER_CONTACT;
+  for (const { customer } of orders) {
+    if (!customer.phones.every(isPersonal)) customer.phones = customer.phones.filter(isPersonal);
+    if (!customer.emails.every(isPersonal)) customer.emails = customer.emails.filter(isPersonal);
+  }
+}

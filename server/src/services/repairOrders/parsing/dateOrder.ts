@@ -1,0 +1,32 @@
+import type { DateOrder } from '../../../schemas/repairOrders.ts';
+import { NUMERIC_DATE } from './dates.ts';
+import { ImportFileError } from './errors.ts';
+import type { OrderDraft } from './orderDraft.ts';
+
+const DATE_FIELDS = ['openedAt', 'closedAt', 'promisedAt', 'promisedTime'] as const;
+
+/**
+ * Decides once per file whether 5/2/2024 is in May or February. Dates that fit only one order vote, so one mistyped
+ * date is a bad row and does not change the rest. Without a majority, `defaultOrder` applies.
+ */
+export function decideDateOrder(drafts: OrderDraft[], defaultOrder: DateOrder | null): DateOrder {
+  let monthFirstLead = 0;
+  let ambiguousExample: string | undefined;
+  for (const { cells, rowNumber } of drafts) {
+    for (const field of DATE_FIELDS) {
+      const match = NUMERIC_DATE.exec(cells[field] ?? '');
+      if (!match) continue;
+      const [first, second] = [Number(match.groups?.first), Number(match.groups?.second)];
+      const fitsMonthFirst = first <= 12 && second <= 31;
+      const fitsDayFirst = second <= 12 && first <= 31;
+      monthFirstLead += Number(fitsMonthFirst) - Number(fitsDayFirst);
+      if (first !== second) ambiguousExample ??= `${match[0]} in row ${rowNumber}`;
+    }
+  }
+
+  if (monthFirstLead !== 0) return monthFirstLead > 0 ? 'monthFirst' : 'dayFirst';
+  if (defaultOrder || !ambiguousExample) return defaultOrder ?? 'monthFirst';
+  throw new ImportFileError(
+    `The date ${ambiguousExample} could be month first or day first. Choose the date order in the dealership's settings, or give it with the import.`,
+  );
+}

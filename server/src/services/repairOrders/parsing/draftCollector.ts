@@ -1,0 +1,99 @@
+import { IMPORT_FIELDS } from '../../../schemas/repairOrders.ts';
+import { getNumberKey } from '../importedOrder.ts';
+import type { ColumnIndexes } from './columns.ts';
+import { type Cells, cleanCell, type LineDraft, type OrderDraft } from './orderDraft.ts';
+
+const TOTAL_LABEL = /^((grand|report|page|order|ro|sub) ?)?totals?\b/i;
+const LINE_SEPARATOR = /\||\r?\n/;
+
+/** Rows of one order must agree on these, or they are two orders with one number. */
+const CONSISTENT_FIELDS = ['openedAt', 'vin', 'total'] as const;
+
+/** Splits a row that lists several lines in one cell: "Timing belt|Coupon" with "1,204.10|25.00-". */
+function splitLines(rowNumber: number, descriptionCell: string, amountCell: string): LineDraft[] {
+  const amounts = amountCell.trim().split(LINE_SEPARATOR);
+  const hasSingleAmount = amounts.length === 1 && amounts[0] !== '';
+  const descriptions = hasSingleAmount ? [descriptionCell] : descriptionCell.trim().split(LINE_SEPARATOR);
+  return Array.from({ length: Math.max(descriptions.length, amounts.length) }, (_, index) => ({
+    rowNumber,
+    description: cleanCell(descriptions[index] ?? ''),
+    amount: cleanCell(amounts[index] ?? ''),
+  }));
+}
+
+/** Groups the rows below a header into orders, whether the file has one row per order or one per line. */
+export class DraftCollector {
+  readonly drafts: OrderDraft[] = [];
+  private readonly draftsByNumberKey = new Map<string, OrderDraft>();
+  private previousDraft: OrderDraft | undefined;
+
+  constructor(
+    private readonly headerCells: string[],
+    private readonly columns: ColumnIndexes,
+  ) {}
+
+  addRow(rowNumber: number, row: string[]): void {
+    const cells = this.readOrderCells(row);
+    if (this.isLayoutRow(row, cells)) return;
+
+    const draft = this.findDraft(cells) ?? this.addDraft(rowNumber, cells);
+    const defect = this.findDefect(row, cells, draft);
+    if (defect) draft.defect ??= { row: rowNumber, message: defect };
+    draft.cells = { ...cells, ...draft.cells };
+    for (const line of splitLines(rowNumber, this.getCell(row, 'description'), this.getCell(row, 'amount')))
+      draft.lines.push(line);
+    this.previousDraft = draft;
+  }
+
+  private getCell(row: string[], field: keyof Cells): string {
+    return row[this.columns[field] ?? row.length] ?? '';
+  }
+
+  private readOrderCells(row: string[]): Cells {
+    const cells: Cells = {};
+    for (const field of IMPORT_FIELDS) {
+      const text = field === 'description' || field === 'amount' ? '' : cleanCell(this.getCell(row, field));
+      if (text) cells[field] = text;
+    }
+    return cells;
+  }
+
+  /** Tests for what reports print between orders: blank rows, repeated headers, totals and footers. */
+  private isLayoutRow(row: string[], cells: Cells): boolean {
+    if (this.getCell(row, 'roNumber') === this.getCell(this.headerCells, 'roNumber')) return true;
+    if (cells.vin || /\d/.test(cells.openedAt ?? '')) return false;
+
+    const texts = row.map(cleanCell).filter((text) => text !== '');
+    if (texts.some((text) => TOTAL_LABEL.test(text))) return true;
+    if (cells.roNumber) return texts.length === 1 && !/^\S*\d\S*$/.test(cells.roNumber);
+    return !this.namesOrder(cells) && cleanCell(this.getCell(row, 'description')) === '';
+  }
+
+  private namesOrder({ total, ...otherCells }: Cells): boolean {
+    return Object.keys(otherCells).length > 0;
+  }
+
+  /** A row with only a line continues the order above it, as merged cells are saved. */
+  private findDraft(cells: Cells): OrderDraft | undefined {
+    if (cells.roNumber) return this.draftsByNumberKey.get(getNumberKey(cells.roNumber));
+    return this.namesOrder(cells) ? undefined : this.previousDraft;
+  }
+
+  private addDraft(rowNumber: number, cells: Cells): OrderDraft {
+    const draft = { rowNumber, cells, lines: [] };
+    this.drafts.push(draft);
+    if (cells.roNumber) this.draftsByNumberKey.set(getNumberKey(cells.roNumber), draft);
+    return draft;
+  }
+
+  private findDefect(row: string[], cells: Cells, draft: OrderDraft): string | undefined {
+    if (row.slice(this.headerCells.length).some((cell) => cell.trim() !== '')) {
+      return 'The row has more cells than the header. Put quotes around values that contain the delimiter.';
+    }
+    const field = CONSISTENT_FIELDS.find(
+      (name) =>
+        cells[name] && draft.cells[name] && cells[name].toUpperCase() !== draft.cells[name].toUpperCase(),
+    );
+    return field && `${field} differs from row ${draft.rowNumber}, which has the same order number.`;
+  }
+}

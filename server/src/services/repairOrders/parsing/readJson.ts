@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { ImportFileError } from './errors.ts';
+import { cleanCell, type DraftFile, type OrderDraft } from './orderDraft.ts';
+import { MAX_ROW_COUNT } from './readTable.ts';
+
+const CellSchema = z
+  .union([z.string(), z.number()], 'Expected text or a number')
+  .nullish()
+  .transform((value) => cleanCell(String(value ?? '')) || undefined);
+
+const CENTS_MESSAGE = 'Expected a whole number of cents';
+const CentsSchema = z
+  .union([z.number().transform(String), z.string()], CENTS_MESSAGE)
+  .pipe(z.string().regex(/^-?\d+$/, CENTS_MESSAGE))
+  .transform((cents) => (Number(cents) / 100).toFixed(2));
+
+const RecordSchema = z.object({
+  roNumber: CellSchema,
+  vin: CellSchema,
+  openedAt: CellSchema,
+  closedAt: CellSchema,
+  promisedAt: CellSchema,
+  status: CellSchema,
+  customerName: CellSchema,
+  phone: CellSchema,
+  email: CellSchema,
+  year: CellSchema,
+  make: CellSchema,
+  model: CellSchema,
+  mileage: CellSchema,
+  lines: z.array(z.object({ description: CellSchema, amountCents: CentsSchema })).nullish(),
+  totalCents: CentsSchema.nullish(),
+});
+
+function createDraft(record: unknown, index: number): OrderDraft {
+  const rowNumber = index + 1;
+  const result = RecordSchema.safeParse(record);
+  if (!result.success) {
+    const [issue] = result.error.issues;
+    const message = `${issue?.path.join('.') || 'record'}: ${issue?.message}.`;
+    return { rowNumber, cells: {}, lines: [], defect: { row: rowNumber, message } };
+  }
+
+  const { lines, totalCents, ...cells } = result.data;
+  return {
+    rowNumber,
+    cells: { ...cells, total: totalCents ?? undefined },
+    lines: (lines ?? []).map(({ description = '', amountCents }) => ({
+      rowNumber,
+      description,
+      amount: amountCents,
+    })),
+  };
+}
+
+/** Reads one record or an array of records. */
+export function readJson(content: Buffer): DraftFile {
+  let records: unknown[];
+  try {
+    records = [JSON.parse(new TextDecoder().decode(content))].flat();
+  } catch {
+    throw new ImportFileError('The file is not valid JSON. It must hold one record or an array of records.');
+  }
+  if (records.length > MAX_ROW_COUNT)
+    throw new ImportFileError(`The file has more than ${MAX_ROW_COUNT} records.`);
+  return { drafts: records.map(createDraft), tracksStatus: true };
+}
