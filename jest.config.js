@@ -9,6 +9,8 @@ module.exports = {
   moduleNameMapper: {
     // Metro resolves the package to its sources too. The CommonJS build reports false worklet errors.
     '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@gorhom|@shopify/flash-list|uuid|standard-navigation)',
