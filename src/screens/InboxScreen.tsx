@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_QUERY_LENGTH } from '../api/inbox';
 import { FilterButton } from '../components/inbox/FilterButton';
 import { FilterChips } from '../components/inbox/FilterChips';
@@ -14,6 +14,9 @@ import type { TabScreenProps } from '../navigation/types';
 import { countActiveFilters, NO_FILTERS } from '../store/inboxFilters';
 import { spacing } from '../theme';
 
+/** The window width, at the default text size, below which the full placeholder would be cut off. */
+const FULL_PLACEHOLDER_MIN_WIDTH = 375;
+
 export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): ReactElement {
   const { t } = useTranslation(['inbox', 'common']);
   const { queryText, filters, result, pendingRequest, setQueryText, setFilters } = useSessionStore(
@@ -24,8 +27,10 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
   const entries = useInboxEntries();
   const isOffline = useIsOffline();
   const isScreenFocused = useIsFocused();
+  const { width, fontScale } = useWindowDimensions();
   const [isSearchFocused, setIsSearchFocused] = useState(false);
 
+  const isNarrow = width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH;
   const hasQuery = queryText.trim() !== '';
   const isSearching = hasQuery || isSearchFocused;
   const isAwaitingResult = pendingRequest !== null && !isOffline && result?.query !== queryText.trim();
@@ -58,7 +63,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
         <View style={styles.searchRow}>
           <SearchField
             label={t('search.label')}
-            placeholder={t('search.placeholder')}
+            placeholder={t(isNarrow ? 'search.shortPlaceholder' : 'search.placeholder')}
             value={queryText}
             maxLength={MAX_QUERY_LENGTH}
             isLoading={hasQuery && isAwaitingResult}

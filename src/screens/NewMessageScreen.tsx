@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../api/errorMessage';
 import type { ConversationInput, CustomerSearchResult } from '../api/generated';
 import { CustomerPicker } from '../components/inbox/CustomerPicker';
 import {
@@ -12,8 +11,8 @@ import {
   ScreenHeader,
   ScreenLayout,
   Spinner,
-  useToast,
 } from '../components/ui';
+import { useErrorToast } from '../hooks/useErrorToast';
 import { useIsOffline, useSessionStore } from '../hooks/useSession';
 import { useSubmit } from '../hooks/useSubmit';
 import type { RootScreenProps } from '../navigation/types';
@@ -22,18 +21,15 @@ import { formatPhoneNumber, normalizePhoneNumber } from '../utils/phoneNumbers';
 
 export function NewMessageScreen({ navigation }: RootScreenProps<'NewMessage'>): ReactElement {
   const { t } = useTranslation('inbox');
-  const showToast = useToast();
+  const showError = useErrorToast();
   const isOffline = useIsOffline();
   const startConversation = useSessionStore('conversations', (state) => state.startConversation);
   const [multiPhoneCustomer, setMultiPhoneCustomer] = useState<CustomerSearchResult | null>(null);
 
-  const { submit: openConversation, isSubmitting } = useSubmit(
-    async (recipient: ConversationInput) => {
-      const { id } = await startConversation(recipient);
-      if (navigation.isFocused()) navigation.replace('Conversation', { conversationId: id });
-    },
-    (error) => showToast({ message: getErrorMessage(error), isError: true }),
-  );
+  const { submit: openConversation, isSubmitting } = useSubmit(async (recipient: ConversationInput) => {
+    const { id } = await startConversation(recipient);
+    if (navigation.isFocused()) navigation.replace('Conversation', { conversationId: id });
+  }, showError);
 
   function selectCustomer(customer: CustomerSearchResult): void {
     if (customer.phones.length > 1) setMultiPhoneCustomer(customer);

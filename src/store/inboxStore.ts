@@ -79,6 +79,7 @@ export function createInboxStore({ http, cache, getStores }: StoreContext): Stor
 
     function resync(): Promise<void> {
       clearTimeout(refreshTimer);
+      refreshTimer = undefined;
       const { queryText, filters, result } = get();
       const query = queryText.trim();
       const loadedCount = result?.query === query ? result.items.length : 0;
@@ -126,7 +127,7 @@ export function createInboxStore({ http, cache, getStores }: StoreContext): Stor
         if (!('conversation' in event)) return;
         set({ updatedIds: [...get().updatedIds, event.conversation.id] });
         // Only the server can tell whether the changed conversation matches a search.
-        if (get().queryText.trim()) scheduleRefresh(SEARCH_REFRESH_DELAY_MS);
+        if (get().queryText.trim() && !refreshTimer) scheduleRefresh(SEARCH_REFRESH_DELAY_MS);
       },
       dispose: () => clearTimeout(refreshTimer),
     };

@@ -1,15 +1,9 @@
-import type { BusinessHours, Dealership } from '../api/generated';
+import type { Dealership } from '../api/generated';
 import { i18n } from '../i18n';
+import { findBusinessHours } from './businessHours';
 import { formatClockTime, formatIsoDate, toDayjs } from './dates';
 
 const DAYS_PER_WEEK = 7;
-
-function findHours({ businessHours, holidays }: Dealership, date: string): BusinessHours[] {
-  if (holidays.some((holiday) => holiday.date === date)) return [];
-  return businessHours
-    .filter(({ weekday }) => weekday === toDayjs(date).day())
-    .sort((first, second) => first.open.localeCompare(second.open));
-}
 
 /** "18:00" gives "6 PM", and "07:30" gives "7:30 AM". */
 function formatShortTime(time: string): string {
@@ -21,7 +15,7 @@ export function formatOpeningStatus(dealership: Dealership, nowMs: number): stri
   const today = formatIsoDate(nowMs, dealership.timezone);
   const timeOfDay = toDayjs(nowMs, dealership.timezone).format('HH:mm');
 
-  const remainingHours = findHours(dealership, today).find(({ close }) => timeOfDay < close);
+  const remainingHours = findBusinessHours(dealership, today).find(({ close }) => timeOfDay < close);
   if (remainingHours) {
     return timeOfDay >= remainingHours.open
       ? i18n.t('inbox:hours.openUntil', { time: formatShortTime(remainingHours.close) })
@@ -30,7 +24,7 @@ export function formatOpeningStatus(dealership: Dealership, nowMs: number): stri
 
   for (let dayOffset = 1; dayOffset < DAYS_PER_WEEK; dayOffset++) {
     const day = toDayjs(today).add(dayOffset, 'day');
-    const [hours] = findHours(dealership, formatIsoDate(day));
+    const [hours] = findBusinessHours(dealership, formatIsoDate(day));
     if (hours)
       return i18n.t('inbox:hours.opensOn', { weekday: day.format('ddd'), time: formatShortTime(hours.open) });
   }

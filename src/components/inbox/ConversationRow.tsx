@@ -10,6 +10,7 @@ import { CHANNEL_BADGES } from './channelBadges';
 import { HighlightedText } from './HighlightedText';
 import { MatchLine } from './MatchLine';
 import { formatActivityTime, formatPreview, getRowTags } from './rowContent';
+import { useUnsentTags } from './useUnsentTags';
 
 interface Props extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   conversation: Conversation;
@@ -37,13 +38,14 @@ export function ConversationRow({ conversation, match, ...pressableProps }: Prop
   const { channel, customer, lastMessage, unreadCount } = conversation;
   const assigneeName = useShortStaffName(conversation.assigneeId);
   const authorName = useShortStaffName(lastMessage?.authorId);
+  const unsentTags = useUnsentTags(conversation.id);
 
   const isUnread = unreadCount > 0;
   const isNameMatch = match?.field === 'name' || match?.field === 'similarName';
   const title = formatConversationTitle(conversation);
   const time = formatActivityTime(conversation.lastActivityAt);
   const preview = lastMessage ? formatPreview(lastMessage, authorName) : '';
-  const tags = getRowTags(conversation, match);
+  const tags = [...unsentTags, ...getRowTags(conversation, match)];
 
   const labelParts = [
     title,
@@ -96,7 +98,7 @@ export function ConversationRow({ conversation, match, ...pressableProps }: Prop
             </Text>
           )}
           {tags.length === 0 && assignee}
-          <CountBadge count={unreadCount} />
+          {!match && <CountBadge count={unreadCount} />}
         </View>
         {tags.length > 0 && (
           <View style={[styles.line, styles.tagLine]}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline, useSessionStore } from '../../hooks/useSession';
 import { spacing } from '../../theme';
+import { LiveCallBanner } from '../calls/LiveCallBanner';
 import { Banner, SectionTitle } from '../ui';
 
 /** The notices above the first row, and the number of search results. */
@@ -15,6 +16,7 @@ export function InboxListHeader({ entryCount }: { entryCount: number }): ReactEl
 
   return (
     <View>
+      {!hasQuery && !isOffline && <LiveCallBanner style={styles.notice} />}
       {hasRefreshFailed && (
         <Banner
           icon="alert-circle-outline"

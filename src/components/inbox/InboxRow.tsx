@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { InboxEntry } from '../../store/inboxEntries';
 import { ConversationRow } from './ConversationRow';
@@ -17,8 +17,16 @@ export const InboxRow = memo(function InboxRow({ conversation, match, onSwipeCha
   const navigation = useNavigation();
   const { readAction, statusAction } = useRowActions(conversation);
   const actions = [readAction, statusAction];
+  const isSwipingRef = useRef(false);
+
+  function handleSwipeChange(isSwiping: boolean): void {
+    isSwipingRef.current = isSwiping;
+    onSwipeChange(isSwiping);
+  }
 
   function openConversation(): void {
+    // With a mouse, releasing a swipe also counts as a press.
+    if (isSwipingRef.current) return;
     Keyboard.dismiss();
     navigation.navigate('Conversation', {
       conversationId: conversation.id,
@@ -27,7 +35,7 @@ export const InboxRow = memo(function InboxRow({ conversation, match, onSwipeCha
   }
 
   return (
-    <SwipeableRow leadingAction={readAction} trailingAction={statusAction} onSwipeChange={onSwipeChange}>
+    <SwipeableRow leadingAction={readAction} trailingAction={statusAction} onSwipeChange={handleSwipeChange}>
       <ConversationRow
         conversation={conversation}
         match={match}

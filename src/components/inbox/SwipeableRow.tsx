@@ -1,9 +1,9 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import Swipeable, {
   SwipeDirection,
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { usePlatform } from '../../platform';
 import { createThemedStyles, toneColors, useTheme } from '../../theme';
 import { Icon, Text } from '../ui';
@@ -15,6 +15,11 @@ interface Props {
   trailingAction: RowAction;
   onSwipeChange: (isSwiping: boolean) => void;
   children: ReactNode;
+}
+
+interface PanelProps {
+  action: RowAction;
+  progress: SharedValue<number>;
 }
 
 const ACTION_WIDTH = 104;
@@ -44,8 +49,8 @@ export function SwipeableRow({
       rightThreshold={TRIGGER_DISTANCE}
       overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={() => <ActionPanel action={leadingAction} />}
-      renderRightActions={() => <ActionPanel action={trailingAction} />}
+      renderLeftActions={(progress) => <ActionPanel action={leadingAction} progress={progress} />}
+      renderRightActions={(progress) => <ActionPanel action={trailingAction} progress={progress} />}
       onSwipeableOpenStartDrag={() => onSwipeChange(true)}
       onSwipeableWillOpen={triggerAction}
       onSwipeableWillClose={() => onSwipeChange(false)}
@@ -57,17 +62,19 @@ export function SwipeableRow({
 }
 
 /** Hidden from screen readers, which get the same actions from the row. */
-function ActionPanel({ action: { icon, label, tone } }: { action: RowAction }): ReactElement {
+function ActionPanel({ action: { icon, label, tone }, progress }: PanelProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = useTheme().colors[toneColors[tone].foreground];
+  // At rest the panel would show through the antialiased corners of the card.
+  const visibility = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
 
   return (
-    <View aria-hidden style={[styles.panel, { backgroundColor }]}>
+    <Animated.View aria-hidden style={[styles.panel, { backgroundColor }, visibility]}>
       <Icon name={icon} color="surface" />
       <Text variant="tag" color="surface" align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/errorMessage';
 import type { Conversation } from '../../api/generated';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useSession } from '../../hooks/useSession';
 import type { Tone } from '../../theme';
 import { useToast, type IconName } from '../ui';
@@ -28,12 +28,9 @@ export function useRowActions(conversation: Conversation): {
 } {
   const { t } = useTranslation(['inbox', 'common']);
   const showToast = useToast();
+  const showError = useErrorToast();
   const store = useSession().stores.conversations.getState();
   const { id, status, needsAttention, messageCount, unreadCount } = conversation;
-
-  function showError(error: unknown): void {
-    showToast({ message: getErrorMessage(error), isError: true });
-  }
 
   function createAction(
     name: keyof typeof ACTION_STYLES,

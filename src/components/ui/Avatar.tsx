@@ -13,11 +13,14 @@ interface Props {
   badge?: { icon: IconName; tone: Tone };
 }
 
-const AVATAR_TONES: Tone[] = ['primary', 'info', 'success', 'warning', 'danger'];
+const AVATAR_TONES: Tone[] = ['info', 'primary', 'success', 'warning', 'danger'];
+const HASH_MULTIPLIER = 31;
+const HASH_MODULUS = 1831;
 
 function getAvatarTone(name: string): Tone {
-  const checksum = name.split('').reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'primary';
+  let hash = 0;
+  for (const character of name) hash = (hash * HASH_MULTIPLIER + character.charCodeAt(0)) % HASH_MODULUS;
+  return AVATAR_TONES[hash % AVATAR_TONES.length] ?? 'primary';
 }
 
 export function Avatar({ name, size = sizes.avatar, badge }: Props): ReactElement {
