@@ -47,6 +47,7 @@ export async function seedConversation(
     conversation = await lockConversation(tx, conversation.dealershipId, conversation.id);
     createdAt = resolveTime(context, entry.at);
     if ('body' in entry) {
+      if (entry.author && !entry.isNote) await clearUnreadCounts(tx, conversation);
       await seedMessage(context, tx, conversation, { ...entry, body: fillWeekday(entry.body) }, createdAt);
     } else {
       const call = {
@@ -58,7 +59,7 @@ export async function seedConversation(
     }
   }
 
-  if (!sample.isUnread) await tx.delete(unreadCounts).where(eq(unreadCounts.conversationId, conversation.id));
+  if (!sample.isUnread) await clearUnreadCounts(tx, conversation);
   if (sample.needsAttention) await updateConversation(tx, conversation, { attentionSince: createdAt });
   if (sample.isClosed) await updateConversation(tx, conversation, { status: 'closed' });
 }
@@ -112,6 +113,10 @@ async function seedMessage(
           { isActivity: true, conversationUpdate: AFTER_STAFF_REPLY },
         ));
   }
+}
+
+async function clearUnreadCounts(tx: Transaction, conversation: ConversationRow): Promise<void> {
+  await tx.delete(unreadCounts).where(eq(unreadCounts.conversationId, conversation.id));
 }
 
 function resolveTime(context: SeedContext, time: SampleTime): Date {
