@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { calls } from '../../db/schema/calls.ts';
+import { concatenatedTexts } from '../../db/schema/concatenatedTexts.ts';
 import type { ConversationRow } from '../../db/schema/conversations.ts';
 import { emailMessageIds } from '../../db/schema/emailMessageIds.ts';
 import { media, type MediaRow } from '../../db/schema/media.ts';
@@ -30,7 +31,7 @@ export async function anonymizeConversations(
     .update(messages)
     .set({ sendState: 'failed', failureReason: 'invalid_destination' })
     .where(and(isOwnMessage, eq(messages.sendState, 'queued')));
-  // A From header or a call's progress can have a name that the customer record never had.
+  // A From header can have a name that the customer record never had.
   await tx
     .update(messages)
     .set({ emailDetails: sql`${messages.emailDetails} - 'sender'` })
@@ -39,5 +40,6 @@ export async function anonymizeConversations(
   // Without these rows, a later email reply or chat message starts a new conversation.
   await tx.delete(emailMessageIds).where(inArray(emailMessageIds.messageId, messageIds));
   await tx.delete(chatVisitors).where(inArray(chatVisitors.conversationId, conversationIds));
+  await tx.delete(concatenatedTexts).where(inArray(concatenatedTexts.messageId, messageIds));
   return tx.delete(media).where(inArray(media.messageId, messageIds)).returning();
 }

@@ -3,6 +3,7 @@ import type { Queryable, Transaction } from '../../db/database.ts';
 import { customers, type CustomerRow } from '../../db/schema/customers.ts';
 import { NotFoundError } from '../../errors.ts';
 import { publishCustomerConversations } from '../conversations/conversationRecords.ts';
+import { lockDealership } from '../dealerships/getDealership.ts';
 import { appendEvent } from '../events/eventLog.ts';
 import { reindexCustomers } from '../search/searchIndex.ts';
 
@@ -16,12 +17,16 @@ export async function getCustomerRow(
   return customer;
 }
 
-/** Every change to a customer or their vehicles takes this lock, so that none outlives a deletion. */
+/**
+ * Every change to a customer or their vehicles takes this lock, so that none outlives a deletion. It includes
+ * the dealership's lock, because a concurrent booking locks the customer's conversations in another order.
+ */
 export async function lockCustomer(
   tx: Transaction,
   dealershipId: string,
   customerId: string,
 ): Promise<CustomerRow> {
+  await lockDealership(tx, dealershipId);
   const [customer] = await tx
     .select()
     .from(customers)

@@ -3,7 +3,6 @@ import { compact, union, uniq } from 'es-toolkit';
 import type { Transaction } from '../../db/database.ts';
 import { appointments } from '../../db/schema/appointments.ts';
 import { calls } from '../../db/schema/calls.ts';
-import { concatenatedTexts } from '../../db/schema/concatenatedTexts.ts';
 import { conversations, type ConversationRow } from '../../db/schema/conversations.ts';
 import { customers, type CustomerRow } from '../../db/schema/customers.ts';
 import { repairOrders } from '../../db/schema/repairOrders.ts';
@@ -11,7 +10,6 @@ import { textConsents } from '../../db/schema/textConsents.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
 import { ValidationError } from '../../errors.ts';
 import type { ServiceContext } from '../context.ts';
-import { lockDealership } from '../dealerships/getDealership.ts';
 import { appendEvent } from '../events/eventLog.ts';
 import { removeMediaContent } from '../media/mediaFiles.ts';
 import { deleteRepairOrders, lockRepairOrders } from '../repairOrders/customerRepairOrders.ts';
@@ -29,7 +27,6 @@ export async function deleteCustomer(
   customerId: string,
 ): Promise<void> {
   const deletedFiles = await context.db.transaction(async (tx) => {
-    await lockDealership(tx, dealershipId);
     await lockRepairOrders(tx, dealershipId);
     const customer = await lockCustomer(tx, dealershipId, customerId);
     const ownConversations = await lockCustomerConversations(tx, customer.id);
@@ -93,9 +90,6 @@ async function deleteCustomerRecords(
   await tx.delete(appointments).where(eq(appointments.customerId, customerId));
   await deleteRepairOrders(tx, dealershipId, customerId);
   await tx.delete(vehicles).where(eq(vehicles.customerId, customerId));
-  await tx
-    .delete(concatenatedTexts)
-    .where(and(eq(concatenatedTexts.dealershipId, dealershipId), inArray(concatenatedTexts.sender, phones)));
   // An opt-out is the only record that keeps the number, because it must still be honored.
   await tx
     .delete(textConsents)

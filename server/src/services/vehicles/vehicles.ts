@@ -7,7 +7,6 @@ import { NotFoundError, ValidationError } from '../../errors.ts';
 import type { VehicleInput } from '../../schemas/vehicles.ts';
 import type { ServiceContext } from '../context.ts';
 import { lockCustomer, publishCustomerChange } from '../customers/customerRecords.ts';
-import { lockDealership } from '../dealerships/getDealership.ts';
 import { attachRepairOrders, lockRepairOrders } from '../repairOrders/customerRepairOrders.ts';
 
 /** The vehicle added last comes first. */
@@ -94,8 +93,6 @@ export async function deleteVehicle(
   vehicleId: string,
 ): Promise<void> {
   await context.db.transaction(async (tx) => {
-    // Excludes a concurrent booking that has validated the vehicle and is about to reference it.
-    await lockDealership(tx, dealershipId);
     const customer = await lockVehicleOwner(tx, dealershipId, vehicleId);
     await tx.delete(vehicles).where(eq(vehicles.id, vehicleId));
     await publishCustomerChange(tx, customer);
