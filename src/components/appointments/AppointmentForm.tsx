@@ -57,8 +57,9 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
   const saveAppointment = useSaveAppointment(fieldProps);
   const hasChanges = Object.values(form.formState.dirtyFields).some(Boolean);
   const { leaveScreen } = useUnsavedChangesGuard(hasChanges);
-  const { submit, isSubmitting, error, clearError } = useSubmit((values: AppointmentFormValues) =>
-    saveAppointment(values).then(leaveScreen),
+  const { submit, isSubmitting, error, clearError } = useSubmit(
+    (values: AppointmentFormValues) => saveAppointment(values).then(leaveScreen),
+    () => void slotsQuery.reload(),
   );
 
   useEffect(() => form.subscribe({ formState: { values: true }, callback: clearError }), [form, clearError]);

@@ -2,11 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { createCustomer, updateCustomer } from '../../api/customers';
 import type { CustomerInput } from '../../api/generated';
 import { useDealership, useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
+import { spacing } from '../../theme';
 import { getLanguageName } from '../../utils/languages';
 import { pickDirtyValues } from '../../utils/pickDirtyValues';
 import { Chip, ChipGroup, FieldError, FormField, Sheet, Text } from '../ui';
@@ -74,7 +75,7 @@ export function CustomerFormSheet({ customer, onSaved, onClose }: Props): ReactE
       />
       <ContactFields control={control} name="phones" />
       <ContactFields control={control} name="emails" />
-      <View role="radiogroup" aria-label={t('contact.language')}>
+      <View role="radiogroup" aria-label={t('contact.language')} style={styles.languageField}>
         <Text variant="small" weight="semibold">
           {t('contact.language')}
         </Text>
@@ -96,3 +97,5 @@ export function CustomerFormSheet({ customer, onSaved, onClose }: Props): ReactE
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ languageField: { gap: spacing.sm } });

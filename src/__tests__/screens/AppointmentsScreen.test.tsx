@@ -1,0 +1,80 @@
+import { act, screen } from '@testing-library/react-native';
+import type { Appointment } from '../../api/generated';
+import { AiBookingsScreen } from '../../screens/AiBookingsScreen';
+import { AppointmentsScreen } from '../../screens/AppointmentsScreen';
+import { buildAppointment, createCustomerApi, fixCurrentTime, toStart } from '../support/customerRecords';
+import { pressControl } from '../support/pressControl';
+import { renderScreen } from '../support/render';
+
+fixCurrentTime();
+
+const aiBooking = buildAppointment({ bookedBy: 'ai', customer: { name: 'Lucía Herrera', phone: null } });
+
+function renderAppointments(appointments: Appointment[]) {
+  return renderScreen(AppointmentsScreen, { api: createCustomerApi(appointments) });
+}
+
+it("lists an evening appointment under the dealership's date", async () => {
+  await renderAppointments([buildAppointment({ start: toStart('21:00') })]);
+
+  expect(screen.getByText('Tuesday, Jan 12 · 1 appointment')).toBeOnTheScreen();
+});
+
+it('starts the list at the selected day', async () => {
+  await renderAppointments([buildAppointment()]);
+
+  await pressControl('Wednesday, Jan 13', 'radio');
+
+  expect(screen.getByText('Nothing is booked for this day.')).toBeOnTheScreen();
+  expect(screen.queryByText('Marcus Bell')).not.toBeOnTheScreen();
+});
+
+it('starts a new appointment on a day picked from the month', async () => {
+  const { onNavigate } = await renderAppointments([]);
+  await pressControl('January 2027');
+  await pressControl('Friday, Jan 29', 'radio');
+
+  await pressControl('New appointment');
+
+  expect(onNavigate).toHaveBeenCalledWith('AppointmentForm', { date: '2027-01-29' });
+});
+
+it('shows a booking as it happens', async () => {
+  const { api } = await renderAppointments([]);
+
+  act(() => api.emitEvent({ type: 'appointment.created', appointment: aiBooking }));
+
+  expect(await screen.findByText('Lucía Herrera')).toBeOnTheScreen();
+});
+
+it('filters to the unconfirmed bookings of the AI', async () => {
+  await renderAppointments([
+    aiBooking,
+    buildAppointment(),
+    buildAppointment({ bookedBy: 'ai', status: 'confirmed' }),
+  ]);
+
+  await pressControl('To confirm · 1', 'checkbox');
+
+  expect(screen.getByText('Lucía Herrera')).toBeOnTheScreen();
+  expect(screen.queryByText('Marcus Bell')).not.toBeOnTheScreen();
+});
+
+it('removes a booking from "To confirm" once it is confirmed', async () => {
+  await renderAppointments([aiBooking]);
+  await pressControl(/To confirm/, 'checkbox');
+
+  await pressControl('Confirm');
+
+  expect(screen.getByText('Nothing to confirm.')).toBeOnTheScreen();
+});
+
+it('lists what the AI booked within a period, whenever the appointment is', async () => {
+  const earlierBooking = buildAppointment({ bookedBy: 'ai', createdAt: toStart('23:00', '2027-01-11') });
+  const api = createCustomerApi([earlierBooking, { ...aiBooking, start: toStart('09:00', '2027-03-01') }]);
+
+  await renderScreen(AiBookingsScreen, { api, params: { from: '2027-01-12', to: '2027-01-12' } });
+
+  expect(screen.getByText('Lucía Herrera')).toBeOnTheScreen();
+  expect(screen.queryByText('Marcus Bell')).not.toBeOnTheScreen();
+});
