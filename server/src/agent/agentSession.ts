@@ -42,14 +42,14 @@ export type AgentNextStep = 'listen' | 'listenForKeys' | 'ringStaff' | 'end';
 export interface AgentProgress {
   /** Name of the service type. */
   service: string | null;
-  /** For example "2019 Honda Accord". */
+  /** For example "2019 Accord". */
   vehicle: string | null;
   /** Start of the chosen slot, as an ISO 8601 instant. */
   time: string | null;
 }
 
 export interface AgentResponse {
-  /** Empty while the caller is keying in a phone number. */
+  /** Empty while the caller is keying in a phone number, or has asked for time. */
   replies: AgentReply[];
   next: AgentNextStep;
   /** The language that the dialogue is now in. */

@@ -21,22 +21,6 @@ export interface DialogueEnvironment {
   translator: PromptTranslator | null;
 }
 
-/** The inbox shows only the start of a summary, so danger and appointments lead and answered questions trail. */
-const SUMMARY_RANKS: Partial<Record<SummaryKey, number>> = {
-  emergency: 0,
-  booked: 1,
-  bookedWithVehicle: 1,
-  rescheduled: 1,
-  cancelled: 1,
-  bookingUnfinished: 1,
-  serviceBookingUnfinished: 1,
-  notes: 1,
-  hoursGiven: 3,
-  questionAnswered: 3,
-  appointmentChecked: 3,
-};
-const DEFAULT_SUMMARY_RANK = 2;
-
 /** What flows work on during one turn: the state that they change, and the reply that they build. */
 export class Dialogue {
   readonly dealership: Dealership;
@@ -100,8 +84,7 @@ export class Dialogue {
   }
 
   formatSummary(key: SummaryKey, values: PromptValues = {}): SummarySentence {
-    const text = renderSummary(key, values, this.dealership.language, this.today);
-    return { text, rank: SUMMARY_RANKS[key] ?? DEFAULT_SUMMARY_RANK };
+    return { key, text: renderSummary(key, values, this.dealership.language, this.today) };
   }
 
   addSummary(key: SummaryKey, values?: PromptValues): void {

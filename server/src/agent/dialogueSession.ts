@@ -41,8 +41,7 @@ export class DialogueSession implements AgentSession {
   async handleTurn(turn: AgentTurn): Promise<AgentResponse> {
     try {
       const dialogue = this.createDialogue();
-      // The question's handlers must add to this turn's reply, so it is derived again.
-      await this.applyTurn(dialogue, await getNextQuestion(dialogue), turn);
+      await this.applyTurn(dialogue, turn);
       if (!dialogue.exit) this.question = await getNextQuestion(dialogue);
       return await buildResponse(dialogue, this.question);
     } catch (error) {
@@ -67,7 +66,8 @@ export class DialogueSession implements AgentSession {
     return new Dialogue(this.state, this.environment, toSlot(clock.now(), dealership.timezone));
   }
 
-  private async applyTurn(dialogue: Dialogue, question: Question, turn: AgentTurn): Promise<void> {
+  /** The open question is derived again, so that its handlers add to this turn's reply. */
+  private async applyTurn(dialogue: Dialogue, turn: AgentTurn): Promise<void> {
     if (turn.type !== 'silence') {
       this.state.silenceCount = 0;
       this.state.holdSilenceCount = 0;
@@ -77,16 +77,17 @@ export class DialogueSession implements AgentSession {
       case 'text': {
         // The caller's words reach appointment notes, the summary and the LLM endpoint.
         const text = sanitizeText(turn.text.trim());
+        const question = await getNextQuestion(dialogue);
         const context = buildInterpreterContext(dialogue, question);
         const interpretation = await this.environment.interpreter.interpret(text, context);
         return handleText(dialogue, question, { ...turn, text }, interpretation);
       }
       case 'digit':
-        return handleDigit(dialogue, question, turn.digit);
+        return handleDigit(dialogue, await getNextQuestion(dialogue), turn.digit);
       case 'silence':
-        return handleSilence(dialogue, question);
+        return handleSilence(dialogue, await getNextQuestion(dialogue));
       case 'unintelligible':
-        return handleUnintelligibleSpeech(dialogue, question);
+        return handleUnintelligibleSpeech(dialogue, await getNextQuestion(dialogue));
       case 'recognizerUnavailable':
         return handleRecognizerFailure(dialogue);
       case 'staffUnavailable':

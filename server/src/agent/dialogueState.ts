@@ -118,8 +118,7 @@ export const DialogueStateSchema = z.object({
   /** What the last response stated before its question, for "say that again". */
   lastStatements: z.array(z.object({ text: z.string(), language: z.string(), isFixed: z.boolean() })),
 
-  /** The summary lists its sentences by ascending rank. */
-  summarySentences: z.array(z.object({ text: z.string(), rank: z.int() })),
+  summarySentences: z.array(z.object({ key: z.string(), text: z.string() })),
   attentionReason: z.enum(ATTENTION_REASONS).nullable(),
   appointmentId: IdSchema.nullable(),
 });

@@ -2,8 +2,24 @@ import { sortBy } from 'es-toolkit';
 import type { AgentOutcome, AgentProgress } from './agentSession.ts';
 import type { Dialogue } from './dialogue.ts';
 import type { CallerVehicle, Slot, SummarySentence } from './dialogueState.ts';
-import { formatVehicle } from './prompts/promptValues.ts';
+import type { SummaryKey } from './prompts/locale.ts';
 import { getSlotInstant } from './slots.ts';
+
+/** The inbox shows only the start of a summary, so danger and appointments lead and answered questions trail. */
+const SUMMARY_RANKS: Record<string, number> = {
+  emergency: 0,
+  booked: 1,
+  bookedWithVehicle: 1,
+  rescheduled: 1,
+  cancelled: 1,
+  bookingUnfinished: 1,
+  serviceBookingUnfinished: 1,
+  notes: 1,
+  hoursGiven: 3,
+  questionAnswered: 3,
+  appointmentChecked: 3,
+} satisfies Partial<Record<SummaryKey, number>>;
+const DEFAULT_SUMMARY_RANK = 2;
 
 /** Returns no sentence when there is no task, or when the caller has not asked for the booking on offer. */
 export function summarizeUnfinishedTask(dialogue: Dialogue): SummarySentence[] {
@@ -27,7 +43,10 @@ export function getOutcome(dialogue: Dialogue): AgentOutcome {
     unfinishedSentences.push(dialogue.formatSummary('notUnderstood'));
   }
 
-  const sentences = sortBy([...state.summarySentences, ...unfinishedSentences], ['rank']);
+  const sentences = sortBy(
+    [...state.summarySentences, ...unfinishedSentences],
+    [({ key }) => SUMMARY_RANKS[key] ?? DEFAULT_SUMMARY_RANK],
+  );
   if (sentences.length === 0) sentences.push(dialogue.formatSummary('noRequest'));
   return {
     summary: sentences.map(({ text }) => text).join(' '),
@@ -44,10 +63,10 @@ function formatProgress(
   vehicle?: CallerVehicle | null,
   slot?: Slot | null,
 ): AgentProgress {
-  const { language, timezone } = dialogue.dealership;
+  const { timezone } = dialogue.dealership;
   return {
     service: service ?? null,
-    vehicle: vehicle ? formatVehicle(vehicle, language) : null,
+    vehicle: vehicle ? [vehicle.year, vehicle.model ?? vehicle.make].filter(Boolean).join(' ') : null,
     time: slot ? getSlotInstant(slot, timezone).toISOString() : null,
   };
 }

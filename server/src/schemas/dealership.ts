@@ -21,6 +21,8 @@ const ServiceTypeSchema = z
   .object({ id: IdSchema, name: z.string().trim().min(1).max(60), durationMin: z.int32().min(5).max(600) })
   .meta({ id: 'ServiceType' });
 
+const ServiceTypeInputSchema = z.object({ ...ServiceTypeSchema.shape, id: IdSchema.optional() });
+
 const AiQuestionTextSchema = z
   .object({ question: z.string().trim().min(1).max(200), answer: z.string().trim().min(1).max(500) })
   .meta({ id: 'AiQuestionText' });
@@ -110,15 +112,15 @@ export const DealershipUpdateSchema = z
       'List each question once.',
     ),
     serviceTypes: z
-      .array(z.object({ ...ServiceTypeSchema.shape, id: IdSchema.optional() }))
+      .array(ServiceTypeInputSchema)
       .min(1, 'Keep at least one service.')
       .max(50)
       .refine(
-        hasUniqueKeys(({ name }) => name.toLowerCase()),
+        hasUniqueKeys(({ name }: ServiceTypeInput) => name.toLowerCase()),
         'Give each service its own name.',
       )
       .refine(
-        hasUniqueKeys(({ id, name }) => id ?? name),
+        hasUniqueKeys(({ id, name }: ServiceTypeInput) => id ?? name),
         'List each service once.',
       )
       .describe('The whole list, in order. A service type that is absent is archived.'),
@@ -133,6 +135,7 @@ export const AvailableLanguagesSchema = z
 export type BusinessHours = z.infer<typeof BusinessHoursSchema>;
 export type Holiday = z.infer<typeof HolidaySchema>;
 export type ServiceType = z.infer<typeof ServiceTypeSchema>;
+type ServiceTypeInput = z.infer<typeof ServiceTypeInputSchema>;
 export type AiQuestion = z.infer<typeof AiQuestionSchema>;
 export type Dealership = z.infer<typeof DealershipSchema>;
 export type DealershipUpdate = z.infer<typeof DealershipUpdateSchema>;

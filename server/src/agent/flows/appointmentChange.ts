@@ -63,6 +63,15 @@ export function inferAppointment(dialogue: Dialogue, task: ChangeTask): CallerAp
   );
 }
 
+/** At "Shall I cancel it?", another day means the appointment on that day if there is one, and otherwise a move. */
+export function correctCancellation(dialogue: Dialogue, task: ChangeTask, dates: string[]): void {
+  const otherAppointment = dialogue.state.caller.appointments.find(
+    ({ id, slot }) => id !== task.appointmentId && dates.includes(getSlotDate(slot)),
+  );
+  if (otherAppointment) task.appointmentId = otherAppointment.id;
+  else task.type = 'reschedule';
+}
+
 function askWhichAppointment(dialogue: Dialogue, task: ChangeTask): Question {
   const appointments = dialogue.state.caller.appointments.slice(0, MAX_LISTED_APPOINTMENTS);
   const slots = appointments.map(({ slot }) => slot);

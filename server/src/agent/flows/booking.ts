@@ -1,3 +1,4 @@
+import { remove } from 'es-toolkit';
 import type { ServiceType } from '../../schemas/dealership.ts';
 import type { CommandOfType } from '../commands.ts';
 import type { Dialogue } from '../dialogue.ts';
@@ -71,6 +72,11 @@ async function bookSlot(
   caller.appointments.push(appointment);
   dialogue.say('allSet');
   dialogue.say('seeYou', { slots: [slot] });
+  // An earlier attempt in this call no longer needs reporting.
+  remove(
+    dialogue.state.summarySentences,
+    ({ key }) => key === 'bookingUnfinished' || key === 'serviceBookingUnfinished',
+  );
   const vehicle = task.vehicle ?? undefined;
   dialogue.addSummary(vehicle ? 'bookedWithVehicle' : 'booked', { service: serviceType.name, vehicle, slot });
   for (const text of task.notes) dialogue.addSummary('notes', { text });

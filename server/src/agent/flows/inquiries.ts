@@ -73,8 +73,10 @@ export function tellDuration(dialogue: Dialogue, utterance: string): void {
   const serviceType = dialogue.findServiceType(
     task?.type === 'book' ? task.serviceTypeId : (appointment?.serviceTypeId ?? null),
   );
-  if (serviceType) dialogue.say('serviceDuration', { minutes: String(serviceType.durationMin) });
-  else forwardQuestion(dialogue, 'question', utterance);
+  if (!serviceType) return forwardQuestion(dialogue, 'question', utterance);
+
+  dialogue.say('serviceDuration', { minutes: String(serviceType.durationMin) });
+  dialogue.addSummary('questionAnswered', { text: utterance });
 }
 
 export function reportDanger(dialogue: Dialogue, utterance: string): void {

@@ -3,33 +3,10 @@ import type { Schedule, Slot, SlotFilter } from '../dialogueState.ts';
 import type { SchedulePreference } from '../interpreter/types.ts';
 import type { Prompt, TemplatePrompt } from '../prompts/renderPrompts.ts';
 import { createKeyMenu, type Question } from '../question.ts';
-import { addDays, getSlotDate, getSlotDates, getSlotTime } from '../slots.ts';
+import { getSlotDate, getSlotDates, getSlotTime } from '../slots.ts';
 import { takeMessage } from './followUp.ts';
-import { getHoursOnDate } from './hours.ts';
-import {
-  acceptsAnyTime,
-  createSlotFilter,
-  getTimeDistance,
-  hasExactTime,
-  hasTimeBound,
-  isUnrestricted,
-  matchesFilter,
-  mergePreference,
-  selectMatchingSlots,
-  selectNearestSlots,
-} from './slotSelection.ts';
-
-const SEARCH_DAYS = 21;
-/** Alternatives may precede the requested date by this many days. */
-const LOOKBACK_DAYS = 2;
-const SPOKEN_OFFER_COUNT = 2;
-const KEYPAD_OFFER_COUNT = 3;
-
-interface SlotSearch {
-  serviceTypeId: string;
-  /** The appointment being moved. */
-  appointment?: { id: string; slot: Slot };
-}
+import { searchSlots, type SlotSearch } from './slotSearch.ts';
+import { acceptsAnyTime, createSlotFilter, matchesFilter, mergePreference } from './slotSelection.ts';
 
 export function createSchedule(): Schedule {
   return { filter: createSlotFilter(), needsPreference: false, offer: null, selectedSlot: null };
@@ -61,7 +38,9 @@ export function applyPreference(
   appointmentSlot?: Slot,
 ): void {
   const { selectedSlot, offer, needsPreference } = schedule;
-  if (offer && !needsPreference && acceptsAnyTime(preference)) {
+  // An empty `dates` can also mean "the soonest", which only the first offer already is.
+  const isOfferCurrent = offer && !needsPreference && (!preference.dates || offer.kind === 'soonest');
+  if (isOfferCurrent && acceptsAnyTime(preference)) {
     schedule.selectedSlot ??= offer.slots[0] ?? null;
     return dialogue.acknowledge('great');
   }
@@ -75,61 +54,6 @@ export function applyPreference(
 
   resetSchedule(schedule, filter);
   dialogue.acknowledge(currentSlots.length > 0 ? 'checking' : 'gotIt');
-}
-
-async function findOpenSlots(dialogue: Dialogue, filter: SlotFilter, search: SlotSearch): Promise<Slot[]> {
-  const requestedDate = filter.dates[0] ?? getSlotDate(filter.afterSlot ?? filter.beforeSlot ?? dialogue.now);
-  const lookbackDate = addDays(requestedDate, -LOOKBACK_DAYS);
-  const fromDate = lookbackDate > dialogue.today ? lookbackDate : dialogue.today;
-  const slots = await dialogue.records.findOpenSlots({
-    serviceTypeId: search.serviceTypeId,
-    from: fromDate,
-    to: addDays(fromDate, SEARCH_DAYS),
-    excludedAppointmentId: search.appointment?.id,
-  });
-  return slots.filter((slot) => slot !== search.appointment?.slot);
-}
-
-function explainMismatch(dialogue: Dialogue, filter: SlotFilter): void {
-  const day = filter.dates.length === 1 ? filter.dates[0] : undefined;
-  const hours = day ? getHoursOnDate(dialogue, day) : null;
-  const isOutsideHours =
-    hours && ((filter.earliestTime ?? '') >= hours.close || (filter.latestTime ?? '24:00') < hours.open);
-
-  dialogue.acknowledgement = 'checking';
-  if (filter.beforeSlot) dialogue.say('nothingEarlier');
-  else if (day && !hours) dialogue.say('dayClosed', { day });
-  else if (day === dialogue.today && hours && getSlotTime(dialogue.now) >= hours.close)
-    dialogue.say('closedNow');
-  else if (isOutsideHours) dialogue.say('dayHours', { day, hours });
-  else if (day && !hasTimeBound(filter)) dialogue.say('dayUnavailable', { day });
-  else dialogue.say('timeUnavailable');
-}
-
-/** Later answers refine the alternatives, so a time that they do not meet is dropped from the filter. */
-function offerAlternatives(schedule: Schedule, slots: Slot[]): void {
-  const { earliestTime, latestTime, excludedDates } = schedule.filter;
-  const isTimeMet = slots.every((slot) => getTimeDistance(slot, schedule.filter) === 0);
-  const timeRange = isTimeMet ? { earliestTime, latestTime } : {};
-  schedule.filter = createSlotFilter({ dates: getSlotDates(slots), excludedDates, ...timeRange });
-  schedule.offer = { kind: 'nearest', slots };
-}
-
-async function searchSlots(dialogue: Dialogue, schedule: Schedule, search: SlotSearch): Promise<void> {
-  const { filter } = schedule;
-  const offerCount = dialogue.state.usesKeypad ? KEYPAD_OFFER_COUNT : SPOKEN_OFFER_COUNT;
-  const openSlots = await findOpenSlots(dialogue, filter, search);
-  const slots = selectMatchingSlots(openSlots, filter, offerCount);
-
-  if (slots[0] && hasExactTime(filter)) {
-    schedule.selectedSlot = slots[0];
-    dialogue.say('timeAvailable');
-  } else if (slots[0]) {
-    schedule.offer = { kind: isUnrestricted(filter) ? 'soonest' : 'matching', slots };
-  } else if (openSlots.length > 0) {
-    if (!dialogue.hasSaid('slotTaken')) explainMismatch(dialogue, filter);
-    offerAlternatives(schedule, selectNearestSlots(openSlots, filter, offerCount));
-  }
 }
 
 function askForPreference(schedule: Schedule): Question {

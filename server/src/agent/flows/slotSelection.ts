@@ -57,9 +57,9 @@ export function matchesFilter(slot: Slot, filter: SlotFilter): boolean {
   );
 }
 
-/** "Any time is fine", with nothing said about the day. */
+/** "Any time is fine" or "whenever", which name no day. */
 export function acceptsAnyTime({ time, dates, excludedDates, shift }: SchedulePreference): boolean {
-  return time !== undefined && !time.from && !time.to && !dates && !excludedDates && !shift;
+  return time !== undefined && !time.from && !time.to && !dates?.length && !excludedDates && !shift;
 }
 
 function applyShift(

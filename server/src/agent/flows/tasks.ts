@@ -5,6 +5,7 @@ import type { Command } from '../interpreter/types.ts';
 import type { Question } from '../question.ts';
 import {
   advanceAppointmentChange,
+  correctCancellation,
   inferAppointment,
   keepAppointment,
   tellAppointments,
@@ -85,11 +86,16 @@ function startImpliedTask(dialogue: Dialogue, commands: Command[]): void {
   }
 }
 
+/** The caller asks about a service's price or duration, or about work that has no service type of its own. */
 function isServiceInquiry(commands: Command[]): boolean {
+  const service = findCommand(commands, 'setService');
+  if (!service) return false;
+
   const staffReason = findCommand(commands, 'requestStaff')?.reason;
-  const isInquiry =
-    staffReason === 'price' || staffReason === 'question' || hasCommand(commands, 'askDuration');
-  return isInquiry && hasCommand(commands, 'setService');
+  if (staffReason === 'question') return service.notes !== null || !hasCommand(commands, 'startFlow');
+  return (
+    (staffReason === 'price' || hasCommand(commands, 'askDuration')) && !hasCommand(commands, 'startFlow')
+  );
 }
 
 function startTask(dialogue: Dialogue, commands: Command[]): void {
@@ -125,6 +131,11 @@ function applyBookingDetails(dialogue: Dialogue, task: BookingTask, commands: Co
 
 function applyChangeDetails(dialogue: Dialogue, task: ChangeTask, commands: Command[]): void {
   const preference = findCommand(commands, 'setSchedule');
+  const isCorrection =
+    hasCommand(commands, 'setSchedule', 'changeField') && !hasCommand(commands, 'startFlow', 'confirm');
+  if (task.type === 'cancel' && task.appointmentId && isCorrection) {
+    correctCancellation(dialogue, task, preference?.dates?.map(String) ?? []);
+  }
   if (hasCommand(commands, 'changeField')) task.schedule.needsPreference = true;
   if (preference)
     applyPreference(dialogue, task.schedule, preference, inferAppointment(dialogue, task)?.slot);

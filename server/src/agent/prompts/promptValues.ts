@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import type { BusinessHours } from '../../schemas/dealership.ts';
 import { localizeServiceName } from '../../services/dealerships/serviceTypeNames.ts';
 import { DAY_MS } from '../../utils/durations.ts';
@@ -37,16 +38,12 @@ export interface PromptValues {
 }
 
 const A_SUNDAY_MS = Date.UTC(2023, 0, 1);
-const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
 /** Memoized, because constructing a format costs far more than using it. */
-function getDateFormat(language: string): Intl.DateTimeFormat {
-  const dateFormat =
-    dateFormats.get(language) ??
-    new Intl.DateTimeFormat(language, { weekday: 'long', month: 'long', day: 'numeric', timeZone: 'UTC' });
-  dateFormats.set(language, dateFormat);
-  return dateFormat;
-}
+const getDateFormat = memoize(
+  (language: string) =>
+    new Intl.DateTimeFormat(language, { weekday: 'long', month: 'long', day: 'numeric', timeZone: 'UTC' }),
+);
 
 function formatDatePart(date: Date, partType: 'weekday' | 'month', language: string): string {
   const parts = getDateFormat(language).formatToParts(date);
@@ -142,7 +139,7 @@ function formatSpokenPhone(phone: string): string {
   return digitGroups.map((digits) => [...digits].join(' ')).join(', ');
 }
 
-export function formatVehicle(vehicle: VehicleDescription, language: string): string {
+function formatVehicle(vehicle: VehicleDescription, language: string): string {
   const fields = getSpokenFormats(language).vehicleFieldOrder.map((field) => vehicle[field]);
   return fields.filter(Boolean).join(' ');
 }

@@ -28,6 +28,14 @@ describe('rescheduling', () => {
     expect(await call.listAppointments()).toMatchObject([{ slot: THURSDAY_2_PM, status: 'booked' }]);
   });
 
+  it('offers the same time first on another day', async () => {
+    const { call } = await startCallWithAppointments();
+
+    const { text } = await call.sendTurns('I need to move my appointment', 'Wednesday');
+
+    expect(text).toContain('I can fit you in on Wednesday at 9 AM. Does that work?');
+  });
+
   it('does not count the appointment against its own new time', async () => {
     const { call } = await startCallWithAppointments();
 
@@ -89,6 +97,19 @@ describe('cancelling', () => {
     await call.sendTurns('I need to cancel my appointment', 'the Thursday one', 'yes');
 
     expect(await call.listAppointments()).toMatchObject([{ status: 'booked' }, { status: 'cancelled' }]);
+  });
+
+  it('becomes a move when the caller asks for one instead', async () => {
+    const { call } = await startCallWithAppointments();
+
+    await call.sendTurns(
+      'I need to cancel my appointment',
+      'no, can I move it instead',
+      'Thursday at two',
+      'yes',
+    );
+
+    expect(await call.listAppointments()).toMatchObject([{ slot: THURSDAY_2_PM, status: 'booked' }]);
   });
 
   it('takes a message when no appointment is on file', async () => {

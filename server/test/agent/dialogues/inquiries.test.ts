@@ -177,6 +177,14 @@ describe('asking for a person', () => {
   });
 });
 
+it('offers to book a service whose price was asked', async () => {
+  const { call } = await startKnownCustomerCall(server);
+
+  const { text } = await call.sendTurns('How much is an oil change?');
+
+  expect(text).toMatch(/I can’t quote prices.*Would you like to book a visit for that\?$/);
+});
+
 it('tells how long a service is scheduled for', async () => {
   const { call } = await startKnownCustomerCall(server);
 

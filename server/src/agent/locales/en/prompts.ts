@@ -66,6 +66,7 @@ export const prompts = {
   timeAvailable: 'The time you asked for is open.',
   timeUnavailable: 'I’m sorry, that time isn’t available.',
   dayUnavailable: 'I’m sorry, I have nothing left {day}.',
+  tooFarAhead: 'I can only book up to six months ahead.',
   nothingEarlier: 'I’m sorry, I have nothing earlier.',
   noOpenSlots: 'I’m sorry, I don’t see any openings. An advisor may be able to fit you in.',
   slotTaken: 'I’m so sorry, that time was just taken.',

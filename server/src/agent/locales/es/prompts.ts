@@ -68,6 +68,7 @@ export const prompts: Locale['prompts'] = {
   timeAvailable: 'El horario que pidió está disponible.',
   timeUnavailable: 'Lo siento, ese horario no está disponible.',
   dayUnavailable: 'Lo siento, ya no me queda espacio {day}.',
+  tooFarAhead: 'Solo puedo agendar con hasta seis meses de anticipación.',
   nothingEarlier: 'Lo siento, no tengo nada antes.',
   noOpenSlots: 'Lo siento, no veo horarios disponibles. Tal vez un asesor le pueda hacer un espacio.',
   slotTaken: 'Lo siento mucho, ese horario se acaba de ocupar.',

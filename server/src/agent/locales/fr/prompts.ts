@@ -71,6 +71,7 @@ export const prompts: Locale['prompts'] = {
   timeAvailable: 'L’heure demandée est libre.',
   timeUnavailable: 'Je suis désolé, cette heure n’est pas disponible.',
   dayUnavailable: 'Je suis désolé, je n’ai plus de place {day}.',
+  tooFarAhead: 'Je ne peux réserver que six mois à l’avance au plus.',
   nothingEarlier: 'Je suis désolé, je n’ai rien plus tôt.',
   noOpenSlots:
     'Je suis désolé, je ne vois aucune disponibilité. Un conseiller pourra peut-être vous trouver une place.',
