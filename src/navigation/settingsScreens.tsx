@@ -2,6 +2,7 @@ import { AiAnsweringScreen } from '../screens/AiAnsweringScreen';
 import { AiQuestionScreen } from '../screens/AiQuestionScreen';
 import { AiQuestionsScreen } from '../screens/AiQuestionsScreen';
 import { BusinessHoursScreen } from '../screens/BusinessHoursScreen';
+import { ChannelsScreen } from '../screens/ChannelsScreen';
 import { RehearsalScreen } from '../screens/RehearsalScreen';
 import { SavedRepliesScreen } from '../screens/SavedRepliesScreen';
 import { SavedReplyScreen } from '../screens/SavedReplyScreen';
@@ -16,6 +17,7 @@ export type SettingsParamList = {
   Rehearsal: undefined;
   BusinessHours: undefined;
   Services: undefined;
+  Channels: undefined;
   SavedReplies: undefined;
   /** Without `savedReplyId`, adds a reply. */
   SavedReply: { savedReplyId?: string };
@@ -32,5 +34,6 @@ export const settingsScreens = (
     <Stack.Screen name="Services" component={ServicesScreen} />
     <Stack.Screen name="SavedReplies" component={SavedRepliesScreen} />
     <Stack.Screen name="SavedReply" component={SavedReplyScreen} />
+    <Stack.Screen name="Channels" component={ChannelsScreen} />
   </Stack.Group>
 );

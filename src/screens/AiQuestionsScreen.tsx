@@ -6,24 +6,26 @@ import { useDealership } from '../hooks/useSession';
 import type { RootScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 
+/** `pattern` recognizes a question that already covers the topic. */
 const SUGGESTIONS = [
-  { topic: 'address', icon: 'map-marker-outline', tone: 'danger' },
-  { topic: 'shuttle', icon: 'van-passenger', tone: 'info' },
-  { topic: 'loaner', icon: 'car-key', tone: 'primary' },
-  { topic: 'dropOff', icon: 'weather-night', tone: 'warning' },
-  { topic: 'payment', icon: 'credit-card-outline', tone: 'success' },
+  { topic: 'address', icon: 'map-marker-outline', tone: 'danger', pattern: /address|locat|direcci|ubica/i },
+  { topic: 'shuttle', icon: 'van-passenger', tone: 'info', pattern: /shuttle|transport/i },
+  { topic: 'loaner', icon: 'car-key', tone: 'primary', pattern: /loaner|cortes/i },
+  { topic: 'dropOff', icon: 'weather-night', tone: 'warning', pattern: /drop|dejar/i },
+  { topic: 'payment', icon: 'credit-card-outline', tone: 'success', pattern: /pay|pag[oa]/i },
 ] as const;
 
 export function AiQuestionsScreen({ navigation }: RootScreenProps<'AiQuestions'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { aiQuestions, language } = useDealership();
 
-  const suggestions = SUGGESTIONS.map((suggestion) => ({
+  const questionTexts = aiQuestions.map(({ translations }) => translations[language]?.question ?? '');
+  const suggestions = SUGGESTIONS.filter(
+    ({ pattern }) => !questionTexts.some((text) => pattern.test(text)),
+  ).map((suggestion) => ({
     ...suggestion,
     question: t(`questions.suggestions.${suggestion.topic}`, { lng: language }),
-  })).filter(({ question }) =>
-    aiQuestions.every(({ translations }) => translations[language]?.question !== question),
-  );
+  }));
 
   const addAction = {
     label: t('common:add'),
@@ -52,7 +54,7 @@ export function AiQuestionsScreen({ navigation }: RootScreenProps<'AiQuestions'>
           </ListCard>
         </Section>
       )}
-      {aiQuestions.length < SUGGESTIONS.length && (
+      {suggestions.length > 0 && (
         <Section title={t('questions.suggested')}>
           <ListCard>
             {suggestions.map(({ topic, icon, tone, question }) => (

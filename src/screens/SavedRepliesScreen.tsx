@@ -1,4 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
@@ -27,7 +28,7 @@ export function SavedRepliesScreen({ navigation }: RootScreenProps<'SavedReplies
   const addReply = (): void => navigation.navigate('SavedReply', {});
 
   // The event that announces an edit does not arrive while the socket is down.
-  useEffect(() => navigation.addListener('focus', () => void reload()), [navigation, reload]);
+  useFocusEffect(useCallback(() => void reload(), [reload]));
 
   function renderContent(): ReactElement {
     if (!savedReplies) {

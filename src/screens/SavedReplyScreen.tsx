@@ -1,93 +1,25 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import type { SavedReply, SavedReplyInput } from '../api/generated';
-import { zSavedReplyInput } from '../api/generated/zod.gen';
-import { hasErrorStatus } from '../api/requestError';
-import { createSavedReply, deleteSavedReply, listSavedReplies, updateSavedReply } from '../api/savedReplies';
-import { DeleteButton } from '../components/settings/DeleteButton';
-import { EditorLayout } from '../components/settings/EditorLayout';
-import { LENGTH_MESSAGES, trimBefore } from '../components/settings/formValidation';
-import { SavedReplyBodyField } from '../components/settings/SavedReplyBodyField';
-import { FormField, useUnsavedChangesGuard } from '../components/ui';
+import { SavedReplyEditor } from '../components/settings/SavedReplyEditor';
+import { ErrorState, ScreenHeader, ScreenLayout, SkeletonList } from '../components/ui';
 import { useSavedReplies } from '../hooks/useSavedReplies';
-import { useOverwriteConfirmation } from '../hooks/useSaveSettings';
-import { useSession } from '../hooks/useSession';
-import { useSubmit } from '../hooks/useSubmit';
 import type { RootScreenProps } from '../navigation/types';
-
-const savedReplySchema = z.object({
-  title: trimBefore(zSavedReplyInput.shape.title),
-  body: trimBefore(zSavedReplyInput.shape.body),
-});
 
 export function SavedReplyScreen({ route }: RootScreenProps<'SavedReply'>): ReactElement {
   const { t } = useTranslation('settings');
-  const { http } = useSession();
-  const confirmOverwrite = useOverwriteConfirmation();
-  const { data: cachedReplies } = useSavedReplies();
-  // The reply as it was on opening, whose version detects another manager's change.
-  const [storedReply] = useState(cachedReplies?.find(({ id }) => id === route.params.savedReplyId));
+  const { savedReplyId } = route.params;
+  const { data: savedReplies, error, reload } = useSavedReplies();
 
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(savedReplySchema, LENGTH_MESSAGES),
-    defaultValues: { title: storedReply?.title ?? '', body: storedReply?.body ?? '' },
-  });
-  const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
-
-  /** A reply that another manager has deleted meanwhile is created again. */
-  async function storeReply(input: SavedReplyInput, base: SavedReply | undefined): Promise<void> {
-    try {
-      await (base
-        ? updateSavedReply(http, base.id, { ...input, version: base.version })
-        : createSavedReply(http, input));
-      leaveScreen();
-    } catch (error) {
-      const isOutdated = base && (hasErrorStatus(error, 409) || hasErrorStatus(error, 404));
-      if (!isOutdated) throw error;
-      if (!(await confirmOverwrite())) return;
-      const latestReplies = await listSavedReplies(http);
-      await storeReply(
-        input,
-        latestReplies.find(({ id }) => id === base.id),
-      );
-    }
+  if (savedReplies || !savedReplyId) {
+    return <SavedReplyEditor savedReply={savedReplies?.find(({ id }) => id === savedReplyId)} />;
   }
-
-  const saving = useSubmit((input: SavedReplyInput) => storeReply(input, storedReply));
-  const deletion = useSubmit((id: string) => deleteSavedReply(http, id).then(leaveScreen));
-
   return (
-    <EditorLayout
-      title={t(storedReply ? 'savedReplies.edit' : 'savedReplies.add')}
-      isDirty={formState.isDirty}
-      isSaving={saving.isSubmitting || deletion.isSubmitting}
-      errorMessage={saving.errorMessage ?? deletion.errorMessage}
-      onSave={() => void handleSubmit((input) => saving.submit(input))()}
-    >
-      <FormField
-        control={control}
-        name="title"
-        label={t('savedReplies.replyTitle')}
-        placeholder={t('savedReplies.titlePlaceholder')}
-      />
-      <FormField
-        control={control}
-        name="body"
-        as={SavedReplyBodyField}
-        label={t('savedReplies.body')}
-        characterLimit={zSavedReplyInput.shape.body.maxLength ?? undefined}
-      />
-      {storedReply && (
-        <DeleteButton
-          label={t('savedReplies.delete')}
-          title={t('savedReplies.deleteTitle')}
-          message={t('savedReplies.deleteMessage')}
-          onDelete={() => deletion.submit(storedReply.id)}
-        />
+    <ScreenLayout header={<ScreenHeader title={t('savedReplies.edit')} />}>
+      {error ? (
+        <ErrorState message={t('savedReplies.loadFailed')} onRetry={() => void reload()} />
+      ) : (
+        <SkeletonList rowCount={2} />
       )}
-    </EditorLayout>
+    </ScreenLayout>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSavedReplies } from '../../hooks/useSavedReplies';
 import { useDealership } from '../../hooks/useSession';
 import { ListCard, ListItem, Section } from '../ui';
+import { ChannelsItem } from './ChannelsItem';
 import { summarizeOpenDays } from './weekdays';
 
 export function DealershipSettingsSection(): ReactElement {
@@ -41,6 +42,7 @@ export function DealershipSettingsSection(): ReactElement {
           value={savedReplies?.length.toString()}
           onPress={() => navigation.navigate('SavedReplies')}
         />
+        <ChannelsItem />
       </ListCard>
     </Section>
   );

@@ -33,7 +33,7 @@ export function GreetingSection({ draft, onChange }: SettingsSectionProps): Reac
   }
 
   const languageAction = {
-    label: languageName,
+    label: `${languageName} ▾`,
     accessibilityLabel: `${t('ai.greetingLanguage')}, ${languageName}`,
     onPress: () => setIsPickerOpen(true),
   };

@@ -36,7 +36,9 @@ export function HolidaySheet({
 
   const schema = z.object({
     name: trimBefore(zHoliday.shape.name),
-    date: zHoliday.shape.date.refine((date) => !usedDates.includes(date), t('holidays.duplicate')),
+    date: z.iso
+      .date(t('holidays.dateRequired'))
+      .refine((date) => !usedDates.includes(date), t('holidays.duplicate')),
   });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema, LENGTH_MESSAGES),
@@ -69,7 +71,7 @@ export function HolidaySheet({
           icon="calendar-month-outline"
           tone="info"
           title={t('holidays.date')}
-          value={formatRelativeDay(dateField.value)}
+          value={dateField.value ? formatRelativeDay(dateField.value) : t('holidays.chooseDate')}
           onPress={() => setIsPickerOpen(true)}
         />
       </ListCard>
@@ -82,7 +84,7 @@ export function HolidaySheet({
         <DateTimePicker
           mode="date"
           title={t('holidays.date')}
-          value={dateField.value}
+          value={dateField.value || minimumDate}
           minimumDate={minimumDate}
           onConfirm={confirmDate}
           onCancel={() => setIsPickerOpen(false)}

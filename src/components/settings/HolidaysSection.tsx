@@ -48,7 +48,7 @@ export function HolidaysSection({ draft, onChange }: SettingsSectionProps): Reac
       </ListCard>
       {editor && (
         <HolidaySheet
-          initialValues={editor.holiday ?? { name: '', date: today }}
+          initialValues={editor.holiday ?? { name: '', date: '' }}
           minimumDate={today}
           usedDates={otherHolidays.map(({ date }) => date)}
           onSubmit={(holiday) => replaceHolidays([...otherHolidays, holiday])}

@@ -9,7 +9,7 @@ import { useDealership } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { BookingProgress } from '../calls/BookingProgress';
 import { TranscriptBubble } from '../calls/TranscriptBubble';
-import { Banner, Button, Card, Chip, ChipGroup, FieldError, Section, Tag, Text } from '../ui';
+import { Banner, Button, Card, Chip, ChipGroup, Divider, FieldError, Section, Tag, Text } from '../ui';
 import { RehearsalComposer } from './RehearsalComposer';
 
 interface Props {
@@ -37,6 +37,7 @@ export function RehearsalCall({ opening, onRestart }: Props): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
       {progress.service !== null && <BookingProgress progress={progress} style={styles.progress} />}
+      <Divider />
       <ScrollView
         ref={scrollViewRef}
         aria-live="polite"
@@ -89,7 +90,7 @@ export function RehearsalCall({ opening, onRestart }: Props): ReactElement {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  transcript: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  transcript: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   section: { marginTop: spacing.sm },
   summary: { alignItems: 'flex-start', gap: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },

@@ -90,6 +90,7 @@ export function WeekdayRow({ weekday, hours, closedLabel, onToggle, onChange }: 
                 time={hours.close}
                 onChange={(close) => onChange({ ...hours, close })}
               />
+              <View style={styles.spacer} />
             </>
           ) : (
             <Text variant="small" color="textMuted">
@@ -109,7 +110,8 @@ const useStyles = createThemedStyles(({ colors, radius, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   weekday: { minWidth: '14%' },
   times: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
-  timeTarget: { flexGrow: 1, maxWidth: '100%', paddingVertical: spacing.xs },
+  timeTarget: { flexGrow: 1, minWidth: 68, maxWidth: '100%', paddingVertical: spacing.xs },
+  spacer: { flexGrow: 2 },
   time: {
     alignItems: 'center',
     justifyContent: 'center',
