@@ -59,6 +59,20 @@ test('acceptance check 3: searching "4352" lists the owner of that VIN', async (
   await expect(getRow(page, '(312) 555-0148')).toBeHidden();
 });
 
+test('a new conversation comes into view above a full screen of rows', async ({
+  page,
+  signIn,
+  simulator,
+}) => {
+  for (let suffix = 20; suffix < 34; suffix++) await simulator.sendText(`+131255501${suffix}`, 'Hello');
+  await signIn();
+  await expect(getRow(page, '(312) 555-0133')).toBeInViewport();
+
+  await simulator.sendText(CUSTOMER_PHONE, 'Is my car ready?');
+
+  await expect(getRow(page, '(312) 555-0117')).toBeInViewport({ ratio: 1 });
+});
+
 test('a swipe closes a conversation, and Undo returns it to the open ones', async ({
   page,
   signIn,

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useSession } from '../../hooks/useSession';
@@ -15,20 +15,28 @@ import { InboxPlaceholder } from './InboxPlaceholder';
 import { InboxRow } from './InboxRow';
 import { useGestureLock } from './useGestureLock';
 
-/** A scrolled list keeps its position when a row is inserted above; one at the top reveals the new row. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 8 };
+/** Up to this scroll offset, the list counts as being at the top. */
+const TOP_THRESHOLD = 24;
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: TOP_THRESHOLD };
 
 export function InboxList({ entries }: { entries: InboxEntry[] }): ReactElement {
   const { refreshInbox, loadNextPage } = useSession().stores.inbox.getState();
   const bottomInset = useBottomInset();
   const currentDate = formatIsoDate(useCurrentMinute());
-  const { displayedValue: displayedEntries, setGestureActive } = useGestureLock(entries);
+  const { displayedEntries, setGestureActive } = useGestureLock(entries);
   const handleSwipeChange = useCallback(
     (isSwiping: boolean) => setGestureActive('swipe', isSwiping),
     [setGestureActive],
   );
   const listRef = useRef<FlashListRef<InboxEntry>>(null);
   useScrollToTop(listRef);
+
+  // FlashList keeps the visible rows in place, which would leave a new first row hidden above them.
+  const scrollOffsetRef = useRef(0);
+  const firstConversationId = displayedEntries[0]?.conversation.id;
+  useEffect(() => {
+    if (scrollOffsetRef.current <= TOP_THRESHOLD) listRef.current?.scrollToTop({ animated: false });
+  }, [firstConversationId]);
 
   function renderEntry({ item, index }: ListRenderItemInfo<InboxEntry>): ReactElement {
     return (
@@ -58,6 +66,9 @@ export function InboxList({ entries }: { entries: InboxEntry[] }): ReactElement 
         ListEmptyComponent={InboxPlaceholder}
         ListFooterComponent={InboxListFooter}
         refreshControl={<PullToRefresh onRefresh={refreshInbox} />}
+        onScroll={({ nativeEvent }) => {
+          scrollOffsetRef.current = nativeEvent.contentOffset.y;
+        }}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         onScrollBeginDrag={() => setGestureActive('scroll', true)}

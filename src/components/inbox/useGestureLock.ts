@@ -1,26 +1,38 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { compareByActivity } from '../../store/conversationStore';
+import type { InboxEntry } from '../../store/inboxEntries';
 
 type GestureName = 'touch' | 'scroll' | 'swipe';
 
-interface GestureLock<Value> {
-  displayedValue: Value;
+interface GestureLock {
+  displayedEntries: InboxEntry[];
   setGestureActive: (name: GestureName, isActive: boolean) => void;
 }
 
 /** Bridges the gap between two taps, and between a touch and the scroll or swipe that takes it over. */
 const RELEASE_DELAY_MS = 400;
 
-/** Follows `value`, except that it keeps the previous one while a gesture is active. */
-export function useGestureLock<Value>(value: Value): GestureLock<Value> {
+/** A further page moves no visible row, so it need not wait for the end of a scroll. */
+function appendOlderEntries(lockedEntries: InboxEntry[], entries: InboxEntry[]): InboxEntry[] {
+  const lastEntry = lockedEntries.at(-1);
+  if (!lastEntry) return entries;
+  return [
+    ...lockedEntries,
+    ...entries.filter(({ conversation }) => compareByActivity(lastEntry.conversation, conversation) < 0),
+  ];
+}
+
+/** Follows `entries`, except that no row moves or changes while a gesture is active. */
+export function useGestureLock(entries: InboxEntry[]): GestureLock {
   const [activeGesture, setActiveGesture] = useState<GestureName | null>(null);
-  const [lock, setLock] = useState<{ value: Value } | null>(null);
-  if (activeGesture && !lock) setLock({ value });
+  const [lockedEntries, setLockedEntries] = useState<InboxEntry[] | null>(null);
+  if (activeGesture && !lockedEntries) setLockedEntries(entries);
 
   useEffect(() => {
-    if (activeGesture || !lock) return undefined;
-    const timer = setTimeout(() => setLock(null), RELEASE_DELAY_MS);
+    if (activeGesture || !lockedEntries) return undefined;
+    const timer = setTimeout(() => setLockedEntries(null), RELEASE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [activeGesture, lock]);
+  }, [activeGesture, lockedEntries]);
 
   // A scroll or swipe cancels the touch that started it, and that cancellation must not release the lock.
   const setGestureActive = useCallback((name: GestureName, isActive: boolean) => {
@@ -28,5 +40,9 @@ export function useGestureLock<Value>(value: Value): GestureLock<Value> {
     else setActiveGesture((currentName) => (currentName === name ? null : currentName));
   }, []);
 
-  return { displayedValue: lock ? lock.value : value, setGestureActive };
+  const displayedEntries = useMemo(
+    () => (lockedEntries ? appendOlderEntries(lockedEntries, entries) : entries),
+    [lockedEntries, entries],
+  );
+  return { displayedEntries, setGestureActive };
 }
