@@ -2,9 +2,12 @@ import { eq, sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { calls } from '../../src/db/schema/calls.ts';
 import { customers } from '../../src/db/schema/customers.ts';
+import { messages } from '../../src/db/schema/messages.ts';
 import { repairOrders } from '../../src/db/schema/repairOrders.ts';
 import { vehicles } from '../../src/db/schema/vehicles.ts';
+import { appendCallTurn } from '../../src/services/calls/aiCallRecords.ts';
 import { reindexCustomers } from '../../src/services/search/searchIndex.ts';
 import { postMessage, storeCustomerText } from '../support/conversations.ts';
 import { createTestDealership } from '../support/dealerships.ts';
@@ -78,6 +81,30 @@ describe('GET /conversations?query', () => {
     await postMessage(dealership.advisor, conversationId, { body: 'Needs a loaner', isNote: true });
 
     expect(await searchInbox('loaner')).toMatchObject([{ match: { field: 'note' } }]);
+  });
+
+  it('finds a call by its transcript', async () => {
+    const { dealership, conversationId, messageId, searchInbox } = await createSearchFixture();
+    await server.db.update(messages).set({ kind: 'call' }).where(eq(messages.id, messageId));
+    const [call] = await server.db
+      .insert(calls)
+      .values({
+        dealershipId: dealership.id,
+        conversationId,
+        messageId,
+        direction: 'in',
+        status: 'withAi',
+        startedAt: server.clock.now(),
+      })
+      .returning();
+
+    await appendCallTurn(server.context, call.id, {
+      speaker: 'customer',
+      text: 'Necesito un cambio de aceite',
+      language: 'es',
+    });
+
+    expect(await searchInbox('aceite')).toMatchObject([{ match: { field: 'call', messageId } }]);
   });
 
   it('no longer finds a replaced name', async () => {

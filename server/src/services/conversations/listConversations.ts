@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { conversations, unreadCounts } from '../../db/schema/conversations.ts';
 import { IdSchema, InstantSchema, type Page } from '../../schemas/common.ts';
@@ -6,7 +6,7 @@ import type { InboxCounts, InboxItem, InboxQuery } from '../../schemas/inbox.ts'
 import type { Actor, ServiceContext } from '../context.ts';
 import { decodeCursor, encodeCursor } from '../cursors.ts';
 import { loadSearchMatches } from '../search/loadSearchMatches.ts';
-import { searchConversations } from '../search/searchConversations.ts';
+import { searchConversations, selectNewestConversations } from '../search/searchConversations.ts';
 import { parseSearchQuery } from '../search/searchQuery.ts';
 import { loadConversations, personalizeConversation } from './loadConversations.ts';
 
@@ -27,12 +27,8 @@ export async function listConversations(
   };
   const positions = clauses
     ? await searchConversations(db, scope, clauses)
-    : await db
-        .select({ id: conversations.id, lastActivityAt: conversations.lastActivityAt })
-        .from(conversations)
-        .where(scope.filter)
-        .orderBy(desc(conversations.lastActivityAt), desc(conversations.id))
-        .limit(scope.limit);
+    : await selectNewestConversations(db, scope);
+  if (positions.length === 0) return { items: [], nextCursor: null };
 
   const ids = positions.slice(0, request.limit).map(({ id }) => id);
   const [items, matchesById] = await Promise.all([

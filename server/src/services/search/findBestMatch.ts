@@ -3,6 +3,7 @@ import { createExcerpt } from './excerpt.ts';
 import { tokenizeSearchableText, type SearchableText } from './searchableText.ts';
 import type { QueryClause } from './searchQuery.ts';
 import { normalizeText, type Token } from './tokenizer.ts';
+import { isTypoTerm } from './typoTerms.ts';
 
 /** Normalization changes lengths, so the source is extended until it covers `prefix` and its accents. */
 function getPrefixRange({ source, start }: Token, prefix: string): TextRange {
@@ -50,12 +51,21 @@ function describeMatch(
   };
 }
 
+/** A cheap precondition of a match, which spares most texts of a long conversation from being tokenized. */
+function containsAnyPrefix({ text }: SearchableText, clauses: QueryClause[]): boolean {
+  const normalizedText = normalizeText(text);
+  return clauses
+    .flatMap(({ alternatives }) => alternatives.flat())
+    .some((prefix) => normalizedText.includes(prefix) || text.includes(prefix) || isTypoTerm(prefix));
+}
+
 /** Describes the first of `texts` that matches the most clauses, or returns null if none matches any. */
 export function findBestMatch(texts: SearchableText[], clauses: QueryClause[]): SearchMatch | null {
   let bestText: SearchableText | undefined;
   let minUnmatchedCount = clauses.length;
 
   for (const text of texts) {
+    if (!containsAnyPrefix(text, clauses)) continue;
     const unmatchedCount = findUnmatchedClauses([text], clauses).length;
     if (unmatchedCount < minUnmatchedCount) {
       bestText = text;

@@ -11,12 +11,14 @@ interface SearchScope {
   limit: number;
 }
 
-export interface InboxPosition {
+interface InboxPosition {
   id: string;
   lastActivityAt: Date;
 }
 
 const RECENT_CONVERSATION_COUNT = 1000;
+const POSITION_COLUMNS = { id: conversations.id, lastActivityAt: conversations.lastActivityAt };
+const INBOX_ORDER = [desc(conversations.lastActivityAt), desc(conversations.id)];
 
 /**
  * Returns the newest conversations that match `clauses`, or if there are none, those of similar names.
@@ -32,8 +34,38 @@ export async function searchConversations(
   const recentMatches = await scanRecentConversations(db, scope, clauses);
   if (recentMatches.length === scope.limit) return recentMatches;
 
+  // With a narrow filter, the index would return every conversation that has a common word, to no purpose.
+  if (!(await hasOlderConversations(db, scope))) {
+    return recentMatches.length > 0
+      ? recentMatches
+      : scanRecentConversations(db, scope, allowNameTypos(clauses));
+  }
+
   const matches = await scanTermIndex(db, scope, clauses);
   return matches.length > 0 ? matches : scanTermIndex(db, scope, allowNameTypos(clauses));
+}
+
+export async function selectNewestConversations(
+  db: Queryable,
+  { filter, limit }: SearchScope,
+): Promise<InboxPosition[]> {
+  return db
+    .select(POSITION_COLUMNS)
+    .from(conversations)
+    .where(filter)
+    .orderBy(...INBOX_ORDER)
+    .limit(limit);
+}
+
+async function hasOlderConversations(db: Queryable, { filter }: SearchScope): Promise<boolean> {
+  const rows = await db
+    .select(POSITION_COLUMNS)
+    .from(conversations)
+    .where(filter)
+    .orderBy(...INBOX_ORDER)
+    .offset(RECENT_CONVERSATION_COUNT)
+    .limit(1);
+  return rows.length > 0;
 }
 
 async function scanRecentConversations(
@@ -42,10 +74,10 @@ async function scanRecentConversations(
   clauses: QueryClause[],
 ): Promise<InboxPosition[]> {
   const recent = db
-    .select({ id: conversations.id, lastActivityAt: conversations.lastActivityAt })
+    .select(POSITION_COLUMNS)
     .from(conversations)
     .where(filter)
-    .orderBy(desc(conversations.lastActivityAt), desc(conversations.id))
+    .orderBy(...INBOX_ORDER)
     .limit(RECENT_CONVERSATION_COUNT)
     .as('recent');
   // A scalar subquery cannot be planned as a join, so the scan stops as soon as the page is full.
@@ -78,10 +110,6 @@ async function scanTermIndex(
     );
 
   // array() runs the index scan first, instead of probing once per conversation in activity order.
-  return db
-    .select({ id: conversations.id, lastActivityAt: conversations.lastActivityAt })
-    .from(conversations)
-    .where(and(sql`${conversations.id} = any(array${matchingIds})`, filter))
-    .orderBy(desc(conversations.lastActivityAt), desc(conversations.id))
-    .limit(limit);
+  const isMatching = sql`${conversations.id} = any(array${matchingIds})`;
+  return selectNewestConversations(db, { dealershipId, filter: and(isMatching, filter), limit });
 }

@@ -1,4 +1,5 @@
-import { and, desc, eq, gt, inArray, isNull, max, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
 import type { Queryable } from '../../db/database.ts';
 import { conversations } from '../../db/schema/conversations.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -9,7 +10,14 @@ import type { Actor, ServiceContext } from '../context.ts';
 import { allowNameTypos, matchesClauses, parseSearchQuery, type QueryClause } from './searchQuery.ts';
 
 const MAX_RESULT_COUNT = 30;
-const RECENT_CONVERSATION_COUNT = 200;
+/** Bounds the rows that a broad query, such as one letter, joins and sorts. */
+const MAX_CANDIDATE_COUNT = 300;
+const RESULT_COLUMNS = {
+  id: customers.id,
+  name: customers.name,
+  phones: customers.phones,
+  emails: customers.emails,
+};
 
 /** Returns one page for a picker, which narrows the query instead of paging. */
 export async function searchCustomers(
@@ -17,44 +25,72 @@ export async function searchCustomers(
   { dealershipId }: Actor,
   queryText: string | undefined,
 ): Promise<Page<CustomerSearchResult>> {
-  if (!queryText) return selectCustomers(db, dealershipId);
-
-  const clauses = parseSearchQuery(queryText);
-  const page = await selectCustomers(db, dealershipId, hasMatchingTerms(db, dealershipId, clauses));
-  return page.items.length > 0
-    ? page
-    : selectCustomers(db, dealershipId, hasMatchingTerms(db, dealershipId, allowNameTypos(clauses)));
-}
-
-function hasMatchingTerms(db: Queryable, dealershipId: string, clauses: QueryClause[]): SQL {
-  const matchingIds = db
-    .select({ id: customerSearch.customerId })
-    .from(customerSearch)
-    .where(and(eq(customerSearch.dealershipId, dealershipId), matchesClauses(customerSearch.terms, clauses)));
-  return inArray(customers.id, matchingIds);
+  const clauses = queryText ? parseSearchQuery(queryText) : undefined;
+  const matches = await findCustomers(db, dealershipId, clauses);
+  const items =
+    clauses && matches.length === 0
+      ? await findCustomers(db, dealershipId, allowNameTypos(clauses))
+      : matches;
+  return { items, nextCursor: null };
 }
 
 /** Customers with a recent conversation come first, and the others follow by name. */
-async function selectCustomers(
+async function findCustomers(
   db: Queryable,
   dealershipId: string,
-  condition?: SQL,
-): Promise<Page<CustomerSearchResult>> {
+  clauses?: QueryClause[],
+): Promise<CustomerSearchResult[]> {
+  const groups = await Promise.all([
+    findRecentCustomers(db, dealershipId, clauses),
+    findCustomersInNameOrder(db, dealershipId, clauses),
+  ]);
+  return uniqBy(groups.flat(), ({ id }) => id).slice(0, MAX_RESULT_COUNT);
+}
+
+async function findRecentCustomers(
+  db: Queryable,
+  dealershipId: string,
+  clauses?: QueryClause[],
+): Promise<CustomerSearchResult[]> {
   const recent = db
     .select({ customerId: conversations.customerId, lastActivityAt: conversations.lastActivityAt })
     .from(conversations)
     .where(and(eq(conversations.dealershipId, dealershipId), gt(conversations.messageCount, 0)))
     .orderBy(desc(conversations.lastActivityAt))
-    .limit(RECENT_CONVERSATION_COUNT)
+    .limit(MAX_CANDIDATE_COUNT)
     .as('recent');
 
-  const items = await db
-    .select({ id: customers.id, name: customers.name, phones: customers.phones, emails: customers.emails })
-    .from(customers)
-    .leftJoin(recent, eq(recent.customerId, customers.id))
-    .where(and(eq(customers.dealershipId, dealershipId), isNull(customers.anonymizedAt), condition))
-    .groupBy(customers.id)
-    .orderBy(sql`${max(recent.lastActivityAt)} desc nulls last`, customers.name, customers.id)
+  return db
+    .select(RESULT_COLUMNS)
+    .from(recent)
+    .innerJoin(customers, eq(customers.id, recent.customerId))
+    .innerJoin(customerSearch, eq(customerSearch.customerId, recent.customerId))
+    .where(and(isNull(customers.anonymizedAt), clauses && matchesClauses(customerSearch.terms, clauses)))
+    .orderBy(desc(recent.lastActivityAt));
+}
+
+async function findCustomersInNameOrder(
+  db: Queryable,
+  dealershipId: string,
+  clauses?: QueryClause[],
+): Promise<CustomerSearchResult[]> {
+  const candidates = db
+    .select({ customerId: customerSearch.customerId })
+    .from(customerSearch)
+    .where(
+      and(
+        eq(customerSearch.dealershipId, dealershipId),
+        clauses && matchesClauses(customerSearch.terms, clauses),
+      ),
+    )
+    .limit(MAX_CANDIDATE_COUNT)
+    .as('candidates');
+
+  return db
+    .select(RESULT_COLUMNS)
+    .from(candidates)
+    .innerJoin(customers, eq(customers.id, candidates.customerId))
+    .where(isNull(customers.anonymizedAt))
+    .orderBy(customers.name, customers.id)
     .limit(MAX_RESULT_COUNT);
-  return { items, nextCursor: null };
 }

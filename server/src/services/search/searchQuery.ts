@@ -9,7 +9,7 @@ import {
   WORD_PATTERN,
   type Token,
 } from './tokenizer.ts';
-import { getQueryTypoTerms } from './typoTerms.ts';
+import { getQueryTypoTerms, isTypoTerm } from './typoTerms.ts';
 
 /** One word of a query. It matches a text that has a term for every prefix of any one alternative. */
 export interface QueryClause {
@@ -64,11 +64,14 @@ export function allowNameTypos(clauses: QueryClause[]): QueryClause[] {
   });
 }
 
+/** A typo term is always complete, and an exact index lookup is much cheaper than a prefix scan. */
+function formatAlternative(prefixes: string[]): string {
+  return prefixes.map((prefix) => (isTypoTerm(prefix) ? `'${prefix}'` : `'${prefix}':*`)).join(' & ');
+}
+
 /** The SQL condition that the tsvector `terms` matches every clause. Nothing matches an empty query. */
 export function matchesClauses(terms: SQLWrapper, clauses: QueryClause[]): SQL {
   if (clauses.length === 0) return sql`false`;
-  const formatAlternative = (prefixes: string[]): string =>
-    prefixes.map((prefix) => `'${prefix}':*`).join(' & ');
   const tsquery = clauses
     .map(({ alternatives }) => `(${alternatives.map(formatAlternative).join(' | ')})`)
     .join(' & ');

@@ -5,10 +5,15 @@
 
 const NAME_WORD_PATTERN = /^\p{L}{3,20}$/u;
 const WILDCARD = '?';
+const DELIMITER = '_';
 
 /** The delimiters never occur in a word, so these terms match neither a word nor a longer name. */
 function formatTerm(letters: string[]): string {
-  return `_${letters.join('')}_`;
+  return DELIMITER + letters.join('') + DELIMITER;
+}
+
+export function isTypoTerm(term: string): boolean {
+  return term.startsWith(DELIMITER);
 }
 
 export function getIndexedTypoTerms(nameWord: string): string[] {
