@@ -117,14 +117,12 @@ test.describe('in an open text conversation', () => {
     await page.routeWebSocket(/\/events/, (socket) => socket.close());
     await page.reload();
     await openConversation(page);
-    await page.route(
-      '/api/conversations/*/messages',
-      async (route) => {
-        await route.fetch();
-        await route.abort();
-      },
-      { times: 1 },
-    );
+    let requestCount = 0;
+    await page.route('/api/conversations/*/messages', async (route) => {
+      const response = await route.fetch();
+      requestCount += 1;
+      await (requestCount === 1 ? route.abort() : route.fulfill({ response }));
+    });
     const repeatedResponse = page.waitForResponse('/api/conversations/*/messages');
 
     await sendReply(page);

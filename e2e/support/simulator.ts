@@ -9,6 +9,7 @@ interface OutboundDelivery {
   body: string;
   photoUrls: string[];
   callId: string | null;
+  sentAt: string;
 }
 
 interface TurnResult {
@@ -21,6 +22,7 @@ export type Simulator = ReturnType<typeof createSimulator>;
 /** Acts as the customers of `dealership`, through the dev server's simulator routes. */
 export function createSimulator(request: APIRequestContext, dealership: TestDealership) {
   const to = dealership.dealershipNumber;
+  const startTimeMs = Date.now();
 
   function sendRequest(
     method: string,
@@ -49,7 +51,9 @@ export function createSimulator(request: APIRequestContext, dealership: TestDeal
     endCall: (callId: string) => sendRequest('DELETE', `/calls/${callId}`),
     async listDeliveries(recipient: string) {
       const response = await sendRequest('GET', '/outbound-deliveries', { params: { to: recipient } });
-      return ((await response.json()) as { items: OutboundDelivery[] }).items;
+      const { items } = (await response.json()) as { items: OutboundDelivery[] };
+      // Earlier tests on the same server may have used the same recipient.
+      return items.filter(({ sentAt }) => Date.parse(sentAt) >= startTimeMs);
     },
   };
 }

@@ -8,6 +8,8 @@ import { IconButton, Text } from '../components/ui';
 import type { RootScreenProps } from '../navigation/types';
 import { createThemedStyles, spacing } from '../theme';
 
+const MAX_ZOOM_SCALE = 4;
+
 /** Pinch or double-tap to zoom, swipe sideways for the next photo, and swipe up or down to close. */
 export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoViewer'>): ReactElement {
   const { photoUrls, initialIndex } = route.params;
@@ -36,6 +38,7 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
         data={photoUrls}
         renderItem={renderPhoto}
         initialIndex={initialIndex}
+        maxScale={MAX_ZOOM_SCALE}
         gap={spacing.lg}
         tapOnEdgeToItem={false}
         onIndexChange={setCurrentIndex}

@@ -15,8 +15,9 @@ export function formatCustomerName({ name, phone, email }: CustomerIdentity): st
   return email ?? i18n.t('formats:unknownCustomer');
 }
 
-export function formatConversationTitle({ customer, phone, email }: Conversation): string {
+export function formatConversationTitle({ customer, channel, phone, email }: Conversation): string {
   if (customer.isDeleted) return i18n.t('formats:deletedCustomer');
+  if (channel === 'webchat' && !customer.name && !phone) return i18n.t('formats:unknownVisitor');
   return formatCustomerName({ name: customer.name, phone: phone ?? customer.phone, email });
 }
 

@@ -40,6 +40,7 @@ export function ComposerInput({ ref, conversation, composer, isDisabled }: Props
         <BaseInput
           ref={ref}
           multiline
+          hitSlop={spacing.sm}
           aria-label={t(isNote ? 'composer.noteLabel' : 'composer.replyLabel')}
           placeholder={getPlaceholder()}
           readOnly={isDisabled}
@@ -68,6 +69,7 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing, typography }) =>
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     marginEnd: spacing.sm,
+    paddingVertical: 6,
     borderRadius: sizes.touchTarget / 2,
     borderWidth: 1,
     borderColor: colors.surfaceMuted,
@@ -77,10 +79,10 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing, typography }) =>
   invalidField: { borderColor: colors.danger },
   inputRow: { flexDirection: 'row' },
   input: {
-    maxHeight: MAX_VISIBLE_LINE_COUNT * typography.body.lineHeight + 20,
+    maxHeight: MAX_VISIBLE_LINE_COUNT * typography.body.lineHeight + 2 * spacing.xs,
     paddingHorizontal: spacing.row,
-    paddingTop: 10,
-    paddingBottom: 10,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xs,
   },
-  counter: { paddingHorizontal: spacing.row, paddingVertical: spacing.xs },
+  counter: { paddingHorizontal: spacing.row, paddingTop: spacing.xs },
 }));

@@ -115,7 +115,7 @@ export function TimelineList({
           autoscrollToBottomThreshold: newer.hasMore ? undefined : AUTOSCROLL_THRESHOLD,
         }}
         onStartReached={older.hasMore ? older.loadMore : undefined}
-        onStartReachedThreshold={0.5}
+        onStartReachedThreshold={1}
         onEndReached={newer.hasMore ? newer.loadMore : undefined}
         ListHeaderComponent={<PagingIndicator paging={older} retryLabel={t('timeline.loadOlder')} />}
         ListFooterComponent={<PagingIndicator paging={newer} retryLabel={t('timeline.loadNewer')} />}

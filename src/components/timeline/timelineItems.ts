@@ -86,7 +86,8 @@ export function buildTimelineItems(
     return {
       ...entry,
       key: entry.message.clientMessageId ?? entry.message.id,
-      isFirstOfDay: !previous || !isSameDay(previous.message, entry.message),
+      // The first loaded message may continue the day of a page that has not been loaded.
+      isFirstOfDay: previous ? !isSameDay(previous.message, entry.message) : entry.message.sequence <= 1,
       isLastInGroup: !next || !isSameGroup(entry, next),
     };
   });

@@ -12,6 +12,9 @@ import { keyValueStorage, tokenStorage } from './storage';
 
 function getServerUrl(): string {
   if (!Config.SERVER_URL) throw new Error('SERVER_URL is not set in the .env file of this build');
+  if (!__DEV__ && !Config.SERVER_URL.startsWith('https://')) {
+    throw new Error(`SERVER_URL must use https in a release build, but is ${Config.SERVER_URL}`);
+  }
   return Config.SERVER_URL.replace(/\/+$/, '');
 }
 
