@@ -1,4 +1,4 @@
-import { useNavigation, type NavigationState } from '@react-navigation/native';
+import type { NavigationHelpers, NavigationState } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,17 +8,19 @@ import { useCaller } from '../hooks/useCaller';
 import { useOwnCall } from '../hooks/useCalls';
 import { useIsOffline, useSession, useSessionStore } from '../hooks/useSession';
 import { selectRingingCall } from '../store/callStore';
+import type { RootStackParamList } from './types';
 
 interface Props {
   state: NavigationState;
+  /** Unlike `useNavigation()` outside a screen, it works while the navigator is mounting. */
+  navigation: NavigationHelpers<RootStackParamList>;
   children: ReactNode;
 }
 
 const CALL_ROUTE_NAMES = ['IncomingCall', 'CallInProgress'];
 
 /** The `layout` of the signed-in navigator: rings for incoming calls, and shows a minimized call as a bar. */
-export function CallHost({ state, children }: Props): ReactElement {
-  const navigation = useNavigation();
+export function CallHost({ state, navigation, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { userId } = useSession();
   const isOffline = useIsOffline();
@@ -36,7 +38,7 @@ export function CallHost({ state, children }: Props): ReactElement {
 
   return (
     <View style={styles.host}>
-      {ringingCall && <IncomingCallAlert key={ringingCall.id} call={ringingCall} />}
+      {ringingCall && <IncomingCallAlert key={ringingCall.id} call={ringingCall} navigation={navigation} />}
       {minimizedCall && (
         <MinimizedCallBar
           call={minimizedCall}
@@ -51,8 +53,7 @@ export function CallHost({ state, children }: Props): ReactElement {
 }
 
 /** Opens the Incoming call screen, and plays the ringtone for as long as it is mounted. */
-function IncomingCallAlert({ call }: { call: Call }): null {
-  const navigation = useNavigation();
+function IncomingCallAlert({ call, navigation }: { call: Call } & Pick<Props, 'navigation'>): null {
   const { title } = useCaller(call);
   const startRingtone = useSessionStore('staffCall', (state) => state.startRingtone);
   const stopRingtone = useSessionStore('staffCall', (state) => state.stopRingtone);

@@ -16,7 +16,7 @@ export interface TurnTiming {
   endOfTurnMs: number;
 }
 
-const DEFAULT_TURN_TIMING: TurnTiming = { pauseMs: 200, endOfTurnMs: 700 };
+const DEFAULT_TURN_TIMING: TurnTiming = { pauseMs: 180, endOfTurnMs: 700 };
 
 export interface Utterance extends Transcription {
   /** Duration of the frames that held voice. */

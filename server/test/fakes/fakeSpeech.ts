@@ -5,7 +5,7 @@ import { createVoiceSamples } from './syntheticSpeech.ts';
 
 /**
  * Returns the next transcription of its script for each utterance, whatever the audio. Speak each utterance
- * without a pause of 200 ms or more, because every pause is transcribed. Rejects once the script is used up.
+ * without a pause of 180 ms or more, because every pause is transcribed. Rejects once the script is used up.
  */
 export class ScriptedRecognizer implements SpeechRecognizer {
   readonly receivedUtterances: Int16Array[] = [];

@@ -51,7 +51,7 @@ describe('TurnDetector', () => {
     expect(texts).toEqual(['sí']);
   });
 
-  it('ends the turn after 200 ms of silence when the answer is complete', async () => {
+  it('ends the turn within 200 ms of silence when the answer is complete', async () => {
     const { texts, sendAudio } = createDetector({ isCompleteAnswer: () => true });
 
     await sendAudio(encodeSpeech('Tuesday morning'), createSilence(200));

@@ -92,5 +92,5 @@ export function ActiveCall({ call, caption }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  appAudio: { alignSelf: 'center', marginTop: spacing.sm, marginBottom: spacing.xs },
+  appAudio: { alignSelf: 'center', marginVertical: spacing.sm },
 });

@@ -112,7 +112,9 @@ export function CallScreenLayout({
           {!!errorMessage && <CallCard isAlert icon="alert-circle-outline" message={errorMessage} />}
           {!errorMessage && isOffline && <CallCard isAlert icon="cloud-off-outline" message={t('offline')} />}
           {children}
-          {conversation && <VehicleContextCard customer={conversation.customer} />}
+          {conversation && (
+            <VehicleContextCard customer={conversation.customer} showsTotal={call.answeredAt !== null} />
+          )}
         </View>
       </ScrollView>
       {secondaryAction}

@@ -31,10 +31,13 @@ export function LiveTranscript({ call }: Props): ReactElement {
   const speakingIndex = findSpeakingIndex(call, useCallDurationSec(call));
   const scrollRef = useRef<ScrollView>(null);
   const isFollowingRef = useRef(true);
+  const lastOffsetRef = useRef(0);
 
   function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-    isFollowingRef.current =
-      contentSize.height - layoutMeasurement.height - contentOffset.y < FOLLOW_DISTANCE;
+    const isNearEnd = contentSize.height - layoutMeasurement.height - contentOffset.y < FOLLOW_DISTANCE;
+    const hasScrolledUp = contentOffset.y < lastOffsetRef.current;
+    if (isNearEnd || hasScrolledUp) isFollowingRef.current = isNearEnd;
+    lastOffsetRef.current = contentOffset.y;
   }
 
   function followTranscript(): void {

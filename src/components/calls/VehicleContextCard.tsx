@@ -7,25 +7,28 @@ import { CallCard } from './CallCard';
 
 interface Props {
   customer: CustomerSummary;
+  /** Shows the total of an open repair order in place of its work. */
+  showsTotal: boolean;
 }
 
-export function VehicleContextCard({ customer: { vehicle, openRepairOrder } }: Props): ReactElement | null {
+export function VehicleContextCard({
+  customer: { vehicle, openRepairOrder },
+  showsTotal,
+}: Props): ReactElement | null {
   const { t } = useTranslation('calls');
   if (!vehicle && !openRepairOrder) return null;
 
-  const details = openRepairOrder
-    ? [
-        t('openRepairOrder', { roNumber: openRepairOrder.roNumber }),
-        formatCents(openRepairOrder.totalCents),
-        openRepairOrder.description,
-      ]
-    : [vehicle?.mileage && formatMileage(vehicle.mileage)];
+  function formatDetails(): string | undefined {
+    if (!openRepairOrder) return vehicle?.mileage ? formatMileage(vehicle.mileage) : undefined;
+    const { roNumber, description, totalCents } = openRepairOrder;
+    return `${t('openRepairOrder', { roNumber })} · ${showsTotal || !description ? formatCents(totalCents) : description}`;
+  }
 
   return (
     <CallCard
       icon="car-side"
       title={vehicle ? formatVehicleName(vehicle) : undefined}
-      message={details.filter(Boolean).join(' · ')}
+      message={formatDetails()}
     />
   );
 }
