@@ -9,7 +9,8 @@ interface OutboundDelivery {
   body: string;
   photoUrls: string[];
   callId: string | null;
-  sentAt: string;
+  /** Absent for a call. */
+  sentAt?: string;
 }
 
 interface TurnResult {
@@ -53,7 +54,7 @@ export function createSimulator(request: APIRequestContext, dealership: TestDeal
       const response = await sendRequest('GET', '/outbound-deliveries', { params: { to: recipient } });
       const { items } = (await response.json()) as { items: OutboundDelivery[] };
       // Earlier tests on the same server may have used the same recipient.
-      return items.filter(({ sentAt }) => Date.parse(sentAt) >= startTimeMs);
+      return items.filter(({ sentAt }) => !sentAt || Date.parse(sentAt) >= startTimeMs);
     },
   };
 }

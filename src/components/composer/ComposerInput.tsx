@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import type { Conversation } from '../../api/generated';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { getFirstName } from '../../utils/names';
 import { BaseInput, Text } from '../ui';
 import type { ComposerState } from './useComposer';
@@ -63,7 +63,7 @@ export function ComposerInput({ ref, conversation, composer, isDisabled }: Props
   );
 }
 
-const useStyles = createThemedStyles(({ colors, sizes, spacing, typography }) => ({
+const useStyles = createThemedStyles(({ colors, sizes, typography }) => ({
   field: {
     flex: 1,
     minHeight: sizes.touchTarget,

@@ -52,7 +52,7 @@ export function TimelineList({
   const [initialIndex] = useState(() =>
     items.findIndex(({ message }) => message.id === highlightedMessageId),
   );
-  const listHeightRef = useRef(0);
+  const listHeightRef = useRef<number>(null);
   const menuItem = items.find(({ key }) => key === menuItemKey);
   const customerName = formatConversationTitle(conversation);
 
@@ -84,11 +84,11 @@ export function TimelineList({
     );
   }
 
-  /** Keeps the newest message visible when the keyboard, a notice or a taller composer shrinks the list. */
+  /** Keeps the newest message visible when the keyboard, a notice or a taller composer resizes the list. */
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const hasShrunk = layout.height < listHeightRef.current;
+    const hasResized = layout.height !== (listHeightRef.current ?? layout.height);
     listHeightRef.current = layout.height;
-    if (hasShrunk && !isScrolledUp && !newer.hasMore) listRef.current?.scrollToEnd({ animated: false });
+    if (hasResized && !isScrolledUp && !newer.hasMore) listRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
