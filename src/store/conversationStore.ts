@@ -11,7 +11,7 @@ import type { Conversation, ConversationChanges, ConversationInput } from '../ap
 import { zConversation } from '../api/generated/zod.gen';
 import type { StoreContext, SyncedState } from './storeContext';
 
-export type ConversationsById = Readonly<Record<string, Conversation>>;
+type ConversationsById = Readonly<Record<string, Conversation>>;
 
 interface ConversationState extends SyncedState {
   conversationsById: ConversationsById;

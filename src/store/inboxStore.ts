@@ -10,7 +10,7 @@ import type { StoreContext, SyncedState } from './storeContext';
 /** The pages loaded so far, joined, and the criteria that they were requested with. */
 export type InboxResult = InboxPage & InboxCriteria;
 
-export interface InboxState extends SyncedState {
+interface InboxState extends SyncedState {
   /** The search field's text. */
   queryText: string;
   filters: InboxFilters;

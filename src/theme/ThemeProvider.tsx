@@ -2,7 +2,7 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import { StatusBar, useColorScheme } from 'react-native';
 import { darkTheme, lightTheme, type Theme } from './themes';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+type ThemePreference = 'system' | 'light' | 'dark';
 
 interface Props {
   preference: ThemePreference;

@@ -1,8 +1,8 @@
 export { createNavigationTheme } from './createNavigationTheme';
 export { createThemedStyles } from './createThemedStyles';
 export type { ColorName } from './palettes';
-export { ThemeProvider, useTheme, type ThemePreference } from './ThemeProvider';
-export { toneColors, type Theme, type Tone } from './themes';
+export { ThemeProvider, useTheme } from './ThemeProvider';
+export { toneColors, type Tone } from './themes';
 export {
   durationsMs,
   fontFamilies,

@@ -1,25 +1,22 @@
 import type { Conversation, MessagePreview } from '../../api/generated';
 import { buildConversation } from './factories';
 
-export function buildPreview(overrides: Partial<MessagePreview> = {}): MessagePreview {
-  return {
-    kind: 'text',
-    direction: 'in',
-    snippet: 'Is my car ready?',
-    authorType: 'customer',
-    authorId: null,
-    mediaCount: 0,
-    hasFailed: false,
-    isMissedCall: false,
-    ...overrides,
-  };
-}
+const LAST_MESSAGE: MessagePreview = {
+  kind: 'text',
+  direction: 'in',
+  snippet: 'Is my car ready?',
+  authorType: 'customer',
+  authorId: null,
+  mediaCount: 0,
+  hasFailed: false,
+  isMissedCall: false,
+};
 
 /** A conversation with `name` that has one message, so the inbox lists it. */
 export function buildInboxConversation(name: string, overrides: Partial<Conversation> = {}): Conversation {
   const conversation = buildConversation({
     messageCount: 1,
-    lastMessage: buildPreview(),
+    lastMessage: LAST_MESSAGE,
     lastActivityAt: '2026-01-05T15:00:00.000Z',
     ...overrides,
   });

@@ -25,5 +25,6 @@ export function CardSegment({ isFirst, isLast, dividerInset, children }: Props):
 const useStyles = createThemedStyles(({ colors, radius }) => ({
   segment: { overflow: 'hidden', backgroundColor: colors.surface },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  // The padding replaces the divider, so a row keeps its measured height when more rows are appended.
+  last: { paddingBottom: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));

@@ -8,7 +8,7 @@ import { messages } from '../../db/schema/messages.ts';
 import { formatPhoneNumber } from '../../utils/phoneNumbers.ts';
 import type { SearchableText } from './searchableText.ts';
 
-export interface ConversationTexts {
+interface ConversationTexts {
   conversationId: string;
   dealershipId: string;
   texts: SearchableText[];
