@@ -52,7 +52,7 @@ export function ServicesScreen(): ReactElement {
               icon="wrench-outline"
               tone="warning"
               title={serviceType.name}
-              value={t('services.minutes', { minutes: serviceType.durationMin })}
+              subtitle={t('services.minutes', { minutes: serviceType.durationMin })}
               onPress={() => setEditedType(serviceType)}
             />
           ))}

@@ -4,7 +4,7 @@ import { AiQuestionScreen } from '../../screens/AiQuestionScreen';
 import { RehearsalScreen } from '../../screens/RehearsalScreen';
 import { FakeApiError } from '../support/fakeApi';
 import { renderScreen } from '../support/render';
-import { pressControl } from '../support/renderConversation';
+import { pressControl } from '../support/pressControl';
 import { createSettingsApi } from '../support/settingsApi';
 
 function typeText(label: string, text: string) {

@@ -6,7 +6,7 @@ import { ServicesScreen } from '../../screens/ServicesScreen';
 import { buildProfile, createUuid } from '../support/factories';
 import { createFakeApi, FakeApiError } from '../support/fakeApi';
 import { renderScreen } from '../support/render';
-import { pressControl } from '../support/renderConversation';
+import { pressControl } from '../support/pressControl';
 import { createSettingsApi } from '../support/settingsApi';
 import { flushPromises } from '../support/testSession';
 

@@ -39,7 +39,11 @@ export function GreetingSection({ draft, onChange }: SettingsSectionProps): Reac
   };
 
   return (
-    <Section title={t('ai.greeting')} action={draft.aiLanguages.length > 1 ? languageAction : undefined}>
+    <Section
+      title={t('ai.greeting')}
+      footnote={t('ai.disclosureHint')}
+      action={draft.aiLanguages.length > 1 ? languageAction : undefined}
+    >
       <TextField
         label={t('ai.greeting')}
         isLabelHidden
@@ -48,7 +52,6 @@ export function GreetingSection({ draft, onChange }: SettingsSectionProps): Reac
         onChangeText={changeGreeting}
         placeholder={t('ai.greetingPlaceholder')}
         characterLimit={greetingSchema.maxLength ?? undefined}
-        hint={t('ai.disclosureHint')}
         error={overlongLanguage && t('ai.greetingTooLong', { language: getLanguageName(overlongLanguage) })}
       />
       <OptionSheet

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Holiday } from '../../api/generated';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import type { SettingsSectionProps } from '../../hooks/useSettingsEditor';
 import { formatIsoDate, formatRelativeDay } from '../../utils/dates';
 import { ListCard, ListItem, Section } from '../ui';
@@ -9,7 +10,7 @@ import { HolidaySheet } from './HolidaySheet';
 export function HolidaysSection({ draft, onChange }: SettingsSectionProps): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const [editor, setEditor] = useState<{ holiday?: Holiday } | null>(null);
-  const today = formatIsoDate(Date.now(), draft.timezone);
+  const today = formatIsoDate(useCurrentMinute(), draft.timezone);
   const upcomingHolidays = draft.holidays
     .filter(({ date }) => date >= today)
     .sort((a, b) => a.date.localeCompare(b.date));

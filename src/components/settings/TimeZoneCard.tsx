@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useDealership } from '../../hooks/useSession';
 import type { SettingsSectionProps } from '../../hooks/useSettingsEditor';
 import { formatTime } from '../../utils/dates';
@@ -9,6 +10,7 @@ import { ListCard, ListItem, OptionSheet, type Option } from '../ui';
 export function TimeZoneCard({ draft, onChange }: SettingsSectionProps): ReactElement {
   const { t } = useTranslation('settings');
   const savedTimeZone = useDealership().timezone;
+  const now = useCurrentMinute();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const timeZoneNames: Record<string, string> = t('timeZones', { returnObjects: true });
 
@@ -18,7 +20,7 @@ export function TimeZoneCard({ draft, onChange }: SettingsSectionProps): ReactEl
       label: timeZoneNames[timeZone] ?? timeZone,
       subtitle: t('hours.timeZoneDetail', {
         timeZone: timeZone.replace(/_/g, ' '),
-        time: formatTime(Date.now(), timeZone),
+        time: formatTime(now, timeZone),
       }),
     };
   }
