@@ -16,6 +16,9 @@ export interface PatternMatch extends Span {
   groups: Record<string, string | undefined>;
 }
 
+/** Bounds the work for a recognizer that loops on one phrase. */
+const MAX_MATCHES_PER_PATTERN = 10;
+
 export const HOUR = '(?<hour>[01]?[0-9]|2[0-3])';
 export const MINUTE = '(?<minute>[0-5][0-9])';
 export const DAY = '(?<day>0?[1-9]|[12][0-9]|3[01])';
@@ -79,11 +82,11 @@ export class TextScanner {
   consume(...patterns: RegExp[]): PatternMatch[] {
     const matches: PatternMatch[] = [];
     for (const pattern of patterns) {
-      let match = findMatch(this.remainder, pattern);
-      while (match) {
+      for (let count = 0; count < MAX_MATCHES_PER_PATTERN; count++) {
+        const match = findMatch(this.remainder, pattern);
+        if (!match) break;
         matches.push(match);
         this.remainder = maskSpan(this.remainder, match);
-        match = findMatch(this.remainder, pattern);
       }
     }
     return matches;

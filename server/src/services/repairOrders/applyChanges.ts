@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { inArray } from 'drizzle-orm';
 import { compact, intersection, pick, uniq } from 'es-toolkit';
 import type { Transaction } from '../../db/database.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -8,12 +7,12 @@ import { vehicles } from '../../db/schema/vehicles.ts';
 import { publishCustomerConversations } from '../conversations/conversationRecords.ts';
 import { appendEvents } from '../events/eventLog.ts';
 import { reindexCustomers } from '../search/searchIndex.ts';
+import { equalsAny, upsertRows } from './bulkQueries.ts';
 import { attachRepairOrders } from './customerRepairOrders.ts';
 import { loadOwnedVehicles, lockCandidateCustomers } from './matching/loadOwners.ts';
 import { OwnerMatcher } from './matching/ownerMatcher.ts';
 import type { OrderWrite, PlannedChange } from './planChanges.ts';
 import { isReadyStatus } from './sourceStatus.ts';
-import { upsertRows } from './upsertRows.ts';
 
 /** A routine import refreshes open customer panels. A bulk load of history would flood the event log. */
 const MAX_ANNOUNCED_ORDER_COUNT = 200;
@@ -100,5 +99,5 @@ export async function applyChanges(
   await tx
     .update(repairOrders)
     .set({ importedAt: importColumns.importedAt })
-    .where(inArray(repairOrders.id, confirmedIds));
+    .where(equalsAny(repairOrders.id, confirmedIds));
 }

@@ -1,9 +1,10 @@
-import { and, desc, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, or, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/database.ts';
 import { acquireAdvisoryLock } from '../../db/queries.ts';
 import { deletedRepairOrders, repairOrders } from '../../db/schema/repairOrders.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
 import type { RepairOrder } from '../../schemas/repairOrders.ts';
+import { equalsAny } from './bulkQueries.ts';
 import { isReadyStatus } from './sourceStatus.ts';
 
 /** Returns a customer's whole history, newest first. */
@@ -42,7 +43,7 @@ export async function attachRepairOrders(
     .from(vehicles)
     .where(
       and(
-        inArray(vehicles.id, vehicleIds),
+        equalsAny(vehicles.id, vehicleIds),
         eq(repairOrders.dealershipId, vehicles.dealershipId),
         eq(repairOrders.vin, vehicles.vin),
         isNull(repairOrders.vehicleId),

@@ -1,8 +1,9 @@
-import { createHash } from 'node:crypto';
-import { and, eq, inArray } from 'drizzle-orm';
+import { hash } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 import type { Queryable } from '../../db/database.ts';
 import { deletedRepairOrders, type RepairOrderRow, repairOrders } from '../../db/schema/repairOrders.ts';
+import { equalsAny } from './bulkQueries.ts';
 import { getNumberKey, type ImportedOrder, namesCustomer } from './importedOrder.ts';
 
 type OrderContent = Omit<ImportedOrder, 'rowNumber' | 'customer' | 'vehicle'> &
@@ -38,9 +39,7 @@ function mergeContent(order: ImportedOrder, stored: RepairOrderRow | undefined):
     totalCents: hasCharges ? order.totalCents : (stored?.totalCents ?? 0),
     ownerHash: keepsOwner
       ? stored.ownerHash
-      : createHash('sha256')
-          .update(JSON.stringify([order.customer, vin]))
-          .digest('base64'),
+      : hash('sha256', JSON.stringify([order.customer, vin]), 'base64'),
   };
 }
 
@@ -75,14 +74,14 @@ export async function planChanges(
   const storedOrders = await db
     .select()
     .from(repairOrders)
-    .where(and(eq(repairOrders.dealershipId, dealershipId), inArray(repairOrders.numberKey, numberKeys)));
+    .where(and(eq(repairOrders.dealershipId, dealershipId), equalsAny(repairOrders.numberKey, numberKeys)));
   const deletedOrders = await db
     .select()
     .from(deletedRepairOrders)
     .where(
       and(
         eq(deletedRepairOrders.dealershipId, dealershipId),
-        inArray(deletedRepairOrders.numberKey, numberKeys),
+        equalsAny(deletedRepairOrders.numberKey, numberKeys),
       ),
     );
 

@@ -183,7 +183,7 @@ describe('bad rows', () => {
 
 describe('refused files', () => {
   it.each([
-    ['an empty file', '', 'no header row'],
+    ['an empty file', '', 'is empty'],
     ['unknown headers', 'Folio,Fecha\nR1,2024-05-02', 'no header row'],
     ['truncated JSON', '[{"roNumber":', 'not valid JSON'],
     ['an unclosed quote', 'RO,Date\nR1,5/2/2024\n"R2,5/2/2024', 'Row 3 has a quote'],

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, max, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, max, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { compact, uniq } from 'es-toolkit';
 import type { Transaction } from '../../../db/database.ts';
@@ -6,6 +6,7 @@ import { type CustomerRow, customers } from '../../../db/schema/customers.ts';
 import { repairOrders } from '../../../db/schema/repairOrders.ts';
 import { vehicles } from '../../../db/schema/vehicles.ts';
 import { buildCustomerPriority } from '../../customers/matchCustomer.ts';
+import { equalsAny } from '../bulkQueries.ts';
 import type { ImportedOrder } from '../importedOrder.ts';
 import type { OwnedVehicle } from './ownerMatcher.ts';
 
@@ -34,7 +35,7 @@ export async function lockCandidateCustomers(
   const vinOwners = tx
     .select({ id: vehicles.customerId })
     .from(vehicles)
-    .where(and(eq(vehicles.dealershipId, dealershipId), inArray(vehicles.vin, vins)));
+    .where(and(eq(vehicles.dealershipId, dealershipId), equalsAny(vehicles.vin, vins)));
   const { rows } = await tx.execute<{ id: string }>(
     sql`${selectCustomerIds(dealershipId, customers.phones, phones)} union ${selectCustomerIds(dealershipId, customers.emails, emails)} union ${vinOwners}`,
   );
@@ -43,7 +44,7 @@ export async function lockCandidateCustomers(
   return tx
     .select()
     .from(customers)
-    .where(and(inArray(customers.id, customerIds), isNull(customers.anonymizedAt)))
+    .where(and(equalsAny(customers.id, customerIds), isNull(customers.anonymizedAt)))
     .orderBy(...buildCustomerPriority(tx))
     .for('no key update');
 }
@@ -57,7 +58,7 @@ export async function loadOwnedVehicles(tx: Transaction, customerIds: string[]):
   const rows = await tx
     .select({ vehicle: vehicles, lastOrderDate: sql<string | null>`${lastOrderDate}::text` })
     .from(vehicles)
-    .where(inArray(vehicles.customerId, customerIds))
+    .where(equalsAny(vehicles.customerId, customerIds))
     .orderBy(vehicles.createdAt, vehicles.id);
   return rows.map((row) => ({ ...row.vehicle, lastOrderDate: row.lastOrderDate }));
 }

@@ -1,3 +1,4 @@
+import { capitalize } from 'es-toolkit';
 import { EmailInputSchema } from '../../../schemas/common.ts';
 import { normalizePhoneNumber } from '../../../utils/phoneNumbers.ts';
 import { getNameKey, type ImportedOrder } from '../importedOrder.ts';
@@ -8,6 +9,8 @@ const PLACEHOLDER_EMAIL =
   /^(no|none|na|n\/a|no[-_. ]?e?mail|declined?|refused|unknown|test)(@|$)|@(no|none|na|noemail|nomail)\./i;
 const PLACEHOLDER_PHONE = /^1?(\d{3})?(\d)\2{6}$|^0*$|^1?1234567890$/;
 const PLACEHOLDER_NAME = /^(cash|cash (customer|sale)|walk[- ]?in|customer|no name)$/i;
+/** The usual spellings, which skip the general parser because it is the slowest step of reading a large file. */
+const NORTH_AMERICAN_PHONE = /^\(?([2-9]\d\d)\)?[-. ]?(\d{3})[-. ]?(\d{4})$/;
 const NAME_SUFFIX = /^(inc|llc|ltd|corp|co|jr|sr|ii|iii|md)\.?$/i;
 
 /** More names than a household has mean that the contact is a default, such as an advisor's own number. */
@@ -18,7 +21,9 @@ export function parsePhone(text: string): string | null {
     throw new RowError('A spreadsheet rounded the number. Format the column as text.');
   const phoneText = text.replace(/\.00?$/, '');
   if (PLACEHOLDER_PHONE.test(phoneText.replace(/\D/g, ''))) return null;
-  const phone = normalizePhoneNumber(phoneText);
+  const phone = NORTH_AMERICAN_PHONE.test(phoneText)
+    ? phoneText.replace(NORTH_AMERICAN_PHONE, '+1$1$2$3')
+    : normalizePhoneNumber(phoneText);
   if (!phone) throw new RowError('Expected a phone number with its area code.');
   return phone;
 }
@@ -27,8 +32,8 @@ export function parseEmail(text: string): string | null {
   return PLACEHOLDER_EMAIL.test(text) ? null : EmailInputSchema.parse(text);
 }
 
-function capitalizeWord(word: string): string {
-  return word.charAt(0).toUpperCase() + word.slice(1).toLowerCase();
+function isMixedCase(text: string): boolean {
+  return text !== text.toUpperCase() && text !== text.toLowerCase();
 }
 
 /** Turns a dealer system's "BELL,MARCUS" into "Marcus Bell". A name in mixed case keeps its capitals. */
@@ -37,17 +42,17 @@ export function parseCustomerName(text: string): string | null {
   const [lastName, firstName, ...otherParts] = text.split(',').map((part) => part.trim());
   const isInverted = firstName !== undefined && otherParts.length === 0 && !NAME_SUFFIX.test(firstName);
   const name = isInverted ? `${firstName} ${lastName}`.trim() : text;
-  if (name !== name.toUpperCase() && name !== name.toLowerCase()) return name;
+  if (isMixedCase(name)) return name;
   return name.replace(/mc(?=\p{L}{3})|\p{L}+/giu, (word) =>
-    /^(ii|iii|llc)$/i.test(word) ? word.toUpperCase() : capitalizeWord(word),
+    /^(ii|iii|llc)$/i.test(word) ? word.toUpperCase() : capitalize(word),
   );
 }
 
-/** Turns "HONDA" into "Honda", and leaves abbreviations such as "GMC", "CR-V" and "RAV4". */
+/** Turns "HONDA" or "honda" into "Honda", and writes abbreviations in capitals: "GMC", "CR-V", "RAV4". */
 export function parseVehicleName(text: string): string {
-  return text === text.toUpperCase()
-    ? text.replace(/\b([A-Z]{4,}|KIA|RAM|FIT|RIO)\b/g, capitalizeWord)
-    : text;
+  return isMixedCase(text)
+    ? text
+    : text.toUpperCase().replace(/\b([A-Z]{4,}|KIA|RAM|FIT|RIO)\b/g, capitalize);
 }
 
 /** Removes phones and emails that would merge unrelated customers: `excludedContacts`, and those that many names share. */

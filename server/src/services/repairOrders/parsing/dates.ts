@@ -29,6 +29,12 @@ const DATE_FORMATS = [
   /^(?<monthName>[a-z]{3})[a-z]*[-/. ]+(?<day>\d\d?)(st|nd|rd|th)?[-/, ]+(?<year>\d{4}|\d\d)$/i,
 ];
 
+/** Adds the century to a two-digit year, and leaves any other text. */
+export function expandYear(text: string): string {
+  if (!/^\d\d$/.test(text)) return text;
+  return (Number(text) < FIRST_YEAR % 100 ? '20' : '19') + text;
+}
+
 function parseDatePart(text: string, dateOrder: DateOrder): string {
   const groups = DATE_FORMATS.find((format) => format.test(text))?.exec(text)?.groups;
   if (!groups?.year) throw new RowError('Expected a date such as 2024-05-21.');
@@ -38,8 +44,7 @@ function parseDatePart(text: string, dateOrder: DateOrder): string {
   const month = groups.monthName
     ? MONTH_NAMES.indexOf(groups.monthName.toLowerCase()) + 1
     : (groups.month ?? orderedMonth);
-  const century = Number(groups.year) < FIRST_YEAR % 100 ? 2000 : 1900;
-  const year = Number(groups.year) + (groups.year.length === 2 ? century : 0);
+  const year = Number(expandYear(groups.year));
 
   const date = [year, month, groups.day ?? orderedDay].map((part) => String(part).padStart(2, '0')).join('-');
   if (year < FIRST_YEAR || !DateSchema.safeParse(date).success)

@@ -1,7 +1,8 @@
+import { memoize } from 'es-toolkit';
 import { IMPORT_FIELDS } from '../../../schemas/repairOrders.ts';
 import { getNumberKey } from '../importedOrder.ts';
 import type { ColumnIndexes } from './columns.ts';
-import { type Cells, cleanCell, type LineDraft, type OrderDraft } from './orderDraft.ts';
+import { type Cells, cleanCell, type LineDraft, MAX_LINE_COUNT, type OrderDraft } from './orderDraft.ts';
 
 const TOTAL_LABEL = /^((grand|report|page|order|ro|sub) ?)?totals?\b/i;
 const LINE_SEPARATOR = /\||\r?\n/;
@@ -9,22 +10,12 @@ const LINE_SEPARATOR = /\||\r?\n/;
 /** Rows of one order must agree on these, or they are two orders with one number. */
 const CONSISTENT_FIELDS = ['openedAt', 'vin', 'total'] as const;
 
-/** Splits a row that lists several lines in one cell: "Timing belt|Coupon" with "1,204.10|25.00-". */
-function splitLines(rowNumber: number, descriptionCell: string, amountCell: string): LineDraft[] {
-  const amounts = amountCell.trim().split(LINE_SEPARATOR);
-  const hasSingleAmount = amounts.length === 1 && amounts[0] !== '';
-  const descriptions = hasSingleAmount ? [descriptionCell] : descriptionCell.trim().split(LINE_SEPARATOR);
-  return Array.from({ length: Math.max(descriptions.length, amounts.length) }, (_, index) => ({
-    rowNumber,
-    description: cleanCell(descriptions[index] ?? ''),
-    amount: cleanCell(amounts[index] ?? ''),
-  }));
-}
-
 /** Groups the rows below a header into orders, whether the file has one row per order or one per line. */
 export class DraftCollector {
   readonly drafts: OrderDraft[] = [];
   private readonly draftsByNumberKey = new Map<string, OrderDraft>();
+  /** Most values repeat from row to row, so sharing one string for each halves the memory of a large file. */
+  private readonly getCleanText = memoize(cleanCell);
   private previousDraft: OrderDraft | undefined;
 
   constructor(
@@ -39,9 +30,11 @@ export class DraftCollector {
     const draft = this.findDraft(cells) ?? this.addDraft(rowNumber, cells);
     const defect = this.findDefect(row, cells, draft);
     if (defect) draft.defect ??= { row: rowNumber, message: defect };
-    draft.cells = { ...cells, ...draft.cells };
-    for (const line of splitLines(rowNumber, this.getCell(row, 'description'), this.getCell(row, 'amount')))
-      draft.lines.push(line);
+    for (const field of IMPORT_FIELDS) {
+      if (cells[field]) draft.cells[field] ??= cells[field];
+    }
+    if (draft.lines.length <= MAX_LINE_COUNT)
+      draft.lines = draft.lines.concat(this.readLines(rowNumber, row));
     this.previousDraft = draft;
   }
 
@@ -52,10 +45,24 @@ export class DraftCollector {
   private readOrderCells(row: string[]): Cells {
     const cells: Cells = {};
     for (const field of IMPORT_FIELDS) {
-      const text = field === 'description' || field === 'amount' ? '' : cleanCell(this.getCell(row, field));
+      const text =
+        field === 'description' || field === 'amount' ? '' : this.getCleanText(this.getCell(row, field));
       if (text) cells[field] = text;
     }
     return cells;
+  }
+
+  /** Splits a row that lists several lines in one cell: "Timing belt|Coupon" with "1,204.10|25.00-". */
+  private readLines(rowNumber: number, row: string[]): LineDraft[] {
+    const descriptionCell = this.getCell(row, 'description');
+    const amounts = this.getCell(row, 'amount').trim().split(LINE_SEPARATOR);
+    const hasSingleAmount = amounts.length === 1 && amounts[0] !== '';
+    const descriptions = hasSingleAmount ? [descriptionCell] : descriptionCell.trim().split(LINE_SEPARATOR);
+    return Array.from({ length: Math.max(descriptions.length, amounts.length) }, (_, index) => ({
+      rowNumber,
+      description: this.getCleanText(descriptions[index] ?? ''),
+      amount: this.getCleanText(amounts[index] ?? ''),
+    }));
   }
 
   /** Tests for what reports print between orders: blank rows, repeated headers, totals and footers. */

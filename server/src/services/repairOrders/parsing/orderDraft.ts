@@ -1,5 +1,7 @@
 import type { ImportField, RowIssue } from '../../../schemas/repairOrders.ts';
 
+export const MAX_LINE_COUNT = 500;
+
 export type Cells = Partial<Record<ImportField, string>>;
 
 export interface LineDraft {
@@ -25,14 +27,19 @@ export interface DraftFile {
   tracksStatus: boolean;
 }
 
+/** ASCII words with single spaces, which is nearly every cell and needs no cleaning. */
+const PLAIN_TEXT = /^(?![='])([!-~]+( [!-~]+)*)?$/;
 const EMPTY_MARKER = /^(-+|—|#?n\/?a|null|none|nan|unknown)$/i;
 
 /** Collapses whitespace and control characters, unwraps Excel's ="010517" and '010517, and empties "N/A". */
 export function cleanCell(cell: string): string {
-  const text = cell
-    .replace(/\p{Cf}/gu, '')
-    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
-    .trim()
-    .replace(/^="(.*)"$|^'(?=[\d+])/, '$1');
-  return EMPTY_MARKER.test(text) ? '' : text.normalize('NFC');
+  const text = PLAIN_TEXT.test(cell)
+    ? cell
+    : cell
+        .normalize('NFC')
+        .replace(/(?!\p{Join_Control})\p{Cf}/gu, '')
+        .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+        .trim()
+        .replace(/^="(.*)"$|^'(?=[\d+])/, '$1');
+  return EMPTY_MARKER.test(text) ? '' : text;
 }

@@ -29,6 +29,7 @@ export interface ParsedFile {
 }
 
 async function readDrafts(content: Buffer, columnMapping: ColumnMapping): Promise<DraftFile> {
+  if (content.length === 0) throw new ImportFileError('The file is empty.');
   const start = content.toString('utf8', 0, 1024);
   if (/^\s*(\{|\[\s*[{\]])/.test(start)) return readJson(content);
 

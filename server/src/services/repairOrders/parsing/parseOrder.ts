@@ -8,11 +8,10 @@ import { classifySourceStatus } from '../sourceStatus.ts';
 import { MAX_AMOUNT_CENTS, parseAmountCents, parseWholeNumber } from './amounts.ts';
 import { CellReader } from './cellReader.ts';
 import { parseCustomerName, parseEmail, parsePhone, parseVehicleName } from './contacts.ts';
-import { type DateSettings, isTimeOnly, parseDate, parseTimeOfDay } from './dates.ts';
-import type { OrderDraft } from './orderDraft.ts';
+import { type DateSettings, expandYear, isTimeOnly, parseDate, parseTimeOfDay } from './dates.ts';
+import { MAX_LINE_COUNT, type OrderDraft } from './orderDraft.ts';
 
 const MAX_DESCRIPTION_LENGTH = 4000;
-const MAX_LINE_COUNT = 500;
 
 const vehicleFields = VehicleInputSchema.shape;
 
@@ -27,7 +26,8 @@ function readCharges(reader: CellReader): Pick<ImportedOrder, 'lines' | 'totalCe
   const totalCents = reader.read('total', parseAmountCents) ?? sumBy(lines, (line) => line.amountCents);
 
   if (Math.abs(totalCents) > MAX_AMOUNT_CENTS) reader.reject('The total is too large.');
-  if (lines.length > MAX_LINE_COUNT) reader.reject(`The order has more than ${MAX_LINE_COUNT} lines.`);
+  if (reader.draft.lines.length > MAX_LINE_COUNT)
+    reader.reject(`The order has more than ${MAX_LINE_COUNT} lines.`);
   if (lines.some(({ description }) => description.length > MAX_DESCRIPTION_LENGTH)) {
     reader.reject(`A description has more than ${MAX_DESCRIPTION_LENGTH} characters.`);
   }
@@ -84,7 +84,7 @@ function readCustomer(reader: CellReader): ImportedOrder['customer'] {
 function readVehicle(reader: CellReader): ImportedOrder['vehicle'] {
   return {
     vin: reader.read('vin', (text) => vehicleFields.vin.parse(text)),
-    year: reader.readOptional('year', (text) => vehicleFields.year.parse(parseWholeNumber(text))),
+    year: reader.readOptional('year', (text) => vehicleFields.year.parse(parseWholeNumber(expandYear(text)))),
     make: reader.readOptional('make', (text) => vehicleFields.make.parse(parseVehicleName(text))) ?? '',
     model: reader.readOptional('model', (text) => vehicleFields.model.parse(parseVehicleName(text))) ?? '',
     mileage: reader.readOptional('mileage', (text) => vehicleFields.mileage.parse(parseWholeNumber(text))),
