@@ -12,6 +12,7 @@ import type { ServiceContext } from '../services/context.ts';
 import { recordWorkerHeartbeat } from '../services/jobQueue.ts';
 import { jobHandlers, recurringJobs, type JobHandler } from './index.ts';
 
+const QUEUE_POOL_SIZE = 4;
 const HEARTBEAT_INTERVAL_MS = 5000;
 const HEARTBEAT_TIMEOUT_SEC = 30;
 
@@ -23,7 +24,6 @@ export interface JobRunner {
 export function buildRunnerOptions(context: ServiceContext): RunnerOptions {
   const handlers = { ...jobHandlers, ...mapValues(recurringJobs, (job) => job.handler) };
   return {
-    pgPool: context.db.$client,
     noHandleSignals: true,
     taskList: mapValues(handlers, (handler, jobName) =>
       createTask(context, jobName, handler as JobHandler<unknown>),
@@ -41,6 +41,11 @@ export async function startJobRunner(context: ServiceContext): Promise<JobRunner
 
   const runner = await run({
     ...buildRunnerOptions(context),
+    // A pool of its own keeps a burst of requests from starving the queue's bookkeeping.
+    connectionString: context.config.databaseUrl,
+    maxPoolSize: QUEUE_POOL_SIZE,
+    // Only batched results are retried after any error. Otherwise a failure is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     concurrency: context.config.jobConcurrency,
     parsedCronItems: parseCronItems(
       Object.entries(recurringJobs).map(([task, job]) => ({

@@ -47,7 +47,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
   /** Runs the jobs that are due, and the jobs that those enqueue. */
   async function runJobs() {
     do {
-      await runOnce(buildRunnerOptions(context));
+      await runOnce({ ...buildRunnerOptions(context), pgPool: context.db.$client });
       // runOnce can return before it has recorded the result of its last job.
       await vi.waitUntil(async () => (await countJobs(sql`locked_at is not null`)) === 0, {
         timeout: 15_000,
