@@ -67,7 +67,8 @@ export function createAgent(context: ServiceContext, chatClient: ChatClient | nu
           dealership.aiLanguages.find((language) => language === preferredLanguage) ?? dealership.language,
         canTranscribe: options.canTranscribe,
         phone: options.callerNumber,
-        caller,
+        // On a shared number, no customer's records enter the dialogue until the caller is identified.
+        caller: candidateCustomers.length > 0 ? { ...caller, vehicles: [], appointments: [] } : caller,
         candidateCustomers,
       });
       return new DialogueSession(environment, state);

@@ -27,13 +27,14 @@ function reportMissingAppointment(dialogue: Dialogue): void {
 
 export function tellAppointments(dialogue: Dialogue): void {
   const { appointments } = dialogue.state.caller;
-  if (appointments.length === 0) return reportMissingAppointment(dialogue);
+  if (appointments.length === 0) {
+    return dialogue.state.task ? dialogue.say('noAppointment') : reportMissingAppointment(dialogue);
+  }
 
   for (const { serviceName, slot } of appointments.slice(0, MAX_LISTED_APPOINTMENTS)) {
     dialogue.say('existingAppointment', { service: serviceName, slot });
   }
   dialogue.addSummary('appointmentChecked');
-  dialogue.completeTask();
 }
 
 function selectAppointment(dialogue: Dialogue, task: ChangeTask, appointment: CallerAppointment): void {

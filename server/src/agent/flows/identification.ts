@@ -10,6 +10,12 @@ export async function selectCustomer(dialogue: Dialogue, customerId: string): Pr
   state.caller = await dialogue.records.loadCaller(customerId);
   state.candidateCustomers = [];
   state.nameStep = 'onFile';
+
+  // A vehicle that was named before the records were known may be one of them.
+  const { task, caller } = state;
+  if (task?.type === 'book' && task.vehicle) {
+    task.vehicle = caller.vehicles.find(({ model }) => model === task.vehicle?.model) ?? task.vehicle;
+  }
 }
 
 /** No customer's records may be read or changed, so staff take it from here. */

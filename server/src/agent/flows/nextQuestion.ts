@@ -2,7 +2,6 @@ import type { Dialogue } from '../dialogue.ts';
 import type { PromptKey } from '../prompts/locale.ts';
 import type { TemplatePrompt } from '../prompts/renderPrompts.ts';
 import type { KeyOption, Question } from '../question.ts';
-import { isCallerIdentified } from './callerDetails.ts';
 import { advanceFollowUp } from './followUp.ts';
 import { tellHours } from './hours.ts';
 import { askWhoIsCalling } from './identification.ts';
@@ -12,7 +11,7 @@ import { advanceTask, startAppointmentChange, startBooking } from './tasks.ts';
 
 function listMainMenuOptions(dialogue: Dialogue): KeyOption[] {
   const { state } = dialogue;
-  const hasAppointment = isCallerIdentified(dialogue) && state.caller.appointments.length > 0;
+  const hasAppointment = state.caller.appointments.length > 0;
   const announceIfBooked = (key: PromptKey): TemplatePrompt | undefined =>
     hasAppointment ? { key } : undefined;
   return [

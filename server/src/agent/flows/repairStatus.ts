@@ -4,7 +4,6 @@ import { forwardRequest } from './followUp.ts';
 export async function tellRepairStatus(dialogue: Dialogue): Promise<void> {
   const { caller } = dialogue.state;
   const statuses = await dialogue.records.findRepairStatuses(caller.customerId);
-  dialogue.completeTask();
 
   for (const { vehicleId, isReady, promisedSlot } of statuses) {
     const vehicle = dialogue.findVehicle(vehicleId);

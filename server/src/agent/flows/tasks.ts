@@ -42,8 +42,8 @@ export function startAppointmentChange(dialogue: Dialogue, type: ChangeTask['typ
   if (isAboutDraft)
     return type === 'cancel' ? abortBooking(dialogue) : clearBookingField(dialogue, task, 'schedule');
 
-  const recentId = task && 'appointmentId' in task ? task.appointmentId : null;
-  state.task = { type, appointmentId: recentId, schedule: { ...createSchedule(), needsPreference: true } };
+  const appointmentId = task && task.type !== 'book' ? task.appointmentId : null;
+  state.task = { type, appointmentId, schedule: { ...createSchedule(), needsPreference: true } };
 }
 
 export function abortTask(dialogue: Dialogue): void {
@@ -160,6 +160,7 @@ export function applyTaskCommands(dialogue: Dialogue, commands: Command[]): void
 async function answerLookups(dialogue: Dialogue): Promise<void> {
   for (const lookup of dialogue.state.pendingLookups.splice(0)) {
     dialogue.acknowledge('checking');
+    dialogue.state.hasCompletedRequest = true;
     if (lookup === 'askRepairStatus') await tellRepairStatus(dialogue);
     else tellAppointments(dialogue);
   }

@@ -166,7 +166,7 @@ describe('a shared number', () => {
   it('books for the customer who is named, keeping an earlier request', async () => {
     const { call, dana } = await startSharedNumberCall();
 
-    await call.sendTurns('I need an oil change', 'This is Dana', 'yes', 'the first one', 'yes');
+    await call.sendTurns('I need an oil change for my Pilot', 'This is Dana', 'the first one', 'yes');
 
     expect(await call.listAppointments()).toMatchObject([
       { customerId: dana.id, vehicleId: dana.vehicles[0].id },
@@ -179,6 +179,18 @@ describe('a shared number', () => {
     const { text } = await call.sendTurns('This is Bob');
 
     expect(text).toContain('What message can I give the team?');
+  });
+
+  it('reveals nothing about a vehicle of the other customer', async () => {
+    const { call } = await startSharedNumberCall();
+
+    const { text } = await call.sendTurns(
+      'I need an oil change for the Accord',
+      'This is Dana',
+      'the first one',
+    );
+
+    expect(text).toContain('for your Honda Accord');
   });
 
   it('reveals no appointment to a caller who is not identified', async () => {

@@ -58,6 +58,8 @@ describe('a question', () => {
     'What are your hours?',
     'How much will that cost?',
     'Are you a real person?',
+    'Is my car ready?',
+    'When is my appointment?',
   ])('does not interrupt a booking: "%s"', async (utterance) => {
     const { call } = await startKnownCustomerCall(server, { aiQuestions });
 
