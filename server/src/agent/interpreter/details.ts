@@ -1,3 +1,4 @@
+import { findCommand } from '../commands.ts';
 import { findControlIntent } from './extractors/intents.ts';
 import { createNameCommand, findName } from './extractors/name.ts';
 import { findPhoneNumber } from './extractors/phone.ts';
@@ -41,10 +42,13 @@ export function extractDetails(
   if (!requests.claimsVehicle) commands.push(chooseVehicle(vehicleMention?.vehicle, utterance, context));
   if (vehicleMention) utterance.numericText = vehicleMention.remainder;
 
-  utterance.numericText = utterance.numericText.replace(
-    utterance.phrasebook.schedule.existingAppointment,
-    '_',
-  );
+  // The day of an existing appointment tells which one to cancel. In any other request it is not the new day.
+  if (findCommand(requests.commands, 'startFlow')?.flow !== 'cancel') {
+    utterance.numericText = utterance.numericText.replace(
+      utterance.phrasebook.schedule.existingAppointment,
+      '_',
+    );
+  }
 
   if (!requests.claimsService) commands.push(extractService(utterance, context));
   if (!requests.claimsSchedule) commands.push(extractSchedule(utterance, context));

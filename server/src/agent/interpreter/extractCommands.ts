@@ -4,7 +4,6 @@ import { type Answer, classifyAnswer, classifyBareAnswer } from './extractors/an
 import { findControlIntent, hasIntent } from './extractors/intents.ts';
 import { findRequestedLanguage } from './extractors/languageRequest.ts';
 import { splitWords } from './patterns.ts';
-import type { Intent } from './phrasebook.ts';
 import { extractRequests } from './requests.ts';
 import type { Command, InterpreterContext } from './types.ts';
 import { consistsOf, getContentWords, type Utterance } from './utterance.ts';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { compact, intersection, pick, uniq } from 'es-toolkit';
+import { compact, intersection, orderBy, pick, uniq, uniqBy } from 'es-toolkit';
 import type { Transaction } from '../../db/database.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { repairOrders } from '../../db/schema/repairOrders.ts';
@@ -68,7 +68,9 @@ async function storeOrders(
   });
   await storeOwners(tx, matcher, importColumns);
   await upsertRows(tx, repairOrders, orderRows);
-  await attachRepairOrders(tx, ...matcher.changedVehicles);
+  // When a batch adds two owners of one VIN, orders that were waiting for it go to the later one.
+  const latestVehicles = orderBy([...matcher.changedVehicles], ['lastOrderDate'], ['desc']);
+  await attachRepairOrders(tx, ...uniqBy(latestVehicles, ({ vin }) => vin));
 
   const customerIds = uniq([
     ...previousCustomerIds,

@@ -6,7 +6,7 @@ import type { ColumnMapping, DateOrder, ImportReport, RowIssue } from '../../sch
 import type { ServiceContext } from '../context.ts';
 import { applyChanges, type ImportColumns } from './applyChanges.ts';
 import { lockRepairOrders } from './customerRepairOrders.ts';
-import { namesCustomer } from './importedOrder.ts';
+import { type ImportedOrder, namesCustomer } from './importedOrder.ts';
 import { recordImport } from './importHistory.ts';
 import { ImportFileError } from './parsing/errors.ts';
 import { cleanCell } from './parsing/orderDraft.ts';

@@ -1,10 +1,12 @@
-import { and, desc, eq, gte } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, or } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.ts';
 import { repairOrders } from '../../db/schema/repairOrders.ts';
-import { addMilliseconds, HOUR_MS } from '../../utils/durations.ts';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../../utils/durations.ts';
 import { isReadyStatus } from './sourceStatus.ts';
 
 const MAX_STATUS_AGE_MS = 4 * HOUR_MS;
+/** A history may list an order as ready long after the vehicle was picked up. */
+const MAX_CLOSED_AGE_MS = 2 * DAY_MS;
 
 export interface RepairStatus {
   state: 'ready' | 'inProgress';
@@ -20,6 +22,7 @@ export async function findRepairStatuses(
   customerId: string,
   now: Date,
 ): Promise<RepairStatus[]> {
+  const minClosedDate = addMilliseconds(now, -MAX_CLOSED_AGE_MS).toISOString().slice(0, 10);
   const orders = await db
     .select()
     .from(repairOrders)
@@ -28,6 +31,7 @@ export async function findRepairStatuses(
         eq(repairOrders.dealershipId, dealershipId),
         eq(repairOrders.customerId, customerId),
         gte(repairOrders.importedAt, addMilliseconds(now, -MAX_STATUS_AGE_MS)),
+        or(isNull(repairOrders.closedAt), gte(repairOrders.closedAt, minClosedDate)),
       ),
     )
     .orderBy(desc(repairOrders.openedAt), desc(repairOrders.roNumber));

@@ -138,6 +138,10 @@ describe('times', () => {
     expect(getSchedule(text)).toBeUndefined();
   });
 
+  it('keeps the day of an appointment to cancel', () => {
+    expect(getCommand('setSchedule', 'cancel my Tuesday appointment').dates).toEqual([TUESDAY]);
+  });
+
   it('takes the new day and not the current one when moving an appointment', () => {
     expect(getCommand('setSchedule', 'move my Monday morning appointment to Wednesday')).toEqual({
       type: 'setSchedule',

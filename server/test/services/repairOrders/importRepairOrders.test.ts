@@ -321,6 +321,10 @@ describe('the repair status for a caller', () => {
     expect(await importAndFindStatuses({ Status: 'Invoiced' })).toEqual([]);
   });
 
+  it('is unknown for a ready order that was closed long ago', async () => {
+    expect(await importAndFindStatuses({ Status: 'Ready', 'Close Date': '2024-05-02' })).toEqual([]);
+  });
+
   it('is unknown after 4 hours', async () => {
     expect(await importAndFindStatuses({ Status: 'Open' }, 241)).toEqual([]);
   });

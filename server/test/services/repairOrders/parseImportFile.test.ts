@@ -173,6 +173,15 @@ describe('bad rows', () => {
     expect(errors).toEqual([{ row: 1, message: 'lines.0.amountCents: Expected a whole number of cents.' }]);
   });
 
+  it('rejects a JSON record that repeats an order number', async () => {
+    const record = { roNumber: 'R1', openedAt: '2024-05-02' };
+
+    expect(await parseFile(JSON.stringify([record, record]))).toMatchObject({
+      orders: [record],
+      errors: [{ row: 2 }],
+    });
+  });
+
   it('keeps an order with a bad phone number, and warns', async () => {
     expect(await parseFile(createCsv({ Phone: '3.13E+09' }))).toMatchObject({
       orders: [{ customer: { phones: [] } }],

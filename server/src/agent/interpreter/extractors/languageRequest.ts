@@ -1,5 +1,5 @@
 import { eld } from 'eld/small';
-import { matchAny, TextScanner } from '../patterns.ts';
+import { matchAny, splitWords, TextScanner } from '../patterns.ts';
 import { BUILT_IN_LANGUAGES } from '../phrasebooks.ts';
 import type { InterpreterContext } from '../types.ts';
 import { getContentWords, normalizeName, type Utterance } from '../utterance.ts';

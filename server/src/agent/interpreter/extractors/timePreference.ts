@@ -26,10 +26,12 @@ function joinBounds(first: TimeRange, second: TimeRange): TimeRange | undefined 
 
 /** Returns the smallest range that covers both alternatives: "ten or eleven". */
 function mergeRanges(first: TimeRange, second: TimeRange): TimeRange {
-  const { compare } = Temporal.PlainTime;
   return {
-    from: first.from && second.from && (compare(first.from, second.from) < 0 ? first.from : second.from),
-    to: first.to && second.to && (compare(first.to, second.to) > 0 ? first.to : second.to),
+    from:
+      first.from &&
+      second.from &&
+      (Temporal.PlainTime.compare(first.from, second.from) < 0 ? first.from : second.from),
+    to: first.to && second.to && (Temporal.PlainTime.compare(first.to, second.to) > 0 ? first.to : second.to),
   };
 }
 

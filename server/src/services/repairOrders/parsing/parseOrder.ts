@@ -9,6 +9,7 @@ import { MAX_AMOUNT_CENTS, parseAmountCents, parseWholeNumber } from './amounts.
 import { CellReader } from './cellReader.ts';
 import { parseCustomerName, parseEmail, parsePhone, parseVehicleName } from './contacts.ts';
 import { type DateSettings, expandYear, isTimeOnly, parseDate, parseTimeOfDay } from './dates.ts';
+import { RowError } from './errors.ts';
 import { MAX_LINE_COUNT, type OrderDraft } from './orderDraft.ts';
 
 const MAX_DESCRIPTION_LENGTH = 4000;
@@ -17,6 +18,12 @@ const vehicleFields = VehicleInputSchema.shape;
 
 interface ParseSettings extends DateSettings {
   tracksStatus: boolean;
+}
+
+/** Only ASCII is accepted, where `getNumberKey` and PostgreSQL agree on upper case. */
+function parseOrderNumber(text: string): string {
+  if (!/^[\w #./-]+$/.test(text)) throw new RowError('Expected letters, digits and dashes.');
+  return text.replace(/(?<=^\d+)\.00?$/, '');
 }
 
 function readCharges(reader: CellReader): Pick<ImportedOrder, 'lines' | 'totalCents'> {
@@ -108,7 +115,7 @@ export function parseOrder(
     return { error: { row, message: 'The text is not UTF-8. Save the file as CSV UTF-8.' } };
 
   const reader = new CellReader(draft);
-  const roNumber = reader.read('roNumber', String);
+  const roNumber = reader.read('roNumber', parseOrderNumber);
   const openedAt = reader.read('openedAt', (text) => parseDate(text, settings));
   if (!roNumber || !openedAt) {
     return {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getNumberKey } from '../importedOrder.ts';
 import { ImportFileError } from './errors.ts';
 import { cleanCell, type DraftFile, type OrderDraft } from './orderDraft.ts';
 import { MAX_ROW_COUNT } from './readTable.ts';
@@ -53,6 +54,18 @@ function createDraft(record: unknown, index: number): OrderDraft {
   };
 }
 
+function rejectRepeatedNumbers(drafts: OrderDraft[]): void {
+  const firstRowNumbers = new Map<string, number>();
+  for (const draft of drafts) {
+    if (!draft.cells.roNumber) continue;
+    const numberKey = getNumberKey(draft.cells.roNumber);
+    const firstRowNumber = firstRowNumbers.get(numberKey);
+    if (firstRowNumber)
+      draft.defect = { row: draft.rowNumber, message: `Record ${firstRowNumber} has the same roNumber.` };
+    else firstRowNumbers.set(numberKey, draft.rowNumber);
+  }
+}
+
 /** Reads one record or an array of records. */
 export function readJson(content: Buffer): DraftFile {
   let records: unknown[];
@@ -63,5 +76,7 @@ export function readJson(content: Buffer): DraftFile {
   }
   if (records.length > MAX_ROW_COUNT)
     throw new ImportFileError(`The file has more than ${MAX_ROW_COUNT} records.`);
-  return { drafts: records.map(createDraft), tracksStatus: true };
+  const drafts = records.map(createDraft);
+  rejectRepeatedNumbers(drafts);
+  return { drafts, tracksStatus: true };
 }

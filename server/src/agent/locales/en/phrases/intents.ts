@@ -31,7 +31,7 @@ export const intents: IntentPhrases = {
       `(can not|not (be able|going) to) make (it to )?(my|the) ... ${APPOINTMENT}`,
     ),
     impliedReschedule: matchAny(
-      '(move|push|bump|switch|change) (it|that)',
+      '(move|push|bump|switch|change) (it|that|the [a-z]+ option)',
       '(can not|not (be able|going) to) (make it|come)',
     ),
     duration: matchAny('how long(?! are you| have)', 'how much time'),

@@ -73,7 +73,7 @@ export const times: TimePhrases = {
     matchAny(`${CLOCK} (oclock|ish)`),
     matchAny(`${HOUR}(:| (?=00|15|30|45))${MINUTE}`),
     matchAny(
-      `(?<=(^| )(at|around|about|after|before|by|until|till|than|starting|make it|it to|_+|${DAY_PERIOD}) (like )?)${CLOCK}${TIME_END}`,
+      `(?<=(^| )(at|around|about|after|before|by|until|till|than|starting|make it|(it|option|appointment) to|_+|${DAY_PERIOD}) (like )?)${CLOCK}${TIME_END}`,
     ),
   ],
   bareHour: matchAny(`(?<!(number|option|press) )${CLOCK}${TIME_END}`),
@@ -110,7 +110,7 @@ export const schedule: SchedulePhrases = {
   ),
   existingAppointment: matchAny(
     `(my|(?<!(can|could|may) )i have an?) ((today|tomorrow|${WEEKDAY}|${DAY_PERIOD}|[0-9:]+|oclock|[ap]m) )+appointment`,
-    `((?<!(can|could|may) )i have an|cancel my) appointment( (on|at|for|next|today|tomorrow|${WEEKDAY}|${DAY_PERIOD}|[0-9:]+|oclock|[ap]m))+`,
+    `(?<!(can|could|may) )i have an appointment( (on|at|for|next|today|tomorrow|${WEEKDAY}|${DAY_PERIOD}|[0-9:]+|oclock|[ap]m))+`,
   ),
   afterPrefix: matchEnd(`(after|past|(?<!no )later than)${FILLER}`),
   beforePrefix: matchEnd(`(before|(?<!no )(earlier|sooner) than)${FILLER}`),
