@@ -164,8 +164,10 @@ test.describe('in a conversation of 90 texts', () => {
   });
 
   test('scrolling up pages back to the first text', async ({ page }) => {
+    const readResponse = page.waitForResponse('/api/conversations/*/read');
     await openConversation(page);
     await expect(findVisibleText(page, 'Text 90')).toBeInViewport();
+    await readResponse;
 
     await scrollUntilVisible(page, 'Text 1', -600);
 

@@ -36,6 +36,5 @@ export function createPhotoPicker(permissions: Permissions): PhotoPicker {
       return { status: 'picked', uris: await Promise.all(files.slice(0, maxCount).map(resizePhoto)) };
     },
     deletePhoto: () => Promise.resolve(),
-    deleteAllPhotos: () => Promise.resolve(),
   };
 }

@@ -56,7 +56,8 @@ async function startPreview(): Promise<RunningServer> {
     preview: { port: 0 },
   } as const;
   await vite.build(config);
-  const previewServer = await vite.preview(config);
+  // The proxy would log a connection reset each time a test closes its page.
+  const previewServer = await vite.preview({ ...config, logLevel: 'silent' });
   return {
     url: String(previewServer.resolvedUrls?.local[0]),
     async stop() {

@@ -12,7 +12,6 @@ export interface PhotoPicker {
    */
   pickPhotos: (source: PhotoSource, maxCount: number) => Promise<PhotoPickerResult>;
   deletePhoto: (uri: string) => Promise<void>;
-  deleteAllPhotos: () => Promise<void>;
 }
 
 export interface TransferRequest {

@@ -50,13 +50,16 @@ export function startOutboxSender({ http, platform, connection, stores }: Depend
       // Awaited, so that the message is in storage before its first request.
       await updateMessage(clientMessageId, { status: 'sending' });
       const mediaIds = await uploadRemainingPhotos(message);
-      const sentMessage = await postMessage(http, conversationId, {
-        clientMessageId,
-        body,
-        isNote,
-        mediaIds,
-      });
-      stores.messages.getState().upsertMessage(sentMessage);
+      // The user may have deleted the message during the upload.
+      if (stores.outbox.getState().messages.some((unsent) => unsent.clientMessageId === clientMessageId)) {
+        const sentMessage = await postMessage(http, conversationId, {
+          clientMessageId,
+          body,
+          isNote,
+          mediaIds,
+        });
+        stores.messages.getState().upsertMessage(sentMessage);
+      }
       releaseConversation(conversationId);
     } catch (error) {
       await handleFailure(message, error);

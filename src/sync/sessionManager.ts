@@ -25,6 +25,15 @@ export interface SessionManagerState {
 export function createSessionManager(platform: PlatformServices): StoreApi<SessionManagerState> {
   const { tokenStorage, keyValueStorage, mediaTransfer, photoPicker } = platform;
 
+  async function deleteUnsentData({ stores, unsentStorage }: Session): Promise<void> {
+    const drafts = Object.values(stores.drafts.getState().draftsByConversationId);
+    const photoUris = [...stores.outbox.getState().messages, ...drafts].flatMap((unsent) => unsent.photoUris);
+    await Promise.allSettled([
+      unsentStorage.destroy(),
+      ...photoUris.map((uri) => photoPicker.deletePhoto(uri)),
+    ]);
+  }
+
   return createStore<SessionManagerState>((set, get) => {
     async function endSession(hasSessionExpired: boolean): Promise<void> {
       const { session } = get();
@@ -75,7 +84,7 @@ export function createSessionManager(platform: PlatformServices): StoreApi<Sessi
         const { session, publicHttp } = get();
         const tokens = await tokenStorage.loadTokens();
         await endSession(false);
-        await Promise.allSettled([session?.unsentStorage.destroy(), photoPicker.deleteAllPhotos()]);
+        if (session) await deleteUnsentData(session);
         // Not awaited, so that signing out works offline.
         if (tokens) revokeRefreshToken(publicHttp, tokens.refreshToken).catch(ignoreError);
       },

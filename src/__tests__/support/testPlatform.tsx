@@ -63,7 +63,6 @@ export function createTestPlatform(api: FakeApi, overrides: Partial<PlatformServ
     photoPicker: {
       pickPhotos: jest.fn(),
       deletePhoto: jest.fn(async () => {}),
-      deleteAllPhotos: async () => {},
     },
     callAudio: { openConnection: jest.fn(), startRingtone: jest.fn(() => () => {}) },
     mediaTransfer: createMediaTransfer(api),

@@ -176,6 +176,19 @@ describe('photos', () => {
     expect(getOutbox()).toMatchObject([{ status: 'failed', photoUris }]);
   });
 
+  it('are not sent if the message is deleted during their upload', async () => {
+    const { api, platform, stores, enqueueMessage, getOutbox } = await startOutbox();
+    const { uploadPhoto } = platform.mediaTransfer;
+    platform.mediaTransfer.uploadPhoto = (request) => {
+      getOutbox().forEach(({ clientMessageId }) => stores.outbox.getState().removeMessage(clientMessageId));
+      return uploadPhoto(request);
+    };
+
+    await enqueueMessage('', photoUris);
+
+    expect(api.getRequests(SEND_ROUTE)).toEqual([]);
+  });
+
   it('are deleted from the device once sent', async () => {
     const { platform, enqueueMessage } = await startOutbox();
 

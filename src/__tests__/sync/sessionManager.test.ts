@@ -68,6 +68,15 @@ describe('signing out', () => {
     expect(await platform.tokenStorage.loadTokens()).toBeNull();
   });
 
+  it('deletes the photos of a draft', async () => {
+    const { platform, sessionManager, stores } = await startTestSession();
+    stores.drafts.getState().updateDraft('conversation-id', { photoUris: ['file:///rotor.jpg'] });
+
+    await sessionManager.getState().signOut();
+
+    expect(platform.photoPicker.deletePhoto).toHaveBeenCalledWith('file:///rotor.jpg');
+  });
+
   it('revokes the refresh token', async () => {
     const { api, sessionManager } = await startTestSession();
 

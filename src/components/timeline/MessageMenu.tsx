@@ -59,9 +59,12 @@ export function MessageMenu({ item, onClose }: Props): ReactElement {
   return (
     <Sheet isOpen onClose={onClose} title={t('menu.title')}>
       <ListCard>
-        {message.body !== '' && (
-          <ListItem icon="content-copy" title={t('menu.copy')} {...getActionProps(copyBody)} />
-        )}
+        <ListItem
+          icon="content-copy"
+          isDisabled={message.body === ''}
+          title={t('menu.copy')}
+          {...getActionProps(copyBody)}
+        />
         {urls.map((url) => (
           <ListItem
             key={url}

@@ -9,6 +9,14 @@ import { permissions } from './permissions';
 // The system may empty the cache directory while a photo still waits in the outbox.
 const PHOTO_DIRECTORY = `${BlobUtil.fs.dirs.DocumentDir}/unsent-photos`;
 
+// The compressor returns its input when that is the smaller file, so the input is bounded too, and not HEIC.
+const PICKER_OPTIONS = {
+  mediaType: 'photo',
+  maxWidth: MAX_PHOTO_DIMENSION,
+  maxHeight: MAX_PHOTO_DIMENSION,
+  assetRepresentationMode: 'compatible',
+} as const;
+
 async function storeResizedPhoto(sourceUri: string): Promise<string> {
   const resizedUri = await Image.compress(sourceUri, {
     compressionMethod: 'manual',
@@ -30,8 +38,8 @@ export const photoPicker: PhotoPicker = {
       return { status: 'denied' };
     }
     const { errorCode, assets = [] } = await (source === 'camera'
-      ? launchCamera({ mediaType: 'photo' })
-      : launchImageLibrary({ mediaType: 'photo', selectionLimit: maxCount }));
+      ? launchCamera(PICKER_OPTIONS)
+      : launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: maxCount }));
     if (errorCode === 'permission') return { status: 'denied' };
     if (errorCode) throw new Error(`The ${source} picker failed with errorCode ${errorCode}`);
 
@@ -43,5 +51,4 @@ export const photoPicker: PhotoPicker = {
     return { status: 'picked', uris };
   },
   deletePhoto: (uri) => removeIfExists(toFilePath(uri)),
-  deleteAllPhotos: () => removeIfExists(PHOTO_DIRECTORY),
 };
