@@ -12,3 +12,10 @@ const { alaw, mulaw } = alawmulaw;
 
 export const PCMU: AudioCodec = { name: 'PCMU', payloadType: 0, encode: mulaw.encode, decode: mulaw.decode };
 export const PCMA: AudioCodec = { name: 'PCMA', payloadType: 8, encode: alaw.encode, decode: alaw.decode };
+
+/** In order of preference. */
+export const SUPPORTED_CODECS = [PCMU, PCMA];
+
+export function findCodec(payloadType: number): AudioCodec | undefined {
+  return SUPPORTED_CODECS.find((codec) => codec.payloadType === payloadType);
+}

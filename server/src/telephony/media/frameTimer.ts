@@ -8,19 +8,23 @@ const MAX_CATCH_UP_MS = 200;
  * delay the following ones. The timer runs only while there are subscribers.
  */
 export class FrameTimer {
-  readonly #subscribers = new Set<() => void>();
+  readonly #subscribers = new Set<{ onFrame: () => void; onAfterFrame?: () => void }>();
   #timeout: NodeJS.Timeout | undefined;
   #nextDeadlineMs = 0;
 
-  /** Returns the function that unsubscribes `onFrame`. */
-  subscribe(onFrame: () => void): () => void {
+  /**
+   * Every `onFrame` of a tick runs before any `onAfterFrame`, so that processing received audio does not
+   * delay another leg's packet. Returns the function that unsubscribes.
+   */
+  subscribe(onFrame: () => void, onAfterFrame?: () => void): () => void {
     if (this.#subscribers.size === 0) {
       this.#nextDeadlineMs = performance.now() + FRAME_DURATION_MS;
       this.#scheduleTick();
     }
-    this.#subscribers.add(onFrame);
+    const subscriber = { onFrame, onAfterFrame };
+    this.#subscribers.add(subscriber);
     return () => {
-      this.#subscribers.delete(onFrame);
+      this.#subscribers.delete(subscriber);
       if (this.#subscribers.size === 0) clearTimeout(this.#timeout);
     };
   }
@@ -36,7 +40,8 @@ export class FrameTimer {
     if (nowMs - this.#nextDeadlineMs > MAX_CATCH_UP_MS) this.#nextDeadlineMs = nowMs;
     while (this.#nextDeadlineMs <= nowMs) {
       this.#nextDeadlineMs += FRAME_DURATION_MS;
-      for (const onFrame of this.#subscribers) onFrame();
+      for (const { onFrame } of this.#subscribers) onFrame();
+      for (const { onAfterFrame } of this.#subscribers) onAfterFrame?.();
     }
     if (this.#subscribers.size > 0) this.#scheduleTick();
   }

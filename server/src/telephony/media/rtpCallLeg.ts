@@ -1,9 +1,8 @@
 import { randomInt } from 'node:crypto';
-import { RtpHeader, RtpPacket } from 'werift';
 import { MINUTE_MS } from '../../utils/durations.ts';
 import { BaseCallLeg } from '../baseCallLeg.ts';
 import { FRAME_DURATION_MS, SAMPLES_PER_FRAME, type CallLegEndReason } from '../callLeg.ts';
-import { PCMA, PCMU, type AudioCodec } from './codecs.ts';
+import { findCodec, PCMU, type AudioCodec } from './codecs.ts';
 import { frameTimer } from './frameTimer.ts';
 import { JitterBuffer } from './jitterBuffer.ts';
 
@@ -12,6 +11,17 @@ const HOLD_TIMEOUT_MS = 15 * MINUTE_MS;
 /** Indexed by RFC 4733 event code. */
 const DTMF_DIGITS = '0123456789*#';
 const RECENT_DTMF_EVENT_COUNT = 4;
+
+export interface ReceivedPacket {
+  payloadType: number;
+  timestamp: number;
+  payload: Uint8Array;
+}
+
+export interface SentPacket extends ReceivedPacket {
+  sequenceNumber: number;
+  ssrc: number;
+}
 
 /** The outcome of an SDP offer and answer. */
 export interface MediaFormat {
@@ -37,7 +47,7 @@ export abstract class RtpCallLeg extends BaseCallLeg {
     this.#inactivityTimeoutMs = inactivityTimeoutMs;
   }
 
-  protected abstract sendPacket(packet: RtpPacket): void;
+  protected abstract sendPacket(packet: SentPacket): void;
 
   protected setMediaFormat(format: MediaFormat): void {
     const hasHoldChanged = format.isOnHold !== this.#format.isOnHold;
@@ -47,20 +57,23 @@ export abstract class RtpCallLeg extends BaseCallLeg {
     this.emit('hold', format.isOnHold);
   }
 
-  protected receivePacket({ header, payload }: RtpPacket): void {
+  protected receivePacket({ payloadType, timestamp, payload }: ReceivedPacket): void {
     this.#inactiveMs = 0;
     // A peer may switch between the negotiated codecs without signaling.
-    const codec = [PCMU, PCMA].find(({ payloadType }) => payloadType === header.payloadType);
+    const codec = findCodec(payloadType);
     if (codec) {
-      this.#jitterBuffer.enqueueSamples(header.timestamp, codec.decode(payload));
-    } else if (header.payloadType === this.#format.dtmfPayloadType) {
-      this.#receiveDtmfEvent(header.timestamp, payload);
+      this.#jitterBuffer.enqueueSamples(timestamp, codec.decode(payload));
+    } else if (payloadType === this.#format.dtmfPayloadType) {
+      this.#receiveDtmfEvent(timestamp, payload);
     }
   }
 
   protected override markAnswered(): void {
     if (this.state !== 'ringing') return;
-    this.#stopFrames = frameTimer.subscribe(() => this.#exchangeFrames());
+    this.#stopFrames = frameTimer.subscribe(
+      () => this.#sendFrame(),
+      () => this.#receiveFrame(),
+    );
     super.markAnswered();
   }
 
@@ -70,15 +83,14 @@ export abstract class RtpCallLeg extends BaseCallLeg {
   }
 
   /** Every packet of one key press carries the same timestamp. */
-  #receiveDtmfEvent(timestamp: number, payload: Buffer): void {
+  #receiveDtmfEvent(timestamp: number, payload: Uint8Array): void {
     const digit = DTMF_DIGITS[payload[0] ?? -1];
     if (!digit || this.#recentDtmfTimestamps.includes(timestamp)) return;
     this.#recentDtmfTimestamps = [timestamp, ...this.#recentDtmfTimestamps].slice(0, RECENT_DTMF_EVENT_COUNT);
     this.emit('digit', digit);
   }
 
-  #exchangeFrames(): void {
-    this.sendPacket(this.#createPacket(this.dequeuePlaybackFrame()));
+  #receiveFrame(): void {
     this.emit('audio', this.#jitterBuffer.dequeueFrame());
 
     this.#inactiveMs += FRAME_DURATION_MS;
@@ -86,15 +98,15 @@ export abstract class RtpCallLeg extends BaseCallLeg {
     if (this.#inactiveMs > timeoutMs) this.endLeg('media_timeout');
   }
 
-  #createPacket(frame: Int16Array): RtpPacket {
+  #sendFrame(): void {
     this.#sequenceNumber = (this.#sequenceNumber + 1) % 2 ** 16;
     this.#timestamp = (this.#timestamp + SAMPLES_PER_FRAME) % 2 ** 32;
-    const header = new RtpHeader({
+    this.sendPacket({
       payloadType: this.#format.codec.payloadType,
       sequenceNumber: this.#sequenceNumber,
       timestamp: this.#timestamp,
       ssrc: this.#ssrc,
+      payload: this.#format.codec.encode(this.dequeuePlaybackFrame()),
     });
-    return new RtpPacket(header, Buffer.from(this.#format.codec.encode(frame)));
   }
 }

@@ -1,6 +1,12 @@
-import { createSocket, type Socket } from 'node:dgram';
+import { createSocket, type Socket, type SocketOptions } from 'node:dgram';
 import { once } from 'node:events';
 import type { MediaSettings } from '../media/mediaSettings.ts';
+
+/** Every address is already numeric. The default lookup would defer each packet to the next tick. */
+const SOCKET_OPTIONS: SocketOptions = {
+  type: 'udp4',
+  lookup: (address, _options, callback) => callback(null, address, 4),
+};
 
 /** Binds even ports in rotation, so that late packets of an ended call do not reach the next one. */
 export class RtpPortPool {
@@ -20,9 +26,12 @@ export class RtpPortPool {
     let bindError: unknown;
     for (let attempt = 0; attempt < portCount; attempt++) {
       const port = firstEvenPort + 2 * (this.#bindAttemptCount++ % portCount);
-      const socket = createSocket('udp4');
+      const socket = createSocket(SOCKET_OPTIONS);
       try {
-        await once(socket.bind(port, this.#settings.bindAddress), 'listening');
+        // With a synchronous lookup, bind emits its result before it returns.
+        const binding = once(socket, 'listening');
+        socket.bind(port, this.#settings.bindAddress);
+        await binding;
         return socket;
       } catch (error) {
         bindError = error;

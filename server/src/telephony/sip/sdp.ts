@@ -2,10 +2,9 @@ import { randomInt } from 'node:crypto';
 import { isIPv4 } from 'node:net';
 import { parse, parsePayloads, write } from 'sdp-transform';
 import { FRAME_DURATION_MS, SAMPLE_RATE_HZ } from '../callLeg.ts';
-import { PCMA, PCMU } from '../media/codecs.ts';
+import { findCodec, SUPPORTED_CODECS } from '../media/codecs.ts';
 import type { MediaFormat } from '../media/rtpCallLeg.ts';
 
-const SUPPORTED_CODECS = [PCMU, PCMA];
 const DEFAULT_DTMF_PAYLOAD_TYPE = 101;
 const MAX_PORT = 65_535;
 /** RFC 2543 signals hold with this connection address. */
@@ -39,9 +38,7 @@ export function parseRemoteMedia(sdp: string): RemoteMedia | null {
   if (!audio) return null;
 
   const address = String((audio.connection ?? session.connection)?.ip);
-  const [codec] = parsePayloads(audio.payloads ?? '').flatMap((payloadType) =>
-    SUPPORTED_CODECS.filter((supportedCodec) => supportedCodec.payloadType === payloadType),
-  );
+  const [codec] = parsePayloads(audio.payloads ?? '').flatMap((payloadType) => findCodec(payloadType) ?? []);
   if (!codec || !isIPv4(address)) return null;
 
   const direction = audio.direction ?? session.direction ?? 'sendrecv';

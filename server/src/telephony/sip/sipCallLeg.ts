@@ -1,9 +1,9 @@
 import type { Socket } from 'node:dgram';
 import type { Logger } from 'pino';
 import { Core } from 'sip.js';
-import { RtpPacket } from 'werift';
 import type { MediaSettings } from '../media/mediaSettings.ts';
-import { RtpCallLeg } from '../media/rtpCallLeg.ts';
+import { RtpCallLeg, type SentPacket } from '../media/rtpCallLeg.ts';
+import { parseRtpPacket, serializeRtpPacket } from './rtpPackets.ts';
 import type { RtpPortPool } from './rtpPortPool.ts';
 import { LocalDescription, parseRemoteMedia, type RemoteMedia } from './sdp.ts';
 import { SessionTimer } from './sessionTimer.ts';
@@ -95,9 +95,9 @@ export abstract class SipCallLeg extends RtpCallLeg {
     this.markAnswered();
   }
 
-  protected sendPacket(packet: RtpPacket): void {
+  protected sendPacket(packet: SentPacket): void {
     const remote = this.#remoteMedia;
-    if (remote?.isReceiving) this.#socket?.send(packet.serialize(), remote.port, remote.address);
+    if (remote?.isReceiving) this.#socket?.send(serializeRtpPacket(packet), remote.port, remote.address);
   }
 
   protected releaseResources(): void {
@@ -125,13 +125,8 @@ export abstract class SipCallLeg extends RtpCallLeg {
 
   #receiveDatagram(datagram: Buffer, address: string): void {
     if (address !== this.#remoteMedia?.address) return;
-    let packet: RtpPacket;
-    try {
-      packet = RtpPacket.deSerialize(datagram);
-    } catch {
-      return;
-    }
-    this.receivePacket(packet);
+    const packet = parseRtpPacket(datagram);
+    if (packet) this.receivePacket(packet);
   }
 
   #sendBye(session: Core.Session): void {

@@ -6,8 +6,8 @@ const { T1, T2, TIMER_B: TRANSACTION_TIMEOUT_MS } = Core.Timers;
 
 interface SentMessage {
   resend: () => void;
-  /** True for a final response and for an ACK, which are repeated when the peer repeats its own message. */
-  isFinalReply: boolean;
+  /** True for a response and for an ACK, which are repeated when the peer repeats its own message. */
+  isReply: boolean;
   retransmissionTimer?: NodeJS.Timeout;
   expiryTimer: NodeJS.Timeout;
 }
@@ -23,19 +23,19 @@ export class UdpRetransmitter {
   sendMessage(message: string, send: SendMessage): void {
     send(message);
     const envelope = parseEnvelope(message);
-    if (!envelope || isProvisional(envelope)) return;
+    if (!envelope) return;
 
     const { method, statusCode, transactionKey } = envelope;
     this.#deleteMessage(transactionKey);
     const sentMessage: SentMessage = {
       resend: () => send(message),
-      isFinalReply: statusCode !== null || method === 'ACK',
+      isReply: statusCode !== null || method === 'ACK',
       expiryTimer: setTimeout(() => this.#deleteMessage(transactionKey), TRANSACTION_TIMEOUT_MS),
     };
     this.#sentMessages.set(transactionKey, sentMessage);
 
     const isInviteFailure = method === 'INVITE' && statusCode !== null && statusCode >= 300;
-    if (!sentMessage.isFinalReply || isInviteFailure) scheduleRetransmission(sentMessage, T1);
+    if (!sentMessage.isReply || isInviteFailure) scheduleRetransmission(sentMessage, T1);
   }
 
   /** Returns false when `message` is a retransmission, which has then been answered again. */
@@ -44,7 +44,7 @@ export class UdpRetransmitter {
     const sentMessage = envelope && this.#sentMessages.get(envelope.transactionKey);
     if (!sentMessage) return true;
 
-    if (sentMessage.isFinalReply && envelope.method !== 'ACK') {
+    if (sentMessage.isReply && envelope.method !== 'ACK') {
       sentMessage.resend();
       return false;
     }

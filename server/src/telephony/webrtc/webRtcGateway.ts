@@ -1,8 +1,8 @@
 import type { Logger } from 'pino';
-import { RTCPeerConnection, usePCMU, type RTCRtpSender, type RtpPacket } from 'werift';
+import { RTCPeerConnection, RtpHeader, RtpPacket, usePCMU, type RTCRtpSender } from 'werift';
 import type { AppAudioConnection, AppAudioGateway } from '../appAudioGateway.ts';
 import type { MediaSettings } from '../media/mediaSettings.ts';
-import { RtpCallLeg } from '../media/rtpCallLeg.ts';
+import { RtpCallLeg, type SentPacket } from '../media/rtpCallLeg.ts';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
@@ -54,7 +54,9 @@ class WebRtcLeg extends RtpCallLeg {
     });
     this.#sender = this.#connection.addTransceiver('audio', { direction: 'sendrecv' }).sender;
     this.#connection.onTrack.subscribe((track) => {
-      track.onReceiveRtp.subscribe((packet) => this.receivePacket(packet));
+      track.onReceiveRtp.subscribe(({ header: { payloadType, timestamp }, payload }) => {
+        this.receivePacket({ payloadType, timestamp, payload });
+      });
     });
     this.#connection.connectionStateChange.subscribe((state) => {
       if (state === 'connected') {
@@ -79,7 +81,8 @@ class WebRtcLeg extends RtpCallLeg {
     return sdpAnswer;
   }
 
-  protected sendPacket(packet: RtpPacket): void {
+  protected sendPacket({ payload, ...header }: SentPacket): void {
+    const packet = new RtpPacket(new RtpHeader(header), Buffer.from(payload));
     this.#sender.sendRtp(packet).catch(this.#logError);
   }
 

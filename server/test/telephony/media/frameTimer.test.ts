@@ -42,6 +42,20 @@ it('skips the frames of a long stall', () => {
   expect(onFrame).toHaveBeenCalledTimes(1);
 });
 
+it('runs every onFrame before any onAfterFrame', () => {
+  const timer = new FrameTimer();
+  const steps = [];
+  timer.subscribe(
+    () => steps.push('first'),
+    () => steps.push('after first'),
+  );
+  timer.subscribe(() => steps.push('second'));
+
+  vi.advanceTimersByTime(20);
+
+  expect(steps).toEqual(['first', 'second', 'after first']);
+});
+
 it('uses one timer for all subscribers', () => {
   const timer = new FrameTimer();
 

@@ -73,6 +73,19 @@ it('keeps receiving after a truncated RTP packet', async () => {
   expect(await once(leg, 'digit')).toEqual(['7']);
 });
 
+it('ignores RTP from an address other than the negotiated one', async () => {
+  const { connectCall } = await startUdpTrunk();
+  const { leg, sendPacket } = await connectCall({ sdp: { address: '127.0.0.2', direction: 'sendonly' } });
+  const digits = [];
+  leg.on('digit', (digit) => digits.push(digit));
+
+  sendPacket({ payloadType: 101 }, [7, 0, 0, 160]);
+  leg.playAudio(new Int16Array(15 * FRAME.length));
+  await leg.waitForPlayback();
+
+  expect(digits).toEqual([]);
+});
+
 it('ends a call that receives no RTP', async () => {
   const { connectCall } = await startUdpTrunk({ media: { inactivityTimeoutMs: 100 } });
 

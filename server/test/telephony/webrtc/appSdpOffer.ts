@@ -1,0 +1,21 @@
+/** An offer in the form that libwebrtc makes, from an app that never connects. */
+export const APP_SDP_OFFER = [
+  'v=0',
+  'o=- 1 2 IN IP4 127.0.0.1',
+  's=-',
+  't=0 0',
+  'a=group:BUNDLE 0',
+  'm=audio 9 UDP/TLS/RTP/SAVPF 111 0',
+  'c=IN IP4 0.0.0.0',
+  'a=ice-ufrag:test',
+  'a=ice-pwd:testtesttesttesttesttest',
+  `a=fingerprint:sha-256 ${Array(32).fill('AB').join(':')}`,
+  'a=setup:actpass',
+  'a=mid:0',
+  'a=sendrecv',
+  'a=rtcp-mux',
+  'a=rtpmap:111 opus/48000/2',
+  'a=rtpmap:0 PCMU/8000',
+  'a=ssrc:1 cname:app',
+  '',
+].join('\r\n');
