@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Call } from '../src/api/generated';
 import { expect, test } from './support/fixtures';
 
-const CUSTOMER_PHONE = '+13125550148';
-const STAFF_MOBILE = '+13125550163';
+const CUSTOMER_PHONE = '+16305550148';
+const STAFF_MOBILE = '+16305550163';
 const CALL_TIMER = /^\d\d:\d\d$/;
 
 /** Open only on the weekday three days from now. */
@@ -32,7 +32,7 @@ test('check 7: Call back rings the staff mobile first and shows the dealership n
   await getButton(page, /Please call me about my brakes/).click();
 
   await getButton(page, 'Call back').click();
-  await page.getByRole('textbox', { name: 'Your mobile number' }).fill('312 555 0163');
+  await page.getByRole('textbox', { name: 'Your mobile number' }).fill('630 555 0163');
   await getButton(page, 'Save and call').click();
 
   await expect(page.getByText('Ringing your mobile…')).toBeVisible();

@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import type { Phrase, SpeechSynthesizer } from './speechSynthesizer.ts';
 
-/** About 35 minutes of call audio. */
-const MAX_CACHE_BYTES = 32 * 1024 * 1024;
+/** About 70 minutes of call audio. */
+const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 
 /** Caches the audio of fixed phrases. Concurrent requests share one synthesis, and failures are not cached. */
 export function addPromptCache(synthesizer: SpeechSynthesizer): SpeechSynthesizer {

@@ -64,9 +64,13 @@ export async function warmPromptCache(
   speech: SpeechEngines,
   phrases: Phrase[],
   logger: Logger,
+  signal?: AbortSignal,
 ): Promise<void> {
   try {
-    for (const phrase of phrases) await speech.synthesizer.synthesize(phrase);
+    for (const phrase of phrases) {
+      if (signal?.aborted) return;
+      await speech.synthesizer.synthesize(phrase);
+    }
   } catch (error) {
     logger.error({ err: error }, 'No speech synthesizer works; install espeak-ng or set SYNTHESIS_URL');
   }

@@ -40,5 +40,7 @@ export class VoiceActivityDetector {
 }
 
 function getRmsLevel(frame: Int16Array): number {
-  return Math.sqrt(frame.reduce((sum, sample) => sum + sample * sample, 0) / frame.length);
+  let sumOfSquares = 0;
+  for (const sample of frame) sumOfSquares += sample * sample;
+  return Math.sqrt(sumOfSquares / frame.length);
 }

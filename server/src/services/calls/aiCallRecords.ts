@@ -8,7 +8,9 @@ import { appendEvent } from '../events/eventLog.ts';
 import { updateMessage } from '../messages/appendMessage.ts';
 import { sanitizeText } from '../messages/sanitizeText.ts';
 import { indexConversationText } from '../search/searchIndex.ts';
-import { getSecondsSinceAnswer, lockCallConversation, updateCall } from './callRecords.ts';
+import { getSecondsSinceAnswer, lockCallConversation, updateCall, type CallUpdate } from './callRecords.ts';
+
+export type NewTranscriptTurn = Omit<TranscriptTurn, 'offsetSec'>;
 
 interface AiOutcome {
   /** The caller, who on a shared number may differ from the conversation's customer. */
@@ -19,26 +21,35 @@ interface AiOutcome {
   language: string | null;
 }
 
-/** Stores one turn as it happens, so that a crash loses none of the transcript. */
-export async function appendCallTurn(
+/** Stores turns as they happen, so that a crash loses none of the transcript, and applies `update`. */
+export async function appendCallTurns(
   context: ServiceContext,
   callId: string,
-  turn: Omit<TranscriptTurn, 'offsetSec'>,
+  turns: NewTranscriptTurn[],
+  update: CallUpdate = {},
 ): Promise<void> {
-  const text = sanitizeText(turn.text);
   const now = context.clock.now();
   await context.db.transaction(async (tx) => {
     const conversation = await lockCallConversation(tx, callId);
-    const call = await updateCall(tx, callId, {});
-    await tx.insert(transcriptTurns).values({
+    const call = await updateCall(tx, callId, update);
+    const rows = turns.map((turn, index) => ({
       ...turn,
       callId,
-      text,
-      sequence: sql`(select count(*) + 1 from transcript_turns where call_id = ${callId})`,
+      text: sanitizeText(turn.text),
+      sequence: sql`(select count(*) + ${index + 1} from transcript_turns where call_id = ${callId})`,
       offsetSec: getSecondsSinceAnswer(call, now),
-    });
-    await indexConversationText(tx, conversation.id, text);
+    }));
+    await tx.insert(transcriptTurns).values(rows);
+    await indexConversationText(tx, conversation.id, rows.map((row) => row.text).join('\n'));
   });
+}
+
+export function appendCallTurn(
+  context: ServiceContext,
+  callId: string,
+  turn: NewTranscriptTurn,
+): Promise<void> {
+  return appendCallTurns(context, callId, [turn]);
 }
 
 /** Stores the result so far; a later result of the same call replaces it. It never clears `needsAttention`. */

@@ -1,7 +1,11 @@
 import type { AgentOutcome, AgentResponse, AgentSession, AgentTurn } from '../../agent/agentSession.ts';
 import type { TranscriptTurn } from '../../schemas/calls.ts';
-import { appendCallTurn, saveAiOutcome } from '../../services/calls/aiCallRecords.ts';
-import { updateCallState } from '../../services/calls/callLifecycle.ts';
+import {
+  appendCallTurns,
+  saveAiOutcome,
+  type NewTranscriptTurn,
+} from '../../services/calls/aiCallRecords.ts';
+import type { CallUpdate } from '../../services/calls/callRecords.ts';
 import type { ServiceContext } from '../../services/context.ts';
 import type { DialogueRecorder, DialogueResult } from './dialogue.ts';
 
@@ -11,10 +15,9 @@ export class CallRecorder implements DialogueRecorder {
   readonly #callId: string;
   readonly #session: AgentSession;
   #lastWrite = Promise.resolve();
-  #language = 'und';
-  /** Keys that the agent has not answered yet. A keyed-in number is stored as one turn. */
-  #pendingDigits = '';
-  #savedOutcome: AgentOutcome | null = null;
+  /** What the caller said or keyed since the last reply. It is stored together with the next reply. */
+  #pendingTurn: NewTranscriptTurn | null = null;
+  #savedSummary: string | null = null;
 
   constructor(context: ServiceContext, callId: string, session: AgentSession) {
     this.#context = context;
@@ -23,31 +26,29 @@ export class CallRecorder implements DialogueRecorder {
   }
 
   recordTurn(turn: AgentTurn, language: string): void {
-    this.#language = language;
-    if (turn.type === 'digit') this.#pendingDigits += turn.digit;
-    if (turn.type === 'text') {
-      this.#storePendingDigits();
-      this.#storeTurn('customer', turn.text);
-    }
+    // The keys of a phone number get no replies, so they join into one turn.
+    const previousText = this.#pendingTurn?.text ?? '';
+    if (turn.type === 'digit')
+      this.#pendingTurn = { speaker: 'customer', text: previousText + turn.digit, language };
+    if (turn.type === 'text')
+      this.#pendingTurn = { speaker: 'customer', text: `${previousText} ${turn.text}`.trim(), language };
   }
 
   recordResponse({ replies, language, progress }: AgentResponse): void {
     if (replies.length === 0) return;
-    this.#language = language;
-    this.#storePendingDigits();
-    this.#storeTurn('ai', replies.map((reply) => reply.text).join(' '));
-    this.#enqueueWrite(() => updateCallState(this.#context, this.#callId, { language, progress }));
+    const text = replies.map((reply) => reply.text).join(' ');
+    this.#storeTurns([{ speaker: 'ai', text, language }], { language, progress });
 
     // A booking's summary must survive a crash, and an emergency must not wait for the end of the call.
     const outcome = this.#session.getOutcome();
     const isEmergency = outcome.attentionReason === 'emergency';
-    const isChanged = outcome.summary !== this.#savedOutcome?.summary;
+    const isChanged = outcome.summary !== this.#savedSummary;
     if ((outcome.appointmentId || isEmergency) && isChanged) this.#storeOutcome(outcome, isEmergency);
   }
 
   recordResult(result: DialogueResult): void {
     const outcome = this.#session.getOutcome();
-    this.#storePendingDigits();
+    this.#storeTurns([]);
     this.#storeOutcome(outcome, result === 'ended' && outcome.attentionReason !== null);
   }
 
@@ -55,18 +56,15 @@ export class CallRecorder implements DialogueRecorder {
     return this.#lastWrite;
   }
 
-  #storePendingDigits(): void {
-    if (this.#pendingDigits) this.#storeTurn('customer', this.#pendingDigits);
-    this.#pendingDigits = '';
-  }
-
-  #storeTurn(speaker: TranscriptTurn['speaker'], text: string): void {
-    const turn = { speaker, text, language: this.#language };
-    this.#enqueueWrite(() => appendCallTurn(this.#context, this.#callId, turn));
+  #storeTurns(replyTurns: NewTranscriptTurn[], update?: CallUpdate): void {
+    const turns = this.#pendingTurn ? [this.#pendingTurn, ...replyTurns] : replyTurns;
+    this.#pendingTurn = null;
+    if (turns.length > 0)
+      this.#enqueueWrite(() => appendCallTurns(this.#context, this.#callId, turns, update));
   }
 
   #storeOutcome(outcome: AgentOutcome, needsAttention: boolean): void {
-    this.#savedOutcome = outcome;
+    this.#savedSummary = outcome.summary;
     this.#enqueueWrite(() => saveAiOutcome(this.#context, this.#callId, { ...outcome, needsAttention }));
   }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { appendCallTurn, saveAiOutcome } from '../../../src/services/calls/aiCallRecords.ts';
+import { appendCallTurns, saveAiOutcome } from '../../../src/services/calls/aiCallRecords.ts';
 import { closeInterruptedCalls, updateCallState } from '../../../src/services/calls/callLifecycle.ts';
 import { createIncomingCall } from '../../../src/services/calls/incomingCalls.ts';
 import { CUSTOMER_PHONE } from '../../support/conversations.ts';
@@ -23,7 +23,7 @@ async function createAnsweredCall() {
   return {
     callId,
     appendTurn: (text, speaker = 'customer') =>
-      appendCallTurn(context, callId, { speaker, text, language: 'en' }),
+      appendCallTurns(context, callId, [{ speaker, text, language: 'en' }]),
     saveOutcome: (outcome) =>
       saveAiOutcome(context, callId, {
         customerId,
