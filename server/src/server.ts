@@ -46,7 +46,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await startMessagingGateways(context);
   const jobRunner = config.jobConcurrency > 0 ? await startJobRunner(context) : undefined;
   await context.calls.start();
-  if (options.callGateways) void warmPromptCache(context.speech, context.agent.listFixedReplies(), logger);
+  const shutdownController = new AbortController();
+  if (options.callGateways)
+    void warmPromptCache(context.speech, context.agent.listFixedReplies(), logger, shutdownController.signal);
 
   const httpServer = createServer(createApp(context, [...routes, ...additionalRoutes]));
   const eventSockets = startEventSocketServer(context, httpServer);
@@ -59,6 +61,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     context,
     port: (httpServer.address() as AddressInfo).port,
     stop: async () => {
+      shutdownController.abort();
       metricsServer?.close();
       await eventSockets.stop();
       await context.chatPoller.stop();
