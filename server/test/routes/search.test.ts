@@ -7,7 +7,7 @@ import { customers } from '../../src/db/schema/customers.ts';
 import { messages } from '../../src/db/schema/messages.ts';
 import { repairOrders } from '../../src/db/schema/repairOrders.ts';
 import { vehicles } from '../../src/db/schema/vehicles.ts';
-import { appendCallTurn } from '../../src/services/calls/aiCallRecords.ts';
+import { appendCallTurns } from '../../src/services/calls/aiCallRecords.ts';
 import { reindexCustomers } from '../../src/services/search/searchIndex.ts';
 import { postMessage, storeCustomerText } from '../support/conversations.ts';
 import { createTestDealership } from '../support/dealerships.ts';
@@ -98,11 +98,13 @@ describe('GET /conversations?query', () => {
       })
       .returning();
 
-    await appendCallTurn(server.context, call.id, {
-      speaker: 'customer',
-      text: 'Necesito un cambio de aceite',
-      language: 'es',
-    });
+    await appendCallTurns(server.context, call.id, [
+      {
+        speaker: 'customer',
+        text: 'Necesito un cambio de aceite',
+        language: 'es',
+      },
+    ]);
 
     expect(await searchInbox('aceite')).toMatchObject([{ match: { field: 'call', messageId } }]);
   });
