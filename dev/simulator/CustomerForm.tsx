@@ -50,5 +50,5 @@ export function CustomerForm({ customer, onChange }: Props): ReactElement {
 /** 555-0100 to 555-0199 are reserved for fiction. */
 function createNewCustomer(): Customer {
   const suffix = String(Math.floor(Math.random() * 100)).padStart(2, '0');
-  return { name: 'Jordan Avery', phone: `(872) 555-01${suffix}`, email: `jordan.avery${suffix}@example.com` };
+  return { name: 'Riley Avery', phone: `(872) 555-01${suffix}`, email: `riley.avery${suffix}@example.com` };
 }

@@ -3,6 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <title>DEALERSHIP_NAME</title>
+    <link rel="stylesheet" href="FONTS_URL" />
     <style>
       body {
         margin: 0;

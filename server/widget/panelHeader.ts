@@ -32,14 +32,15 @@ export function createPanelHeader(context: WidgetContext, onClose: () => void): 
     ),
     closeButton,
   );
-  return profile.isOpen ? [titleBar] : [titleBar, createClosedNotice(context)];
+  if (profile.isOpen) return [titleBar];
+  return [titleBar, createElement('p', { class: 'notice' }, createIcon('clock'), getClosedNotice(context))];
 }
 
-function createClosedNotice({ profile, language, text }: WidgetContext): HTMLElement {
-  const sentences = [text.closedNotice];
-  if (profile.nextOpenAt) {
-    const format = new Intl.DateTimeFormat(language, { weekday: 'long', hour: 'numeric', minute: '2-digit' });
-    sentences.push(text.opensAt(format.format(new Date(profile.nextOpenAt))));
-  }
-  return createElement('p', { class: 'notice' }, createIcon('clock'), sentences.join(' '));
+function getClosedNotice({ profile, language, text }: WidgetContext): string {
+  if (!profile.nextOpenAt) return text.closedNotice;
+  const nextOpenAt = new Date(profile.nextOpenAt);
+  return text.closedUntil(
+    nextOpenAt.toLocaleDateString(language, { weekday: 'long' }),
+    nextOpenAt.toLocaleTimeString(language, { timeStyle: 'short' }),
+  );
 }

@@ -4,7 +4,8 @@ interface VisitorState {
   /** The secret that identifies this visitor's chat to the server. */
   token: string;
   view: 'form' | 'chat' | 'textConfirmation';
-  isPanelOpen: boolean;
+  /** 0 while the panel is closed. */
+  panelOpenedAtMs: number;
   name: string;
   phone: string;
   draft: string;
@@ -29,7 +30,7 @@ export function createVisitorStore(dealershipId: string): VisitorStore {
   const state: VisitorState = {
     token: createRandomId(),
     view: 'form',
-    isPanelOpen: false,
+    panelOpenedAtMs: 0,
     name: '',
     phone: '',
     draft: '',

@@ -146,7 +146,7 @@ h3:focus-visible {
   flex-direction: column;
   width: 384px;
   max-width: none;
-  height: min(680px, 100% - 40px);
+  height: min(728px, 100% - 40px);
   max-height: none;
   padding: 0;
   border: 0;
@@ -393,6 +393,7 @@ h3:focus-visible {
 }
 
 .confirmation p {
+  text-wrap: balance;
   color: var(--text-muted);
 }
 

@@ -3,11 +3,12 @@ import { createChatView } from './chatView.ts';
 import { createElement, createIcon } from './dom.ts';
 import { createPanelHeader } from './panelHeader.ts';
 import { createStartForm } from './startForm.ts';
-import { createRandomId } from './visitorStore.ts';
 import type { WidgetContext } from './widgetContext.ts';
 
 /** Matches the breakpoint in widget.css below which the panel fills the screen. */
 const FULL_SCREEN_QUERY = '(max-width: 480px), (max-height: 480px)';
+/** An open panel reopens after a reload or a navigation, but not on a later visit. */
+const PANEL_RESTORE_WINDOW_MS = 30 * 60_000;
 
 /** Renders the launcher and its panel into `root`, and switches between the panel's views. */
 export function createWidget(root: ShadowRoot, context: WidgetContext): void {
@@ -40,18 +41,18 @@ export function createWidget(root: ShadowRoot, context: WidgetContext): void {
     if (session) {
       content.replaceChildren(...createChatView(context, session));
       session.addEventListener('change', updateBadge);
-      session.addEventListener('expire', resetVisitor);
+      session.addEventListener('expire', showStartForm);
       session.start();
     } else if (renderedView === 'textConfirmation') {
-      content.replaceChildren(createTextConfirmation(context, resetVisitor));
+      content.replaceChildren(createTextConfirmation(context, showStartForm));
     } else {
       content.replaceChildren(createStartForm(context, renderView));
     }
     if (panel.open) content.querySelector<HTMLElement>('[autofocus]')?.focus();
   }
 
-  function resetVisitor(): void {
-    store.updateState({ token: createRandomId(), view: 'form', unsentMessages: [], lastReadSequence: 0 });
+  function showStartForm(): void {
+    store.updateState({ view: 'form', unsentMessages: [], lastReadSequence: 0 });
     renderView();
   }
 
@@ -71,7 +72,7 @@ export function createWidget(root: ShadowRoot, context: WidgetContext): void {
   }
 
   function openPanel(): void {
-    store.updateState({ isPanelOpen: true });
+    store.updateState({ panelOpenedAtMs: Date.now() });
     renderView();
     // Only a panel that covers the page is modal; beside a small one the page stays usable.
     if (matchMedia(FULL_SCREEN_QUERY).matches) panel.showModal();
@@ -91,7 +92,7 @@ export function createWidget(root: ShadowRoot, context: WidgetContext): void {
     if (event.key === 'Escape') panel.close();
   });
   panel.addEventListener('close', () => {
-    store.updateState({ isPanelOpen: false });
+    store.updateState({ panelOpenedAtMs: 0 });
     launcher.hidden = false;
     launcher.focus();
   });
@@ -100,7 +101,7 @@ export function createWidget(root: ShadowRoot, context: WidgetContext): void {
   root.append(createElement('div', { class: 'widget', lang: context.language, dir: 'ltr' }, launcher, panel));
   renderHeader();
   renderView();
-  if (store.state.isPanelOpen) openPanel();
+  if (Date.now() - store.state.panelOpenedAtMs < PANEL_RESTORE_WINDOW_MS) openPanel();
 }
 
 /** A phone's keyboard shrinks only the visual viewport, so the full-screen panel is sized from that. */

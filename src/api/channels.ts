@@ -15,5 +15,5 @@ export function addChatOrigin(http: HttpClient, origin: string): Promise<Channel
 }
 
 export function removeChatOrigin(http: HttpClient, origin: string): Promise<void> {
-  return http.delete(`/channels/chat-origins?origin=${encodeURIComponent(origin)}`);
+  return http.delete('/channels/chat-origins', { origin });
 }

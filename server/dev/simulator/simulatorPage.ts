@@ -44,7 +44,7 @@ export const simulatorPageRoutes = [
         .select()
         .from(staffUsers)
         .where(and(eq(staffUsers.dealershipId, dealership.id), eq(staffUsers.active, true)))
-        .orderBy(desc(staffUsers.role), asc(staffUsers.name));
+        .orderBy(desc(staffUsers.role), desc(staffUsers.name));
       const inboundEmailAddress = getInboundAddress(getEmailGateway(context), dealership);
       return { ...dealership, inboundEmailAddress, password: DEV_PASSWORD, staff };
     },

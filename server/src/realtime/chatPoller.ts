@@ -26,6 +26,10 @@ export class ChatPoller {
     );
   }
 
+  get isStopped(): boolean {
+    return this.abortController.signal.aborted;
+  }
+
   /** Resolves with the messages after `lastSequence` once there are any, or with none after the timeout. */
   async waitForMessages(client: ChatClient, lastSequence: number): Promise<ChatMessage[]> {
     const conversationId = await acknowledgeChatMessages(this.context, client, lastSequence);
@@ -35,7 +39,7 @@ export class ChatPoller {
     try {
       for (;;) {
         const messages = await listChatMessages(this.context.db, conversationId, lastSequence);
-        if (messages.length > 0 || this.abortController.signal.aborted) return messages;
+        if (messages.length > 0 || this.isStopped) return messages;
         if ((await wakeups.next()).done) return [];
       }
     } finally {
@@ -53,6 +57,7 @@ export class ChatPoller {
 
   private wakeAllPolls(): void {
     for (const dealershipId of this.signals.eventNames()) {
+      // `on` also subscribes to 'error'.
       if (dealershipId !== 'error') this.signals.emit(dealershipId);
     }
   }

@@ -53,5 +53,5 @@ export const channelRoutes = [
 ];
 
 function loadOverview(context: RouteContext, dealershipId: string): Promise<ChannelOverview> {
-  return getChannelOverview(context, dealershipId, context.calls.getTrunkStatus() ?? undefined);
+  return getChannelOverview(context, dealershipId, context.calls.getTrunkStatus());
 }

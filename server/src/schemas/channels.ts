@@ -8,7 +8,7 @@ const ConnectionStatusSchema = z
 const ChannelStateSchema = z
   .object({
     status: ConnectionStatusSchema,
-    lastActivityAt: InstantSchema.nullable().describe('Of the most recent conversation on this channel.'),
+    lastReceivedAt: InstantSchema.nullable().describe('Null when no recent conversation has such a contact.'),
   })
   .meta({ id: 'ChannelState' });
 

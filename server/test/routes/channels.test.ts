@@ -33,12 +33,12 @@ describe('GET /channels', () => {
     expect((await api.get('/channels')).body.texts.status).toBe('disconnected');
   });
 
-  it("gives each channel's last activity", async () => {
+  it('gives the time at which each channel last received something', async () => {
     await storeCustomerText(server, dealership);
 
     expect((await api.get('/channels')).body).toMatchObject({
-      texts: { lastActivityAt: TEST_NOW },
-      calls: { lastActivityAt: null },
+      texts: { lastReceivedAt: TEST_NOW },
+      calls: { lastReceivedAt: null },
     });
   });
 

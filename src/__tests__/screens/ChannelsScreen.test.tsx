@@ -4,7 +4,7 @@ import { ChannelsScreen } from '../../screens/ChannelsScreen';
 import { createFakeApi, FakeApiError } from '../support/fakeApi';
 import { renderScreen } from '../support/render';
 
-const CONNECTED = { status: 'connected', lastActivityAt: null } as const;
+const CONNECTED = { status: 'connected', lastReceivedAt: null } as const;
 const OVERVIEW: ChannelOverview = {
   calls: CONNECTED,
   texts: { ...CONNECTED, status: 'disconnected' },

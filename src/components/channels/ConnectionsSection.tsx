@@ -32,11 +32,11 @@ export function ConnectionsSection({ overview }: { overview: ChannelOverview }):
   function getDetail(name: (typeof CONNECTIONS)[number]['name']): string {
     const connection = overview[name];
     if (connection.status !== 'connected') return t(`connections.${name}.unavailable`);
-    const lastActivityAt = 'lastActivityAt' in connection ? connection.lastActivityAt : null;
-    if (!lastActivityAt) return t(`connections.${name}.ready`);
-    return t('connections.lastActivity', {
-      day: formatRelativeDay(lastActivityAt),
-      time: formatTime(lastActivityAt),
+    const lastReceivedAt = 'lastReceivedAt' in connection ? connection.lastReceivedAt : null;
+    if (!lastReceivedAt) return t(`connections.${name}.ready`);
+    return t('connections.lastReceived', {
+      day: formatRelativeDay(lastReceivedAt),
+      time: formatTime(lastReceivedAt),
     });
   }
 

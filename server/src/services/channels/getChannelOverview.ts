@@ -1,20 +1,30 @@
-import { and, desc, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, inArray, max } from 'drizzle-orm';
 import type { GatewayStatus } from '../../channels/gateway.ts';
 import type { Queryable } from '../../db/database.ts';
 import { conversations } from '../../db/schema/conversations.ts';
+import { messages } from '../../db/schema/messages.ts';
 import type { ChannelOverview } from '../../schemas/channels.ts';
-import type { Channel } from '../../schemas/conversations.ts';
 import type { ServiceContext } from '../context.ts';
 import { getDealershipRow } from '../dealerships/getDealership.ts';
 import { getInboundAddress } from '../emails/emailAddresses.ts';
 import { findLastImport } from '../repairOrders/importHistory.ts';
 import { listChatOrigins } from '../webChat/chatOrigins.ts';
 
-/** Statuses are those of this process's gateways. `telephonyStatus` is undefined without a SIP trunk. */
+const RECENT_CONVERSATION_COUNT = 200;
+const CHANNELS_BY_KIND = {
+  call: ['call', 'sms'],
+  text: ['call', 'sms'],
+  email: ['email'],
+  chat: ['webchat'],
+} as const;
+
+type ContactKind = keyof typeof CHANNELS_BY_KIND;
+
+/** Statuses are those of this process's gateways. `telephonyStatus` is null without a SIP trunk. */
 export async function getChannelOverview(
   context: ServiceContext,
   dealershipId: string,
-  telephonyStatus: GatewayStatus | undefined,
+  telephonyStatus: GatewayStatus | null,
 ): Promise<ChannelOverview> {
   const { db, config, gateways } = context;
   const dealership = await getDealershipRow(db, dealershipId);
@@ -22,21 +32,21 @@ export async function getChannelOverview(
   const lastImport = await findLastImport(db, dealershipId);
 
   async function getChannelState(
-    channel: Channel,
-    status: GatewayStatus | undefined,
+    kind: ContactKind,
+    status: GatewayStatus | null | undefined,
   ): Promise<ChannelOverview['calls']> {
     return {
       status: status ?? 'notConfigured',
-      lastActivityAt: await findLastActivity(db, dealershipId, channel),
+      lastReceivedAt: await findLastReceivedAt(db, dealershipId, kind),
     };
   }
 
   return {
     calls: await getChannelState('call', telephonyStatus),
-    texts: await getChannelState('sms', gateways.sms?.getStatus()),
+    texts: await getChannelState('text', gateways.sms?.getStatus()),
     photos: { status: gateways.mms?.getStatus() ?? 'notConfigured' },
     email: await getChannelState('email', gateways.email?.getStatus()),
-    chat: await getChannelState('webchat', chatOrigins.length > 0 ? 'connected' : undefined),
+    chat: await getChannelState('chat', chatOrigins.length > 0 ? 'connected' : undefined),
     inboundEmailAddress: gateways.email && getInboundAddress(gateways.email, dealership),
     widgetSnippet: `<script src="${config.publicUrl}/widget.js" data-dealership="${dealershipId}" async></script>`,
     chatOrigins,
@@ -44,22 +54,32 @@ export async function getChannelOverview(
   };
 }
 
-async function findLastActivity(
+/** Reads only the latest conversations, so that a channel that was never used does not scan every message. */
+async function findLastReceivedAt(
   db: Queryable,
   dealershipId: string,
-  channel: Channel,
+  kind: ContactKind,
 ): Promise<string | null> {
-  const [conversation] = await db
-    .select({ lastActivityAt: conversations.lastActivityAt })
+  const recentConversationIds = db
+    .select({ id: conversations.id })
     .from(conversations)
     .where(
       and(
         eq(conversations.dealershipId, dealershipId),
-        eq(conversations.channel, channel),
-        gt(conversations.messageCount, 0),
+        inArray(conversations.channel, CHANNELS_BY_KIND[kind]),
       ),
     )
     .orderBy(desc(conversations.lastActivityAt))
-    .limit(1);
-  return conversation?.lastActivityAt.toISOString() ?? null;
+    .limit(RECENT_CONVERSATION_COUNT);
+  const [row] = await db
+    .select({ lastReceivedAt: max(messages.createdAt) })
+    .from(messages)
+    .where(
+      and(
+        inArray(messages.conversationId, recentConversationIds),
+        eq(messages.kind, kind),
+        eq(messages.direction, 'in'),
+      ),
+    );
+  return row?.lastReceivedAt?.toISOString() ?? null;
 }

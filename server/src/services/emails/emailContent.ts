@@ -22,10 +22,13 @@ export function prepareEmailContent(email: ParsedEmail): EmailContent {
     (email.text.length > MAX_TEXT_LENGTH && quotedText === null) ||
     email.attachments.length > MAX_ATTACHMENT_COUNT;
 
+  const subject = sanitizeLine(email.subject, MAX_SUBJECT_LENGTH);
+
   return {
-    body,
+    // Some people write their whole message in the subject line.
+    body: body || subject,
     emailDetails: {
-      subject: sanitizeLine(email.subject, MAX_SUBJECT_LENGTH),
+      subject,
       quotedText,
       category: getCategory(email, isTruncated),
     },

@@ -56,8 +56,8 @@ async function storeEmail(
   dealership: DealershipRow,
   email: ParsedEmail,
 ): Promise<void> {
-  const content = email.leads.length === 0 ? prepareEmailContent(email) : null;
-  const mediaIds = await storeAttachments(context, dealership.id, content?.attachments ?? []);
+  const content = prepareEmailContent(email);
+  const mediaIds = await storeAttachments(context, dealership.id, content.attachments);
 
   await context.db.transaction(async (tx) => {
     await acquireAdvisoryLock(tx, `email:${dealership.id}:${email.messageId}`);
@@ -65,8 +65,18 @@ async function storeEmail(
     if (storedEmail) return;
 
     const now = context.clock.now();
-    if (content) await storeCustomerEmail(tx, { dealershipId: dealership.id, email, content, mediaIds, now });
-    for (const lead of email.leads)
-      await storeSalesLead(tx, { dealership, lead, messageId: email.messageId, now });
+    if (email.leads.length === 0) {
+      await storeCustomerEmail(tx, { dealershipId: dealership.id, email, content, mediaIds, now });
+    }
+    for (const [index, lead] of email.leads.entries()) {
+      // A file belongs to one message, so attachments such as trade-in photos go to the first lead.
+      await storeSalesLead(tx, {
+        dealership,
+        lead,
+        messageId: email.messageId,
+        mediaIds: index === 0 ? mediaIds : [],
+        now,
+      });
+    }
   });
 }

@@ -15,6 +15,7 @@ interface SalesLeadInput {
   lead: SalesLead;
   /** The Message-ID of the provider's email. */
   messageId: string;
+  mediaIds: string[];
   now: Date;
 }
 
@@ -29,7 +30,7 @@ const LABELS = {
 /** Starts a conversation with the customer named in a lead, not with the provider that sent the email. */
 export async function storeSalesLead(
   tx: Transaction,
-  { dealership, lead, messageId, now }: SalesLeadInput,
+  { dealership, lead, messageId, mediaIds, now }: SalesLeadInput,
 ): Promise<void> {
   const labels =
     dealership.language === 'es' || dealership.language === 'fr' ? LABELS[dealership.language] : LABELS.en;
@@ -58,6 +59,7 @@ export async function storeSalesLead(
       kind: 'email',
       body: [lead.comments, vehicleLines.join('\n')].filter(Boolean).join('\n\n') || labels.inquiry,
       emailDetails: { subject, quotedText: null, category: 'salesLead' },
+      mediaIds,
       createdAt: now,
     },
     { attentionSince: now },

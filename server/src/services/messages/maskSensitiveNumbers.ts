@@ -1,8 +1,8 @@
 const MASK_CHARACTER = '•';
 const VISIBLE_CARD_DIGIT_COUNT = 4;
 
-/** Digit groups joined by spaces, dots or dashes that are not part of a VIN, a code or an E.164 number. */
-const DIGIT_RUN = /(?<![A-Za-z\d+])\d+(?:[\s.\u2010-\u2015-]{1,3}\d+)*(?![A-Za-z\d])/g;
+/** Digit groups joined by spaces or punctuation that are not part of a VIN, a code or an E.164 number. */
+const DIGIT_RUN = /(?<![A-Za-z\d+])\d+(?:[\s.,\u2010-\u2015-]{1,3}\d+)*(?![A-Za-z\d])/g;
 
 /** Issuer prefix and length of Visa, Mastercard, American Express, Discover, Diners Club, JCB and UnionPay. */
 const CARD_FORMATS = [
@@ -13,10 +13,11 @@ const CARD_FORMATS = [
   /^3(?:0[0-5]|[689]\d)\d{11}$/,
   /^35(?:2[89]|[3-8]\d)\d{12}$/,
 ];
-const MAX_CARD_DIGIT_COUNT = 19;
+const CARD_LENGTHS = [13, 14, 15, 16, 19];
 
-/** No card is written in groups of 3, 3 and 4 digits, but a phone number beside another number can pass Luhn. */
-const FORMATTED_PHONE_NUMBER = /(?<!\d)(?:\d{3}\D+\d{3}\D+\d{4}|\d{10})(?!\d)/;
+/** One in ten digit strings passes Luhn, so groupings that no card is written in are excluded. */
+const CONTAINS_PHONE_NUMBER = /(?<!\d)(?:\d{3}\D+\d{3}\D+\d{4}|\d{10})(?!\d)/;
+const STARTS_WITH_ORDER_NUMBER = /^\d{5,7}\D/;
 
 const DASHED_SSN = /(?<![A-Za-z\d+]|\d-)\d{3}-\d{2}-\d{4}(?![A-Za-z\d]|-\d)/g;
 const NAMED_SSN =
@@ -39,37 +40,45 @@ function maskDigits(text: string): string {
 
 /** A run can hold other numbers around a card ("4111 1111 1111 1111 12 28"), so each group is a possible start. */
 function maskCardNumbers(digitRun: string): string {
+  const digits = digitRun.replace(/\D/g, '');
+  const runIndexes = Array.from(digitRun.matchAll(/\d/g), (match) => match.index);
+  const groupBoundaries = findGroupBoundaries(digitRun);
   const characters = [...digitRun];
-  const groups = [...digitRun.matchAll(/\d+/g)];
 
-  groups.forEach((firstGroup, groupIndex) => {
-    const digitIndexes: number[] = [];
-    for (const group of groups.slice(groupIndex, groupIndex + MAX_CARD_DIGIT_COUNT)) {
-      if (digitIndexes.length + group[0].length > MAX_CARD_DIGIT_COUNT) return;
-      digitIndexes.push(...Array.from(group[0], (_digit, offset) => group.index + offset));
-      if (isCardNumber(digitRun.slice(firstGroup.index, group.index + group[0].length))) {
-        for (const index of digitIndexes.slice(0, -VISIBLE_CARD_DIGIT_COUNT))
-          characters[index] = MASK_CHARACTER;
-        return;
-      }
+  for (const start of groupBoundaries) {
+    for (const length of CARD_LENGTHS) {
+      const end = start + length;
+      if (!groupBoundaries.has(end) || !isCardNumber(digits.slice(start, end))) continue;
+      const candidate = digitRun.slice(runIndexes[start], runIndexes[end]);
+      if (CONTAINS_PHONE_NUMBER.test(candidate) || STARTS_WITH_ORDER_NUMBER.test(candidate)) continue;
+      for (const index of runIndexes.slice(start, end - VISIBLE_CARD_DIGIT_COUNT))
+        characters[index] = MASK_CHARACTER;
     }
-  });
+  }
   return characters.join('');
 }
 
-function isCardNumber(candidate: string): boolean {
-  const digits = candidate.replace(/\D/g, '');
-  return (
-    CARD_FORMATS.some((format) => format.test(digits)) &&
-    hasValidLuhnChecksum(digits) &&
-    !FORMATTED_PHONE_NUMBER.test(candidate)
-  );
+/** Returns the digit counts at which a group starts or ends: 0, 4 and 6 for "4111 12". */
+function findGroupBoundaries(digitRun: string): Set<number> {
+  const boundaries = new Set([0]);
+  let digitCount = 0;
+  for (const group of digitRun.split(/\D+/)) {
+    digitCount += group.length;
+    boundaries.add(digitCount);
+  }
+  return boundaries;
+}
+
+function isCardNumber(digits: string): boolean {
+  return hasValidLuhnChecksum(digits) && CARD_FORMATS.some((format) => format.test(digits));
 }
 
 function hasValidLuhnChecksum(digits: string): boolean {
-  const sum = [...digits].reverse().reduce((total, digit, index) => {
-    const value = Number(digit) * (index % 2 === 0 ? 1 : 2);
-    return total + (value > 9 ? value - 9 : value);
-  }, 0);
+  let sum = 0;
+  for (let index = 0; index < digits.length; index++) {
+    const isDoubled = (digits.length - index) % 2 === 0;
+    const value = Number(digits[index]) * (isDoubled ? 2 : 1);
+    sum += value > 9 ? value - 9 : value;
+  }
   return sum % 10 === 0;
 }

@@ -71,6 +71,12 @@ describe('receiving', () => {
     expect(await fixture.listConversations()).toMatchObject([{ messageCount: 1 }]);
   });
 
+  it('shows the subject of an email that has no text', async () => {
+    await fixture.receiveEmail({ subject: 'Please call me', text: '' });
+
+    expect((await fixture.getLastMessage()).body).toBe('Please call me');
+  });
+
   it('lets staff open an attachment', async () => {
     const content = Buffer.from('%PDF-1.7\n');
     await fixture.receiveEmail({ attachments: [{ filename: 'report.pdf', content }] });

@@ -9,6 +9,7 @@ describe('maskSensitiveNumbers', () => {
     ['6011 1111 1111 1117 12 28 123', '•••• •••• •••• 1117 12 28 123'],
     ['RO 10442 4242 4242 4242 4242', 'RO 10442 •••• •••• •••• 4242'],
     ['4 1 1 1 1 1 1 1 1 1 1 1 1 1 1 1', '• • • • • • • • • • • • 1 1 1 1'],
+    ['4111, 1111, 1111, 1111', '••••, ••••, ••••, 1111'],
     ['4111 1111\n1111 1111', '•••• ••••\n•••• 1111'],
     ['卡号4111111111111111', '卡号••••••••••••1111'],
   ])('masks the card number in %j', (text, expected) => {
@@ -29,6 +30,7 @@ describe('maskSensitiveNumbers', () => {
     ['a phone number', '(312) 555-0117'],
     ['an international number that passes the Luhn check', '+4915112345678'],
     ['a phone number followed by a repair order number', '415-555-0117 010511'],
+    ['three repair order numbers that together pass the Luhn check', '37828, 22463, 10005'],
     ['a nine-digit repair order number', 'RO 219099999'],
     ['a number that fails the Luhn check', '4111 1111 1111 1112'],
     ['a number with no issuer prefix', '9111 1111 1111 1110'],
