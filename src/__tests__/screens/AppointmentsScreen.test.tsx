@@ -20,6 +20,20 @@ it("lists an evening appointment under the dealership's date", async () => {
   expect(screen.getByText('Tuesday, Jan 12 · 1 appointment')).toBeOnTheScreen();
 });
 
+it.each([
+  ['2027-03-14T14:00:00.000Z', 'Sunday, Mar 14'],
+  ['2027-03-15T14:00:00.000Z', 'Monday, Mar 15'],
+  ['2027-11-07T15:00:00.000Z', 'Sunday, Nov 7'],
+  ['2027-11-08T15:00:00.000Z', 'Monday, Nov 8'],
+])('shows %s as 9:00 AM on %s, after the clocks changed', async (start, expectedDay) => {
+  jest.setSystemTime(Date.parse(start));
+
+  await renderAppointments([buildAppointment({ start })]);
+
+  expect(screen.getByText(`${expectedDay} · 1 appointment`)).toBeOnTheScreen();
+  expect(screen.getByText('9:00 AM')).toBeOnTheScreen();
+});
+
 it('starts the list at the selected day', async () => {
   await renderAppointments([buildAppointment()]);
 

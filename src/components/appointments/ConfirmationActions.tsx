@@ -8,7 +8,6 @@ import { useIsOffline, useSessionStore } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { spacing } from '../../theme';
 import { Button, useToast } from '../ui';
-import { ROW_TEXT_INSET } from './AppointmentRow';
 
 /** The buttons under a row of the "To confirm" list. */
 export function ConfirmationActions({
@@ -43,6 +42,7 @@ export function ConfirmationActions({
         isLoading={isSubmitting}
         isDisabled={isOffline}
         onPress={submit}
+        style={styles.button}
       />
       {call && (
         <Button
@@ -55,6 +55,7 @@ export function ConfirmationActions({
               messageId: call.messageId,
             })
           }
+          style={styles.button}
         />
       )}
     </View>
@@ -64,10 +65,9 @@ export function ConfirmationActions({
 const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: spacing.sm,
-    paddingStart: ROW_TEXT_INSET,
-    paddingEnd: spacing.sm,
+    paddingHorizontal: spacing.row,
     paddingBottom: spacing.md,
   },
+  button: { flex: 1 },
 });

@@ -49,8 +49,7 @@ export function VehicleField({
         icon="car-side"
         title={selectedVehicle ? formatVehicleName(selectedVehicle) : t('form.noVehicle')}
         subtitle={t('form.vehicle')}
-        isDisabled={!customer}
-        onPress={() => setOpenSheet('options')}
+        onPress={customer && (() => setOpenSheet('options'))}
       />
       <OptionSheet
         isOpen={openSheet === 'options'}

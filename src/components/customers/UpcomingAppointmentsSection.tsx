@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Appointment } from '../../api/generated';
 import { useAppointments } from '../../hooks/useAppointments';
 import { useDealership, useIsOffline } from '../../hooks/useSession';
@@ -10,11 +11,16 @@ import { StatusTag } from '../appointments/StatusTag';
 import { Banner, ListCard, ListItem, Section, SkeletonList } from '../ui';
 import { EmptySectionCard } from './EmptySectionCard';
 
+/** On a narrower screen, a status tag would leave too little room for the service name. */
+const MIN_WIDTH_FOR_TAG = 360;
+
 export function UpcomingAppointmentsSection({ customerId }: { customerId: string }): ReactElement {
   const { t } = useTranslation(['customers', 'appointments', 'common']);
   const navigation = useNavigation();
   const { timezone } = useDealership();
   const isOffline = useIsOffline();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTag = width / fontScale >= MIN_WIDTH_FOR_TAG;
   const { appointments, error, reload } = useAppointments(
     useMemo(() => ({ customerId, upcoming: 'true' }), [customerId]),
   );
@@ -26,15 +32,16 @@ export function UpcomingAppointmentsSection({ customerId }: { customerId: string
 
   function renderAppointment({ id, serviceName, start, status }: Appointment): ReactElement {
     const startText = `${formatRelativeDay(start, timezone)} · ${formatTime(start, timezone)}`;
+    const statusText = t(`appointments:statuses.${status}`);
     return (
       <ListItem
         key={id}
         icon="calendar-check"
         tone="success"
         title={serviceName}
-        subtitle={startText}
-        aria-label={[serviceName, startText, t(`appointments:statuses.${status}`)].join(', ')}
-        trailing={<StatusTag status={status} />}
+        subtitle={hasTag ? startText : `${startText}\n${statusText}`}
+        aria-label={[serviceName, startText, statusText].join(', ')}
+        trailing={hasTag && <StatusTag status={status} />}
         onPress={() => openForm({ appointmentId: id })}
       />
     );

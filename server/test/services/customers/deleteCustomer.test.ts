@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { appendCallTurn, saveAiOutcome } from '../../../src/services/calls/aiCallRecords.ts';
+import { appendCallTurns, saveAiOutcome } from '../../../src/services/calls/aiCallRecords.ts';
 import { endCall } from '../../../src/services/calls/callLifecycle.ts';
 import { startChat } from '../../../src/services/webChat/receiveChatMessage.ts';
 import { createBookingFixture } from '../../support/appointments.ts';
@@ -69,11 +69,13 @@ async function storeCustomerHistory(fixture) {
   );
 
   const callId = await fixture.storeCall();
-  await appendCallTurn(server.context, callId, {
-    speaker: 'customer',
-    text: 'Marcus Bell, 312 555 0117',
-    language: 'en',
-  });
+  await appendCallTurns(server.context, callId, [
+    {
+      speaker: 'customer',
+      text: 'Marcus Bell, 312 555 0117',
+      language: 'en',
+    },
+  ]);
   await fixture.createAiAppointment({ callId, vehicleId: vehicle.id, notes: 'Marcus waits' });
   await saveAiOutcome(server.context, callId, {
     customerId: fixture.customer.id,
