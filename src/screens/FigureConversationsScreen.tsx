@@ -1,0 +1,103 @@
+import { useCallback, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { InboxPage } from '../api/generated';
+import type { HttpClient } from '../api/httpClient';
+import { getFigureConversations, type FigureQuery } from '../api/insights';
+import { ConversationRow, ROW_TEXT_INSET } from '../components/inbox/ConversationRow';
+import { formatPeriod } from '../components/insights/formatFigures';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ErrorState,
+  ListCard,
+  PullToRefresh,
+  ScreenHeader,
+  ScreenLayout,
+  Section,
+  SkeletonList,
+} from '../components/ui';
+import { useServerData } from '../hooks/useServerData';
+import { useIsOffline } from '../hooks/useSession';
+import type { RootScreenProps } from '../navigation/types';
+
+/** The conversations behind one figure of Insights. */
+export function FigureConversationsScreen({
+  navigation,
+  route: { params: query },
+}: RootScreenProps<'FigureConversations'>): ReactElement {
+  const { t } = useTranslation(['insights', 'inbox']);
+  const isOffline = useIsOffline();
+  const pageCountRef = useRef(1);
+  const {
+    data: page,
+    error,
+    isLoading,
+    reload,
+  } = useServerData(
+    useCallback((http) => loadPages(http, query, pageCountRef.current), [query]),
+    { reloadOn: (event) => event.type === 'conversation.updated' },
+  );
+
+  function loadNextPage(): void {
+    pageCountRef.current += 1;
+    void reload();
+  }
+
+  function renderContent(): ReactElement {
+    if (!page)
+      return error ? (
+        <ErrorState message={t('list.loadFailed')} onRetry={() => void reload()} />
+      ) : (
+        <SkeletonList />
+      );
+    if (page.items.length === 0) {
+      return (
+        <EmptyState
+          tiles={[{ icon: 'inbox-outline', tone: 'primary' }]}
+          message={t('list.empty')}
+          detail={formatPeriod(query)}
+        />
+      );
+    }
+
+    return (
+      <Section title={query.figure === 'waiting' ? t('list.now') : formatPeriod(query)}>
+        <ListCard dividerInset={ROW_TEXT_INSET}>
+          {page.items.map((conversation) => (
+            <ConversationRow
+              key={conversation.id}
+              conversation={conversation}
+              match={null}
+              onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
+            />
+          ))}
+        </ListCard>
+      </Section>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      header={<ScreenHeader title={t(`figures.${query.figure}`)} />}
+      refreshControl={<PullToRefresh onRefresh={reload} />}
+    >
+      {page && (isOffline || error !== null) && (
+        <Banner icon="cloud-off-outline" message={t(isOffline ? 'offline' : 'refreshFailed')} />
+      )}
+      {renderContent()}
+      {!!page?.nextCursor && (
+        <Button variant="plain" label={t('inbox:showOlder')} isLoading={isLoading} onPress={loadNextPage} />
+      )}
+    </ScreenLayout>
+  );
+}
+
+/** Loads the first `pageCount` pages as one, so that a reload keeps the rows that are on screen. */
+async function loadPages(http: HttpClient, query: FigureQuery, pageCount: number): Promise<InboxPage> {
+  const page = await getFigureConversations(http, query);
+  if (pageCount === 1 || !page.nextCursor) return page;
+
+  const laterPages = await loadPages(http, { ...query, cursor: page.nextCursor }, pageCount - 1);
+  return { items: [...page.items, ...laterPages.items], nextCursor: laterPages.nextCursor };
+}
