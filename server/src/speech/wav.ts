@@ -19,6 +19,10 @@ export function decodeWav(bytes: Uint8Array): Promise<Int16Array> {
 
 export function encodeWav(samples: Int16Array, sampleRateHz = SAMPLE_RATE_HZ): Uint8Array {
   const wav = new wavefile.WaveFile();
-  wav.fromScratch(1, sampleRateHz, '16', samples);
+  wav.fromScratch(1, sampleRateHz, '16', []);
+  // `fromScratch` packs samples one by one, which blocks the event loop. These are already 16-bit PCM.
+  Object.assign(wav.data, {
+    samples: new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength),
+  });
   return wav.toBuffer();
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Appointment } from '../../api/generated';
-import { useDealership } from '../../hooks/useSession';
+import { useDealership, useSessionStore } from '../../hooks/useSession';
 import { radius, spacing, toneColors, useTheme } from '../../theme';
 import { formatTime, formatWeekdayDate, toDayjs } from '../../utils/dates';
 import { Icon, PressableScale, Text } from '../ui';
@@ -23,11 +23,18 @@ function formatInterval({ start, end }: Appointment, timeZone: string): string {
   return `${formatWeekdayDate(start, timeZone)} · ${times}`;
 }
 
-export function CallAppointmentLink({ appointment }: Props): ReactElement {
+export function CallAppointmentLink({ appointment: embeddedAppointment }: Props): ReactElement {
   const { t } = useTranslation('calls');
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { timezone } = useDealership();
+  // A change by staff updates the appointment store, but not the copy that is embedded in the call.
+  const newerAppointment = useSessionStore('appointments', (state) =>
+    state.appointments.find(
+      ({ id, version }) => id === embeddedAppointment.id && version > embeddedAppointment.version,
+    ),
+  );
+  const appointment = newerAppointment ?? embeddedAppointment;
   const isCancelled = appointment.status === 'cancelled';
   const { foreground, background } = toneColors[isCancelled ? 'neutral' : 'success'];
   const title = t(`appointment.${appointment.status}`, { service: appointment.serviceName });

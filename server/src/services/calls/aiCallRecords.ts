@@ -44,14 +44,6 @@ export async function appendCallTurns(
   });
 }
 
-export function appendCallTurn(
-  context: ServiceContext,
-  callId: string,
-  turn: NewTranscriptTurn,
-): Promise<void> {
-  return appendCallTurns(context, callId, [turn]);
-}
-
 /** Stores the result so far; a later result of the same call replaces it. It never clears `needsAttention`. */
 export async function saveAiOutcome(
   context: ServiceContext,

@@ -1,5 +1,4 @@
 import type { AgentOutcome, AgentResponse, AgentSession, AgentTurn } from '../../agent/agentSession.ts';
-import type { TranscriptTurn } from '../../schemas/calls.ts';
 import {
   appendCallTurns,
   saveAiOutcome,

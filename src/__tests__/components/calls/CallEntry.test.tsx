@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Call } from '../../../api/generated';
 import { CallEntry } from '../../../components/calls/CallEntry';
 import { AI_CALL, createCallFixture, USER_ID } from '../../support/callFactories';
@@ -72,6 +72,20 @@ it('opens the booked appointment, shown in the time zone of the dealership', asy
   fireEvent.press(screen.getByRole('button', { name: /Oil change booked, Tue, Jan 12 · 9:00 – 9:45\sAM/ }));
 
   expect(onNavigate).toHaveBeenCalledWith('AppointmentForm', { appointmentId: appointment.id });
+});
+
+it('follows a later cancellation of the appointment', async () => {
+  const appointment = buildAppointment({ serviceName: 'Oil change' });
+  const { api } = await renderEntry({ ...ANSWERED, appointments: [appointment] });
+
+  act(() =>
+    api.emitEvent({
+      type: 'appointment.updated',
+      appointment: { ...appointment, version: 2, status: 'cancelled' },
+    }),
+  );
+
+  expect(screen.getByText('Oil change cancelled')).toBeOnTheScreen();
 });
 
 it('opens an AI call that is still live', async () => {
