@@ -4,6 +4,7 @@ const solidColors = {
   textOnSolidMuted: 'rgba(255, 255, 255, 0.9)',
   primaryOnWhite: '#5B26CC',
   overlayOnSolid: 'rgba(255, 255, 255, 0.14)',
+  warningOnSolid: '#FBBF62',
   successSolid: '#0F9463',
   dangerSolid: '#D92D43',
   gradientDeep: '#1F1147',
