@@ -27,7 +27,7 @@ export const EmailEnvironmentSchema = z
     tlsCertFile: environment.SMTP_TLS_CERT_FILE,
   }));
 
-export type EmailConfig = z.output<typeof EmailEnvironmentSchema>;
+type EmailConfig = z.output<typeof EmailEnvironmentSchema>;
 
 /** Sends through the operator's SMTP relay, and receives as the MX host of `config.domain`. */
 export function createSmtpEmailGateway(config: EmailConfig, logger: Logger): EmailGateway {

@@ -29,7 +29,7 @@ export const Mm4EnvironmentSchema = z
     maxMessageBytes: environment.MM4_MAX_MESSAGE_BYTES,
   }));
 
-export type Mm4Config = z.output<typeof Mm4EnvironmentSchema>;
+type Mm4Config = z.output<typeof Mm4EnvironmentSchema>;
 
 /** Exchanges MMS with the carrier's MMSC over MM4, which is MIME over SMTP in both directions. */
 export function createMm4Gateway(config: Mm4Config, logger: Logger): MmsGateway {

@@ -26,7 +26,7 @@ export const SmppEnvironmentSchema = z
     hasDecimalReceiptIds: environment.SMPP_DECIMAL_RECEIPT_IDS,
   }));
 
-export type SmppConfig = z.output<typeof SmppEnvironmentSchema>;
+type SmppConfig = z.output<typeof SmppEnvironmentSchema>;
 
 const DEFAULT_TIMING = {
   responseTimeoutMs: 15_000,

@@ -2,7 +2,7 @@ import { createContext, Script } from 'node:vm';
 import EmailReplyParser from 'email-reply-parser';
 import { compile } from 'html-to-text';
 
-export interface EmailText {
+interface EmailText {
   body: string;
   /** The history that follows the sender's own words. */
   quotedText: string | null;
