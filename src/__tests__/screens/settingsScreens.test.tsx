@@ -31,6 +31,26 @@ describe('Account', () => {
     expect(screen.queryAllByText('Dealership settings')).toHaveLength(expectedCount);
   });
 
+  it('counts the channels that are not connected', async () => {
+    const api = createFakeApi();
+    const connected = { status: 'connected', lastReceivedAt: null };
+    api.setHandler('GET /channels', () => ({
+      calls: connected,
+      texts: connected,
+      photos: { status: 'notConfigured' },
+      email: connected,
+      chat: connected,
+      inboundEmailAddress: null,
+      widgetSnippet: '',
+      chatOrigins: [],
+      lastImport: null,
+    }));
+
+    await renderScreen(AccountScreen, { api });
+
+    expect(await screen.findByText('1 not connected')).toBeOnTheScreen();
+  });
+
   it('turns "Ring me for calls" off', async () => {
     const { api } = await renderScreen(AccountScreen);
 
