@@ -20,7 +20,7 @@ interface ReceivedChatRequest {
   input: Record<string, unknown>;
 }
 
-export interface FakeChatServer {
+interface FakeChatServer {
   url: string;
   requests: ReceivedChatRequest[];
   /** Returns the model's output. A string is sent as it is, and any other value as JSON. */

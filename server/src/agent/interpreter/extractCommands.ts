@@ -8,7 +8,7 @@ import { extractRequests } from './requests.ts';
 import type { Command, InterpreterContext } from './types.ts';
 import { consistsOf, getContentWords, type Utterance } from './utterance.ts';
 
-export interface ExtractedCommands {
+interface ExtractedCommands {
   commands: Command[];
   isHedged: boolean;
 }

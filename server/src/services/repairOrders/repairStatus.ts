@@ -8,7 +8,7 @@ const MAX_STATUS_AGE_MS = 4 * HOUR_MS;
 /** A history may list an order as ready long after the vehicle was picked up. */
 const MAX_CLOSED_AGE_MS = 2 * DAY_MS;
 
-export interface RepairStatus {
+interface RepairStatus {
   state: 'ready' | 'inProgress';
   /** Null when the order has no promised time, or that time has passed. */
   promisedAt: Date | null;

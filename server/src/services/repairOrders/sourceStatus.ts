@@ -1,4 +1,4 @@
-export type StatusMeaning = 'open' | 'ready' | 'closed';
+type StatusMeaning = 'open' | 'ready' | 'closed';
 
 /** Whole statuses only, so "not ready" and "ready for technician" do not tell a caller to come in. */
 const STATUS_PATTERNS: [StatusMeaning, RegExp][] = [

@@ -29,9 +29,10 @@ export function classifyAnswer({ text, phrasebook }: Utterance): Answer | null {
   if (answers.no.test(scanner.remainder)) return 'no';
 
   // "Good morning" approves nothing, and "I do not need anything else" rejects nothing.
-  scanner.consume(intents.patterns.goodbye, intents.patterns.greeting);
+  const isGoodbye = scanner.consume(intents.patterns.goodbye).length > 0;
+  scanner.consume(intents.patterns.greeting);
   const question = findMatch(scanner.remainder, answers.questionStart);
-  if (question) scanner.consume(answers.acknowledgement);
+  if (question || isGoodbye) scanner.consume(answers.acknowledgement);
   const statement = scanner.remainder.slice(0, question?.start);
 
   const hasYes = (findMatch(scanner.remainder, answers.yes)?.start ?? Infinity) < statement.length;

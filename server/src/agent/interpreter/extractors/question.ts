@@ -9,7 +9,7 @@ import {
 } from './features.ts';
 import { hasIntent } from './intents.ts';
 
-export interface QuestionMatch {
+interface QuestionMatch {
   id: string;
   /** True when the question names a service, so naming it is no request to book it. */
   isAboutService: boolean;

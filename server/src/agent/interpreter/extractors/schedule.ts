@@ -31,7 +31,9 @@ function extractPreference(
   const phrases = phrasebook.schedule;
   const scanner = new TextScanner(numericText);
   scanner.consume(phrases.ignored);
-  const isEarliest = scanner.consume(phrases.earliest).length > 0;
+  // At a read-back, "yes, book it right away" asks for no other slot.
+  const isEarliest =
+    scanner.consume(phrases.earliest).length > 0 && context.expectedAnswer !== 'confirmation';
   const [offeredSlot] = context.offeredSlots;
   const slotReferences = offeredSlot && consumeSlotReferences(scanner, phrases, offeredSlot);
   const clauses = consumeScheduleClauses(scanner, phrasebook, context);

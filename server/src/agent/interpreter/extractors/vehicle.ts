@@ -18,7 +18,7 @@ import {
 } from '../utterance.ts';
 import { AMBIGUOUS_NAMES, MAKE_ALIASES, MODELS_BY_MAKE } from './vehicleCatalog.ts';
 
-export interface VehicleMention {
+interface VehicleMention {
   vehicle: VehicleDescription;
   /** The numeric text without the vehicle, so that "CX-5" or "twenty ten" is not read as a time. */
   remainder: string;

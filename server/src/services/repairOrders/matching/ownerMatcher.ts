@@ -10,7 +10,7 @@ import {
 } from '../importedOrder.ts';
 import { couldBeSamePerson, findVehicleAtDate, hasSameName, isSameVehicle } from './matchingRules.ts';
 
-export interface Owner extends CustomerDetails {
+interface Owner extends CustomerDetails {
   id: string;
 }
 
@@ -20,7 +20,7 @@ export interface OwnedVehicle extends VehicleDetails {
   lastOrderDate: string | null;
 }
 
-export interface OwnerIds {
+interface OwnerIds {
   customerId: string | null;
   vehicleId: string | null;
 }

@@ -13,7 +13,7 @@ const MAX_TITLE_ROW_COUNT = 50;
 const CHUNK_BYTES = 16 * 1024;
 const DELIMITERS = [',', '\t', ';', '|'];
 
-export interface TableHeader {
+interface TableHeader {
   delimiter: string;
   rowNumber: number;
   cells: string[];

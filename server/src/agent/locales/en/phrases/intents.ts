@@ -159,7 +159,7 @@ export const intents: IntentPhrases = {
       '(good ?)?bye( bye)?|good ?night|farewell|take care(?! of)|take it easy|(see|talk to|catch) (you|ya)',
       '(nice|good|great|pleasure|enjoyed|thanks for) (to )?(talk|chatt?|speak)(ing)?|talk (later|soon)|until next time',
       'have a (good|nice|great|wonderful) (day|one|night|evening|afternoon|weekend)',
-      'that (is|was|will be|would be|should be) (all|everything)(?! (good|correct|fine|wrong))|that will do it',
+      'that (is|was|will be|would be|should be) (all|everything)(?! (good|correct|fine|wrong))|that (will do|does|covers|takes care of) (it|everything)',
       'nothing else|all set|(do not|not) need (anything else|any more help)|i am (done|finished)',
     ),
   },
@@ -183,7 +183,7 @@ export const answers: AnswerPhrases = {
   approval: matchAny(
     '^(please )?(cancel|move) it',
 
-    '(sounds|seems|looks|appears)( [a-z]+)? (good|great|fine|perfect|right|correct|true|wonderful)|sounds like a plan',
+    '(sound|seem|look|appear)s?( [a-z]+)? (good|great|fine|perfect|right|correct|true|wonderful)|sounds like a plan',
     'correct|right(?! now| away| after| before| , about)|exactly|true|accurate|confirm|confirmed|accept',
     'good|great|fine|perfect|perfectly|excellent|wonderful|awesome|fantastic|cool|lovely|nice|super|ideal|deal',
     'works|(will|would|should|could|can) work|suits|will do|(can|will) (do|take|make) (that|it)',
@@ -191,7 +191,7 @@ export const answers: AnswerPhrases = {
     'that is (it|the option)|you got it|(think|guess|believe|suppose) so|^please$|(like|love) that',
   ),
   negativeIdiom: matchAny(
-    'no (problem|worries|doubt|changes?)|not a problem|(do not see )?why not|not bad|can not wait|(do|would) not mind',
+    'no (problem|worries|doubt|changes?)|not a problem|(do not see )?why not|not (bad|wrong|false)|can not wait|(do|would) not mind',
   ),
   no: matchAny(
     'no(?! (later|earlier|sooner) than)|negative|wrong|incorrect|inaccurate|untrue|false|disagree|neither|none|never',
