@@ -58,7 +58,7 @@ export class FakeCallLeg extends BaseCallLeg implements IncomingCallLeg {
   protected releaseResources(): void {}
 }
 
-export interface DialedCall extends DialRequest {
+interface DialedCall extends DialRequest {
   leg: FakeCallLeg;
 }
 

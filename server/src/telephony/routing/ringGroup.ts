@@ -6,7 +6,7 @@ export interface StaffAnswer {
   staffId: string | null;
 }
 
-export type RingResult = StaffAnswer | 'overflow' | 'sentToAi';
+type RingResult = StaffAnswer | 'overflow' | 'sentToAi';
 
 interface RingGroupOptions {
   callerLeg: CallLeg;
