@@ -64,6 +64,7 @@ export const conversations = pgTable(
       .on(table.dealershipId)
       .where(sql`${table.awaitingReplySince} is not null`),
     index('conversations_customer').on(table.customerId),
+    index('conversations_phone').on(table.dealershipId, table.phone),
     uniqueIndex('conversations_phone_thread')
       .on(table.dealershipId, table.phone)
       .where(sql`${table.channel} in ('call', 'sms')`),
