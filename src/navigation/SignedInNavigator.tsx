@@ -6,6 +6,7 @@ import { CallHost } from './CallHost';
 import { callScreens } from './callScreens';
 import { conversationScreens } from './conversationScreens';
 import { inboxScreens } from './inboxScreens';
+import { insightScreens } from './insightScreens';
 import { recordScreens } from './recordScreens';
 import { settingsScreens } from './settingsScreens';
 import { Stack } from './stack';
@@ -25,6 +26,7 @@ export function SignedInNavigator(): ReactElement {
       {conversationScreens}
       {callScreens}
       {recordScreens}
+      {insightScreens}
       {isManager && settingsScreens}
       {accountScreens}
     </Stack.Navigator>

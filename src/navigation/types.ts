@@ -5,6 +5,7 @@ import type { AccountParamList } from './accountScreens';
 import type { CallParamList } from './callScreens';
 import type { ConversationParamList } from './conversationScreens';
 import type { InboxParamList, InboxTabParams } from './inboxScreens';
+import type { InsightParamList } from './insightScreens';
 import type { AppointmentsTabParams, RecordParamList } from './recordScreens';
 import type { SettingsParamList } from './settingsScreens';
 import type { SignInParamList } from './signInScreens';
@@ -23,6 +24,7 @@ export type RootStackParamList = {
   CallParamList &
   ConversationParamList &
   InboxParamList &
+  InsightParamList &
   RecordParamList &
   SettingsParamList &
   SignInParamList;
