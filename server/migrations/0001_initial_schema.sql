@@ -483,6 +483,7 @@ CREATE INDEX "conversations_status" ON "conversations" USING btree ("dealership_
 CREATE INDEX "conversations_assignee" ON "conversations" USING btree ("assignee_id","last_activity_at","id");--> statement-breakpoint
 CREATE INDEX "conversations_awaiting_reply" ON "conversations" USING btree ("dealership_id") WHERE "conversations"."awaiting_reply_since" is not null;--> statement-breakpoint
 CREATE INDEX "conversations_customer" ON "conversations" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "conversations_phone" ON "conversations" USING btree ("dealership_id","phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "conversations_phone_thread" ON "conversations" USING btree ("dealership_id","phone") WHERE "conversations"."channel" in ('call', 'sms');--> statement-breakpoint
 CREATE INDEX "unread_counts_user" ON "unread_counts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "customers_phones" ON "customers" USING gin ("phones") WITH (fastupdate=false);--> statement-breakpoint
