@@ -10,7 +10,7 @@ const zDraft = z.object({
   isNote: z.boolean(),
 });
 
-export type Draft = z.infer<typeof zDraft>;
+type Draft = z.infer<typeof zDraft>;
 
 interface DraftState {
   draftsByConversationId: Record<string, Draft>;

@@ -1,6 +1,6 @@
 import { createEmitter, type Emitter } from './emitter';
 
-export interface Observable<T> extends Pick<Emitter<T>, 'subscribe'> {
+interface Observable<T> extends Pick<Emitter<T>, 'subscribe'> {
   get: () => T;
   /** Notifies the listeners if `value` differs from the current one. */
   set: (value: T) => void;

@@ -1,7 +1,7 @@
 import type { Message, Profile } from '../../api/generated';
 import type { OutboxMessage } from '../../store/outboxStore';
 
-export type DeliveryState = 'queued' | 'sending' | 'sent' | 'delivered' | 'failed';
+type DeliveryState = 'queued' | 'sending' | 'sent' | 'delivered' | 'failed';
 
 interface TimelineEntry {
   message: Message;
