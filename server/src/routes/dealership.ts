@@ -1,5 +1,7 @@
 import { AvailableLanguagesSchema, DealershipSchema, DealershipUpdateSchema } from '../schemas/dealership.ts';
+import { SetupProgressSchema } from '../schemas/setup.ts';
 import { getDealership } from '../services/dealerships/getDealership.ts';
+import { getSetupProgress } from '../services/dealerships/getSetupProgress.ts';
 import { updateDealership } from '../services/dealerships/updateDealership.ts';
 import { defineRoute } from './defineRoute.ts';
 
@@ -32,5 +34,14 @@ export const dealershipRoutes = [
     access: 'manager',
     response: AvailableLanguagesSchema,
     handler: ({ context }) => ({ languages: context.agent.availableLanguages }),
+  }),
+  defineRoute({
+    operationId: 'getSetupProgress',
+    summary: 'Says which steps of the set-up checklist the dealership has completed',
+    method: 'get',
+    path: '/dealership/setup',
+    access: 'manager',
+    response: SetupProgressSchema,
+    handler: ({ context, actor }) => getSetupProgress(context, actor),
   }),
 ];

@@ -4,12 +4,12 @@ import { dealerships, serviceTypes, type DealershipRow } from '../../db/schema/d
 import { ValidationError } from '../../errors.ts';
 import type { BusinessHours } from '../../schemas/dealership.ts';
 
-const DEFAULT_BUSINESS_HOURS: BusinessHours[] = [
+export const DEFAULT_BUSINESS_HOURS: BusinessHours[] = [
   ...[1, 2, 3, 4, 5].map((weekday) => ({ weekday, open: '07:30', close: '18:00' })),
   { weekday: 6, open: '08:00', close: '14:00' },
 ];
 
-const DEFAULT_SERVICE_TYPES = [
+export const DEFAULT_SERVICE_TYPES = [
   { name: 'Oil change', durationMin: 45 },
   { name: 'Tire rotation', durationMin: 30 },
   { name: 'Brake inspection', durationMin: 60 },
@@ -38,15 +38,13 @@ export async function createDealership(tx: Transaction, input: DealershipInput):
     throw new ValidationError('number_in_use', `Another dealership already uses ${input.dealershipNumber}.`);
   }
 
-  await tx
-    .insert(serviceTypes)
-    .values(
-      initialServiceTypes.map(({ name, durationMin }, sortIndex) => ({
-        dealershipId: dealership.id,
-        name,
-        durationMin,
-        sortIndex,
-      })),
-    );
+  await tx.insert(serviceTypes).values(
+    initialServiceTypes.map(({ name, durationMin }, sortIndex) => ({
+      dealershipId: dealership.id,
+      name,
+      durationMin,
+      sortIndex,
+    })),
+  );
   return dealership;
 }
