@@ -21,7 +21,7 @@ export default async function decodeAndResample({ bytes, outputRateHz }) {
   const resampler =
     resamplersByInputRate.get(sampleRate) ?? (await libsamplerate.create(1, sampleRate, outputRateHz));
   resamplersByInputRate.set(sampleRate, resampler);
-  const samples = resampler.simple(Float32Array.from(wav.getSamples()));
+  const samples = resampler.simple(new Float32Array(wav.getSamples()));
   // The low-pass filter can overshoot full scale, and an Int16Array wraps around on overflow.
-  return Int16Array.from(samples, (sample) => Math.max(-INT16_MAX, Math.min(INT16_MAX, sample)));
+  return new Int16Array(samples.map((sample) => Math.max(-INT16_MAX, Math.min(INT16_MAX, sample))));
 }
