@@ -379,6 +379,11 @@ CREATE TABLE "text_consents" (
 	CONSTRAINT "text_consents_phone_e164" CHECK ("text_consents"."phone" ~ '^[+][1-9][0-9]{6,14}$')
 );
 --> statement-breakpoint
+CREATE TABLE "unconfirmed_texts" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"message_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "vehicles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -459,6 +464,7 @@ ALTER TABLE "sign_in_links" ADD CONSTRAINT "sign_in_links_user_id_staff_users_id
 ALTER TABLE "staff_users" ADD CONSTRAINT "staff_users_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "text_consents" ADD CONSTRAINT "text_consents_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "text_consents" ADD CONSTRAINT "text_consents_disclosure_message_id_messages_id_fk" FOREIGN KEY ("disclosure_message_id") REFERENCES "public"."messages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unconfirmed_texts" ADD CONSTRAINT "unconfirmed_texts_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_origins" ADD CONSTRAINT "chat_origins_dealership_id_dealerships_id_fk" FOREIGN KEY ("dealership_id") REFERENCES "public"."dealerships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
