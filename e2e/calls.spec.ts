@@ -1,21 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { Call } from '../src/api/generated';
+import { CLOSED_NOW, OPEN_NOW } from './support/businessHours';
 import { expect, test } from './support/fixtures';
 
 const CUSTOMER_PHONE = '+16305550148';
 const STAFF_MOBILE = '+16305550163';
 const CALL_TIMER = /^\d\d:\d\d$/;
-
-/** Open only on the weekday three days from now. */
-const CLOSED_NOW = {
-  businessHours: [{ weekday: (new Date().getUTCDay() + 3) % 7, open: '08:00', close: '18:00' }],
-};
-
-/** Open every day, in the time zone where it is now about noon. */
-const OPEN_NOW = {
-  timezone: `Etc/GMT${(new Date().getUTCHours() - 12).toLocaleString('en-US', { signDisplay: 'always' })}`,
-  businessHours: [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, open: '08:00', close: '18:00' })),
-};
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
