@@ -44,6 +44,7 @@
             android:label="@string/app_name"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:launchMode="singleTask"
+            android:screenOrientation="portrait"
             android:windowSoftInputMode="adjustResize"
             android:exported="true"
             android:theme="@style/BootTheme">
@@ -65,6 +66,12 @@
             android:foregroundServiceType="microphone|remoteMessaging"
             tools:ignore="MissingClass"
             tools:replace="android:foregroundServiceType" />
+
+        <!-- react-native-webrtc's screen sharing, which would need a Google Play declaration of its own. -->
+        <service
+          android:name="com.oney.WebRTCModule.MediaProjectionService"
+          tools:ignore="MissingClass"
+          tools:node="remove" />
 
         <!-- Installs the system photo picker on Android versions that lack it. -->
         <service
