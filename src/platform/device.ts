@@ -2,6 +2,7 @@ export type Unsubscribe = () => void;
 
 export interface NetworkMonitor {
   isOnline: () => boolean;
+  /** Also reports a switch between Wi-Fi and cellular, which silently breaks open connections. */
   subscribe: (listener: (isOnline: boolean) => void) => Unsubscribe;
 }
 

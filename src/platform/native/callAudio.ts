@@ -17,6 +17,11 @@ const INCOMING_CALL_ID = 'incoming-call';
 const MAX_RING_SEC = 60;
 /** Alternating pauses and vibrations of one second each. */
 const VIBRATION_PATTERN_MS = new Array<number>(MAX_RING_SEC).fill(1000);
+/** Covers a reconnection: Android does not let a locked phone start a microphone service again. */
+const SERVICE_STOP_DELAY_MS = 5000;
+
+/** The library's types omit `null`, which restores the default route. `false` would bypass a headset. */
+const audioRouter: { setForceSpeakerphoneOn(isForced: boolean | null): void } = InCallManager;
 
 export const callAudio: CallAudio = {
   async openConnection(onFailure) {
@@ -31,12 +36,12 @@ export const callAudio: CallAudio = {
     return openWebRtcConnection({
       peerConnection: new RTCPeerConnection(PEER_CONFIGURATION),
       microphoneTracks: microphone.getAudioTracks(),
-      setSpeakerOn: (isSpeakerOn) => InCallManager.setForceSpeakerphoneOn(isSpeakerOn),
+      setSpeakerOn: (isSpeakerOn) => audioRouter.setForceSpeakerphoneOn(isSpeakerOn ? true : null),
       onFailure,
       onClose() {
         microphone.release();
         InCallManager.stop();
-        stopForegroundTask();
+        setTimeout(stopForegroundTask, SERVICE_STOP_DELAY_MS);
       },
     });
   },

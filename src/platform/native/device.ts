@@ -6,11 +6,14 @@ import { createObservable } from '../../utils/observable';
 import type { AppLifecycle, Clipboard, Haptics, NetworkMonitor } from '../device';
 
 export function createNetworkMonitor(): NetworkMonitor {
-  const isOnline = createObservable(true);
+  const networkType = createObservable<string | null>('unknown');
   // `isInternetReachable` is not used: the server may be on a network without internet access.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  NetInfo.addEventListener((state) => isOnline.set(state.isConnected !== false));
-  return { isOnline: isOnline.get, subscribe: isOnline.subscribe };
+  NetInfo.addEventListener(({ isConnected, type }) => networkType.set(isConnected === false ? null : type));
+  return {
+    isOnline: () => networkType.get() !== null,
+    subscribe: (listener) => networkType.subscribe((type) => listener(type !== null)),
+  };
 }
 
 export function createAppLifecycle(): AppLifecycle {

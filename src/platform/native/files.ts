@@ -1,11 +1,19 @@
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
+// iOS moves the app's container on every update, so a stored URI must not hold its absolute path.
+// React Native's `Image` expands the tilde.
+const IOS_DOCUMENTS_URI = '~/Documents';
+
 export function toFilePath(uri: string): string {
-  return decodeURI(uri.replace(/^file:\/\//, ''));
+  return decodeURI(uri.replace(/^file:\/\//, '')).replace(IOS_DOCUMENTS_URI, BlobUtil.fs.dirs.DocumentDir);
 }
 
 export function toFileUri(path: string): string {
-  return `file://${encodeURI(path)}`;
+  const documentDirectory = BlobUtil.fs.dirs.DocumentDir;
+  return Platform.OS === 'ios' && path.startsWith(documentDirectory)
+    ? path.replace(documentDirectory, IOS_DOCUMENTS_URI)
+    : `file://${encodeURI(path)}`;
 }
 
 export async function ensureDirectory(path: string): Promise<void> {

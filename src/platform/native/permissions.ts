@@ -26,7 +26,12 @@ export const permissions: Permissions = {
     if (name === 'notifications') {
       return STATUSES[(await NativePermissions.requestNotifications(['alert', 'badge', 'sound'])).status];
     }
-    return STATUSES[await NativePermissions.request(NATIVE_NAMES[name])];
+    const status = STATUSES[await NativePermissions.request(NATIVE_NAMES[name])];
+    // From Android 12, a call uses a Bluetooth headset only with this permission. The call works without it.
+    if (Platform.OS === 'android' && name === 'microphone' && status === 'granted') {
+      await NativePermissions.request(ANDROID.BLUETOOTH_CONNECT);
+    }
+    return status;
   },
   openSettings: () => NativePermissions.openSettings(),
 };

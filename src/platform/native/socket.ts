@@ -4,5 +4,12 @@ export function openSocket({ url, accessToken, onMessage, onClose }: SocketOptio
   const socket = new WebSocket(url, null, { headers: { Authorization: `Bearer ${accessToken}` } });
   socket.onmessage = (event) => onMessage(String(event.data));
   socket.onclose = (event) => onClose(event.code);
-  return socket;
+
+  return {
+    close() {
+      // Android ignores `close` until the handshake has completed, which would leave the connection open.
+      socket.onopen = () => socket.close();
+      socket.close();
+    },
+  };
 }

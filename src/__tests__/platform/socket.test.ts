@@ -1,0 +1,12 @@
+import { openSocket } from '../../platform/native/socket';
+
+it('closes a socket that opens after it was closed during the handshake', () => {
+  const nativeSocket = { close: jest.fn(), onopen() {} };
+  Object.assign(globalThis, { WebSocket: jest.fn(() => nativeSocket) });
+  openSocket({ url: 'ws://api.test', accessToken: 'token', onMessage() {}, onClose() {} }).close();
+  nativeSocket.close.mockClear();
+
+  nativeSocket.onopen();
+
+  expect(nativeSocket.close).toHaveBeenCalled();
+});
