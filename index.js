@@ -4,13 +4,15 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createNativeServices } from './src/platform/native';
+import { startApp } from './src/startApp';
 
 const services = createNativeServices();
+const appStores = startApp(services);
 
 function Root() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App services={services} />
+      <App services={services} appStores={appStores} />
     </SafeAreaProvider>
   );
 }

@@ -13,6 +13,6 @@ module.exports = {
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@shopify/flash-list|uuid|standard-navigation)',
+    'node_modules/(?!@?react-native|@react-navigation|@gorhom|@notifee|@shopify/flash-list|uuid|standard-navigation)',
   ],
 };

@@ -2,6 +2,7 @@ import { AppRegistry, TextInput } from 'react-native';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { ReactElement } from 'react';
 import { App } from '../src/App';
+import { startApp } from '../src/startApp';
 import { createFakeServices } from './fakes';
 import './preview.css';
 
@@ -10,6 +11,7 @@ Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.cu
 
 const params = new URLSearchParams(location.search);
 const services = createFakeServices(params);
+const appStores = startApp(services);
 
 // `?insets=47,34` reserves a status bar and a home indicator.
 const [top = 0, bottom = 0] = params.get('insets')?.split(',').map(Number) ?? [];
@@ -19,7 +21,7 @@ function Root(): ReactElement {
   return (
     <SafeAreaProvider>
       <SafeAreaInsetsContext value={insets}>
-        <App services={services} />
+        <App services={services} appStores={appStores} />
       </SafeAreaInsetsContext>
     </SafeAreaProvider>
   );

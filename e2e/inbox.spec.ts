@@ -9,6 +9,10 @@ function getRow(page: Page, title: string) {
   return page.getByRole('button', { name: `${title}, Text` });
 }
 
+function getNotification(page: Page) {
+  return page.getByRole('link', { name: 'New conversation' });
+}
+
 async function swipeLeft(page: Page, row: Locator) {
   await row.hover();
   const { y = 0, height = 0 } = (await row.boundingBox()) ?? {};
@@ -17,21 +21,33 @@ async function swipeLeft(page: Page, row: Locator) {
   await page.mouse.up();
 }
 
-test('acceptance check 2: a text from a new number appears as an unread conversation', async ({
+test('acceptance check 2: a text from a new number appears as an unread conversation with an alert', async ({
   page,
   signIn,
   simulator,
   requestAsManager,
 }) => {
-  await signIn();
+  await Promise.all([page.waitForResponse('**/devices'), signIn()]);
   await expect(page.getByText('No conversations yet')).toBeVisible();
 
   await simulator.sendText(CUSTOMER_PHONE, 'Is my car ready?');
 
+  await expect(getNotification(page)).toHaveAccessibleName(/\(312\) 555-0117 Is my car ready\?/);
   await expect(getRow(page, '(312) 555-0117')).toHaveAccessibleName(/1 unread, Is my car ready\?/);
   await expect(page.getByRole('tab', { name: 'Inbox, 1 unread' })).toBeVisible();
   const { items } = await requestAsManager<InboxPage>('GET', '/conversations');
   expect(items).toMatchObject([{ channel: 'sms', status: 'open', customer: { name: null } }]);
+});
+
+test('a tap on an alert opens the conversation with the new message', async ({ page, signIn, simulator }) => {
+  await Promise.all([page.waitForResponse('**/devices'), signIn()]);
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await simulator.sendText(CUSTOMER_PHONE, 'Is my car ready?');
+
+  await getNotification(page).click();
+
+  await expect(page.getByRole('button', { name: 'Call back' })).toBeVisible();
+  await expect(page.getByText('Is my car ready?').filter({ visible: true })).toHaveCount(1);
 });
 
 test('acceptance check 3: searching "4352" lists the owner of that VIN', async ({

@@ -1,8 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { formatPhoneNumber } from '../../src/utils/phoneNumbers';
+import { extractAppLink } from '../fakes/links';
 import { ErrorMessage, Icon } from './controls';
 import { useRequest } from './hooks';
 import { endCall, sendTurn, type Dealership, type Delivery } from './simulatorApi';
+
+/** The page in the staff phone's frame, which is named `app`. */
+export const APP_URL = '/?insets=44,22';
+
+const MAILBOX_SIZE = 3;
 
 export function StaffLogins({ dealership }: { dealership: Dealership }): ReactElement {
   const [copiedLabel, setCopiedLabel] = useState<string | null>(null);
@@ -18,6 +24,9 @@ export function StaffLogins({ dealership }: { dealership: Dealership }): ReactEl
     <section>
       <div className="section-title">
         <h2>Test logins</h2>
+        <a href={`${APP_URL}&alerts=scripted`} target="app">
+          Play sample alerts
+        </a>
       </div>
       <div className="panel">
         {Object.entries(valuesByLabel).map(([label, value]) => (
@@ -89,28 +98,30 @@ function DialedCall({ call }: { call: Delivery }): ReactElement {
   );
 }
 
-/** The latest of the server's own emails, such as an invite or a sign-in link. */
+/** The newest of the server's own emails: invites, sign-in links and alerts. */
 export function StaffMailbox({ deliveries }: { deliveries: Delivery[] }): ReactElement | null {
-  const email = deliveries.findLast(
-    ({ channel, from }) => channel === 'email' && from.startsWith('no-reply@'),
-  );
-  if (!email) return null;
+  const emails = deliveries
+    .filter(({ channel, from }) => channel === 'email' && from.startsWith('no-reply@'))
+    .slice(-MAILBOX_SIZE)
+    .reverse();
+  if (emails.length === 0) return null;
 
-  const linkUrl = /https?:\/\/\S+/.exec(email.body)?.[0];
   return (
-    <section>
+    <section aria-label="Staff mailbox">
       <div className="section-title">
         <h2>Staff mailbox</h2>
-        {linkUrl && (
-          <a href={linkUrl} target="_blank" rel="noreferrer">
-            Open link
-          </a>
-        )}
       </div>
-      <p className="panel panel-note">
-        <strong>{email.subject}</strong>
-        To {email.to}
-      </p>
+      <div className="panel">
+        {emails.map(({ id, subject, to, body }) => (
+          <p key={id} className="panel-note">
+            <strong>{subject}</strong>
+            To {to}
+            <a href={`${APP_URL}#${extractAppLink(body)}`} target="app">
+              Open on the staff phone
+            </a>
+          </p>
+        ))}
+      </div>
     </section>
   );
 }

@@ -6,7 +6,7 @@ import { CustomerPhone } from './CustomerPhone';
 import { usePolling } from './hooks';
 import { PhoneFrame } from './PhoneFrame';
 import { listDeliveries, type Dealership } from './simulatorApi';
-import { OtherPhones, StaffLogins, StaffMailbox } from './SidebarPanels';
+import { APP_URL, OtherPhones, StaffLogins, StaffMailbox } from './SidebarPanels';
 
 /** What the customer sent is not kept across a reload, so earlier replies are hidden too. */
 const PAGE_LOADED_AT = new Date().toISOString();
@@ -42,7 +42,7 @@ export function SimulatorPage({ dealership }: { dealership: Dealership }): React
       </aside>
       <main className="stage">
         <PhoneFrame title="Staff phone" subtitle={dealership.name}>
-          <iframe title="Lanebell app" name="app" src="/?insets=44,22" allow="microphone; clipboard-write" />
+          <iframe title="Lanebell app" name="app" src={APP_URL} allow="microphone; clipboard-write" />
         </PhoneFrame>
         <PhoneFrame title="Customer phone" subtitle={customer.name}>
           <CustomerPhone

@@ -20,7 +20,10 @@ function waitForApiPort(serverProcess: ChildProcessByStdio<null, Readable, null>
     );
     createInterface(serverProcess.stdout).on('line', (line) => {
       const port = /^API\s+http:\S+:(\d+)/.exec(line)?.[1];
+      const databaseUrl = /^Database\s+(\S+)/.exec(line)?.[1];
       if (port) resolve(port);
+      // Tests pass this URL to the server's CLI.
+      else if (databaseUrl) process.env.TEMPORARY_DATABASE_URL = databaseUrl;
       else console.log(line);
     });
   });

@@ -44,6 +44,7 @@ async function main(): Promise<void> {
     additionalRoutes: createSimulatorRoutes(adapters),
   });
   if (!flags['no-seed']) await seedSampleDealership(server.context);
+  if (flags.temporary) console.log(`Database ${databaseUrl}`);
   console.log(`API      http://localhost:${server.port}`);
   if (!flags['no-seed']) console.log(SAMPLE_LOGINS);
 

@@ -33,6 +33,10 @@ export function hasErrorStatus(error: unknown, status: number): error is Request
   return error instanceof RequestError && error.status === status;
 }
 
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof RequestError && error.code === code;
+}
+
 export function isNetworkError(error: unknown): boolean {
   return error instanceof RequestError && error.status === null;
 }

@@ -6,9 +6,9 @@ interface Countdown {
 }
 
 /** Counts from the clock, not from timer ticks, which stop while the app is in the background. */
-export function useCountdown(): Countdown {
-  const [endTimeMs, setEndTimeMs] = useState(0);
-  const [remainingSec, setRemainingSec] = useState(0);
+export function useCountdown(initialDurationSec = 0): Countdown {
+  const [endTimeMs, setEndTimeMs] = useState(() => Date.now() + initialDurationSec * 1000);
+  const [remainingSec, setRemainingSec] = useState(initialDurationSec);
   const isRunning = remainingSec > 0;
 
   useEffect(() => {

@@ -23,7 +23,7 @@ function toAiTurn({ replies }: RehearsalResponse): RehearsalTurn {
 }
 
 export function useRehearsal(opening: RehearsalResponse): Rehearsal {
-  const { http } = useSession();
+  const { http, stores } = useSession();
   const [turns, setTurns] = useState([toAiTurn(opening)]);
   const [latestResponse, setLatestResponse] = useState(opening);
 
@@ -32,6 +32,7 @@ export function useRehearsal(opening: RehearsalResponse): Rehearsal {
     const response = await sendRehearsalTurn(http, { state: latestResponse.state, text });
     setTurns([...turns, { isAi: false, text }, toAiTurn(response)]);
     setLatestResponse(response);
+    stores.setup.setState({ hasRehearsed: true });
     onSent?.();
   });
 

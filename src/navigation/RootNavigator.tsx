@@ -6,14 +6,16 @@ import { useSessionManager } from '../hooks/useAppStores';
 import { usePlatform } from '../platform';
 import { RenderErrorScreen } from '../screens/RenderErrorScreen';
 import { createNavigationTheme, useTheme } from '../theme';
+import { AppLock } from './AppLock';
 import { SignedInNavigator } from './SignedInNavigator';
-import { signInScreens } from './signInScreens';
-import { Stack } from './stack';
+import { SignedOutNavigator } from './SignedOutNavigator';
+import { usePendingLink } from './usePendingLink';
 
 export function RootNavigator(): ReactElement | null {
   const { session, isRestoring } = useSessionManager();
   const { hideSplashScreen } = usePlatform();
   const theme = useTheme();
+  const pendingLink = usePendingLink();
 
   useEffect(() => {
     if (!isRestoring) hideSplashScreen();
@@ -21,18 +23,19 @@ export function RootNavigator(): ReactElement | null {
 
   if (isRestoring) return null;
 
-  // The key discards the previous user's navigation history, sheets and toasts.
+  const Navigator = session ? SignedInNavigator : SignedOutNavigator;
+  const content = (
+    <NavigationContainer theme={createNavigationTheme(theme)}>
+      <OverlayProvider>
+        <Navigator pendingLink={pendingLink} />
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+
+  // The key discards the previous session's navigation history, sheets and toasts.
   return (
-    <ErrorBoundary FallbackComponent={RenderErrorScreen}>
-      <NavigationContainer key={session?.userId} theme={createNavigationTheme(theme)}>
-        <OverlayProvider>
-          {session ? (
-            <SignedInNavigator />
-          ) : (
-            <Stack.Navigator screenOptions={{ headerShown: false }}>{signInScreens}</Stack.Navigator>
-          )}
-        </OverlayProvider>
-      </NavigationContainer>
+    <ErrorBoundary key={session?.id} FallbackComponent={RenderErrorScreen}>
+      {session ? <AppLock>{content}</AppLock> : content}
     </ErrorBoundary>
   );
 }

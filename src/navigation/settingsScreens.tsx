@@ -7,6 +7,7 @@ import { RehearsalScreen } from '../screens/RehearsalScreen';
 import { SavedRepliesScreen } from '../screens/SavedRepliesScreen';
 import { SavedReplyScreen } from '../screens/SavedReplyScreen';
 import { ServicesScreen } from '../screens/ServicesScreen';
+import { StaffScreen } from '../screens/StaffScreen';
 import { Stack } from './stack';
 
 export type SettingsParamList = {
@@ -17,6 +18,7 @@ export type SettingsParamList = {
   Rehearsal: undefined;
   BusinessHours: undefined;
   Services: undefined;
+  Staff: undefined;
   Channels: undefined;
   SavedReplies: undefined;
   /** Without `savedReplyId`, adds a reply. */
@@ -32,6 +34,7 @@ export const settingsScreens = (
     <Stack.Screen name="Rehearsal" component={RehearsalScreen} />
     <Stack.Screen name="BusinessHours" component={BusinessHoursScreen} />
     <Stack.Screen name="Services" component={ServicesScreen} />
+    <Stack.Screen name="Staff" component={StaffScreen} />
     <Stack.Screen name="SavedReplies" component={SavedRepliesScreen} />
     <Stack.Screen name="SavedReply" component={SavedReplyScreen} />
     <Stack.Screen name="Channels" component={ChannelsScreen} />

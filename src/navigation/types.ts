@@ -6,6 +6,7 @@ import type { CallParamList } from './callScreens';
 import type { ConversationParamList } from './conversationScreens';
 import type { InboxParamList, InboxTabParams } from './inboxScreens';
 import type { InsightParamList } from './insightScreens';
+import type { LinkParamList } from './linkScreens';
 import type { AppointmentsTabParams, RecordParamList } from './recordScreens';
 import type { SettingsParamList } from './settingsScreens';
 import type { SignInParamList } from './signInScreens';
@@ -25,6 +26,7 @@ export type RootStackParamList = {
   ConversationParamList &
   InboxParamList &
   InsightParamList &
+  LinkParamList &
   RecordParamList &
   SettingsParamList &
   SignInParamList;

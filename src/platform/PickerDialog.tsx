@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme';
+import { IsAppLockedContext } from './appLockContext';
 
 interface Props {
   title: string;
@@ -16,9 +17,10 @@ export function PickerDialog({ title, onConfirm, onCancel, children }: Props): R
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isAppLocked = useContext(IsAppLockedContext);
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={onCancel}>
+    <Modal visible={!isAppLocked} transparent animationType="fade" onRequestClose={onCancel}>
       <View style={styles.scrim}>
         <Pressable accessible={false} onPress={onCancel} style={styles.backdrop} />
         <View style={[styles.panel, { paddingBottom: insets.bottom }]}>

@@ -1,10 +1,14 @@
 import type { CreateAxiosDefaults } from 'axios';
 import { createContext, useContext, type ComponentType } from 'react';
+import type { Biometrics } from './biometrics';
 import type { CallAudio } from './callAudio';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { AppLifecycle, Clipboard, Haptics, NetworkMonitor } from './device';
+import type { LinkSource } from './links';
 import type { MediaTransfer, PhotoPicker } from './media';
+import type { NotificationCenter } from './notifications';
 import type { Permissions } from './permissions';
+import type { PushService, PushTransport } from './pushService';
 import type { SocketFactory } from './socket';
 import type { KeyValueStorage, TokenStorage } from './storage';
 
@@ -21,6 +25,11 @@ export interface PlatformServices {
   haptics: Haptics;
   clipboard: Clipboard;
   permissions: Permissions;
+  links: LinkSource;
+  biometrics: Biometrics;
+  notificationCenter: NotificationCenter;
+  /** Called once per sign-in. */
+  createPushService: (transport: PushTransport) => PushService;
   photoPicker: PhotoPicker;
   mediaTransfer: MediaTransfer;
   callAudio: CallAudio;

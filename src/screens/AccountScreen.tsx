@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PersonalSettingsSection } from '../components/account/PersonalSettingsSection';
 import { DealershipSettingsSection } from '../components/settings/DealershipSettingsSection';
-import { RingForCallsItem } from '../components/settings/RingForCallsItem';
-import { Banner, LargeHeader, ListCard, ScreenLayout, Section } from '../components/ui';
-import { useDealership, useIsManager, useIsOffline } from '../hooks/useSession';
+import { StaffMemberCard } from '../components/staff/StaffMemberCard';
+import { Banner, LargeHeader, ScreenLayout } from '../components/ui';
+import { useDealership, useIsManager, useIsOffline, useProfile } from '../hooks/useSession';
+import type { TabScreenProps } from '../navigation/types';
 import { formatPhoneNumber } from '../utils/phoneNumbers';
 
-export function AccountScreen(): ReactElement {
+export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { name, dealershipNumber } = useDealership();
+  const profile = useProfile();
   const isManager = useIsManager();
   const isOffline = useIsOffline();
 
@@ -22,11 +25,8 @@ export function AccountScreen(): ReactElement {
       }
     >
       {isOffline && <Banner icon="cloud-off-outline" message={t('offline')} />}
-      <Section title={t('common:you')}>
-        <ListCard>
-          <RingForCallsItem />
-        </ListCard>
-      </Section>
+      <StaffMemberCard staffMember={profile} onOpenProfile={() => navigation.navigate('Profile')} />
+      <PersonalSettingsSection />
       {isManager && <DealershipSettingsSection />}
     </ScreenLayout>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button, ErrorState, ScreenLayout, Skeleton, SkeletonList } from '../components/ui';
-import { useSessionManager } from '../hooks/useAppStores';
+import { SignOutButton } from '../components/account/SignOutButton';
+import { ErrorState, ScreenLayout, Skeleton, SkeletonList } from '../components/ui';
 import { useIsOffline, useSession } from '../hooks/useSession';
 import { useSubmit } from '../hooks/useSubmit';
 import { radius, sizes, typography } from '../theme';
@@ -11,14 +11,13 @@ import { radius, sizes, typography } from '../theme';
 export function SessionLoadingScreen(): ReactElement {
   const { t } = useTranslation('signIn');
   const { dispatcher, connection } = useSession();
-  const { signOut } = useSessionManager();
   const isOffline = useIsOffline();
   const isStale = useStore(connection, (state) => state.isStale);
   const retry = useSubmit(dispatcher.resync);
 
   if ((isStale || isOffline) && !retry.isSubmitting) {
     return (
-      <ScreenLayout footer={<Button variant="plain" label={t('signOut')} onPress={() => void signOut()} />}>
+      <ScreenLayout footer={<SignOutButton variant="plain" />}>
         <ErrorState message={t('loadFailed')} detail={retry.errorMessage} onRetry={retry.submit} />
       </ScreenLayout>
     );

@@ -2,22 +2,25 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import { StyleSheet, View } from 'react-native';
 import { signInWithPassword } from '../api/auth';
 import type { Credentials } from '../api/generated';
 import { zCredentials } from '../api/generated/zod.gen';
 import { hasErrorStatus, isClientError } from '../api/requestError';
+import { EmailField, PasswordField } from '../components/signIn/credentialFields';
+import { zEmailAddress } from '../components/signIn/credentialValidation';
 import { SignInLayout } from '../components/signIn/SignInLayout';
-import { Banner, Button, FieldError, TextField } from '../components/ui';
+import { useLinkRequest } from '../components/signIn/useLinkRequest';
+import { Banner, Button, FieldError } from '../components/ui';
 import { useSessionManager } from '../hooks/useAppStores';
 import { useCountdown } from '../hooks/useCountdown';
 import { useSubmit } from '../hooks/useSubmit';
+import type { RootScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 
-const zSignInForm = zCredentials.extend({ email: z.string().trim().pipe(z.email()) });
+const zSignInForm = zCredentials.extend({ email: zEmailAddress });
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('signIn');
   const { publicHttp, completeSignIn, hasSessionExpired } = useSessionManager();
   const { remainingSec, startCountdown } = useCountdown();
@@ -26,6 +29,7 @@ export function SignInScreen(): ReactElement {
     async (credentials: Credentials) => completeSignIn(await signInWithPassword(publicHttp, credentials)),
     handleError,
   );
+  const linkRequest = useLinkRequest((email) => navigation.navigate('CheckEmail', { email }));
   const isCoolingDown = remainingSec > 0;
   const hasOwnErrorDisplay = hasErrorStatus(signIn.error, 401) || hasErrorStatus(signIn.error, 429);
 
@@ -39,6 +43,13 @@ export function SignInScreen(): ReactElement {
     if (!isCoolingDown) void form.handleSubmit(signIn.submit)();
   }
 
+  async function requestLink(): Promise<void> {
+    form.clearErrors('password');
+    signIn.clearError();
+    const isEmailValid = await form.trigger('email', { shouldFocus: true });
+    if (isEmailValid) linkRequest.requestLink(form.getValues('email').trim());
+  }
+
   return (
     <SignInLayout title={t('title')} footnote={t('inviteHint')}>
       {hasSessionExpired && <Banner icon="information-outline" tone="info" message={t('sessionExpired')} />}
@@ -46,17 +57,13 @@ export function SignInScreen(): ReactElement {
         control={form.control}
         name="email"
         render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
-          <TextField
+          <EmailField
             ref={ref}
             label={t('email')}
-            icon="email-outline"
             value={value}
             onChangeText={onChange}
             error={error && t('invalidEmail')}
-            inputMode="email"
             autoComplete="username"
-            autoCapitalize="none"
-            autoCorrect={false}
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('password')}
@@ -67,17 +74,12 @@ export function SignInScreen(): ReactElement {
         control={form.control}
         name="password"
         render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
-          <TextField
+          <PasswordField
             ref={ref}
             label={t('password')}
-            icon="lock-outline"
-            isSecure
             value={value}
             onChangeText={onChange}
             error={error && t(value === '' ? 'missingPassword' : 'errors.invalid_credentials')}
-            autoComplete="current-password"
-            autoCapitalize="none"
-            autoCorrect={false}
             enterKeyHint="go"
             onSubmitEditing={submitForm}
           />
@@ -85,17 +87,25 @@ export function SignInScreen(): ReactElement {
       />
       {isCoolingDown && <Banner icon="timer-sand" message={t('cooldown')} />}
       {!hasOwnErrorDisplay && <FieldError message={signIn.errorMessage} />}
-      <Button
-        label={isCoolingDown ? t('retryIn', { remainingSec }) : t('submit')}
-        onPress={submitForm}
-        isLoading={signIn.isSubmitting}
-        isDisabled={isCoolingDown}
-        style={styles.submitButton}
-      />
+      <View style={styles.buttons}>
+        <Button
+          label={isCoolingDown ? t('retryIn', { remainingSec }) : t('submit')}
+          onPress={submitForm}
+          isLoading={signIn.isSubmitting}
+          isDisabled={isCoolingDown}
+        />
+        <Button
+          variant="secondary"
+          label={t('link.request')}
+          onPress={() => void requestLink()}
+          isLoading={linkRequest.isSubmitting}
+        />
+      </View>
+      <FieldError message={linkRequest.errorMessage} />
     </SignInLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  submitButton: { marginTop: spacing.sm },
+  buttons: { gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -23,7 +23,7 @@ export function selectDraft(state: DraftState, conversationId: string): Draft {
   return state.draftsByConversationId[conversationId] ?? EMPTY_DRAFT;
 }
 
-function selectNonEmptyDrafts({ draftsByConversationId }: DraftState): Record<string, Draft> {
+export function selectNonEmptyDrafts({ draftsByConversationId }: DraftState): Record<string, Draft> {
   return Object.fromEntries(
     Object.entries(draftsByConversationId).filter(
       ([, draft]) => draft.replyBody || draft.noteBody || draft.photoUris.length > 0,

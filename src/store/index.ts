@@ -1,3 +1,4 @@
+import { createAlertStore } from './alertStore';
 import { createAppointmentStore } from './appointmentStore';
 import { createCallStore } from './callStore';
 import { createConversationStore } from './conversationStore';
@@ -6,14 +7,17 @@ import { createDealershipStore } from './dealershipStore';
 import { createDraftStore } from './draftStore';
 import { createInboxCountsStore } from './inboxCountsStore';
 import { createInboxStore } from './inboxStore';
+import { createLockStore } from './lockStore';
 import { createMessageStore } from './messageStore';
 import { createOutboxStore } from './outboxStore';
 import { createProfileStore } from './profileStore';
+import { createSetupStore } from './setupStore';
 import { createStaffCallStore } from './staffCallStore';
 import { createStaffStore } from './staffStore';
 import type { StoreContext } from './storeContext';
 
 const STORE_FACTORIES = {
+  alerts: createAlertStore,
   appointments: createAppointmentStore,
   calls: createCallStore,
   conversations: createConversationStore,
@@ -22,9 +26,11 @@ const STORE_FACTORIES = {
   drafts: createDraftStore,
   inbox: createInboxStore,
   inboxCounts: createInboxCountsStore,
+  lock: createLockStore,
   messages: createMessageStore,
   outbox: createOutboxStore,
   profile: createProfileStore,
+  setup: createSetupStore,
   staff: createStaffStore,
   staffCall: createStaffCallStore,
 };

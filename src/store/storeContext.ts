@@ -16,6 +16,8 @@ export interface StoreContext {
   cache: UserStorage;
   /** Text that the user typed and has not sent. Survives an expired session; signing out deletes it. */
   unsentStorage: UserStorage;
+  /** The user's choices on this phone, such as the app lock. They outlast a sign-out. */
+  localSettings: UserStorage;
   /** Returns the other stores. Call it in actions, not while the store is being created. */
   getStores: () => Stores;
 }

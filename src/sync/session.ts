@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import type { StoreApi } from 'zustand';
 import { refreshTokens } from '../api/auth';
 import { createHttpClient, type HttpClient } from '../api/httpClient';
@@ -8,6 +9,8 @@ import { createStores, type Stores } from '../store';
 import { createConnectionStore, type ConnectionState } from '../store/connectionStore';
 import { loadUserStorage, type UserStorage } from '../store/userStorage';
 import { ignoreError } from '../utils/ignoreError';
+import { startAlertDelivery } from './alertDelivery';
+import { startBackgroundConnection } from './backgroundConnection';
 import { createEventDispatcher, type EventDispatcher } from './eventDispatcher';
 import { createEventSocket, type EventSocket } from './eventSocket';
 import { startOutboxSender } from './outboxSender';
@@ -16,6 +19,8 @@ import { startTimelinePrefetch } from './timelinePrefetch';
 
 /** Everything that belongs to one sign-in. None of it is shared with the next user of the phone. */
 export interface Session {
+  /** Differs between two sign-ins of the same user. */
+  id: string;
   userId: string;
   http: HttpClient;
   stores: Stores;
@@ -41,9 +46,10 @@ export async function startSession({
   tokens,
   onSessionExpired,
 }: Options): Promise<Session> {
-  const [cache, unsentStorage] = await Promise.all([
+  const [cache, unsentStorage, localSettings] = await Promise.all([
     loadUserStorage(platform.keyValueStorage, `cache:${userId}:`),
     loadUserStorage(platform.keyValueStorage, `unsent:${userId}:`),
+    loadUserStorage(platform.keyValueStorage, `settings:${userId}:`),
   ]);
   const connection = createConnectionStore(platform.network);
   const tokenManager = createTokenManager({
@@ -59,20 +65,43 @@ export async function startSession({
     onResponse: () => connection.setState({ isServerReachable: true }),
     onNetworkError: () => connection.setState({ isServerReachable: false, isStale: true }),
   });
-  const stores: Stores = createStores({ userId, http, platform, connection, cache, unsentStorage });
+  const stores: Stores = createStores({
+    userId,
+    http,
+    platform,
+    connection,
+    cache,
+    unsentStorage,
+    localSettings,
+  });
   const socket = createEventSocket(platform, tokenManager);
   const dispatcher = createEventDispatcher(stores);
   const stopSync = startSync({ platform, connection, socket, dispatcher });
   const stopOutboxSender = startOutboxSender({ http, platform, connection, stores });
   const stopTimelinePrefetch = startTimelinePrefetch(stores);
+  const stopAlertDelivery = startAlertDelivery({ userId, http, platform, socket, stores });
+  const stopBackgroundConnection = startBackgroundConnection(platform, stores);
 
   function stop(): void {
     stopSync();
     stopOutboxSender();
     stopTimelinePrefetch();
+    stopAlertDelivery();
+    stopBackgroundConnection();
     dispatcher.dispose();
     tokenManager.dispose();
   }
 
-  return { userId, http, stores, connection, cache, unsentStorage, socket, dispatcher, stop };
+  return {
+    id: createUuid(),
+    userId,
+    http,
+    stores,
+    connection,
+    cache,
+    unsentStorage,
+    socket,
+    dispatcher,
+    stop,
+  };
 }

@@ -18,6 +18,7 @@ export interface SessionManagerState {
   publicHttp: HttpClient;
   /** Resumes the stored session without a request, so that a cold start works offline. */
   restoreSession: () => Promise<void>;
+  /** Replaces the current session, if there is one. That user's unsent messages stay on the phone. */
   completeSignIn: (result: SignInResult) => Promise<void>;
   signOut: () => Promise<void>;
 }
@@ -48,6 +49,14 @@ export function createSessionManager(platform: PlatformServices): StoreApi<Sessi
       ]);
     }
 
+    /** Also ends the session on the server, which unregisters the device. */
+    async function revokeSession(): Promise<void> {
+      const tokens = await tokenStorage.loadTokens().catch(() => null);
+      await endSession(false);
+      // Not awaited, so that signing out works offline.
+      if (tokens) revokeRefreshToken(get().publicHttp, tokens.refreshToken).catch(ignoreError);
+    }
+
     function onSessionExpired(): void {
       void endSession(true);
     }
@@ -72,21 +81,20 @@ export function createSessionManager(platform: PlatformServices): StoreApi<Sessi
       },
 
       async completeSignIn({ user, ...tokens }) {
-        await endSession(false);
+        await revokeSession();
         await tokenStorage.saveTokens(tokens);
         await keyValueStorage.setItem(USER_ID_KEY, user.id);
         const session = await startSession({ platform, userId: user.id, tokens, onSessionExpired });
         session.stores.profile.setState({ profile: user });
+        session.stores.lock.setState({ isLocked: false });
         set({ session, hasSessionExpired: false });
+        session.stores.alerts.getState().requestPermission().catch(ignoreError);
       },
 
       async signOut() {
-        const { session, publicHttp } = get();
-        const tokens = await tokenStorage.loadTokens();
-        await endSession(false);
+        const { session } = get();
+        await revokeSession();
         if (session) await deleteUnsentData(session);
-        // Not awaited, so that signing out works offline.
-        if (tokens) revokeRefreshToken(publicHttp, tokens.refreshToken).catch(ignoreError);
       },
     };
   });

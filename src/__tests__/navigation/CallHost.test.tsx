@@ -3,16 +3,14 @@ import type { Call } from '../../api/generated';
 import { buildCall, CALLBACK, createCallFixture, RINGING_CALL } from '../support/callFactories';
 import { createUuid } from '../support/factories';
 import { FakeApiError } from '../support/fakeApi';
-import { renderApp } from '../support/renderApp';
-import { flushPromises, startTestSession } from '../support/testSession';
+import { renderSignedInApp } from '../support/renderApp';
+import { flushPromises } from '../support/testSession';
 
 jest.useFakeTimers();
 
 async function renderAppWithCall(overrides: Partial<Call>) {
   const fixture = createCallFixture(overrides);
-  const { session } = await startTestSession(fixture);
-  session.stop();
-  await renderApp(fixture);
+  await renderSignedInApp(fixture);
   return fixture;
 }
 

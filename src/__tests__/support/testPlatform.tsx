@@ -3,7 +3,11 @@ import { createFakePermissions } from '../../../dev/fakes/permissions';
 import type { PlatformServices } from '../../platform';
 import type { DateTimePickerProps } from '../../platform/dateTimePicker';
 import type { MediaTransfer } from '../../platform/media';
+import type { NotificationTarget } from '../../platform/notifications';
+import { createSocketPushService } from '../../platform/pushService';
 import type { AuthTokens, KeyValueStorage, TokenStorage } from '../../platform/storage';
+import { createBufferedEmitter } from '../../utils/bufferedEmitter';
+import { createEmitter } from '../../utils/emitter';
 import { createObservable } from '../../utils/observable';
 import type { FakeApi } from './fakeApi';
 
@@ -49,6 +53,8 @@ function DateTimePicker({ title, value, onConfirm }: DateTimePickerProps) {
 export function createTestPlatform(api: FakeApi, overrides: Partial<PlatformServices> = {}) {
   const isOnline = createObservable(true);
   const isForeground = createObservable(true);
+  const urls = createEmitter<string>();
+  const presses = createBufferedEmitter<NotificationTarget>();
   const services: PlatformServices = {
     serverUrl: 'http://api.test',
     httpAdapter: api.httpAdapter,
@@ -60,6 +66,16 @@ export function createTestPlatform(api: FakeApi, overrides: Partial<PlatformServ
     haptics: { trigger: jest.fn() },
     clipboard: { copyText: jest.fn() },
     permissions: createFakePermissions(),
+    links: { getInitialUrl: jest.fn(async () => null), subscribe: urls.subscribe },
+    biometrics: { getBiometryType: jest.fn(async () => 'FaceID'), authenticate: jest.fn(async () => true) },
+    notificationCenter: {
+      displayNotification: jest.fn(async () => true),
+      cancelNotification: jest.fn(async () => {}),
+      cancelAllNotifications: jest.fn(async () => {}),
+      subscribeToPresses: presses.subscribe,
+      startBackgroundService: jest.fn(() => () => {}),
+    },
+    createPushService: (transport) => createSocketPushService(transport, services.notificationCenter),
     photoPicker: {
       pickPhotos: jest.fn(),
       deletePhoto: jest.fn(async () => {}),
@@ -76,7 +92,13 @@ export function createTestPlatform(api: FakeApi, overrides: Partial<PlatformServ
     isOnline.set(value);
   }
 
-  return { ...services, setOnline, setForeground: isForeground.set };
+  return {
+    ...services,
+    setOnline,
+    setForeground: isForeground.set,
+    openUrl: urls.emit,
+    pressNotification: presses.emit,
+  };
 }
 
 export type TestPlatform = ReturnType<typeof createTestPlatform>;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline, useSessionStore } from '../../hooks/useSession';
 import { spacing } from '../../theme';
+import { NotificationPermissionBanner } from '../account/NotificationPermissionBanner';
 import { LiveCallBanner } from '../calls/LiveCallBanner';
 import { Banner, SectionTitle } from '../ui';
 
@@ -17,6 +18,7 @@ export function InboxListHeader({ entryCount }: { entryCount: number }): ReactEl
   return (
     <View>
       {!hasQuery && !isOffline && <LiveCallBanner style={styles.notice} />}
+      {!hasQuery && <NotificationPermissionBanner style={styles.notice} />}
       {hasRefreshFailed && (
         <Banner
           icon="alert-circle-outline"

@@ -4,6 +4,7 @@ import { getErrorMessage } from '../../api/errorMessage';
 import { useIsOffline, useSessionStore } from '../../hooks/useSession';
 import { countActiveFilters, NO_FILTERS } from '../../store/inboxFilters';
 import { sizes } from '../../theme';
+import { SetupChecklist } from '../account/SetupChecklist';
 import { EmptyState, ErrorState, SkeletonList } from '../ui';
 import { CHANNEL_BADGES } from './channelBadges';
 
@@ -61,5 +62,10 @@ export function InboxPlaceholder(): ReactElement {
       />
     );
   }
-  return <EmptyState tiles={Object.values(CHANNEL_BADGES)} message={t('empty')} />;
+  return (
+    <>
+      <EmptyState tiles={Object.values(CHANNEL_BADGES)} message={t('empty')} />
+      <SetupChecklist />
+    </>
+  );
 }

@@ -2,16 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSavedReplies } from '../../hooks/useSavedReplies';
-import { useDealership } from '../../hooks/useSession';
+import { useDealership, useSessionStore } from '../../hooks/useSession';
 import { ListCard, ListItem, Section } from '../ui';
 import { ChannelsItem } from './ChannelsItem';
 import { summarizeOpenDays } from './weekdays';
 
 export function DealershipSettingsSection(): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'account', 'common']);
   const navigation = useNavigation();
   const { aiEnabled, businessHours, serviceTypes } = useDealership();
   const { data: savedReplies } = useSavedReplies();
+  const staffCount = useSessionStore(
+    'staff',
+    (state) => state.staffMembers.filter(({ active }) => active).length,
+  );
 
   return (
     <Section title={t('account.dealershipSettings')}>
@@ -35,6 +39,13 @@ export function DealershipSettingsSection(): ReactElement {
           title={t('services.title')}
           value={String(serviceTypes.length)}
           onPress={() => navigation.navigate('Services')}
+        />
+        <ListItem
+          icon="account-group-outline"
+          tone="success"
+          title={t('account:staff.title')}
+          value={String(staffCount)}
+          onPress={() => navigation.navigate('Staff')}
         />
         <ListItem
           icon="text-box-outline"

@@ -10,6 +10,8 @@ interface Props {
   title: string;
   /** A line of help at the bottom of the screen. */
   footnote?: string;
+  /** Shrinks the brand header on a tall screen too. */
+  needsMoreSpace?: boolean;
   children: ReactNode;
 }
 
@@ -17,12 +19,12 @@ interface Props {
 const KEYBOARD_CLEARANCE = 150;
 const COMPACT_WINDOW_HEIGHT = 720;
 
-/** The brand header and the panel below it, shared by the signed-out screens. */
-export function SignInLayout({ title, footnote, children }: Props): ReactElement {
+/** The brand header and the panel below it, shared by the sign-in and unlock screens. */
+export function SignInLayout({ title, footnote, needsMoreSpace = false, children }: Props): ReactElement {
   const { t } = useTranslation('signIn');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT || needsMoreSpace;
 
   return (
     <KeyboardAwareScrollView

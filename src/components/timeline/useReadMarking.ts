@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { Conversation } from '../../api/generated';
-import { useIsForeground } from '../../hooks/useIsForeground';
+import { useIsAppVisible } from '../../hooks/useIsAppVisible';
 import { useIsOffline, useSessionStore } from '../../hooks/useSession';
 import { ignoreError } from '../../utils/ignoreError';
 
@@ -12,9 +12,9 @@ export function useReadMarking(
 ): void {
   const markConversationRead = useSessionStore('conversations', (state) => state.markConversationRead);
   const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isAppVisible = useIsAppVisible();
   const isOffline = useIsOffline();
-  const isNewestVisible = isFocused && isForeground && lastVisibleSequence >= messageCount;
+  const isNewestVisible = isFocused && isAppVisible && lastVisibleSequence >= messageCount;
   const shouldMarkRead = unreadCount > 0 && isNewestVisible && !isOffline;
 
   useEffect(() => {

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
+import { IsAppLockedContext } from '../../platform/appLockContext';
 import { createThemedStyles } from '../../theme';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -31,10 +32,12 @@ export function ConfirmationDialog({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isAppLocked = useContext(IsAppLockedContext);
   const tone = isDestructive ? 'danger' : 'primary';
 
   return (
     <Modal
+      visible={!isAppLocked}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

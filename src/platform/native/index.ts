@@ -1,10 +1,14 @@
 import BootSplash from 'react-native-bootsplash';
 import Config from 'react-native-config';
 import type { PlatformServices } from '..';
+import { createSocketPushService } from '../pushService';
+import { biometrics } from './biometrics';
 import { callAudio } from './callAudio';
 import { DateTimePicker } from './DateTimePicker';
 import { clipboard, createAppLifecycle, createNetworkMonitor, haptics } from './device';
+import { links } from './links';
 import { mediaTransfer } from './mediaTransfer';
+import { createNotificationCenter } from './notificationCenter';
 import { permissions } from './permissions';
 import { photoPicker } from './photoPicker';
 import { openSocket } from './socket';
@@ -19,6 +23,7 @@ function getServerUrl(): string {
 }
 
 export function createNativeServices(): PlatformServices {
+  const notificationCenter = createNotificationCenter();
   return {
     serverUrl: getServerUrl(),
     httpAdapter: 'xhr',
@@ -30,6 +35,10 @@ export function createNativeServices(): PlatformServices {
     haptics,
     clipboard,
     permissions,
+    links,
+    biometrics,
+    notificationCenter,
+    createPushService: (transport) => createSocketPushService(transport, notificationCenter),
     photoPicker,
     mediaTransfer,
     callAudio,

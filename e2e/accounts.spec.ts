@@ -1,0 +1,188 @@
+import type { Page } from '@playwright/test';
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { extractAppLink } from '../dev/fakes/links';
+import type { InboxPage, StaffMember } from '../src/api/generated';
+import { expect, test } from './support/fixtures';
+import type { Simulator } from './support/simulator';
+
+const CUSTOMER_PHONE = '+13125550117';
+const NEW_PASSWORD = 'a long password';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function runCli(args: string[]) {
+  const { stdout } = await promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/cli.ts', ...args], {
+    cwd: path.join(__dirname, '../server'),
+    env: {
+      DATABASE_URL: process.env.TEMPORARY_DATABASE_URL,
+      PUBLIC_URL: process.env.SERVER_URL,
+      TOKEN_SECRET: randomUUID(),
+      MEDIA_DIRECTORY: tmpdir(),
+    },
+  });
+  return stdout;
+}
+
+async function receiveEmailedLink(simulator: Simulator, email: string) {
+  await expect.poll(() => simulator.listDeliveries(email)).toHaveLength(1);
+  const [delivery] = await simulator.listDeliveries(email);
+  return extractAppLink(delivery?.body ?? '');
+}
+
+async function acceptInvite(page: Page, link: string, name: string) {
+  await page.goto(`/#${link}`);
+  await page.getByLabel('Your name').fill(name);
+  await page.getByLabel('Choose a password').fill(NEW_PASSWORD);
+  await pressButton(page, 'Join the team');
+  await expect(page.getByText('No conversations yet')).toBeVisible();
+}
+
+async function openProfile(page: Page) {
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await pressButton(page, /^Profile/);
+}
+
+test('a new dealership goes from the CLI through set-up to an advisor’s first reply', async ({
+  page,
+  request,
+  simulator,
+}) => {
+  const dealershipNumber = '+16085550100';
+  const advisorEmail = 'jordan@hilltop.example';
+
+  await test.step('the first manager accepts the invite of the CLI', async () => {
+    const output = await runCli([
+      'create-dealership',
+      '--name=Hilltop Motors',
+      `--number=${dealershipNumber}`,
+      '--timezone=America/Chicago',
+      '--manager-email=dana@hilltop.example',
+    ]);
+    await acceptInvite(page, extractAppLink(output), 'Dana Reyes');
+    await expect(page.getByText('0 of 4')).toBeVisible();
+  });
+
+  await test.step('the manager completes the checklist', async () => {
+    await pressButton(page, 'Set business hours');
+    await page.getByRole('switch', { name: 'Sunday' }).click();
+    await pressButton(page, 'Save');
+
+    await pressButton(page, 'Add your services');
+    await pressButton(page, 'New service');
+    await page.getByLabel('Name', { exact: true }).fill('Detailing');
+    await pressButton(page, 'Add');
+    await pressButton(page, 'Save');
+
+    await pressButton(page, 'Try the AI');
+    await page.getByLabel('Type what a caller says').fill('When are you open?');
+    await pressButton(page, 'Send');
+    await expect(page.getByLabel('Type what a caller says')).toBeEmpty();
+    await pressButton(page, 'Back');
+
+    await pressButton(page, 'Invite your team');
+    await pressButton(page, 'Invite a teammate');
+    await page.getByLabel('Their work email').fill(advisorEmail);
+    await pressButton(page, 'Send invite');
+    await expect(page.getByRole('button', { name: advisorEmail })).toBeVisible();
+    await pressButton(page, 'Back');
+    await expect(page.getByText('4 of 4')).toBeVisible();
+  });
+
+  await test.step('the advisor joins on the same phone', async () => {
+    await openProfile(page);
+    await pressButton(page, 'Sign out');
+    await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+    await expect(page.getByLabel('Work email')).toBeVisible();
+    await acceptInvite(page, await receiveEmailedLink(simulator, advisorEmail), 'Jordan Lee');
+  });
+
+  await test.step('the advisor answers the first text', async () => {
+    await request.post('/api/dev/sms', {
+      data: { from: CUSTOMER_PHONE, to: dealershipNumber, body: 'Do you do detailing?' },
+    });
+    await page.getByRole('button', { name: '(312) 555-0117, Text' }).click();
+    await page.getByRole('textbox').fill('We do. When suits you?');
+    await pressButton(page, 'Send');
+
+    await expect
+      .poll(() => simulator.listDeliveries(CUSTOMER_PHONE))
+      .toMatchObject([{ from: dealershipNumber, body: expect.stringContaining('We do. When suits you?') }]);
+  });
+});
+
+test('an emailed link lets a user replace a forgotten password', async ({
+  page,
+  request,
+  simulator,
+  dealership,
+}) => {
+  const { email } = dealership.advisor;
+  await page.goto('/');
+  await page.getByLabel('Work email').fill(email);
+  await pressButton(page, 'Email me a sign-in link');
+  await expect(page.getByText('Check your email')).toBeVisible();
+
+  await page.goto(`/#${await receiveEmailedLink(simulator, email)}`);
+  await openProfile(page);
+  await pressButton(page, 'Change password');
+  await expect(page.getByLabel('Current password')).toBeHidden();
+  await page.getByLabel('New password').fill(NEW_PASSWORD);
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Password changed')).toBeVisible();
+  await expect(await request.post('/api/auth/login', { data: { email, password: NEW_PASSWORD } })).toBeOK();
+});
+
+test('a locked app opens a conversation link from a cold start only after the password', async ({
+  page,
+  signIn,
+  simulator,
+  dealership,
+  requestAsManager,
+}) => {
+  await simulator.sendText(CUSTOMER_PHONE, 'Is my car ready?');
+  const { items } = await requestAsManager<InboxPage>('GET', '/conversations');
+  await signIn();
+  await openProfile(page);
+  // Playwright dismisses every later dialog, which the preview takes as a failed biometric check.
+  page.once('dialog', (dialog) => void dialog.accept());
+  await page.getByRole('switch', { name: 'Unlock with Face ID' }).click();
+  await expect(page.getByRole('switch', { name: 'Unlock with Face ID' })).toBeChecked();
+
+  await page.goto('about:blank');
+  await page.goto(`/#lanebell://conversations/${items[0]?.id}`);
+  await pressButton(page, 'Use password');
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await page.getByLabel('Password', { exact: true }).fill(dealership.manager.password);
+  await pressButton(page, 'Unlock');
+
+  await expect(page.getByRole('button', { name: 'Call back' })).toBeVisible();
+});
+
+test('a role change and a removal take effect in a running app', async ({
+  page,
+  signIn,
+  dealership,
+  requestAsManager,
+}) => {
+  const { items } = await requestAsManager<{ items: StaffMember[] }>('GET', '/staff');
+  const advisorPath = `/staff/${items.find(({ role }) => role === 'advisor')?.id}`;
+  await signIn(dealership.advisor);
+  await page.getByRole('tab', { name: 'Account' }).click();
+
+  await requestAsManager('PATCH', advisorPath, { role: 'manager' });
+  await pressButton(page, /^Staff/);
+  await expect(page.getByText('Team · 2')).toBeVisible();
+
+  await requestAsManager('PATCH', advisorPath, { role: 'advisor' });
+  await expect(page.getByText('Team · 2')).toBeHidden();
+
+  await requestAsManager('DELETE', advisorPath);
+  await expect(page.getByText('You were signed out.')).toBeVisible();
+});

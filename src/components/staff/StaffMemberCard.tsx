@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { StaffMember } from '../../api/generated';
+import { sizes, spacing } from '../../theme';
+import { Avatar, Card, Icon, PressableScale, Text } from '../ui';
+import { RoleTag } from './RoleTag';
+
+interface Props {
+  staffMember: StaffMember;
+  /** Makes the card a button. */
+  onOpenProfile?: () => void;
+}
+
+export function StaffMemberCard({ staffMember: { name, email, role }, onOpenProfile }: Props): ReactElement {
+  const { t } = useTranslation('account');
+
+  const card = (
+    <Card accessible={!onOpenProfile} style={styles.card}>
+      <Avatar name={name} size={sizes.control} />
+      <View style={styles.details}>
+        <View style={styles.texts}>
+          <Text variant="headline" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="footnote" color="textMuted" numberOfLines={1}>
+            {email}
+          </Text>
+        </View>
+        <RoleTag role={role} />
+      </View>
+      {onOpenProfile && <Icon name="chevron-right" size={20} />}
+    </Card>
+  );
+
+  if (!onOpenProfile) return card;
+  return (
+    <PressableScale
+      aria-label={[t('profile.title'), name, t(`roles.${role}.name`)].join(', ')}
+      onPress={onOpenProfile}
+    >
+      {card}
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 11 },
+  // The tag wraps below the texts when both do not fit on one line.
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  texts: { maxWidth: '100%' },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StaffMember, StaffRole } from '../../api/generated';
+import { useIsOffline, useSession } from '../../hooks/useSession';
+import { useSubmit } from '../../hooks/useSubmit';
+import { Button, FieldError, Sheet, useConfirmation, useToast } from '../ui';
+import { RolePicker } from './RolePicker';
+import { StaffMemberCard } from './StaffMemberCard';
+
+interface Props {
+  staffMember: StaffMember;
+  onClose: () => void;
+}
+
+export function StaffMemberSheet({ staffMember, onClose }: Props): ReactElement {
+  const { t } = useTranslation(['account', 'common']);
+  const { id, name } = staffMember;
+  const { userId, stores } = useSession();
+  const isOffline = useIsOffline();
+  const requestConfirmation = useConfirmation();
+  const showToast = useToast();
+  const isSelf = id === userId;
+
+  /** Any other role change can be reversed from this sheet, so only this one asks first. */
+  function confirmOwnDemotion(): Promise<boolean> {
+    return requestConfirmation({
+      icon: 'shield-off-outline',
+      title: t('staff.demoteSelf.title'),
+      message: t('staff.demoteSelf.message'),
+      confirmLabel: t('staff.demoteSelf.confirm'),
+      isDestructive: true,
+    });
+  }
+
+  const roleChange = useSubmit(async (role: StaffRole) => {
+    if (role === staffMember.role || (isSelf && !(await confirmOwnDemotion()))) return;
+    await stores.staff.getState().changeRole(id, role);
+    showToast({ message: t(`roles.${role}.assigned`, { name }) });
+    onClose();
+  });
+
+  const removal = useSubmit(async () => {
+    const isConfirmed = await requestConfirmation({
+      icon: 'account-remove-outline',
+      title: t('staff.remove.title', { name }),
+      message: t('staff.remove.message'),
+      confirmLabel: t('common:remove'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await stores.staff.getState().removeStaffMember(staffMember);
+    showToast({ message: t('staff.remove.done', { name }) });
+    onClose();
+  });
+
+  return (
+    <Sheet isOpen onClose={onClose}>
+      <StaffMemberCard staffMember={staffMember} />
+      <RolePicker
+        selectedRole={staffMember.role}
+        isDisabled={isOffline || roleChange.isSubmitting}
+        onSelect={roleChange.submit}
+      />
+      <FieldError message={roleChange.errorMessage ?? removal.errorMessage} />
+      {!isSelf && (
+        <Button
+          variant="dangerSecondary"
+          label={t('staff.remove.label')}
+          isLoading={removal.isSubmitting}
+          isDisabled={isOffline}
+          onPress={removal.submit}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession, useSessionStore } from '../../hooks/useSession';
+import { sizes } from '../../theme';
+import { Avatar, ListCard, ListItem, Section, SkeletonList } from '../ui';
+import { RoleTag } from './RoleTag';
+import { StaffMemberSheet } from './StaffMemberSheet';
+
+export function TeamSection(): ReactElement {
+  const { t } = useTranslation('account');
+  const { userId } = useSession();
+  const staffMembers = useSessionStore('staff', (state) => state.staffMembers).filter(({ active }) => active);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedMember = staffMembers.find(({ id }) => id === selectedId);
+
+  // A loaded list includes the user.
+  if (staffMembers.length === 0) return <SkeletonList />;
+
+  return (
+    <Section title={t('staff.team', { memberCount: staffMembers.length })}>
+      <ListCard>
+        {staffMembers.map(({ id, name, email, role }) => (
+          <ListItem
+            key={id}
+            aria-label={[name, t(`roles.${role}.name`), email].join(', ')}
+            leading={<Avatar name={name} size={sizes.iconTile} />}
+            title={id === userId ? t('staff.self', { name }) : name}
+            subtitle={email}
+            trailing={role === 'manager' && <RoleTag role={role} />}
+            onPress={() => setSelectedId(id)}
+          />
+        ))}
+      </ListCard>
+      {selectedMember && (
+        <StaffMemberSheet staffMember={selectedMember} onClose={() => setSelectedId(null)} />
+      )}
+    </Section>
+  );
+}
