@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonalSettingsSection } from '../components/account/PersonalSettingsSection';
+import { OfflineBanner } from '../components/common/OfflineBanner';
 import { DealershipSettingsSection } from '../components/settings/DealershipSettingsSection';
 import { StaffMemberCard } from '../components/staff/StaffMemberCard';
-import { Banner, LargeHeader, ScreenLayout } from '../components/ui';
-import { useDealership, useIsManager, useIsOffline, useProfile } from '../hooks/useSession';
+import { LargeHeader, ScreenLayout } from '../components/ui';
+import { useDealership, useIsManager, useProfile } from '../hooks/useSession';
 import type { TabScreenProps } from '../navigation/types';
 import { formatPhoneNumber } from '../utils/phoneNumbers';
 
@@ -13,7 +14,6 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
   const { name, dealershipNumber } = useDealership();
   const profile = useProfile();
   const isManager = useIsManager();
-  const isOffline = useIsOffline();
 
   return (
     <ScreenLayout
@@ -24,7 +24,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
         />
       }
     >
-      {isOffline && <Banner icon="cloud-off-outline" message={t('offline')} />}
+      <OfflineBanner message={t('offline')} />
       <StaffMemberCard staffMember={profile} onOpenProfile={() => navigation.navigate('Profile')} />
       <PersonalSettingsSection />
       {isManager && <DealershipSettingsSection />}

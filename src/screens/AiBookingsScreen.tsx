@@ -6,7 +6,7 @@ import { Banner, EmptyState, ScreenHeader, ScreenLayout } from '../components/ui
 import { useAppointments } from '../hooks/useAppointments';
 import type { RootScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
-import { formatMonthDay } from '../utils/dates';
+import { formatPeriod } from '../utils/dates';
 
 /** The appointments behind the "Booked by AI" figure of Insights. */
 export function AiBookingsScreen({ route }: RootScreenProps<'AiBookings'>): ReactElement {
@@ -16,7 +16,7 @@ export function AiBookingsScreen({ route }: RootScreenProps<'AiBookings'>): Reac
     useMemo(() => ({ bookedBy: 'ai', createdFrom: from, createdTo: to }), [from, to]),
   );
   const count = query.appointments?.length ?? 0;
-  const period = from === to ? formatMonthDay(from) : `${formatMonthDay(from)} – ${formatMonthDay(to)}`;
+  const period = formatPeriod(route.params);
 
   return (
     <ScreenLayout isScrollable={false} header={<ScreenHeader title={t('aiBookings.title')} />}>

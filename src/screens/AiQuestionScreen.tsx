@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import type { AiQuestion } from '../api/generated';
 import { zAiQuestionText } from '../api/generated/zod.gen';
+import { DestructiveButton } from '../components/common/DestructiveButton';
 import { aiQuestionSchema } from '../components/settings/aiQuestionSchema';
-import { DeleteButton } from '../components/settings/DeleteButton';
 import { EditorLayout } from '../components/settings/EditorLayout';
 import { LENGTH_MESSAGES } from '../components/settings/formValidation';
 import { FormField, Section, useUnsavedChangesGuard } from '../components/ui';
@@ -18,7 +18,7 @@ import { getLanguageName } from '../utils/languages';
 import { startEdit, upsertById } from '../utils/mergeSettings';
 
 export function AiQuestionScreen({ route }: RootScreenProps<'AiQuestion'>): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'common']);
   const saveSettings = useSaveSettings();
   // The settings as they were on opening, against which another manager's changes are detected.
   const [base] = useState(useDealership());
@@ -39,9 +39,11 @@ export function AiQuestionScreen({ route }: RootScreenProps<'AiQuestion'>): Reac
   });
   const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);
 
-  const { submit, isSubmitting, errorMessage } = useSubmit(async (aiQuestions: AiQuestion[]) => {
+  async function saveQuestions(aiQuestions: AiQuestion[]): Promise<void> {
     if (await saveSettings(startEdit(base, { aiQuestions }))) leaveScreen();
-  });
+  }
+
+  const { submit, isSubmitting, errorMessage } = useSubmit(saveQuestions);
   const saveQuestion = handleSubmit(({ translations }) =>
     submit(upsertById(base.aiQuestions, { id, translations })),
   );
@@ -80,11 +82,15 @@ export function AiQuestionScreen({ route }: RootScreenProps<'AiQuestion'>): Reac
         </Section>
       ))}
       {storedQuestion && (
-        <DeleteButton
-          label={t('questions.delete')}
-          title={t('questions.deleteTitle')}
-          message={t('questions.deleteMessage')}
-          onDelete={() => submit(base.aiQuestions.filter((aiQuestion) => aiQuestion.id !== id))}
+        <DestructiveButton
+          icon="trash-can-outline"
+          texts={{
+            label: t('questions.delete'),
+            title: t('questions.deleteTitle'),
+            message: t('questions.deleteMessage'),
+            confirmLabel: t('common:delete'),
+          }}
+          onConfirm={() => saveQuestions(base.aiQuestions.filter((aiQuestion) => aiQuestion.id !== id))}
         />
       )}
     </EditorLayout>

@@ -7,6 +7,7 @@ import { ConnectionsSection } from '../components/channels/ConnectionsSection';
 import { CopyCard } from '../components/channels/CopyCard';
 import { LastImportSection } from '../components/channels/LastImportSection';
 import { SpeechSection } from '../components/channels/SpeechSection';
+import { OfflineBanner } from '../components/common/OfflineBanner';
 import {
   Banner,
   ErrorState,
@@ -46,7 +47,7 @@ export function ChannelsScreen(): ReactElement {
 
   return (
     <ScreenLayout header={header} refreshControl={<PullToRefresh onRefresh={reloadAll} />}>
-      {isOffline && <Banner icon="cloud-off-outline" message={t('offline')} />}
+      <OfflineBanner message={t('offline')} />
       {!isOffline && !!overviewQuery.error && (
         <Banner
           icon="cloud-alert-outline"

@@ -4,9 +4,8 @@ import type { InboxPage } from '../api/generated';
 import type { HttpClient } from '../api/httpClient';
 import { getFigureConversations, type FigureQuery } from '../api/insights';
 import { ConversationRow, ROW_TEXT_INSET } from '../components/inbox/ConversationRow';
-import { formatPeriod } from '../components/insights/formatFigures';
+import { StaleFiguresBanner } from '../components/insights/StaleFiguresBanner';
 import {
-  Banner,
   Button,
   EmptyState,
   ErrorState,
@@ -18,8 +17,8 @@ import {
   SkeletonList,
 } from '../components/ui';
 import { useServerData } from '../hooks/useServerData';
-import { useIsOffline } from '../hooks/useSession';
 import type { RootScreenProps } from '../navigation/types';
+import { formatPeriod } from '../utils/dates';
 
 /** The conversations behind one figure of Insights. */
 export function FigureConversationsScreen({
@@ -27,7 +26,6 @@ export function FigureConversationsScreen({
   route: { params: query },
 }: RootScreenProps<'FigureConversations'>): ReactElement {
   const { t } = useTranslation(['insights', 'inbox']);
-  const isOffline = useIsOffline();
   const pageCountRef = useRef(1);
   const {
     data: page,
@@ -82,9 +80,7 @@ export function FigureConversationsScreen({
       header={<ScreenHeader title={t(`figures.${query.figure}`)} />}
       refreshControl={<PullToRefresh onRefresh={reload} />}
     >
-      {page && (isOffline || error !== null) && (
-        <Banner icon="cloud-off-outline" message={t(isOffline ? 'offline' : 'refreshFailed')} />
-      )}
+      {page && <StaleFiguresBanner error={error} />}
       {renderContent()}
       {!!page?.nextCursor && (
         <Button variant="plain" label={t('inbox:showOlder')} isLoading={isLoading} onPress={loadNextPage} />

@@ -3,11 +3,12 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_QUERY_LENGTH } from '../api/inbox';
+import { OfflineBanner } from '../components/common/OfflineBanner';
 import { FilterButton } from '../components/inbox/FilterButton';
 import { FilterChips } from '../components/inbox/FilterChips';
 import { InboxHeader } from '../components/inbox/InboxHeader';
 import { InboxList } from '../components/inbox/InboxList';
-import { Banner, ScreenLayout, SearchField, TextButton, useAndroidBackButton } from '../components/ui';
+import { ScreenLayout, SearchField, TextButton, useAndroidBackButton } from '../components/ui';
 import { useInboxEntries } from '../hooks/useInboxEntries';
 import { useIsOffline, useSessionStore } from '../hooks/useSession';
 import type { TabScreenProps } from '../navigation/types';
@@ -89,13 +90,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
             attentionCount={hasQuery ? 0 : attentionCount}
           />
         )}
-        {isOffline && (
-          <Banner
-            icon="cloud-off-outline"
-            message={t(hasQuery ? 'search.offline' : 'offline')}
-            style={styles.banner}
-          />
-        )}
+        <OfflineBanner message={t(hasQuery ? 'search.offline' : 'offline')} style={styles.banner} />
       </View>
       {/* A new key starts each search or filter result at the top. */}
       <InboxList key={JSON.stringify([result?.query ?? '', filters])} entries={entries} />

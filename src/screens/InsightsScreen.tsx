@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Insights } from '../api/generated';
 import { zInsights } from '../api/generated/zod.gen';
 import { getInsights } from '../api/insights';
-import { formatPeriod } from '../components/insights/formatFigures';
 import { InsightFigures, InsightFiguresSkeleton } from '../components/insights/InsightFigures';
+import { StaleFiguresBanner } from '../components/insights/StaleFiguresBanner';
 import {
-  Banner,
   Chip,
   EmptyState,
   ErrorState,
@@ -17,7 +16,7 @@ import {
   ScreenLayout,
 } from '../components/ui';
 import { useServerData } from '../hooks/useServerData';
-import { useIsOffline } from '../hooks/useSession';
+import { formatPeriod } from '../utils/dates';
 
 const LONGEST_DAY_COUNT = 30;
 const DAY_COUNTS = [1, 7, LONGEST_DAY_COUNT];
@@ -30,10 +29,9 @@ const EMPTY_TILES = [
 
 export function InsightsScreen(): ReactElement {
   const { t } = useTranslation('insights');
-  const isOffline = useIsOffline();
   const isFocused = useIsFocused();
   const [dayCount, setDayCount] = useState(7);
-  const [isPeriodSheetOpen, setPeriodSheetOpen] = useState(false);
+  const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
 
   // Every call, booking and reply also updates its conversation.
   const {
@@ -84,20 +82,18 @@ export function InsightsScreen(): ReactElement {
             <Chip
               label={t('period', { count: dayCount })}
               trailingIcon="chevron-down"
-              onPress={() => setPeriodSheetOpen(true)}
+              onPress={() => setIsPeriodSheetOpen(true)}
             />
           }
         />
       }
       refreshControl={<PullToRefresh onRefresh={reload} />}
     >
-      {insights && (isOffline || error !== null) && (
-        <Banner icon="cloud-off-outline" message={t(isOffline ? 'offline' : 'refreshFailed')} />
-      )}
+      {insights && <StaleFiguresBanner error={error} />}
       {renderContent()}
       <OptionSheet
         isOpen={isPeriodSheetOpen}
-        onClose={() => setPeriodSheetOpen(false)}
+        onClose={() => setIsPeriodSheetOpen(false)}
         title={t('periodTitle')}
         options={DAY_COUNTS.map((count) => ({ value: count, label: t('period', { count }) }))}
         selectedValue={dayCount}

@@ -2,18 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ConversationInput, CustomerSearchResult } from '../api/generated';
+import { OfflineBanner } from '../components/common/OfflineBanner';
 import { CustomerPicker } from '../components/inbox/CustomerPicker';
-import {
-  Banner,
-  ListCard,
-  ListItem,
-  OptionSheet,
-  ScreenHeader,
-  ScreenLayout,
-  Spinner,
-} from '../components/ui';
+import { ListCard, ListItem, OptionSheet, ScreenHeader, ScreenLayout, Spinner } from '../components/ui';
 import { useErrorToast } from '../hooks/useErrorToast';
-import { useIsOffline, useSessionStore } from '../hooks/useSession';
+import { useSessionStore } from '../hooks/useSession';
 import { useSubmit } from '../hooks/useSubmit';
 import type { RootScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
@@ -22,7 +15,6 @@ import { formatPhoneNumber, normalizePhoneNumber } from '../utils/phoneNumbers';
 export function NewMessageScreen({ navigation }: RootScreenProps<'NewMessage'>): ReactElement {
   const { t } = useTranslation('inbox');
   const showError = useErrorToast();
-  const isOffline = useIsOffline();
   const startConversation = useSessionStore('conversations', (state) => state.startConversation);
   const [multiPhoneCustomer, setMultiPhoneCustomer] = useState<CustomerSearchResult | null>(null);
 
@@ -59,7 +51,7 @@ export function NewMessageScreen({ navigation }: RootScreenProps<'NewMessage'>):
         />
       }
     >
-      {isOffline && <Banner icon="cloud-off-outline" message={t('newMessage.offline')} />}
+      <OfflineBanner message={t('newMessage.offline')} />
       <CustomerPicker
         autoFocus
         isPhoneRequired

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OfflineBanner } from '../components/common/OfflineBanner';
 import {
-  Banner,
   EmptyState,
   ErrorState,
   ListCard,
@@ -12,7 +12,6 @@ import {
   SkeletonList,
 } from '../components/ui';
 import { useSavedReplies } from '../hooks/useSavedReplies';
-import { useIsOffline } from '../hooks/useSession';
 import type { RootScreenProps } from '../navigation/types';
 
 const EMPTY_TILES = [
@@ -23,7 +22,6 @@ const EMPTY_TILES = [
 
 export function SavedRepliesScreen({ navigation }: RootScreenProps<'SavedReplies'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const isOffline = useIsOffline();
   const { data: savedReplies, error, reload } = useSavedReplies();
   const addReply = (): void => navigation.navigate('SavedReply', {});
 
@@ -67,7 +65,7 @@ export function SavedRepliesScreen({ navigation }: RootScreenProps<'SavedReplies
 
   return (
     <ScreenLayout header={<ScreenHeader title={t('savedReplies.title')} action={addAction} />}>
-      {isOffline && <Banner icon="cloud-off-outline" message={t('offline')} />}
+      <OfflineBanner message={t('offline')} />
       {renderContent()}
     </ScreenLayout>
   );

@@ -30,9 +30,19 @@ export function formatClockTime(time: string): string {
   return formatTime(`2000-01-01T${time}`);
 }
 
+/** "18:00" gives "6 PM", and "07:30" gives "7:30 AM". */
+export function formatShortClockTime(time: string): string {
+  return formatClockTime(time).replace(':00', '');
+}
+
 /** "Jan 12" */
 export function formatMonthDay(value: ConfigType, timeZone?: string): string {
   return toDayjs(value, timeZone).format(i18n.t('formats:monthDayPattern'));
+}
+
+/** "Jan 6 – Jan 12", or "Jan 12" for a single date. */
+export function formatPeriod({ from, to }: { from: string; to: string }): string {
+  return from === to ? formatMonthDay(from) : `${formatMonthDay(from)} – ${formatMonthDay(to)}`;
 }
 
 /** "Tue, Jan 12" */

@@ -7,9 +7,9 @@ import { useCustomer } from '../../hooks/useCustomer';
 import { useIsOffline, useSessionStore } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { isActiveAppointment } from '../../store/appointmentFilter';
-import { DestructiveButton } from '../customers/DestructiveButton';
+import { DestructiveButton } from '../common/DestructiveButton';
+import { OfflineBanner } from '../common/OfflineBanner';
 import {
-  Banner,
   Button,
   FormField,
   ListCard,
@@ -90,7 +90,7 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
         </>
       }
     >
-      {isOffline && <Banner icon="cloud-off-outline" message={t('form.offline')} />}
+      <OfflineBanner message={t('form.offline')} />
       {appointment?.bookedBy === 'ai' && <AiBookingBanner appointment={appointment} />}
       <ListCard>
         <CustomerField {...fieldProps} customer={customerQuery.customer} />

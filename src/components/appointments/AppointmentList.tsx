@@ -8,6 +8,7 @@ import type { AppointmentsQuery } from '../../hooks/useAppointments';
 import { useDealership, useIsOffline } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { formatLongWeekdayDate } from '../../utils/calendarDates';
+import { OfflineBanner } from '../common/OfflineBanner';
 import {
   Banner,
   CardSegment,
@@ -107,7 +108,7 @@ function QueryStatus({ appointments, error, reload }: AppointmentsQuery): ReactE
       <ErrorState message={t('loadFailed')} detail={getErrorMessage(error)} onRetry={retryAction.onPress} />
     );
   }
-  if (isOffline) return <Banner icon="cloud-off-outline" message={t('offline')} style={styles.banner} />;
+  if (isOffline) return <OfflineBanner message={t('offline')} style={styles.banner} />;
   if (!error) return null;
   return (
     <Banner

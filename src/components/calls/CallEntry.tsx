@@ -62,8 +62,7 @@ export function CallEntry({ call }: Props): ReactElement {
       {!isLiveAiCall(call) && call.turns.length > 0 && (
         <>
           <Divider />
-          {/* The key resets the expanded state when the list recycles this row for another call. */}
-          <CallTranscript key={call.id} call={call} />
+          <CallTranscript call={call} />
         </>
       )}
     </Card>

@@ -6,10 +6,9 @@ import { useOwnCall } from '../../hooks/useCalls';
 import { useProfile, useSessionStore } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { usePlatform } from '../../platform';
-import { Button, Prompt, Sheet } from '../ui';
+import { Button, Prompt, PromptButtons, Sheet } from '../ui';
 import { MicrophoneSheet } from './MicrophoneSheet';
 import { MobileNumberSheet } from './MobileNumberSheet';
-import { SheetButtons } from './SheetButtons';
 
 interface Props {
   conversation: Conversation;
@@ -71,9 +70,9 @@ export function CallbackFlow({ conversation, renderButton }: Props): ReactElemen
       />
       <Sheet isOpen={openSheet === 'failure'} onClose={closeSheet}>
         <Prompt icon="phone-alert" tone="danger" title={t('callbackFailed')} message={errorMessage} />
-        <SheetButtons onDismiss={closeSheet}>
+        <PromptButtons onDismiss={closeSheet}>
           <Button label={t('common:retry')} onPress={() => placeCall({ checksMicrophone: false })} />
-        </SheetButtons>
+        </PromptButtons>
       </Sheet>
     </>
   );

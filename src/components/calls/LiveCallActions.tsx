@@ -4,6 +4,7 @@ import type { Call } from '../../api/generated';
 import { useAppAudio } from '../../hooks/useAppAudio';
 import { useOwnCall } from '../../hooks/useCalls';
 import { useIsOffline, useSession } from '../../hooks/useSession';
+import { OfflineBanner } from '../common/OfflineBanner';
 import { Banner, Button } from '../ui';
 import { CallAppointmentLink } from './CallAppointmentLink';
 import { MicrophoneSheet } from './MicrophoneSheet';
@@ -49,7 +50,7 @@ export function LiveCallActions({ call, onTakenOver }: Props): ReactElement {
   }
 
   function renderNotice(): ReactElement | null {
-    if (isOffline) return <Banner icon="cloud-off-outline" message={t('live.offline')} />;
+    if (isOffline) return <OfflineBanner message={t('live.offline')} />;
     if (takeover.errorMessage)
       return <Banner tone="danger" icon="alert-circle-outline" message={takeover.errorMessage} />;
     if (isOnAnotherCall)

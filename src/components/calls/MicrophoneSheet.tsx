@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../platform';
 import { ignoreError } from '../../utils/ignoreError';
-import { Button, Prompt, Sheet } from '../ui';
-import { SheetButtons } from './SheetButtons';
+import { Button, Prompt, PromptButtons, Sheet } from '../ui';
 
 interface Props {
   isOpen: boolean;
@@ -29,12 +28,12 @@ export function MicrophoneSheet({ isOpen, onClose, onCallOnMobile }: Props): Rea
         title={t('microphone.title')}
         message={t(onCallOnMobile ? 'microphone.callbackMessage' : 'microphone.message')}
       />
-      <SheetButtons onDismiss={onClose}>
+      <PromptButtons onDismiss={onClose}>
         <Button label={t('common:openSettings')} onPress={openSettings} />
         {onCallOnMobile && (
           <Button variant="secondary" label={t('microphone.callOnMobile')} onPress={onCallOnMobile} />
         )}
-      </SheetButtons>
+      </PromptButtons>
     </Sheet>
   );
 }

@@ -7,8 +7,7 @@ import { useSessionStore } from '../../hooks/useSession';
 import { setServerFieldErrors, useSubmit } from '../../hooks/useSubmit';
 import { getFirstName } from '../../utils/names';
 import { normalizePhoneNumber } from '../../utils/phoneNumbers';
-import { Button, FormField, PhoneField, Prompt, Sheet } from '../ui';
-import { SheetButtons } from './SheetButtons';
+import { Button, FormField, PhoneField, Prompt, PromptButtons, Sheet } from '../ui';
 
 interface Props {
   isOpen: boolean;
@@ -60,9 +59,9 @@ export function MobileNumberSheet({ isOpen, customerName, onClose, onSaved }: Pr
         returnKeyType="done"
         onSubmitEditing={() => submit()}
       />
-      <SheetButtons onDismiss={onClose}>
+      <PromptButtons onDismiss={onClose}>
         <Button label={t('mobile.saveAndCall')} isLoading={isSubmitting} onPress={submit} />
-      </SheetButtons>
+      </PromptButtons>
     </Sheet>
   );
 }

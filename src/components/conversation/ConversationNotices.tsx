@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Conversation } from '../../api/generated';
 import { useIsOffline } from '../../hooks/useSession';
 import { spacing } from '../../theme';
+import { OfflineBanner } from '../common/OfflineBanner';
 import type { TimelineData } from '../timeline/useTimeline';
 import { Banner } from '../ui';
 
@@ -19,7 +20,7 @@ export function ConversationNotices({ conversation, timeline }: Props): ReactEle
 
   return (
     <>
-      {isOffline && <Banner icon="cloud-off-outline" message={t('notices.offline')} style={styles.notice} />}
+      <OfflineBanner message={t('notices.offline')} style={styles.notice} />
       {isOutdated && (
         <Banner
           icon="alert-circle-outline"

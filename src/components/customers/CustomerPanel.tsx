@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errorMessage';
 import { useCustomer } from '../../hooks/useCustomer';
-import { useIsManager, useIsOffline } from '../../hooks/useSession';
-import { Banner, ErrorState, Sheet, SkeletonList } from '../ui';
+import { useIsManager } from '../../hooks/useSession';
+import { OfflineBanner } from '../common/OfflineBanner';
+import { ErrorState, Sheet, SkeletonList } from '../ui';
 import { ContactSection, PANEL_AVATAR_SIZE } from './ContactSection';
 import { ConversationsSection } from './ConversationsSection';
 import { DeleteCustomerButton } from './DeleteCustomerButton';
@@ -29,7 +30,6 @@ export function CustomerPanel({ isOpen, ...contentProps }: ContentProps & { isOp
 function PanelContent({ customerId, currentConversationId, onClose }: ContentProps): ReactElement {
   const { t } = useTranslation('customers');
   const isManager = useIsManager();
-  const isOffline = useIsOffline();
   const { customer, error, reload } = useCustomer(customerId);
 
   if (!customer && error) {
@@ -53,7 +53,7 @@ function PanelContent({ customerId, currentConversationId, onClose }: ContentPro
 
   return (
     <>
-      {isOffline && <Banner icon="cloud-off-outline" message={t('panel.offline')} />}
+      <OfflineBanner message={t('panel.offline')} />
       <ContactSection customer={customer} onChange={reload} />
       <VehiclesSection customer={customer} onChange={reload} />
       <UpcomingAppointmentsSection customerId={customerId} />

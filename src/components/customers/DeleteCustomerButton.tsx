@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteCustomer } from '../../api/customers';
 import { useSession } from '../../hooks/useSession';
-import { DestructiveButton } from './DestructiveButton';
+import { DestructiveButton } from '../common/DestructiveButton';
 
 interface Props {
   customerId: string;

@@ -9,8 +9,8 @@ import { useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { spacing } from '../../theme';
 import { pickDirtyValues } from '../../utils/pickDirtyValues';
+import { DestructiveButton } from '../common/DestructiveButton';
 import { FieldError, FormField, Sheet } from '../ui';
-import { DestructiveButton } from './DestructiveButton';
 import { getVehicleFormValues, zVehicleForm } from './vehicleFormSchema';
 
 interface Props {

@@ -1,13 +1,8 @@
 import { i18n } from '../../i18n';
-import { formatMonthDay } from '../../utils/dates';
 
 const MINUTE_SEC = 60;
 const HOUR_SEC = 60 * MINUTE_SEC;
 const DAY_SEC = 24 * HOUR_SEC;
-
-export function formatPeriod({ from, to }: { from: string; to: string }): string {
-  return from === to ? formatMonthDay(from) : `${formatMonthDay(from)} – ${formatMonthDay(to)}`;
-}
 
 /** Rounds to one unit: "45 s", "4 min", "3 h" or "2 d". */
 export function formatWait(waitSec: number): string {

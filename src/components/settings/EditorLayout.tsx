@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../hooks/useSession';
 import { spacing } from '../../theme';
+import { OfflineBanner } from '../common/OfflineBanner';
 import { Banner, ScreenHeader, ScreenLayout } from '../ui';
 
 interface Props {
@@ -37,7 +38,7 @@ export function EditorLayout({
       header={
         <>
           <ScreenHeader title={title} action={saveAction} />
-          {isOffline && <Banner icon="cloud-off-outline" message={t('offline')} style={styles.banner} />}
+          <OfflineBanner message={t('offline')} style={styles.banner} />
           {!isOffline && !!errorMessage && (
             <Banner icon="alert-circle-outline" tone="danger" message={errorMessage} style={styles.banner} />
           )}

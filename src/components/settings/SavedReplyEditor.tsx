@@ -12,7 +12,7 @@ import {
   listSavedReplies,
   updateSavedReply,
 } from '../../api/savedReplies';
-import { DeleteButton } from './DeleteButton';
+import { DestructiveButton } from '../common/DestructiveButton';
 import { EditorLayout } from './EditorLayout';
 import { LENGTH_MESSAGES, trimBefore } from './formValidation';
 import { SavedReplyBodyField } from './SavedReplyBodyField';
@@ -32,7 +32,7 @@ const savedReplySchema = z.object({
 });
 
 export function SavedReplyEditor({ savedReply }: Props): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'common']);
   const { http } = useSession();
   const confirmOverwrite = useOverwriteConfirmation();
   // The reply as it was on opening, whose version detects another manager's change.
@@ -64,14 +64,13 @@ export function SavedReplyEditor({ savedReply }: Props): ReactElement {
   }
 
   const saving = useSubmit((input: SavedReplyInput) => storeReply(input, storedReply));
-  const deletion = useSubmit((id: string) => deleteSavedReply(http, id).then(leaveScreen));
 
   return (
     <EditorLayout
       title={t(storedReply ? 'savedReplies.edit' : 'savedReplies.add')}
       isDirty={formState.isDirty}
-      isSaving={saving.isSubmitting || deletion.isSubmitting}
-      errorMessage={saving.errorMessage ?? deletion.errorMessage}
+      isSaving={saving.isSubmitting}
+      errorMessage={saving.errorMessage}
       onSave={() => void handleSubmit((input) => saving.submit(input))()}
     >
       <FormField
@@ -88,11 +87,15 @@ export function SavedReplyEditor({ savedReply }: Props): ReactElement {
         characterLimit={zSavedReplyInput.shape.body.maxLength ?? undefined}
       />
       {storedReply && (
-        <DeleteButton
-          label={t('savedReplies.delete')}
-          title={t('savedReplies.deleteTitle')}
-          message={t('savedReplies.deleteMessage')}
-          onDelete={() => deletion.submit(storedReply.id)}
+        <DestructiveButton
+          icon="trash-can-outline"
+          texts={{
+            label: t('savedReplies.delete'),
+            title: t('savedReplies.deleteTitle'),
+            message: t('savedReplies.deleteMessage'),
+            confirmLabel: t('common:delete'),
+          }}
+          onConfirm={() => deleteSavedReply(http, storedReply.id).then(leaveScreen)}
         />
       )}
     </EditorLayout>

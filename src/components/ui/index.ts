@@ -28,6 +28,7 @@ export { PhoneField } from './PhoneField';
 export { PressableScale } from './PressableScale';
 export { ProgressBar } from './ProgressBar';
 export { Prompt } from './Prompt';
+export { PromptButtons } from './PromptButtons';
 export { PullToRefresh } from './PullToRefresh';
 export { Pulse } from './Pulse';
 export { BackButton, ScreenHeader } from './ScreenHeader';

@@ -2,15 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { Button } from '../ui';
+import { Button } from './Button';
 
 interface Props {
   onDismiss: () => void;
   children: ReactNode;
 }
 
-/** A sheet's buttons, followed by "Not now". */
-export function SheetButtons({ onDismiss, children }: Props): ReactElement {
+/** The buttons below a `Prompt` in a sheet, followed by "Not now". */
+export function PromptButtons({ onDismiss, children }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.buttons}>

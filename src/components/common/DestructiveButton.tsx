@@ -13,9 +13,9 @@ interface Props {
     message: string;
     confirmLabel: string;
     cancelLabel?: string;
-    success: string;
+    success?: string;
   };
-  onConfirm: () => Promise<void>;
+  onConfirm: () => Promise<unknown>;
 }
 
 /** Asks for confirmation, then runs a destructive request and reports its outcome. */
@@ -27,7 +27,7 @@ export function DestructiveButton({ icon, texts, onConfirm }: Props): ReactEleme
   const { label, success, ...dialogTexts } = texts;
   const { submit, isSubmitting } = useSubmit(async () => {
     await onConfirm();
-    showToast({ message: success });
+    if (success) showToast({ message: success });
   }, showErrorToast);
 
   async function confirmAndSubmit(): Promise<void> {
