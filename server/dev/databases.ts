@@ -14,19 +14,37 @@ export function generateDatabaseUrl(namePrefix: string): string {
 
 /** Creates the database if it does not exist, then migrates it. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
+  await createDatabase(databaseUrl);
+  await runWithDatabase(databaseUrl, migrateDatabase);
+}
+
+export async function createDatabase(databaseUrl: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);
-  await runWithDatabase(replaceDatabaseName(databaseUrl, 'postgres'), async (db) => {
+  await runWithMaintenanceDatabase(databaseUrl, async (db) => {
     const { rowCount } = await db.execute(sql`select from pg_database where datname = ${name}`);
     if (!rowCount)
       await db.execute(sql`create database ${sql.identifier(name)} encoding 'UTF8' template template0`);
   });
-  await runWithDatabase(databaseUrl, migrateDatabase);
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runWithDatabase(replaceDatabaseName(databaseUrl, 'postgres'), (db) =>
+  await runWithMaintenanceDatabase(databaseUrl, (db) =>
     db.execute(sql`drop database if exists ${sql.identifier(getDatabaseName(databaseUrl))} with (force)`),
   );
+}
+
+/** Ends every connection to the database and refuses new ones until `outage` settles. Others are unaffected. */
+export async function runDatabaseOutage(databaseUrl: string, outage: () => Promise<unknown>): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  await runWithMaintenanceDatabase(databaseUrl, async (db) => {
+    await db.execute(sql`alter database ${sql.identifier(name)} allow_connections false`);
+    try {
+      await db.execute(sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = ${name}`);
+      await outage();
+    } finally {
+      await db.execute(sql`alter database ${sql.identifier(name)} allow_connections true`);
+    }
+  });
 }
 
 export async function runWithDatabase<Result>(
@@ -39,6 +57,13 @@ export async function runWithDatabase<Result>(
   } finally {
     await db.$client.end();
   }
+}
+
+async function runWithMaintenanceDatabase(
+  databaseUrl: string,
+  action: (db: Database) => Promise<unknown>,
+): Promise<void> {
+  await runWithDatabase(replaceDatabaseName(databaseUrl, 'postgres'), action);
 }
 
 function getDatabaseName(databaseUrl: string): string {

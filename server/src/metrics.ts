@@ -56,11 +56,16 @@ function registerGauges(registry: Registry, { context, eventSockets }: MetricSou
 
   addGauge('lanebell_event_sockets', 'Connected apps', () => eventSockets.getSocketCount());
   addGauge('lanebell_live_calls', 'Calls in this process', () => context.calls.liveCalls.size);
-  addGauge('lanebell_due_jobs', 'Jobs that are waiting for a worker', () =>
-    context.db.$count(
-      sql`graphile_worker.jobs`,
-      sql`run_at <= now() and locked_at is null and attempts < max_attempts`,
-    ),
+  addGauge(
+    'lanebell_due_jobs',
+    'Jobs that are waiting for a worker; NaN while the database is unreachable',
+    () =>
+      context.db
+        .$count(
+          sql`graphile_worker.jobs`,
+          sql`run_at <= now() and locked_at is null and attempts < max_attempts`,
+        )
+        .catch(() => NaN),
   );
   addGauge('lanebell_sip_connected', '1 while connected', () =>
     Number(context.calls.getTrunkStatus() === 'connected'),

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 import type { Adapters } from './adapters.ts';
@@ -44,13 +44,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const context = createRouteContext({ db, config, logger, clock, gateways }, options);
 
   await startMessagingGateways(context);
-  const jobRunner = config.jobConcurrency > 0 ? await startJobRunner(context) : undefined;
+  const jobRunner = config.jobConcurrency > 0 ? startJobRunner(context) : undefined;
   await context.calls.start();
   const shutdownController = new AbortController();
   if (options.callGateways)
     void warmPromptCache(context.speech, context.agent.listFixedReplies(), logger, shutdownController.signal);
 
-  const httpServer = createServer(createApp(context, [...routes, ...additionalRoutes]));
+  const httpServer = createHttpServer(createApp(context, [...routes, ...additionalRoutes]));
   const eventSockets = startEventSocketServer(context, httpServer);
   const metricsServer = config.metricsPort
     ? await startMetricsServer(config.metricsPort, { context, httpServer, eventSockets })
@@ -72,6 +72,16 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       await db.$client.end();
     },
   };
+}
+
+/** `close` ends only the connections that are idle at that moment, so a busy keep-alive client would never end. */
+function createHttpServer(app: RequestListener): Server {
+  const httpServer = createServer(app);
+  return httpServer.on('request', (_request, response) => {
+    response.on('close', () => {
+      if (!httpServer.listening) httpServer.closeIdleConnections();
+    });
+  });
 }
 
 function createRouteContext(

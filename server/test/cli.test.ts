@@ -1,34 +1,27 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-import supertest from 'supertest';
-import { afterAll, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import { findFreePort } from './peers/smtpPeer.ts';
-import { startProductionServer } from './support/serverProcess.ts';
+import { runCli } from './support/serverProcess.ts';
+import { startTestServer } from './support/testServer.ts';
 
-const server = await startProductionServer();
-afterAll(() => server.stop());
-
-function runCli(cliArguments, variables = {}) {
-  const env = { ...server.variables, ...variables };
-  return promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/cli.ts', ...cliArguments], {
-    env,
-  }).catch((error) => error);
-}
+const server = await startTestServer();
 
 function runCreateDealership(timezone) {
-  return runCli([
-    'create-dealership',
-    '--name=Harbor Honda',
-    '--number=(312) 555-0190',
-    `--timezone=${timezone}`,
-    '--manager-email=pat@harbor.example',
-  ]);
+  return runCli(
+    [
+      'create-dealership',
+      '--name=Harbor Honda',
+      '--number=(312) 555-0190',
+      `--timezone=${timezone}`,
+      '--manager-email=pat@harbor.example',
+    ],
+    server.variables,
+  );
 }
 
 it('prints a working manager invite for a new dealership when email is not configured', async () => {
   const { stdout } = await runCreateDealership('America/Chicago');
 
-  const response = await supertest(server.url)
+  const response = await server.api
     .post('/auth/invite/preview')
     .send({ token: stdout.match(/token=(\S+)/)[1] });
 
@@ -40,7 +33,7 @@ it('prints a working manager invite for a new dealership when email is not confi
 });
 
 it('names the option whose value is invalid', async () => {
-  expect(await runCreateDealership('Chicago')).toMatchObject({
+  await expect(runCreateDealership('Chicago')).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringContaining('--timezone'),
   });
@@ -48,8 +41,9 @@ it('names the option whose value is invalid', async () => {
 
 it('says in one line what to set when the database is unreachable', async () => {
   const { stderr } = await runCli(['migrate'], {
+    ...server.variables,
     DATABASE_URL: `postgres://127.0.0.1:${await findFreePort()}/lanebell`,
-  });
+  }).catch((error) => error);
 
   expect(stderr).toMatch(/^Cannot connect to PostgreSQL .* Set DATABASE_URL .*\n$/);
 });

@@ -1,6 +1,10 @@
 import { DrizzleQueryError, sql } from 'drizzle-orm';
+import { retry } from 'es-toolkit';
 import pg from 'pg';
 import type { Transaction } from './database.ts';
+
+/** 10 s in all, which covers a restart of PostgreSQL. */
+const OUTAGE_RETRY_OPTIONS = { retries: 20, delay: 500 };
 
 /** Returns the row of a statement that always yields one, such as `insert ... returning`. */
 export function getOnlyRow<Row>(rows: Row[]): Row {
@@ -20,4 +24,9 @@ export async function acquireAdvisoryLock(tx: Transaction, key: string): Promise
 export function findDatabaseError(error: unknown): pg.DatabaseError | undefined {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   return cause instanceof pg.DatabaseError ? cause : undefined;
+}
+
+/** For an idempotent `write` that records something which has already happened outside the database. */
+export function retryThroughOutage<Result>(write: () => Promise<Result>): Promise<Result> {
+  return retry(write, OUTAGE_RETRY_OPTIONS);
 }

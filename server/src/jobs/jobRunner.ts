@@ -1,5 +1,7 @@
 import { EventEmitter } from 'node:events';
-import { mapValues } from 'es-toolkit';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { aborted } from 'node:util';
+import { mapValues, noop } from 'es-toolkit';
 import {
   Logger,
   parseCronItems,
@@ -8,6 +10,7 @@ import {
   type Task,
   type WorkerEvents,
 } from 'graphile-worker';
+import { createPool } from '../db/database.ts';
 import type { ServiceContext } from '../services/context.ts';
 import { recordWorkerHeartbeat } from '../services/jobQueue.ts';
 import { jobHandlers, recurringJobs, type JobHandler } from './index.ts';
@@ -15,8 +18,17 @@ import { jobHandlers, recurringJobs, type JobHandler } from './index.ts';
 const QUEUE_POOL_SIZE = 4;
 const HEARTBEAT_INTERVAL_MS = 5000;
 const HEARTBEAT_TIMEOUT_SEC = 30;
+const RESTART_DELAY_MS = 500;
 
-export interface JobRunner {
+const CRON_ITEMS = parseCronItems(
+  Object.entries(recurringJobs).map(([task, job]) => ({
+    task,
+    match: job.schedule,
+    options: { jobKey: task },
+  })),
+);
+
+interface JobRunner {
   /** Waits for the running jobs to finish. */
   stop(): Promise<void>;
 }
@@ -29,40 +41,64 @@ export function buildRunnerOptions(context: ServiceContext): RunnerOptions {
       createTask(context, jobName, handler as JobHandler<unknown>),
     ),
     logger: new Logger(
-      () => (level: string, message) => context.logger[level === 'error' ? 'error' : 'debug'](message),
+      () => (level: string, message) => context.logger[level === 'error' ? 'warn' : 'debug'](message),
     ),
   };
 }
 
-export async function startJobRunner(context: ServiceContext): Promise<JobRunner> {
+export function startJobRunner(context: ServiceContext): JobRunner {
+  const shutdownController = new AbortController();
+  const supervisorTask = superviseWorkers(context, shutdownController.signal);
+  return {
+    stop: async () => {
+      shutdownController.abort();
+      await supervisorTask;
+    },
+  };
+}
+
+/** graphile-worker stops for good after a long database outage, so a pool that has ended is replaced. */
+async function superviseWorkers(context: ServiceContext, shutdownSignal: AbortSignal): Promise<void> {
+  while (!shutdownSignal.aborted) {
+    await runWorkerPool(context, shutdownSignal).catch((error: unknown) =>
+      context.logger.warn({ err: error }, 'Job workers failed; restarting'),
+    );
+    await sleep(RESTART_DELAY_MS, undefined, { signal: shutdownSignal }).catch(noop);
+  }
+}
+
+/**
+ * Ends at shutdown, and whenever the queue loses a connection. A fetch whose response was lost has locked a
+ * job that no worker runs, and that lock expires only after the heartbeat of its pool has stopped.
+ */
+async function runWorkerPool(context: ServiceContext, shutdownSignal: AbortSignal): Promise<void> {
+  const stopController = new AbortController();
+  const requestStop = (): void => stopController.abort();
+  shutdownSignal.addEventListener('abort', requestStop);
+  // A pool of its own keeps a burst of requests from starving the queue's bookkeeping.
+  const pgPool = createPool(context.config.databaseUrl, QUEUE_POOL_SIZE, requestStop);
+
   const events: WorkerEvents = new EventEmitter();
   let heartbeatTimer: NodeJS.Timeout | undefined;
   events.on('pool:create', ({ workerPool }) => (heartbeatTimer = startHeartbeat(context, workerPool.id)));
+  events.on('worker:getJob:error', requestStop);
 
-  const runner = await run({
-    ...buildRunnerOptions(context),
-    // A pool of its own keeps a burst of requests from starving the queue's bookkeeping.
-    connectionString: context.config.databaseUrl,
-    maxPoolSize: QUEUE_POOL_SIZE,
-    // Only batched results are retried after any error. Otherwise a failure is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    concurrency: context.config.jobConcurrency,
-    parsedCronItems: parseCronItems(
-      Object.entries(recurringJobs).map(([task, job]) => ({
-        task,
-        match: job.schedule,
-        options: { jobKey: task },
-      })),
-    ),
-    events,
-  });
-
-  return {
-    stop: async () => {
-      await runner.stop();
-      clearInterval(heartbeatTimer);
-    },
-  };
+  try {
+    const runner = await run({
+      ...buildRunnerOptions(context),
+      pgPool,
+      events,
+      concurrency: context.config.jobConcurrency,
+      parsedCronItems: CRON_ITEMS,
+      // Only batched results are retried after any error. Otherwise a failure is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+    await Promise.race([runner.promise, aborted(stopController.signal, runner).then(() => runner.stop())]);
+  } finally {
+    shutdownSignal.removeEventListener('abort', requestStop);
+    clearInterval(heartbeatTimer);
+    await pgPool.end();
+  }
 }
 
 function startHeartbeat(context: ServiceContext, poolId: string): NodeJS.Timeout {

@@ -26,10 +26,6 @@ export class ChatPoller {
     );
   }
 
-  get isStopped(): boolean {
-    return this.abortController.signal.aborted;
-  }
-
   /** Resolves with the messages after `lastSequence` once there are any, or with none after the timeout. */
   async waitForMessages(client: ChatClient, lastSequence: number): Promise<ChatMessage[]> {
     const conversationId = await acknowledgeChatMessages(this.context, client, lastSequence);
@@ -39,7 +35,7 @@ export class ChatPoller {
     try {
       for (;;) {
         const messages = await listChatMessages(this.context.db, conversationId, lastSequence);
-        if (messages.length > 0 || this.isStopped) return messages;
+        if (messages.length > 0 || this.abortController.signal.aborted) return messages;
         if ((await wakeups.next()).done) return [];
       }
     } finally {

@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { noop } from 'es-toolkit';
 import pg from 'pg';
+import { CONNECTION_OPTIONS } from '../db/database.ts';
 import type { ServiceContext } from '../services/context.ts';
 import { SIGNAL_CHANNEL, type Signal } from '../services/events/signals.ts';
 
 const RECONNECT_DELAY_MS = 500;
-const CONNECTION_TIMEOUT_MS = 5000;
 
 interface SignalHandlers {
   onSignal(signal: Signal): void;
@@ -21,11 +21,7 @@ export async function listenForSignals(
   abortSignal: AbortSignal,
 ): Promise<void> {
   while (!abortSignal.aborted) {
-    const client = new pg.Client({
-      connectionString: context.config.databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-    });
+    const client = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: context.config.databaseUrl });
     // `once` below reports the first error; a dropped connection can emit a second one.
     client.on('error', noop);
     client.on('notification', ({ payload = '' }) => handlers.onSignal(JSON.parse(payload) as Signal));

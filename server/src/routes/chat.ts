@@ -75,12 +75,9 @@ export const chatRoutes = [
     params: IdParamsSchema,
     query: ChatMessageQuerySchema,
     response: ChatMessageListSchema,
-    handler: async ({ context, params, query, request, response }) => {
-      const items = await context.chatPoller.waitForMessages(getChatClient(request, params.id), query.after);
-      // The widget polls again at once, and on a kept-alive connection that would hold up shutdown.
-      if (context.chatPoller.isStopped) response.set('Connection', 'close');
-      return { items };
-    },
+    handler: async ({ context, params, query, request }) => ({
+      items: await context.chatPoller.waitForMessages(getChatClient(request, params.id), query.after),
+    }),
   }),
 ];
 

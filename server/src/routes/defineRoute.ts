@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import { ForbiddenError, ValidationError } from '../errors.ts';
@@ -107,10 +108,8 @@ function parseInput(schema: OptionalSchema, input: unknown): unknown {
   const result = schema?.safeParse(input);
   if (!result?.error) return result?.data;
 
-  // Reversed so that each field keeps its first message.
-  const fields = Object.fromEntries(
-    result.error.issues.toReversed().map((issue) => [issue.path.join('.'), issue.message]),
-  );
+  const fieldMessages = result.error.issues.map((issue) => [issue.path.join('.'), issue.message] as const);
+  const fields = Object.fromEntries(uniqBy(fieldMessages, ([path]) => path));
   const message = Object.entries(fields)
     .map(([path, fieldMessage]) => (path ? `${path}: ${fieldMessage}` : fieldMessage))
     .join(' ');

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { lt, sql } from 'drizzle-orm';
 import type { Database, Queryable } from '../db/database.ts';
 import { jobWorkers } from '../db/schema/jobWorkers.ts';
 
@@ -45,9 +45,11 @@ export async function recordWorkerHeartbeat(db: Database, poolId: string, timeou
     .insert(jobWorkers)
     .values({ id: poolId })
     .onConflictDoUpdate({ target: jobWorkers.id, set: { heartbeatAt: sql`now()` } });
+
+  const cutoff = sql`now() - make_interval(secs => ${timeoutSec})`;
+  await db.delete(jobWorkers).where(lt(jobWorkers.heartbeatAt, cutoff));
   await db.execute(sql`
-    with dead_workers as (
-      delete from job_workers where heartbeat_at < now() - make_interval(secs => ${timeoutSec}) returning id
-    )
-    select graphile_worker.force_unlock_workers(array_agg(id)) from dead_workers having count(*) > 0`);
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by)) from graphile_worker.jobs
+    where locked_at < ${cutoff} and locked_by not in (select id from job_workers)
+    having count(*) > 0`);
 }

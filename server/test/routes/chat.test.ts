@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import supertest from 'supertest';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import '../../scripts/buildWidget.ts';
+import { startServer } from '../../src/server.ts';
 import { addChatOrigin } from '../../src/services/webChat/chatOrigins.ts';
+import { createFakeAdapters } from '../fakes/fakeAdapters.ts';
 import { CUSTOMER_PHONE } from '../support/conversations.ts';
 import { createMessagingFixture, createNoisePhoto } from '../support/messaging.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -20,8 +22,8 @@ beforeEach(async () => {
   await addChatOrigin(server.db, fixture.dealership.id, SITE_ORIGIN);
 });
 
-function createVisitor() {
-  const api = supertest.agent(server.url).set({ Origin: SITE_ORIGIN, 'X-Visitor-Token': randomUUID() });
+function createVisitor(serverUrl = server.url) {
+  const api = supertest.agent(serverUrl).set({ Origin: SITE_ORIGIN, 'X-Visitor-Token': randomUUID() });
   const message = { clientMessageId: 'first', body: 'Do you have loaners?' };
   return {
     getProfile: () => api.get(chatPath),
@@ -98,6 +100,20 @@ describe('"Chat here"', () => {
     expect(response.body.items).toMatchObject([
       { body: 'We do.', isFromVisitor: false, authorName: firstName },
     ]);
+  });
+
+  it('ends a waiting poll when the server shuts down', async () => {
+    const { config, clock, logger } = server.context;
+    const otherServer = await startServer({ config, clock, logger, ...createFakeAdapters() });
+    const waitForMessages = vi.spyOn(otherServer.context.chatPoller, 'waitForMessages');
+    const otherVisitor = createVisitor(`http://127.0.0.1:${otherServer.port}`);
+    await otherVisitor.startChat();
+    const poll = otherVisitor.pollMessages(1).set('Connection', 'keep-alive').then();
+    await vi.waitUntil(() => waitForMessages.mock.calls.length > 0, { timeout: 20_000 });
+
+    await otherServer.stop();
+
+    expect((await poll).body).toEqual({ items: [] });
   });
 
   it('marks a reply delivered when the widget polls past it', async () => {

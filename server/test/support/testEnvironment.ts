@@ -1,11 +1,11 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { dropDatabase, generateDatabaseUrl, prepareDatabase } from '../../dev/databases.ts';
+import { createDatabase, dropDatabase, generateDatabaseUrl, prepareDatabase } from '../../dev/databases.ts';
 import { DEV_TOKEN_SECRET } from '../../dev/logins.ts';
 
-/** Creates a migrated database and a media directory, and returns the variables that a server needs. */
-export async function createTestEnvironment() {
+/** Creates a database and a media directory, and returns the variables that a server needs. */
+export async function createTestEnvironment({ isMigrated = true } = {}) {
   const variables = {
     DATABASE_URL: generateDatabaseUrl('lanebell_test'),
     MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'lanebell-media-')),
@@ -14,7 +14,7 @@ export async function createTestEnvironment() {
     PORT: '0',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
   };
-  await prepareDatabase(variables.DATABASE_URL);
+  await (isMigrated ? prepareDatabase : createDatabase)(variables.DATABASE_URL);
 
   return {
     variables,

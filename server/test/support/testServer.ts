@@ -64,5 +64,15 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     await runJobs();
   }
 
-  return { ...adapters, context, db: context.db, clock, url, api: supertest(url), runJobs, runDelayedJobs };
+  return {
+    ...adapters,
+    variables: environment.variables,
+    context,
+    db: context.db,
+    clock,
+    url,
+    api: supertest(url),
+    runJobs,
+    runDelayedJobs,
+  };
 }

@@ -1,9 +1,10 @@
 import { and, asc, eq } from 'drizzle-orm';
 import { DeliveryError } from '../../channels/gateway.ts';
 import type { Transaction } from '../../db/database.ts';
+import { retryThroughOutage } from '../../db/queries.ts';
 import { conversations } from '../../db/schema/conversations.ts';
 import { dealerships } from '../../db/schema/dealerships.ts';
-import { messages } from '../../db/schema/messages.ts';
+import { messages, type MessageRow } from '../../db/schema/messages.ts';
 import { addMilliseconds, MINUTE_MS } from '../../utils/durations.ts';
 import type { ServiceContext } from '../context.ts';
 import { dispatchEmailReply } from '../emails/dispatchEmailReply.ts';
@@ -32,8 +33,9 @@ export async function deliverQueuedMessages(
     if (attempts > 0 && messageId !== job.messageId) return;
 
     const result = await dispatchMessage(context, outbound);
-    const { willRetry } = await context.db.transaction((tx) =>
-      recordAttempt(tx, messageId, result, context.clock.now()),
+    // If the job failed here, its next run would send the message again.
+    const { willRetry } = await retryThroughOutage(() =>
+      context.db.transaction((tx) => recordAttempt(tx, outbound.message, result, context.clock.now())),
     );
     if (willRetry) return;
   }
@@ -69,13 +71,15 @@ async function dispatchMessage(context: ServiceContext, outbound: OutboundMessag
 
 async function recordAttempt(
   tx: Transaction,
-  messageId: string,
+  { id: messageId, attempts: previousAttempts }: MessageRow,
   result: DispatchResult,
   now: Date,
 ): Promise<{ willRetry: boolean }> {
   const lockedMessage = await lockMessage(tx, messageId);
   const { conversation, message } = lockedMessage;
-  const attempts = message.attempts + 1;
+  const attempts = previousAttempts + 1;
+  // The connection can drop after a commit, in which case the attempt is already recorded.
+  if (message.attempts === attempts) return { willRetry: message.sendState === 'queued' };
 
   if ('carrierMessageIds' in result) {
     // A bounce or a chat visitor's acknowledgement can settle the state before this runs.

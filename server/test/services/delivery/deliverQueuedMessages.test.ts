@@ -36,6 +36,16 @@ describe('delivering a text', () => {
     expect(await fixture.getLastMessage()).toMatchObject({ sendState: 'sent', attempts: 1 });
   });
 
+  it('sends it once when the database connection drops before the attempt is recorded', async () => {
+    await fixture.sendReply();
+    vi.spyOn(server.db, 'transaction').mockRejectedValueOnce(new Error('Connection terminated unexpectedly'));
+
+    await server.runJobs();
+    await server.runDelayedJobs();
+
+    expect(fixture.listSentTexts()).toHaveLength(1);
+  });
+
   it('sends a repeated request once', async () => {
     await deliverReply({ clientMessageId: 'request-1' });
 
