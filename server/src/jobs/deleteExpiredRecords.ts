@@ -2,9 +2,12 @@ import { deleteAlertsBefore } from '../services/alerts/alertReceipts.ts';
 import { deleteExpiredSessions } from '../services/auth/sessions.ts';
 import { deleteExpiredSignInLinks } from '../services/auth/signInLinks.ts';
 import type { ServiceContext } from '../services/context.ts';
+import { deleteExpiredCarrierMessages } from '../services/delivery/receipts.ts';
 import { deleteEventsBefore } from '../services/events/eventLog.ts';
 import { deleteUnattachedMedia } from '../services/media/mediaFiles.ts';
 import { deleteExpiredRateLimits } from '../services/rateLimits.ts';
+import { deleteExpiredSegments } from '../services/texts/reassembleText.ts';
+import { deleteExpiredUnconfirmedTexts } from '../services/texts/unconfirmedTexts.ts';
 import { addMilliseconds, DAY_MS } from '../utils/durations.ts';
 
 const EVENT_RETENTION_MS = 3 * DAY_MS;
@@ -19,4 +22,7 @@ export async function deleteExpiredRecords(context: ServiceContext): Promise<voi
   await deleteExpiredSessions(context);
   await deleteExpiredSignInLinks(context);
   await deleteExpiredRateLimits(context.db, now);
+  await deleteExpiredCarrierMessages(context.db, now);
+  await deleteExpiredSegments(context.db, now);
+  await deleteExpiredUnconfirmedTexts(context.db, now);
 }

@@ -7,7 +7,6 @@ import { deliverQueuedMessages } from '../services/delivery/deliverQueuedMessage
 import { deliverSystemEmail } from '../services/emails/systemEmail.ts';
 import type { JobPayloads } from '../services/jobQueue.ts';
 import { storeIncompleteText } from '../services/texts/reassembleText.ts';
-import { deleteExpiredCarrierRecords } from './deleteExpiredCarrierRecords.ts';
 import { deleteExpiredRecords } from './deleteExpiredRecords.ts';
 
 export type JobHandler<Payload> = (
@@ -35,5 +34,4 @@ export const recurringJobs: Record<string, RecurringJob> = {
   escalateOverdueConversations: { schedule: '* * * * *', handler: escalateOverdueConversations },
   sendAppointmentReminders: { schedule: '*/10 * * * *', handler: sendAppointmentReminders },
   deleteExpiredRecords: { schedule: '17 * * * *', handler: deleteExpiredRecords },
-  deleteExpiredCarrierRecords: { schedule: '37 * * * *', handler: deleteExpiredCarrierRecords },
 };

@@ -22,7 +22,10 @@ export function createFakeSmsGateway(): FakeSmsGateway {
       await recordSend({ ...sms, carrierMessageIds });
       return carrierMessageIds;
     },
-    receiveSms: (sms) => getHandlers().onSms(sms),
+    async receiveSms(sms) {
+      await getHandlers().onSms(sms);
+      if (!sms.segment) await getHandlers().onSmsConfirmed(sms);
+    },
     receiveReceipt: (receipt) => getHandlers().onReceipt(receipt),
   };
 }

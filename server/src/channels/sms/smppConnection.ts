@@ -5,8 +5,8 @@ interface SmppConnectionOptions {
   url: string;
   responseTimeoutMs: number;
   enquireLinkIntervalMs: number;
-  /** Resolves with the `command_status` of the response. Must not reject. */
-  onDeliver: (pdu: Pdu) => Promise<number>;
+  /** Must answer with `sendResponse`. */
+  onDeliver: (pdu: Pdu) => void;
 }
 
 export interface SmppConnection {
@@ -14,12 +14,14 @@ export interface SmppConnection {
   readonly closed: Promise<string>;
   /** Resolves with the response, whatever its status. Rejects when the connection closes first. */
   sendRequest(command: string, parameters?: object): Promise<Pdu>;
+  sendResponse(request: Pdu, commandStatus: number): void;
+  isOpen(): boolean;
   close(cause: string): void;
 }
 
 /** Opens one SMPP socket and adds what the library lacks: response timeouts and rejection on close. */
 export function openSmppConnection(options: SmppConnectionOptions): SmppConnection {
-  const session = smpp.connect({ url: options.url });
+  const session = smpp.connect({ url: options.url, noDelay: true });
   const pendingRequests = new Set<() => void>();
   let closeCause: string | undefined;
 
@@ -45,16 +47,16 @@ export function openSmppConnection(options: SmppConnectionOptions): SmppConnecti
     });
   }
 
-  function acknowledgeDelivery(pdu: Pdu): void {
-    void options.onDeliver(pdu).then((status) => session.send(pdu.response({ command_status: status })));
+  function sendResponse(request: Pdu, commandStatus: number): void {
+    session.send(request.response({ command_status: commandStatus }));
   }
 
   const enquireLinkInterval = setInterval(() => {
     sendRequest('enquire_link').catch((error: Error) => close(error.message));
   }, options.enquireLinkIntervalMs);
 
-  session.on('deliver_sm', acknowledgeDelivery);
-  session.on('data_sm', acknowledgeDelivery);
+  session.on('deliver_sm', options.onDeliver);
+  session.on('data_sm', options.onDeliver);
   session.on('enquire_link', (pdu: Pdu) => session.send(pdu.response()));
   session.on('unknown', (pdu: Pdu) => session.send(pdu.response()));
   session.on('unbind', (pdu: Pdu) => session.send(pdu.response(), () => close('SMPP peer sent unbind')));
@@ -69,5 +71,5 @@ export function openSmppConnection(options: SmppConnectionOptions): SmppConnecti
     });
   });
 
-  return { closed, sendRequest, close };
+  return { closed, sendRequest, sendResponse, isOpen: () => closeCause === undefined, close };
 }

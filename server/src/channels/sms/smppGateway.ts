@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { DeliveryError, type DeliveryFailureReason, type GatewayStatus } from '../gateway.ts';
 import { decodeInboundSms, decodeReceipt, encodeSubmitParameters, normalizeMessageId } from './smppCodec.ts';
 import { openSmppConnection, type SmppConnection } from './smppConnection.ts';
-import type { OutboundSms, SmsGateway, SmsHandlers } from './smsGateway.ts';
+import type { InboundSms, OutboundSms, SmsGateway, SmsHandlers } from './smsGateway.ts';
 
 export const SmppEnvironmentSchema = z
   .object({
@@ -53,7 +53,7 @@ export class SmppGateway implements SmsGateway {
   private readonly timing: typeof DEFAULT_TIMING;
   private readonly submitLimiter: RateLimiterQueue;
   /** The latest unacknowledged delivery of each source address. */
-  private readonly pendingDeliveries = new Map<string | undefined, Promise<number>>();
+  private readonly pendingDeliveries = new Map<string | undefined, Promise<void>>();
   private status: GatewayStatus = 'disconnected';
   private connection?: SmppConnection;
   private reconnectTimeout?: NodeJS.Timeout;
@@ -98,10 +98,10 @@ export class SmppGateway implements SmsGateway {
   }
 
   private async runConnection(handlers: SmsHandlers): Promise<void> {
-    const connection = openSmppConnection({
+    const connection: SmppConnection = openSmppConnection({
       ...this.timing,
       url: this.config.url,
-      onDeliver: (pdu) => this.enqueueDelivery(pdu, handlers),
+      onDeliver: (pdu) => this.enqueueDelivery(connection, pdu, handlers),
     });
     this.connection = connection;
     await this.bindTransceiver(connection).catch((error: Error) => connection.close(error.message));
@@ -146,28 +146,45 @@ export class SmppGateway implements SmsGateway {
   }
 
   /** Handles the PDUs of one source address one at a time, so that its texts are stored in arrival order. */
-  private enqueueDelivery(pdu: Pdu, handlers: SmsHandlers): Promise<number> {
-    if (this.isStopping) return Promise.resolve(smpp.ESME_RX_T_APPN);
+  private enqueueDelivery(connection: SmppConnection, pdu: Pdu, handlers: SmsHandlers): void {
+    if (this.isStopping) return connection.sendResponse(pdu, smpp.ESME_RX_T_APPN);
     const delivery = Promise.resolve(this.pendingDeliveries.get(pdu.source_addr))
-      .then(() => this.handleDelivery(pdu, handlers))
+      .then(() => this.handleDelivery(connection, pdu, handlers))
       .finally(() => {
         if (this.pendingDeliveries.get(pdu.source_addr) === delivery)
           this.pendingDeliveries.delete(pdu.source_addr);
       });
     this.pendingDeliveries.set(pdu.source_addr, delivery);
-    return delivery;
   }
 
-  private async handleDelivery(pdu: Pdu, handlers: SmsHandlers): Promise<number> {
+  private async handleDelivery(connection: SmppConnection, pdu: Pdu, handlers: SmsHandlers): Promise<void> {
+    // The carrier redelivers a PDU that can no longer be acknowledged.
+    if (!connection.isOpen()) return;
     try {
       const sms = decodeInboundSms(pdu);
       if (sms) await handlers.onSms(sms);
       const receipt = decodeReceipt(pdu, this.config.hasDecimalReceiptIds);
       if (receipt) await handlers.onReceipt(receipt);
-      return smpp.ESME_ROK;
+
+      connection.sendResponse(pdu, smpp.ESME_ROK);
+      if (sms && !sms.segment) await this.confirmAcknowledgement(connection, sms, handlers);
     } catch (error) {
       this.logger.error({ err: error }, 'SMPP delivery handler failed; requesting redelivery');
-      return smpp.ESME_RX_T_APPN;
+      connection.sendResponse(pdu, smpp.ESME_RX_T_APPN);
+    }
+  }
+
+  /** TCP keeps order, so the response to a later request shows that the carrier has read the acknowledgement. */
+  private async confirmAcknowledgement(
+    connection: SmppConnection,
+    sms: InboundSms,
+    handlers: SmsHandlers,
+  ): Promise<void> {
+    try {
+      await connection.sendRequest('enquire_link');
+      await handlers.onSmsConfirmed(sms);
+    } catch (error) {
+      this.logger.warn({ err: error }, 'SMPP acknowledgement is unconfirmed');
     }
   }
 }

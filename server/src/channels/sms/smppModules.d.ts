@@ -1,7 +1,8 @@
-// smpp and split-sms ship no types. These declare the parts of their documented APIs that the adapter uses.
+// smpp and split-sms ship no types. These declare the parts of their documented APIs that are in use.
 
 declare module 'smpp' {
   import type { EventEmitter } from 'node:events';
+  import type { Server } from 'node:net';
 
   export interface ShortMessage {
     /** A Buffer when `data_coding` names an encoding that the library does not decode. */
@@ -27,7 +28,7 @@ declare module 'smpp' {
     receipted_message_id?: string;
     message_state?: number;
     isResponse(): boolean;
-    response(parameters?: { command_status: number }): Pdu;
+    response(parameters?: { command_status?: number; message_id?: string }): Pdu;
   }
 
   export interface Session extends EventEmitter {
@@ -49,7 +50,9 @@ declare module 'smpp' {
 
   const smpp: Record<CommandStatusName, number> & {
     PDU: new (command: string, parameters?: object) => Pdu;
-    connect(options: { url: string }): Session;
+    /** Passes its options on to `net.connect`. */
+    connect(options: { url: string; noDelay: boolean }): Session;
+    createServer(onSession: (session: Session) => void): Server;
     ENCODING: Record<'SMSC_DEFAULT' | 'UCS2', number>;
     ESM_CLASS: Record<'MC_DELIVERY_RECEIPT', number>;
     MESSAGE_STATE: Record<'DELIVERED' | 'EXPIRED' | 'DELETED' | 'UNDELIVERABLE' | 'REJECTED', number>;

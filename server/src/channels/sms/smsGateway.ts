@@ -30,6 +30,8 @@ export interface InboundSms {
 /** The gateway acknowledges to the carrier only after a handler resolves. A rejection requests redelivery. */
 export interface SmsHandlers {
   onSms(sms: InboundSms): Promise<void>;
+  /** Runs when the carrier is known to have the acknowledgement of a one-segment SMS. */
+  onSmsConfirmed(sms: InboundSms): Promise<void>;
   onReceipt(receipt: DeliveryReceipt): Promise<void>;
 }
 

@@ -3,6 +3,7 @@ import type { ServiceContext } from '../context.ts';
 import { findDealershipByInboundAddress } from '../emails/emailAddresses.ts';
 import { receiveEmail } from '../emails/receiveEmail.ts';
 import { receiveMms, receiveSms } from '../texts/receiveText.ts';
+import { confirmSms } from '../texts/unconfirmedTexts.ts';
 import { receiveReceipt } from './receipts.ts';
 
 /** Connects each configured gateway to the services that store what it receives. */
@@ -10,7 +11,11 @@ export async function startMessagingGateways(context: ServiceContext): Promise<v
   const { sms, mms, email } = context.gateways;
   const onReceipt = (receipt: DeliveryReceipt): Promise<void> => receiveReceipt(context, receipt);
 
-  await sms?.start({ onSms: (message) => receiveSms(context, message), onReceipt });
+  await sms?.start({
+    onSms: (message) => receiveSms(context, message),
+    onSmsConfirmed: (message) => confirmSms(context, message),
+    onReceipt,
+  });
   await mms?.start({ onMms: (message) => receiveMms(context, message), onReceipt });
   await email?.start({
     isKnownRecipient: async (address) =>

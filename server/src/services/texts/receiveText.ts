@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Mms } from '../../channels/mms/mmsGateway.ts';
 import type { InboundSms } from '../../channels/sms/smsGateway.ts';
 import { normalizePhoneNumber } from '../../utils/phoneNumbers.ts';
@@ -7,19 +8,24 @@ import { findDealershipByNumber } from '../dealerships/getDealership.ts';
 import { storeAttachments } from '../delivery/attachments.ts';
 import { storeSegment } from './reassembleText.ts';
 import { storeInboundText } from './storeInboundText.ts';
+import { storeUnlessRedelivered } from './unconfirmedTexts.ts';
 
-export async function receiveSms(
-  context: ServiceContext,
-  { from, to, body, segment }: InboundSms,
-): Promise<void> {
+const CONFIRMATION_DELAY_MS = 1000;
+
+export async function receiveSms(context: ServiceContext, sms: InboundSms): Promise<void> {
+  const { from: sender, to, body, segment } = sms;
   const dealershipId = await findRecipientDealershipId(context, to);
   if (!dealershipId) return;
 
-  const text = { dealershipId, sender: from, body };
-  await context.db.transaction(async (tx) => {
-    if (segment) await storeSegment(context, tx, { ...text, ...segment });
-    else await storeInboundText(context, tx, text);
-  });
+  if (segment) {
+    await context.db.transaction((tx) =>
+      storeSegment(context, tx, { dealershipId, sender, body, ...segment }),
+    );
+  } else if (!(await storeUnlessRedelivered(context, dealershipId, sms))) {
+    // Another process may be about to confirm the first copy, which makes this one a genuine repeat.
+    await sleep(CONFIRMATION_DELAY_MS);
+    await storeUnlessRedelivered(context, dealershipId, sms);
+  }
 }
 
 export async function receiveMms(context: ServiceContext, mms: Mms): Promise<void> {

@@ -13,7 +13,7 @@ let smsc, gateway, handlers;
 
 beforeEach(async () => {
   smsc = await startSmscPeer();
-  handlers = { onSms: vi.fn(), onReceipt: vi.fn() };
+  handlers = { onSms: vi.fn(), onSmsConfirmed: vi.fn(), onReceipt: vi.fn() };
 });
 
 afterEach(async () => {
@@ -172,6 +172,26 @@ describe('receiving', () => {
 
     expect(status).toBe(smpp.ESME_ROK);
     expect(handlers.onSms).toHaveBeenCalledExactlyOnceWith(INBOUND_SMS);
+  });
+
+  it('confirms a text once the carrier has answered a request that follows its acknowledgement', async () => {
+    await bindGateway();
+
+    await smsc.deliverPdu(TEXT_PARAMETERS);
+
+    await waitUntil(() => handlers.onSmsConfirmed.mock.calls.length > 0);
+    expect(handlers.onSmsConfirmed).toHaveBeenCalledExactlyOnceWith(INBOUND_SMS);
+  });
+
+  it('leaves a text unconfirmed when the connection drops before that answer', async () => {
+    await bindGateway();
+    smsc.ignoredCommands.add('enquire_link');
+    await smsc.deliverPdu(TEXT_PARAMETERS);
+
+    smsc.dropConnections();
+
+    await waitUntil(() => smsc.bindRequests.length === 2);
+    expect(handlers.onSmsConfirmed).not.toHaveBeenCalled();
   });
 
   it('requests redelivery when the handler fails', async () => {

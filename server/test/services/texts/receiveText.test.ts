@@ -1,4 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { receiveSms } from '../../../src/services/texts/receiveText.ts';
+import { HOUR_MS } from '../../../src/utils/durations.ts';
 import { CUSTOMER_PHONE } from '../../support/conversations.ts';
 import { createMessagingFixture, createNoisePhoto } from '../../support/messaging.ts';
 import { startTestServer } from '../../support/testServer.ts';
@@ -47,6 +49,64 @@ describe('receiving an SMS', () => {
     await fixture.receiveText('Use 4111 1111 1111 1111');
 
     expect((await fixture.getLastMessage()).body).toBe('Use •••• •••• •••• 1111');
+  });
+});
+
+describe('receiving the same SMS again', () => {
+  function receiveUnconfirmedText(body) {
+    return receiveSms(server.context, {
+      from: CUSTOMER_PHONE,
+      to: fixture.dealership.dealershipNumber,
+      body,
+    });
+  }
+
+  async function listInboundBodies() {
+    const messages = await fixture.listMessages();
+    return messages.filter(({ direction }) => direction === 'in').map(({ body }) => body);
+  }
+
+  it('stores it once when the first acknowledgement may have been lost', async () => {
+    await receiveUnconfirmedText('Go ahead');
+
+    await fixture.receiveText('Go ahead');
+
+    expect(await listInboundBodies()).toEqual(['Go ahead']);
+  });
+
+  it('stores it again when the carrier has the first acknowledgement', async () => {
+    await fixture.receiveText('Go ahead');
+
+    await fixture.receiveText('Go ahead');
+
+    expect(await listInboundBodies()).toEqual(['Go ahead', 'Go ahead']);
+  });
+
+  it('stores it again when staff have replied in between', async () => {
+    await receiveUnconfirmedText('Go ahead');
+    await fixture.sendReply({ body: 'And the rear brakes?' });
+
+    await fixture.receiveText('Go ahead');
+
+    expect(await listInboundBodies()).toEqual(['Go ahead', 'Go ahead']);
+  });
+
+  it('stores it again after an hour', async () => {
+    await receiveUnconfirmedText('Any news?');
+    server.clock.advanceTime(HOUR_MS);
+
+    await fixture.receiveText('Any news?');
+
+    expect(await listInboundBodies()).toEqual(['Any news?', 'Any news?']);
+  });
+
+  it('honors a second STOP that follows a START', async () => {
+    await receiveUnconfirmedText('STOP');
+    await fixture.receiveText('START');
+
+    await fixture.receiveText('STOP');
+
+    expect(await fixture.getConversation()).toMatchObject({ isOptedOut: true });
   });
 });
 
