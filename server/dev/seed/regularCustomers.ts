@@ -92,9 +92,12 @@ function buildConversation(
   const lastContactDaysAgo = 1 + Math.floor(index / 4);
   const author = getCyclicItem(STAFF_KEYS, index);
   const [question, answer] = getCyclicItem(TEXT_EXCHANGES, index);
+  const isSunday = (daysAgo: number): boolean => today.subtract({ days: daysAgo }).dayOfWeek === SUNDAY;
+  const callsOnSundays = index % 6 === 0;
   const calls = range(lastContactDaysAgo, CALL_HISTORY_DAYS, 3 + (index % 7))
     .reverse()
-    .map((daysAgo) => buildCall(index, daysAgo, today.subtract({ days: daysAgo }).dayOfWeek === SUNDAY));
+    .filter((daysAgo) => callsOnSundays || !isSunday(daysAgo))
+    .map((daysAgo) => buildCall(index, daysAgo, isSunday(daysAgo)));
 
   const lastContact: SampleConversation['timeline'] =
     appointment.bookedBy === 'ai'

@@ -61,7 +61,7 @@ export async function seedConversation(
 
   if (!sample.isUnread) await clearUnreadCounts(tx, conversation);
   if (sample.needsAttention) await updateConversation(tx, conversation, { attentionSince: createdAt });
-  if (sample.isClosed) await updateConversation(tx, conversation, { status: 'closed' });
+  if (sample.isClosed) await updateConversation(tx, conversation, { status: 'closed', attentionSince: null });
 }
 
 async function seedMessage(

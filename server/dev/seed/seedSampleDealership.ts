@@ -35,6 +35,10 @@ const SAMPLE_DEALERSHIP: DealershipInput = {
         question: '¿Dónde están ubicados?',
         answer: 'Estamos en el 2400 de Harbor Drive, junto a la salida del lago.',
       },
+      fr: {
+        question: 'Où êtes-vous situés ?',
+        answer: 'Nous sommes au 2400 Harbor Drive, tout près de la sortie du lac.',
+      },
     },
     {
       en: {
@@ -45,6 +49,11 @@ const SAMPLE_DEALERSHIP: DealershipInput = {
         question: '¿Tienen servicio de transporte?',
         answer: 'Sí. Es gratuito, entre semana hasta las 5 de la tarde.',
       },
+      fr: {
+        question: 'Avez-vous une navette ?',
+        answer:
+          'Oui. Notre navette gratuite circule en semaine jusqu’à 17 heures, dans un rayon de dix milles.',
+      },
     },
     {
       en: {
@@ -54,6 +63,10 @@ const SAMPLE_DEALERSHIP: DealershipInput = {
       es: {
         question: '¿Me pueden prestar un auto?',
         answer: 'Prestamos un auto cuando la reparación tarda más de un día.',
+      },
+      fr: {
+        question: 'Puis-je avoir une voiture de courtoisie ?',
+        answer: 'Nous prêtons une voiture quand la réparation dure plus d’une journée.',
       },
     },
   ].map((translations) => ({ id: randomUUID(), translations })),
