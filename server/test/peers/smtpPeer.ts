@@ -45,8 +45,8 @@ export async function startSmtpPeer() {
 }
 
 /** Delivers a nodemailer `message` to the SMTP listener on 127.0.0.1 at `port`. */
-export function sendSmtpMessage(port, message) {
-  return createTransport({ host: '127.0.0.1', port }).sendMail(message);
+export function sendSmtpMessage(port, message, transportOptions = {}) {
+  return createTransport({ host: '127.0.0.1', port, ...transportOptions }).sendMail(message);
 }
 
 export async function findFreePort() {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { simpleParser, type ParsedMail } from 'mailparser';
+import type { ParsedMail } from 'mailparser';
 import type { DeliveryFailureReason, DeliveryReceipt } from '../gateway.ts';
-import { convertAttachment, getHeaderText, MIME_PARSER_OPTIONS } from '../smtp/mime.ts';
+import { convertAttachment, getHeaderText, parseMime } from '../smtp/mime.ts';
 import type { SmtpMessage } from '../smtp/smtpSender.ts';
 import type { Mms } from './mmsGateway.ts';
 
@@ -49,7 +49,7 @@ export function encodeForwardRequest(mms: Mms, { domain, carrierDomain }: Mm4Dom
 }
 
 export async function decodeMm4Message(source: Buffer, domains: Mm4Domains): Promise<DecodedMm4Message> {
-  const mail = await simpleParser(source, MIME_PARSER_OPTIONS);
+  const mail = await parseMime(source);
   switch (getMmsHeader(mail, 'message-type').toLowerCase()) {
     case 'mm4_forward.req':
       return { mms: decodeMms(mail), response: encodeResponse(mail, 'MM4_forward.RES', domains) };

@@ -30,6 +30,8 @@ const MESSAGE_TOO_LARGE_CODE = 552;
 export function createSmtpSender(url: string, logger: Logger): SmtpSender {
   const transport = createTransport({
     url,
+    // Otherwise an smtp:// relay that omits STARTTLS from its reply gets the password in clear text.
+    requireTLS: new URL(url).password !== '',
     connectionTimeout: CONNECTION_TIMEOUT_MS,
     greetingTimeout: CONNECTION_TIMEOUT_MS,
     socketTimeout: SOCKET_TIMEOUT_MS,

@@ -1,9 +1,8 @@
 import { createHash } from 'node:crypto';
-import { simpleParser, type AddressObject, type ParsedMail } from 'mailparser';
+import type { AddressObject, ParsedMail } from 'mailparser';
 import type { Attachment, DeliveryFailureReason } from '../../channels/gateway.ts';
-import { convertAttachment, getHeaderText, MIME_PARSER_OPTIONS } from '../../channels/smtp/mime.ts';
+import { convertAttachment, getHeaderText, parseMime } from '../../channels/smtp/mime.ts';
 import { EmailInputSchema } from '../../schemas/common.ts';
-import { convertHtmlToText } from './emailText.ts';
 import { parseAdfLeads, type SalesLead } from './parseAdfLeads.ts';
 
 interface Mailbox {
@@ -41,9 +40,7 @@ const AUTOMATIC_REPLY_SUBJECT =
 
 /** Never rejects. When `source` cannot be parsed, it becomes the text of a malformed email. */
 export async function parseEmail(source: Buffer): Promise<ParsedEmail> {
-  const parsedMail = await simpleParser(source, { ...MIME_PARSER_OPTIONS, skipHtmlToText: true }).catch(
-    () => null,
-  );
+  const parsedMail = await parseMime(source).catch(() => null);
   const mail: ParsedMail = parsedMail?.headers
     ? parsedMail
     : { headers: new Map(), headerLines: [], attachments: [] };
@@ -74,7 +71,7 @@ function readMailbox(header: AddressObject | undefined): Mailbox | null {
 /** Returns null when the source has content that the parser could not reach, such as after a broken boundary. */
 function readText(mail: ParsedMail, source: Buffer): string | null {
   if (mail.text?.trim()) return mail.text;
-  if (mail.html) return convertHtmlToText(mail.html);
+  if (mail.html) return mail.text ?? null;
   if (mail.attachments.length > 0) return '';
   const hasUnreadBody = mail.text === undefined && /\n\r?\n[^\r\n]/.test(source.toString());
   return hasUnreadBody || !mail.from ? null : '';

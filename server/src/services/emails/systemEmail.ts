@@ -1,9 +1,9 @@
-import { createHmac, randomUUID } from 'node:crypto';
-import { EncryptJWT, jwtDecrypt } from 'jose';
+import { randomUUID } from 'node:crypto';
 import type { EmailGateway, OutboundEmail } from '../../channels/email/emailGateway.ts';
 import { DeliveryError } from '../../channels/gateway.ts';
 import type { Queryable } from '../../db/database.ts';
 import { ValidationError } from '../../errors.ts';
+import { decryptValue, encryptValue } from '../../utils/encryption.ts';
 import type { ServiceContext } from '../context.ts';
 import { enqueueJob, type JobPayloads } from '../jobQueue.ts';
 import { getSystemAddress } from './emailAddresses.ts';
@@ -35,9 +35,7 @@ export async function sendSystemEmail(
     from: { name: 'Lanebell', address },
     isAutomatic: true,
   };
-  const encryptedEmail = await new EncryptJWT({ email })
-    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
-    .encrypt(deriveEncryptionKey(context));
+  const encryptedEmail = await encryptValue(context.config.tokenSecret, email);
   await enqueueJob(db, 'deliverSystemEmail', { encryptedEmail }, { maxAttempts: MAX_ATTEMPT_COUNT });
 }
 
@@ -45,12 +43,9 @@ export async function deliverSystemEmail(
   context: ServiceContext,
   job: JobPayloads['deliverSystemEmail'],
 ): Promise<void> {
-  const { payload } = await jwtDecrypt<{ email: OutboundEmail }>(
-    job.encryptedEmail,
-    deriveEncryptionKey(context),
-  );
+  const email = await decryptValue<OutboundEmail>(context.config.tokenSecret, job.encryptedEmail);
   try {
-    await getEmailGateway(context).sendEmail(payload.email);
+    await getEmailGateway(context).sendEmail(email);
   } catch (error) {
     if (!(error instanceof DeliveryError && error.isPermanent)) throw error;
     context.logger.warn({ err: error }, 'System email was refused');
@@ -65,8 +60,4 @@ export function containsSystemEmail(gateway: EmailGateway, email: ParsedEmail, s
   const systemAddress = getSystemAddress(gateway);
   const parts = [source, email.text, ...email.attachments.map((attachment) => attachment.content)];
   return parts.some((part) => part.includes(systemAddress));
-}
-
-function deriveEncryptionKey(context: ServiceContext): Buffer {
-  return createHmac('sha256', context.config.tokenSecret).update('systemEmail').digest();
 }

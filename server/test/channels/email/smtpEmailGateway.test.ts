@@ -1,5 +1,9 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { pino } from 'pino';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { generate } from 'selfsigned';
+import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   createSmtpEmailGateway,
   EmailEnvironmentSchema,
@@ -26,20 +30,30 @@ beforeEach(async () => {
   relay = await startSmtpPeer();
   listenPort = await findFreePort();
   handlers = { isKnownRecipient: async (address) => address === INBOUND_ADDRESS, onEmail: vi.fn() };
-  const config = EmailEnvironmentSchema.parse({
-    SMTP_URL: relay.url,
-    SMTP_DOMAIN: 'mail.lanebell.test',
-    SMTP_LISTEN_HOST: '127.0.0.1',
-    SMTP_LISTEN_PORT: listenPort,
-  });
-  gateway = createSmtpEmailGateway(config, pino({ level: 'silent' }));
-  await gateway.start(handlers);
+  await startGateway();
 });
 
 afterEach(async () => {
   await gateway.stop();
   await relay.stop();
 });
+
+async function startGateway(environment = {}) {
+  const config = EmailEnvironmentSchema.parse({
+    SMTP_URL: relay.url,
+    SMTP_DOMAIN: 'mail.lanebell.test',
+    SMTP_LISTEN_HOST: '127.0.0.1',
+    SMTP_LISTEN_PORT: listenPort,
+    ...environment,
+  });
+  gateway = createSmtpEmailGateway(config, pino({ level: 'silent' }));
+  await gateway.start(handlers);
+}
+
+async function restartGateway(environment) {
+  await gateway.stop();
+  await startGateway(environment);
+}
 
 describe('status', () => {
   it('is connected once the relay has answered the health check', async () => {
@@ -87,6 +101,31 @@ describe('sending', () => {
     const error = await gateway.sendEmail(OUTBOUND_EMAIL).catch((sendError) => sendError);
 
     expect(error.message).toBe('SMTP RCPT TO failed with EENVELOPE (reply code 550)');
+  });
+});
+
+describe('TLS', () => {
+  it('receives over STARTTLS with the configured certificate', async () => {
+    const servername = 'mail.lanebell.test';
+    const { cert, private: key } = await generate([{ name: 'commonName', value: servername }], {
+      keyType: 'ec',
+      algorithm: 'sha256',
+    });
+    const directory = await mkdtemp(path.join(tmpdir(), 'lanebell-tls-'));
+    onTestFinished(() => rm(directory, { recursive: true }));
+    const pemPath = path.join(directory, 'server.pem');
+    await writeFile(pemPath, `${key}\n${cert}`);
+    await restartGateway({ SMTP_TLS_KEY_FILE: pemPath, SMTP_TLS_CERT_FILE: pemPath });
+
+    await sendSmtpMessage(listenPort, INBOUND_MESSAGE, { requireTLS: true, tls: { ca: cert, servername } });
+
+    expect(handlers.onEmail).toHaveBeenCalledOnce();
+  });
+
+  it('refuses a relay without TLS when it has a password to send', async () => {
+    await restartGateway({ SMTP_URL: relay.url.replace('://', '://lanebell:secret@') });
+
+    await expect(gateway.sendEmail(OUTBOUND_EMAIL)).rejects.toMatchObject({ reason: 'channel_unavailable' });
   });
 });
 

@@ -77,6 +77,12 @@ describe('receiving', () => {
     expect((await fixture.getLastMessage()).body).toBe('Please call me');
   });
 
+  it('keeps a forwarded message in the body', async () => {
+    await fixture.receiveEmail({ subject: 'Fwd: Recall', text: 'Is this mine?\n\n> Recall 27V-014' });
+
+    expect((await fixture.getLastMessage()).body).toContain('Recall 27V-014');
+  });
+
   it('lets staff open an attachment', async () => {
     const content = Buffer.from('%PDF-1.7\n');
     await fixture.receiveEmail({ attachments: [{ filename: 'report.pdf', content }] });
@@ -103,6 +109,10 @@ describe('receiving', () => {
   it.each([
     ['no headers', 'please call me\0 back'],
     ['no sender', 'Subject: Hi\n\nplease call me back'],
+    [
+      'HTML that is nested too deeply',
+      `From: ${CUSTOMER_EMAIL}\nContent-Type: text/html\n\nplease call me back${'<b>'.repeat(30_000)}`,
+    ],
     [
       'a broken boundary',
       `From: ${CUSTOMER_EMAIL}\nContent-Type: multipart/mixed; boundary=a\n\n--b\n\nplease call me back`,
