@@ -6,7 +6,7 @@ import { messages } from './messages.ts';
 interface StoredSegment {
   /** Recognizes a repeated segment, also after `content` has been cleared. */
   digest: string;
-  /** Base64 of UTF-16, because a segment can end inside a surrogate pair, which PostgreSQL text cannot hold. */
+  /** Encrypted, because a card number that spans two segments can be masked only once they are joined. */
   content: string;
 }
 

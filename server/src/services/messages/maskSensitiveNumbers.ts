@@ -1,8 +1,12 @@
 const MASK_CHARACTER = '•';
 const VISIBLE_CARD_DIGIT_COUNT = 4;
 
-/** Digit groups joined by spaces or punctuation that are not part of a VIN, a code or an E.164 number. */
-const DIGIT_RUN = /(?<![A-Za-z\d+])\d+(?:[\s.,\u2010-\u2015-]{1,3}\d+)*(?![A-Za-z\d])/g;
+/**
+ * Digit groups joined by spaces or punctuation that are not part of a VIN, a code or an E.164 number. Only a label
+ * may touch them, as in "visa4111111111111111exp".
+ */
+const DIGIT_RUN =
+  /(?<=^|[^a-z\d+]|card|visa|amex|\bcc)\d+(?:[\s.,\u2010-\u2015-]{1,3}\d+)*(?=$|[^a-z\d]|exp|cv[cv])/gi;
 
 /** Issuer prefix and length of Visa, Mastercard, American Express, Discover, Diners Club, JCB and UnionPay. */
 const CARD_FORMATS = [
@@ -16,12 +20,19 @@ const CARD_FORMATS = [
 const CARD_LENGTHS = [13, 14, 15, 16, 19];
 
 /** One in ten digit strings passes Luhn, so groupings that no card is written in are excluded. */
-const CONTAINS_PHONE_NUMBER = /(?<!\d)(?:\d{3}\D+\d{3}\D+\d{4}|\d{10})(?!\d)/;
-const STARTS_WITH_ORDER_NUMBER = /^\d{5,7}\D/;
+const NON_CARD_GROUPINGS = [
+  /(?<!\d)(?:\d{3}\D+\d{3}\D+\d{4}|\d{10})(?!\d)/, // A phone number
+  /^\d{5,7}\D/, // A repair order number
+  /\d(?:\.\d\d|,\d{3})(?!\d)/, // A price or a mileage
+  /(?<![\d-])\d\d?-\d\d?-(?:20)?\d\d(?![\d-])/, // A date
+];
 
-const DASHED_SSN = /(?<![A-Za-z\d+]|\d-)\d{3}-\d{2}-\d{4}(?![A-Za-z\d]|-\d)/g;
-const NAMED_SSN =
-  /(\b(?:ssn|ss ?#|social(?: security)?|seguro social|sécurité sociale|assurance sociale)(?![a-z])[^\d\n]{0,25}\s*)(\d(?:[ .-]?\d){8})(?![.-]?\d)/gi;
+const DASHED_SSN = /(?<![A-Za-z\d+]|\d-)\d{3}\p{Pd}\d{2}\p{Pd}\d{4}(?![A-Za-z\d]|-\d)/gu;
+const SSN_LABEL =
+  /\b(?:s\.?s\.?n|ss ?#|my ss|social(?: security)?|seguro social|sécurité sociale|assurance sociale)(?![a-z])/;
+const NINE_DIGITS = /(?<!\d[ .-]?|\) )\d(?:[ .-]?\d){8}(?![.-]?\d)/;
+const SSN_AFTER_LABEL = new RegExp(`${SSN_LABEL.source}[^\\d\\n]{0,25}\\s*${NINE_DIGITS.source}`, 'gi');
+const SSN_BEFORE_LABEL = new RegExp(`${NINE_DIGITS.source} (?:is my |es mi |\\()${SSN_LABEL.source}`, 'gi');
 
 /**
  * Masks payment card numbers (all but the last four digits) and Social Security numbers (every digit).
@@ -31,10 +42,11 @@ export function maskSensitiveNumbers(text: string): string {
   return text
     .replace(DIGIT_RUN, maskCardNumbers)
     .replace(DASHED_SSN, maskDigits)
-    .replace(NAMED_SSN, (_match, label: string, digits: string) => label + maskDigits(digits));
+    .replace(SSN_AFTER_LABEL, maskDigits)
+    .replace(SSN_BEFORE_LABEL, maskDigits);
 }
 
-function maskDigits(text: string): string {
+export function maskDigits(text: string): string {
   return text.replace(/\d/g, MASK_CHARACTER);
 }
 
@@ -50,7 +62,7 @@ function maskCardNumbers(digitRun: string): string {
       const end = start + length;
       if (!groupBoundaries.has(end) || !isCardNumber(digits.slice(start, end))) continue;
       const candidate = digitRun.slice(runIndexes[start], runIndexes[end]);
-      if (CONTAINS_PHONE_NUMBER.test(candidate) || STARTS_WITH_ORDER_NUMBER.test(candidate)) continue;
+      if (NON_CARD_GROUPINGS.some((grouping) => grouping.test(candidate))) continue;
       for (const index of runIndexes.slice(start, end - VISIBLE_CARD_DIGIT_COUNT))
         characters[index] = MASK_CHARACTER;
     }

@@ -1,15 +1,15 @@
-import { hash } from 'node:crypto';
 import { and, desc, eq, gt, isNotNull, lt } from 'drizzle-orm';
 import type { SmsSegment } from '../../channels/sms/smsGateway.ts';
 import type { Queryable, Transaction } from '../../db/database.ts';
 import { acquireAdvisoryLock, getOnlyRow } from '../../db/queries.ts';
 import { concatenatedTexts, type ConcatenatedTextRow } from '../../db/schema/concatenatedTexts.ts';
 import { addMilliseconds, HOUR_MS } from '../../utils/durations.ts';
+import { computeKeyedDigest, decryptValue, encryptValue } from '../../utils/encryption.ts';
 import type { ServiceContext } from '../context.ts';
 import { lockMessage } from '../delivery/sendState.ts';
 import { enqueueJob, type JobPayloads } from '../jobQueue.ts';
 import { updateMessage } from '../messages/appendMessage.ts';
-import { maskSensitiveNumbers } from '../messages/maskSensitiveNumbers.ts';
+import { maskDigits, maskSensitiveNumbers } from '../messages/maskSensitiveNumbers.ts';
 import { handleTextIntent } from './handleTextIntent.ts';
 import { storeInboundText } from './storeInboundText.ts';
 
@@ -18,6 +18,8 @@ const SEGMENT_TIMEOUT_MS = 30_000;
 /** For this long, a segment with a known reference counts as late or repeated, not as part of a new text. */
 const REFERENCE_LIFETIME_MS = HOUR_MS;
 const MISSING_SEGMENT_MARKER = ' […] ';
+/** These can be most of a card number, which cannot be recognized without the missing segment. */
+const DIGITS_BESIDE_GAP = /[\d .-]{0,25}\[…\][\d .-]{0,25}/g;
 
 interface InboundSegment extends SmsSegment {
   dealershipId: string;
@@ -34,8 +36,8 @@ export async function storeSegment(
   await acquireAdvisoryLock(tx, `concatenatedText:${segment.dealershipId}:${segment.sender}`);
   const now = context.clock.now();
   const index = segment.sequenceNumber - 1;
-  const content = Buffer.from(maskSensitiveNumbers(segment.body), 'utf16le').toString('base64');
-  const digest = hash('sha256', content, 'base64');
+  const content = await encryptValue(context.config.tokenSecret, segment.body);
+  const digest = computeKeyedDigest(context.config.tokenSecret, segment.body);
 
   // References have 8 bits, so one sender can reuse a reference for a different text.
   const candidates = await findTextsWithReference(tx, segment, now);
@@ -112,7 +114,7 @@ async function publishText(
   tx: Transaction,
   text: ConcatenatedTextRow,
 ): Promise<void> {
-  const body = joinSegments(text);
+  const body = await joinSegments(context, text);
   if (text.messageId) {
     const { conversation } = await lockMessage(tx, text.messageId);
     const message = await updateMessage(tx, conversation, text.messageId, { body });
@@ -127,20 +129,20 @@ async function publishText(
   }
 
   if (isComplete(text)) {
-    // A card number that spans two segments is masked only in the joined body, so the contents are not kept.
+    // The digests are enough to recognize a repeated segment, so the unmasked contents are not kept.
     await updateText(tx, text.id, {
       segments: text.segments.map((segment) => segment && { ...segment, content: '' }),
     });
   }
 }
 
-function joinSegments({ segments }: ConcatenatedTextRow): string {
-  return segments
-    .map((segment, index) => {
-      if (segment) return Buffer.from(segment.content, 'base64').toString('utf16le');
-      return segments[index - 1] === null ? '' : MISSING_SEGMENT_MARKER;
-    })
-    .join('');
+async function joinSegments({ config }: ServiceContext, text: ConcatenatedTextRow): Promise<string> {
+  let body = '';
+  for (const segment of text.segments) {
+    if (segment) body += await decryptValue<string>(config.tokenSecret, segment.content);
+    else if (!body.endsWith(MISSING_SEGMENT_MARKER)) body += MISSING_SEGMENT_MARKER;
+  }
+  return isComplete(text) ? body : maskSensitiveNumbers(body).replace(DIGITS_BESIDE_GAP, maskDigits);
 }
 
 function isComplete(text: ConcatenatedTextRow): boolean {

@@ -11,6 +11,8 @@ describe('maskSensitiveNumbers', () => {
     ['4 1 1 1 1 1 1 1 1 1 1 1 1 1 1 1', '• • • • • • • • • • • • 1 1 1 1'],
     ['4111, 1111, 1111, 1111', '••••, ••••, ••••, 1111'],
     ['4111 1111\n1111 1111', '•••• ••••\n•••• 1111'],
+    ['visa4111111111111111exp 12/28', 'visa••••••••••••1111exp 12/28'],
+    ['4111 1111 1111 1111 49.95', '•••• •••• •••• 1111 49.95'],
     ['卡号4111111111111111', '卡号••••••••••••1111'],
   ])('masks the card number in %j', (text, expected) => {
     expect(maskSensitiveNumbers(text)).toBe(expected);
@@ -20,6 +22,9 @@ describe('maskSensitiveNumbers', () => {
     ['It is 219-09-9999.', 'It is •••-••-••••.'],
     ['SSN: 219099999', 'SSN: •••••••••'],
     ['my social security number is 219 09 9999', 'my social security number is ••• •• ••••'],
+    ['219–09–9999', '•••–••–••••'],
+    ['S.S.N. 219099999', 'S.S.N. •••••••••'],
+    ['219099999 is my SSN', '••••••••• is my SSN'],
     ['mi seguro social es 219099999', 'mi seguro social es •••••••••'],
   ])('masks the Social Security number in %j', (text, expected) => {
     expect(maskSensitiveNumbers(text)).toBe(expected);
@@ -31,6 +36,9 @@ describe('maskSensitiveNumbers', () => {
     ['an international number that passes the Luhn check', '+4915112345678'],
     ['a phone number followed by a repair order number', '415-555-0117 010511'],
     ['three repair order numbers that together pass the Luhn check', '37828, 22463, 10005'],
+    ['prices that together pass the Luhn check', '503.99, 424.95, 661.95, 839.99'],
+    ['mileages that together pass the Luhn check', '40,000, 115,000, 40,000'],
+    ['dates that together pass the Luhn check', '4-22-2027, 7-5-2027'],
     ['a nine-digit repair order number', 'RO 219099999'],
     ['a number that fails the Luhn check', '4111 1111 1111 1112'],
     ['a number with no issuer prefix', '9111 1111 1111 1110'],
