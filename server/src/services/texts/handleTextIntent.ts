@@ -1,10 +1,10 @@
-import { and, asc, desc, eq, lt, notInArray } from 'drizzle-orm';
+import { and, asc, desc, eq, lt, ne, notInArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { appointments } from '../../db/schema/appointments.ts';
 import { conversations, type ConversationRow } from '../../db/schema/conversations.ts';
 import { messages, type MessageRow } from '../../db/schema/messages.ts';
 import { isUpcoming } from '../appointments/appointmentStatus.ts';
-import { handleAffirmativeReply } from '../appointments/handleAffirmativeReply.ts';
+import { confirmAppointmentByText } from '../appointments/confirmAppointmentByText.ts';
 import type { ServiceContext } from '../context.ts';
 import { updateConversation } from '../conversations/conversationRecords.ts';
 import { getDealershipRow } from '../dealerships/getDealership.ts';
@@ -29,9 +29,10 @@ export async function handleTextIntent(
 
   const now = context.clock.now();
   if (intent === 'affirmative') {
-    const promptMessageId = await findAnsweredAutomaticText(tx, message);
-    if (!promptMessageId) return;
-    await handleAffirmativeReply(context, tx, { dealershipId, promptMessageId });
+    const promptMessageId = await findAnsweredMessageId(tx, message);
+    const isConfirmation =
+      promptMessageId && (await confirmAppointmentByText(context, tx, { dealershipId, promptMessageId }));
+    if (!isConfirmation) return;
   } else if (intent === 'help') {
     await queueConsentReply(tx, conversation, intent, now);
   } else {
@@ -111,8 +112,8 @@ async function hasUpcomingAppointment(tx: Transaction, customerId: string, now: 
   return (await tx.$count(appointments, and(eq(appointments.customerId, customerId), isUpcoming(now)))) > 0;
 }
 
-/** Returns the id of the automatic text that directly precedes `reply`, ignoring what only staff see. */
-async function findAnsweredAutomaticText(tx: Transaction, reply: MessageRow): Promise<string | undefined> {
+/** Returns the id of the message that directly precedes `reply`, ignoring those that the customer never saw. */
+async function findAnsweredMessageId(tx: Transaction, reply: MessageRow): Promise<string | undefined> {
   const [previous] = await tx
     .select()
     .from(messages)
@@ -121,11 +122,10 @@ async function findAnsweredAutomaticText(tx: Transaction, reply: MessageRow): Pr
         eq(messages.conversationId, reply.conversationId),
         lt(messages.sequence, reply.sequence),
         notInArray(messages.kind, ['note', 'system']),
+        ne(messages.sendState, 'failed'),
       ),
     )
     .orderBy(desc(messages.sequence))
     .limit(1);
-  const isAutomaticText =
-    previous?.kind === 'text' && (previous.authorType === 'system' || previous.authorType === 'ai');
-  return isAutomaticText ? previous.id : undefined;
+  return previous?.id;
 }

@@ -1,4 +1,6 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { conversations } from '../../../src/db/schema/conversations.ts';
 import { sendAppointmentReminders } from '../../../src/services/appointments/sendAppointmentReminders.ts';
 import { createBookingFixture, toStart } from '../../support/appointments.ts';
 import { startTestServer } from '../../support/testServer.ts';
@@ -193,6 +195,27 @@ describe('a reply', () => {
     await receiveText('YES');
 
     expect(await getStatus()).toBe('cancelled');
+  });
+
+  it('of YES that confirms nothing leaves the customer waiting for an answer', async () => {
+    const { changeAppointment, receiveText, getConversation } = await createBookedFixture();
+    await changeAppointment({ status: 'cancelled' });
+
+    await receiveText('YES');
+
+    const { id } = await getConversation();
+    const [conversation] = await server.db.select().from(conversations).where(eq(conversations.id, id));
+    expect(conversation.awaitingReplySince).toEqual(server.clock.now());
+  });
+
+  it('of YES confirms nothing when the booking text was never delivered', async () => {
+    const { listSentTexts, receiveText, getStatus } = await createBookedFixture();
+    const [carrierMessageId] = listSentTexts()[0].carrierMessageIds;
+    await server.gateways.sms.receiveReceipt({ carrierMessageId, failureReason: 'rejected' });
+
+    await receiveText('YES');
+
+    expect(await getStatus()).toBe('booked');
   });
 
   it('of YES confirms only the appointment of the latest text', async () => {

@@ -4,12 +4,12 @@ import { appointments } from '../../db/schema/appointments.ts';
 import type { ServiceContext } from '../context.ts';
 import { appendEvent } from '../events/eventLog.ts';
 
-/** Confirms the booked appointment whose latest text is `promptMessageId`, if there is one. */
-export async function handleAffirmativeReply(
+/** Confirms the booked appointment whose latest text is `promptMessageId`. Returns false if there is none. */
+export async function confirmAppointmentByText(
   context: ServiceContext,
   tx: Transaction,
   { dealershipId, promptMessageId }: { dealershipId: string; promptMessageId: string },
-): Promise<void> {
+): Promise<boolean> {
   const [appointment] = await tx
     .update(appointments)
     .set({ status: 'confirmed' })
@@ -23,4 +23,5 @@ export async function handleAffirmativeReply(
     )
     .returning({ id: appointments.id });
   if (appointment) await appendEvent(tx, dealershipId, 'appointment.updated', appointment.id);
+  return appointment !== undefined;
 }
