@@ -2,12 +2,25 @@ import { AppRegistry, TextInput } from 'react-native';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { ReactElement } from 'react';
 import { App } from '../src/App';
+import { i18n } from '../src/i18n';
 import { startApp } from '../src/startApp';
 import { createFakeServices } from './fakes';
 import './preview.css';
 
 // The bottom sheet calls this method, which react-native-web still has under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
+
+// On the web, the bottom sheet identifies its text inputs through this method, and warns without it.
+for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+  Object.assign(prototype, {
+    getScrollableNode() {
+      return this;
+    },
+  });
+}
+
+// Lets a screenshot scene switch the language without leaving the current screen.
+Object.assign(window, { i18n });
 
 const params = new URLSearchParams(location.search);
 const services = createFakeServices(params);

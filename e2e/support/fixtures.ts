@@ -27,6 +27,8 @@ interface Fixtures {
   /** Calls the API as the dealership's manager, to arrange or inspect records. */
   requestAsManager: <Body>(method: string, path: string, data?: object) => Promise<Body>;
   simulator: Simulator;
+  /** Matches the console errors and warnings that do not fail a test. */
+  expectedConsolePattern: RegExp;
   consoleCheck: void;
 }
 
@@ -44,6 +46,7 @@ export async function signInOnPage(page: Page, { email, password }: Login) {
 
 export const test = baseTest.extend<Fixtures>({
   dealershipFields: [{}, { option: true }],
+  expectedConsolePattern: [EXPECTED_CONSOLE_ERROR, { option: true }],
 
   async dealership({ request, dealershipFields }, provide) {
     const response = await request.post('/api/dev/dealerships', {
@@ -72,15 +75,15 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   consoleCheck: [
-    async ({ context }, provide) => {
+    async ({ context, expectedConsolePattern }, provide) => {
       const errors: string[] = [];
       context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
       context.on('console', (message) => {
-        if (message.type() === 'error' && !EXPECTED_CONSOLE_ERROR.test(message.text()))
-          errors.push(message.text());
+        const isProblem = ['error', 'warning'].includes(message.type());
+        if (isProblem && !expectedConsolePattern.test(message.text())) errors.push(message.text());
       });
       await provide();
-      expect(errors, 'console errors').toEqual([]);
+      expect(errors, 'console errors and warnings').toEqual([]);
     },
     { auto: true },
   ],

@@ -1,3 +1,4 @@
+import type { FullConfig } from '@playwright/test';
 import { spawn, type ChildProcessByStdio } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -29,10 +30,10 @@ function waitForApiPort(serverProcess: ChildProcessByStdio<null, Readable, null>
   });
 }
 
-async function startApiServer(): Promise<RunningServer> {
+async function startApiServer(hasSampleData: boolean): Promise<RunningServer> {
   const serverProcess = spawn(
     process.execPath,
-    ['--import', 'tsx', 'dev/main.ts', '--temporary', '--no-seed'],
+    ['--import', 'tsx', 'dev/main.ts', '--temporary', ...(hasSampleData ? [] : ['--no-seed'])],
     {
       cwd: path.join(PROJECT_DIRECTORY, 'server'),
       env: { ...process.env, PORT: '0' },
@@ -71,8 +72,8 @@ async function startPreview(): Promise<RunningServer> {
 }
 
 /** Starts the dev server on a temporary database and serves a build of the preview. Returns the teardown. */
-export default async function startServers(): Promise<() => Promise<void>> {
-  const apiServer = await startApiServer();
+export default async function startServers({ metadata }: FullConfig): Promise<() => Promise<void>> {
+  const apiServer = await startApiServer(metadata.hasSampleData === true);
   process.env.SERVER_URL = apiServer.url;
   const preview = await startPreview().catch(async (error: unknown) => {
     await apiServer.stop();
