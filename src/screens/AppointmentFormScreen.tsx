@@ -1,7 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAppointment } from '../api/appointments';
-import { getErrorMessage } from '../api/errorMessage';
 import type { HttpClient } from '../api/httpClient';
 import { hasErrorStatus } from '../api/requestError';
 import { AppointmentForm } from '../components/appointments/AppointmentForm';
@@ -62,11 +61,7 @@ function StoredAppointmentForm({ appointmentId }: { appointmentId: string }): Re
   return (
     <ScreenLayout header={<ScreenHeader title={t('form.title')} />}>
       {error ? (
-        <ErrorState
-          message={t('form.loadFailed')}
-          detail={getErrorMessage(error)}
-          onRetry={() => void reload()}
-        />
+        <ErrorState message={t('form.loadFailed')} error={error} onRetry={() => void reload()} />
       ) : (
         <SkeletonList />
       )}

@@ -8,8 +8,8 @@ import { CopyCard } from '../components/channels/CopyCard';
 import { LastImportSection } from '../components/channels/LastImportSection';
 import { SpeechSection } from '../components/channels/SpeechSection';
 import { OfflineBanner } from '../components/common/OfflineBanner';
+import { RefreshErrorBanner } from '../components/common/RefreshErrorBanner';
 import {
-  Banner,
   ErrorState,
   PullToRefresh,
   ScreenHeader,
@@ -18,13 +18,11 @@ import {
   SkeletonList,
 } from '../components/ui';
 import { useServerData } from '../hooks/useServerData';
-import { useIsOffline } from '../hooks/useSession';
 
 const OVERVIEW_CACHE = { key: 'channels', schema: zChannelOverview };
 
 export function ChannelsScreen(): ReactElement {
-  const { t } = useTranslation(['channels', 'common']);
-  const isOffline = useIsOffline();
+  const { t } = useTranslation('channels');
   const overviewQuery = useServerData(getChannels, { cache: OVERVIEW_CACHE });
   const speechQuery = useServerData(checkSpeechStatus);
   const overview = overviewQuery.data;
@@ -35,7 +33,11 @@ export function ChannelsScreen(): ReactElement {
     return (
       <ScreenLayout header={header}>
         {overviewQuery.error ? (
-          <ErrorState message={t('loadFailed')} onRetry={() => void reloadAll()} />
+          <ErrorState
+            message={t('loadFailed')}
+            error={overviewQuery.error}
+            onRetry={() => void reloadAll()}
+          />
         ) : (
           <Section title={t('connections.title')}>
             <SkeletonList rowCount={5} />
@@ -48,13 +50,7 @@ export function ChannelsScreen(): ReactElement {
   return (
     <ScreenLayout header={header} refreshControl={<PullToRefresh onRefresh={reloadAll} />}>
       <OfflineBanner message={t('offline')} />
-      {!isOffline && !!overviewQuery.error && (
-        <Banner
-          icon="cloud-alert-outline"
-          message={t('reloadFailed')}
-          action={{ label: t('common:retry'), onPress: () => void reloadAll() }}
-        />
-      )}
+      <RefreshErrorBanner error={overviewQuery.error} onRetry={() => void reloadAll()} />
       <ConnectionsSection overview={overview} />
       <SpeechSection status={speechQuery.data} isLoading={speechQuery.isLoading} />
       <LastImportSection lastImport={overview.lastImport} />

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { InboxPage } from '../api/generated';
 import type { HttpClient } from '../api/httpClient';
 import { getFigureConversations, type FigureQuery } from '../api/insights';
+import { OfflineBanner } from '../components/common/OfflineBanner';
+import { RefreshErrorBanner } from '../components/common/RefreshErrorBanner';
 import { ConversationRow, ROW_TEXT_INSET } from '../components/inbox/ConversationRow';
-import { StaleFiguresBanner } from '../components/insights/StaleFiguresBanner';
 import {
   Button,
   EmptyState,
@@ -45,7 +46,7 @@ export function FigureConversationsScreen({
   function renderContent(): ReactElement {
     if (!page)
       return error ? (
-        <ErrorState message={t('list.loadFailed')} onRetry={() => void reload()} />
+        <ErrorState message={t('list.loadFailed')} error={error} onRetry={() => void reload()} />
       ) : (
         <SkeletonList />
       );
@@ -80,7 +81,8 @@ export function FigureConversationsScreen({
       header={<ScreenHeader title={t(`figures.${query.figure}`)} />}
       refreshControl={<PullToRefresh onRefresh={reload} />}
     >
-      {page && <StaleFiguresBanner error={error} />}
+      {page && <OfflineBanner message={t('offline')} />}
+      {page && <RefreshErrorBanner error={error} onRetry={() => void reload()} />}
       {renderContent()}
       {!!page?.nextCursor && (
         <Button variant="plain" label={t('inbox:showOlder')} isLoading={isLoading} onPress={loadNextPage} />

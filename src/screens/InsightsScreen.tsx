@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Insights } from '../api/generated';
 import { zInsights } from '../api/generated/zod.gen';
 import { getInsights } from '../api/insights';
+import { OfflineBanner } from '../components/common/OfflineBanner';
+import { RefreshErrorBanner } from '../components/common/RefreshErrorBanner';
 import { InsightFigures, InsightFiguresSkeleton } from '../components/insights/InsightFigures';
-import { StaleFiguresBanner } from '../components/insights/StaleFiguresBanner';
 import {
   Chip,
   EmptyState,
@@ -51,7 +52,7 @@ export function InsightsScreen(): ReactElement {
   function renderContent(): ReactElement {
     if (!insights)
       return error ? (
-        <ErrorState message={t('loadFailed')} onRetry={() => void reload()} />
+        <ErrorState message={t('loadFailed')} error={error} onRetry={() => void reload()} />
       ) : (
         <InsightFiguresSkeleton />
       );
@@ -89,7 +90,8 @@ export function InsightsScreen(): ReactElement {
       }
       refreshControl={<PullToRefresh onRefresh={reload} />}
     >
-      {insights && <StaleFiguresBanner error={error} />}
+      {insights && <OfflineBanner message={t('offline')} />}
+      {insights && <RefreshErrorBanner error={error} onRetry={() => void reload()} />}
       {renderContent()}
       <OptionSheet
         isOpen={isPeriodSheetOpen}

@@ -16,7 +16,7 @@ export function RehearsalScreen(): ReactElement {
     return (
       <ScreenLayout header={<ScreenHeader title={t('rehearsal.title')} />}>
         {error ? (
-          <ErrorState message={t('rehearsal.loadFailed')} onRetry={() => void reload()} />
+          <ErrorState message={t('rehearsal.loadFailed')} error={error} onRetry={() => void reload()} />
         ) : (
           <>
             <Skeleton height={sizes.touchTarget} borderRadius={radius.control} />

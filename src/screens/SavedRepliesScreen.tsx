@@ -31,7 +31,7 @@ export function SavedRepliesScreen({ navigation }: RootScreenProps<'SavedReplies
   function renderContent(): ReactElement {
     if (!savedReplies) {
       return error ? (
-        <ErrorState message={t('savedReplies.loadFailed')} onRetry={() => void reload()} />
+        <ErrorState message={t('savedReplies.loadFailed')} error={error} onRetry={() => void reload()} />
       ) : (
         <SkeletonList />
       );

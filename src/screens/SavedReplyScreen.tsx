@@ -16,7 +16,7 @@ export function SavedReplyScreen({ route }: RootScreenProps<'SavedReply'>): Reac
   return (
     <ScreenLayout header={<ScreenHeader title={t('savedReplies.edit')} />}>
       {error ? (
-        <ErrorState message={t('savedReplies.loadFailed')} onRetry={() => void reload()} />
+        <ErrorState message={t('savedReplies.loadFailed')} error={error} onRetry={() => void reload()} />
       ) : (
         <SkeletonList rowCount={2} />
       )}

@@ -2,22 +2,14 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/errorMessage';
 import type { Appointment } from '../../api/generated';
 import type { AppointmentsQuery } from '../../hooks/useAppointments';
-import { useDealership, useIsOffline } from '../../hooks/useSession';
+import { useDealership } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { formatLongWeekdayDate } from '../../utils/calendarDates';
 import { OfflineBanner } from '../common/OfflineBanner';
-import {
-  Banner,
-  CardSegment,
-  ErrorState,
-  PullToRefresh,
-  SectionTitle,
-  SkeletonList,
-  useBottomInset,
-} from '../ui';
+import { RefreshErrorBanner } from '../common/RefreshErrorBanner';
+import { CardSegment, ErrorState, PullToRefresh, SectionTitle, SkeletonList, useBottomInset } from '../ui';
 import { AppointmentRow, ROW_TEXT_INSET } from './AppointmentRow';
 import { ConfirmationActions } from './ConfirmationActions';
 import { groupAppointmentsByDay, type DayGroup } from './groupAppointmentsByDay';
@@ -98,26 +90,18 @@ export function AppointmentList({
 }
 
 function QueryStatus({ appointments, error, reload }: AppointmentsQuery): ReactElement | null {
-  const { t } = useTranslation(['appointments', 'common']);
-  const isOffline = useIsOffline();
-  const retryAction = { label: t('common:retry'), onPress: () => void reload() };
+  const { t } = useTranslation('appointments');
+  const retry = (): void => void reload();
 
   if (!appointments) {
     if (!error) return <SkeletonList rowCount={6} leadingSize={56} />;
-    return (
-      <ErrorState message={t('loadFailed')} detail={getErrorMessage(error)} onRetry={retryAction.onPress} />
-    );
+    return <ErrorState message={t('loadFailed')} error={error} onRetry={retry} />;
   }
-  if (isOffline) return <OfflineBanner message={t('offline')} style={styles.banner} />;
-  if (!error) return null;
   return (
-    <Banner
-      icon="alert-circle-outline"
-      tone="danger"
-      message={t('refreshFailed')}
-      action={retryAction}
-      style={styles.banner}
-    />
+    <>
+      <OfflineBanner message={t('offline')} style={styles.banner} />
+      <RefreshErrorBanner error={error} onRetry={retry} style={styles.banner} />
+    </>
   );
 }
 

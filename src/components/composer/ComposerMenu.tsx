@@ -43,7 +43,7 @@ export function ComposerMenu({
   function renderSavedReplies(): ReactElement {
     if (!savedReplies) {
       return error ? (
-        <ErrorState message={t('savedReplies.loadFailed')} onRetry={() => void reload()} />
+        <ErrorState message={t('savedReplies.loadFailed')} error={error} onRetry={() => void reload()} />
       ) : (
         <SkeletonList rowCount={3} />
       );

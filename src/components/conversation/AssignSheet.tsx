@@ -14,7 +14,7 @@ interface Props {
 
 /** A manager assigns anyone. An advisor takes an unassigned conversation or releases their own. */
 export function AssignSheet({ assigneeId, ...sheetProps }: Props): ReactElement {
-  const { t } = useTranslation('conversation');
+  const { t } = useTranslation(['conversation', 'account']);
   const profile = useProfile();
   const isManager = useIsManager();
   const staffMembers = useSessionStore('staff', (state) => state.staffMembers);
@@ -24,8 +24,8 @@ export function AssignSheet({ assigneeId, ...sheetProps }: Props): ReactElement 
   function createOption({ id, name, role }: StaffMember): Option<string | null> {
     return {
       value: id,
-      label: id === profile.id ? t('assign.self', { name }) : name,
-      subtitle: t(`assign.roles.${role}`),
+      label: id === profile.id ? t('account:staff.self', { name }) : name,
+      subtitle: t(`account:roles.${role}.name`),
       leading: <Avatar name={name} size={sizes.iconTile} />,
     };
   }

@@ -20,7 +20,7 @@ const MAX_FONT_SCALE = 1.3;
 
 /** The customer's name and the conversation's actions, which follow the back button. */
 export function ConversationHeader({ conversation }: Props): ReactElement {
-  const { t } = useTranslation(['conversation', 'common']);
+  const { t } = useTranslation(['conversation', 'inbox', 'common']);
   const { userId } = useSession();
   const { width } = useWindowDimensions();
   const showToast = useToast();
@@ -62,7 +62,7 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
           {formatConversationTitle(conversation)}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {[t(`channels.${channel}`), t(`statuses.${status}`), getAssigneeLabel()]
+          {[t(`channels.${channel}`), t(`inbox:statuses.${status}`), getAssigneeLabel()]
             .filter(Boolean)
             .join(' · ')}
         </Text>

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Conversation } from '../../api/generated';
-import { useIsOffline } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { OfflineBanner } from '../common/OfflineBanner';
+import { RefreshErrorBanner } from '../common/RefreshErrorBanner';
 import type { TimelineData } from '../timeline/useTimeline';
 import { Banner } from '../ui';
 
@@ -14,20 +14,13 @@ interface Props {
 }
 
 export function ConversationNotices({ conversation, timeline }: Props): ReactElement {
-  const { t } = useTranslation(['conversation', 'common']);
-  const isOffline = useIsOffline();
-  const isOutdated = !isOffline && timeline.error !== null && timeline.items.length > 0;
+  const { t } = useTranslation('conversation');
 
   return (
     <>
       <OfflineBanner message={t('notices.offline')} style={styles.notice} />
-      {isOutdated && (
-        <Banner
-          icon="alert-circle-outline"
-          message={t('notices.outdated')}
-          action={{ label: t('common:retry'), onPress: timeline.reload }}
-          style={styles.notice}
-        />
+      {timeline.items.length > 0 && (
+        <RefreshErrorBanner error={timeline.error} onRetry={timeline.reload} style={styles.notice} />
       )}
       {conversation.channel === 'webchat' && (
         <Banner

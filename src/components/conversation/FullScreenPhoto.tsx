@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, useWindowDimensions } from 'react-native';
 import { fitContainer, useImageResolution } from 'react-native-zoom-toolkit';
-import { getErrorMessage } from '../../api/errorMessage';
 import { usePhotoUri } from '../timeline/usePhotoUri';
 import { ErrorState, Spinner } from '../ui';
 
@@ -17,13 +16,7 @@ export function FullScreenPhoto({ url, label }: Props): ReactElement {
 
   if (uri) return <FittedImage uri={uri} label={label} />;
   if (error)
-    return (
-      <ErrorState
-        message={t('photos.loadFailed')}
-        detail={getErrorMessage(error)}
-        onRetry={() => void reload()}
-      />
-    );
+    return <ErrorState message={t('photos.loadFailed')} error={error} onRetry={() => void reload()} />;
   return <Spinner />;
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/errorMessage';
 import { useCustomer } from '../../hooks/useCustomer';
 import { useIsManager } from '../../hooks/useSession';
 import { OfflineBanner } from '../common/OfflineBanner';
@@ -33,13 +32,7 @@ function PanelContent({ customerId, currentConversationId, onClose }: ContentPro
   const { customer, error, reload } = useCustomer(customerId);
 
   if (!customer && error) {
-    return (
-      <ErrorState
-        message={t('panel.loadFailed')}
-        detail={getErrorMessage(error)}
-        onRetry={() => void reload()}
-      />
-    );
+    return <ErrorState message={t('panel.loadFailed')} error={error} onRetry={() => void reload()} />;
   }
   if (!customer) {
     return (

@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/errorMessage';
 import type { CustomerSearchResult } from '../../api/generated';
 import { MAX_QUERY_LENGTH } from '../../api/inbox';
 import { useCustomerSearch } from '../../hooks/useCustomerSearch';
@@ -47,13 +46,7 @@ export function CustomerPicker({
 
   function renderResults(): ReactElement {
     if (error)
-      return (
-        <ErrorState
-          message={t('picker.loadFailed')}
-          detail={getErrorMessage(error)}
-          onRetry={() => void reload()}
-        />
-      );
+      return <ErrorState message={t('picker.loadFailed')} error={error} onRetry={() => void reload()} />;
     if (!customers || (customers.length === 0 && isLoading)) return <SkeletonList />;
     if (customers.length === 0) {
       return (

@@ -5,28 +5,22 @@ import { useIsOffline, useSessionStore } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { NotificationPermissionBanner } from '../account/NotificationPermissionBanner';
 import { LiveCallBanner } from '../calls/LiveCallBanner';
-import { Banner, SectionTitle } from '../ui';
+import { RefreshErrorBanner } from '../common/RefreshErrorBanner';
+import { SectionTitle } from '../ui';
 
 /** The notices above the first row, and the number of search results. */
 export function InboxListHeader({ entryCount }: { entryCount: number }): ReactElement {
-  const { t } = useTranslation(['inbox', 'common']);
+  const { t } = useTranslation('inbox');
   const isOffline = useIsOffline();
   const { queryText, result, error, refreshInbox } = useSessionStore('inbox', (state) => state);
   const hasQuery = queryText.trim() !== '';
-  const hasRefreshFailed = error !== null && !isOffline && entryCount > 0;
 
   return (
     <View>
       {!hasQuery && !isOffline && <LiveCallBanner style={styles.notice} />}
       {!hasQuery && <NotificationPermissionBanner style={styles.notice} />}
-      {hasRefreshFailed && (
-        <Banner
-          icon="alert-circle-outline"
-          tone="danger"
-          message={t('refreshFailed')}
-          action={{ label: t('common:retry'), onPress: () => void refreshInbox() }}
-          style={styles.notice}
-        />
+      {entryCount > 0 && (
+        <RefreshErrorBanner error={error} onRetry={() => void refreshInbox()} style={styles.notice} />
       )}
       {hasQuery && entryCount > 0 && (
         <SectionTitle

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/errorMessage';
 import { useIsOffline, useSessionStore } from '../../hooks/useSession';
 import { countActiveFilters, NO_FILTERS } from '../../store/inboxFilters';
 import { sizes } from '../../theme';
@@ -27,11 +26,7 @@ export function InboxPlaceholder(): ReactElement {
   if (!isContentKnown) {
     if (inbox.pendingRequest) return <SkeletonList rowCount={7} leadingSize={sizes.avatar} />;
     return (
-      <ErrorState
-        message={t('loadFailed')}
-        detail={isOffline ? undefined : getErrorMessage(inbox.error)}
-        onRetry={() => void inbox.refreshInbox()}
-      />
+      <ErrorState message={t('loadFailed')} error={inbox.error} onRetry={() => void inbox.refreshInbox()} />
     );
   }
   if (query) {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/errorMessage';
 import type { Conversation } from '../../api/generated';
 import { EmptyState, ErrorState } from '../ui';
 import { TimelineList, type TimelineListProps } from './TimelineList';
@@ -31,7 +30,7 @@ export function Timeline({ conversation, ...listProps }: Props): ReactElement {
           detail={t('timeline.emptyHint')}
         />
       ) : (
-        <ErrorState message={t('timeline.loadFailed')} detail={getErrorMessage(error)} onRetry={reload} />
+        <ErrorState message={t('timeline.loadFailed')} error={error} onRetry={reload} />
       )}
     </ScrollView>
   );

@@ -1,24 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../api/errorMessage';
 import { EmptyState } from './EmptyState';
 
 interface Props {
   /** What failed, such as "We couldn't load your conversations." */
   message: string;
-  /** The cause. Defaults to a hint to check the connection. */
+  error?: unknown;
+  /** The cause. Defaults to the text for `error`, or without one to a hint to check the connection. */
   detail?: string;
   onRetry: () => void;
 }
 
 /** Replaces a screen's content when its first load failed and nothing is cached. */
-export function ErrorState({ message, detail, onRetry }: Props): ReactElement {
+export function ErrorState({ message, error, detail, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
 
   return (
     <EmptyState
       tiles={[{ icon: 'cloud-alert-outline', tone: 'danger' }]}
       message={message}
-      detail={detail ?? t('checkConnection')}
+      detail={detail ?? (error ? getErrorMessage(error) : t('checkConnection'))}
       action={{ label: t('retry'), onPress: onRetry }}
     />
   );
