@@ -486,6 +486,8 @@ CREATE INDEX "concatenated_texts_sender" ON "concatenated_texts" USING btree ("d
 CREATE INDEX "conversations_activity" ON "conversations" USING btree ("dealership_id","last_activity_at","id");--> statement-breakpoint
 CREATE INDEX "conversations_attention" ON "conversations" USING btree ("dealership_id","last_activity_at","id") WHERE "conversations"."needs_attention";--> statement-breakpoint
 CREATE INDEX "conversations_status" ON "conversations" USING btree ("dealership_id","status","last_activity_at","id");--> statement-breakpoint
+CREATE INDEX "conversations_channel" ON "conversations" USING btree ("dealership_id","channel","last_activity_at","id");--> statement-breakpoint
+CREATE INDEX "conversations_ai_handled" ON "conversations" USING btree ("dealership_id","channel","last_activity_at","id") WHERE "conversations"."ai_handled";--> statement-breakpoint
 CREATE INDEX "conversations_assignee" ON "conversations" USING btree ("assignee_id","last_activity_at","id");--> statement-breakpoint
 CREATE INDEX "conversations_awaiting_reply" ON "conversations" USING btree ("dealership_id") WHERE "conversations"."awaiting_reply_since" is not null;--> statement-breakpoint
 CREATE INDEX "conversations_customer" ON "conversations" USING btree ("customer_id");--> statement-breakpoint
@@ -510,7 +512,7 @@ CREATE INDEX "repair_orders_vehicle" ON "repair_orders" USING btree ("vehicle_id
 CREATE INDEX "repair_orders_unattached_vin" ON "repair_orders" USING btree ("vin") WHERE "repair_orders"."vehicle_id" is null;--> statement-breakpoint
 CREATE INDEX "saved_replies_dealership" ON "saved_replies" USING btree ("dealership_id");--> statement-breakpoint
 CREATE INDEX "conversation_search_terms" ON "conversation_search" USING gin ("dealership_id","terms") WITH (fastupdate=false);--> statement-breakpoint
-CREATE INDEX "customer_search_dealership" ON "customer_search" USING btree ("dealership_id");--> statement-breakpoint
+CREATE INDEX "customer_search_terms" ON "customer_search" USING gin ("dealership_id","terms") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "staff_users_dealership" ON "staff_users" USING btree ("dealership_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "staff_users_active_email" ON "staff_users" USING btree ("email") WHERE "staff_users"."active";--> statement-breakpoint
