@@ -3,7 +3,10 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.ts?(x)'],
-  testTimeout: 30_000,
+  maxWorkers: '100%',
+  fakeTimers: { enableGlobally: true },
+  // Modules load at their first use, so with a cold cache the first test also waits for Babel.
+  testTimeout: 180_000,
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
   moduleNameMapper: {

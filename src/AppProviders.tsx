@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { AppStoresContext, type AppStores } from './hooks/useAppStores';
 import { SessionContext } from './hooks/useSession';
+import { i18n } from './i18n';
 import { PlatformContext, type PlatformServices } from './platform';
 import { ThemeProvider } from './theme';
 
@@ -23,7 +25,9 @@ export function AppProviders({ services, appStores, children }: Props): ReactEle
         <SessionContext value={session}>
           <GestureHandlerRootView>
             <KeyboardProvider>
-              <ThemeProvider preference={appearance}>{children}</ThemeProvider>
+              <I18nextProvider i18n={i18n}>
+                <ThemeProvider preference={appearance}>{children}</ThemeProvider>
+              </I18nextProvider>
             </KeyboardProvider>
           </GestureHandlerRootView>
         </SessionContext>

@@ -9,8 +9,6 @@ interface OutboundDelivery {
   body: string;
   photoUrls: string[];
   callId: string | null;
-  /** Absent for a call. */
-  sentAt?: string;
 }
 
 interface TurnResult {
@@ -23,7 +21,6 @@ export type Simulator = ReturnType<typeof createSimulator>;
 /** Acts as the customers of `dealership`, through the dev server's simulator routes. */
 export function createSimulator(request: APIRequestContext, dealership: TestDealership) {
   const to = dealership.dealershipNumber;
-  const startTimeMs = Date.now();
 
   function sendRequest(
     method: string,
@@ -50,11 +47,11 @@ export function createSimulator(request: APIRequestContext, dealership: TestDeal
       return (await response.json()) as TurnResult;
     },
     endCall: (callId: string) => sendRequest('DELETE', `/calls/${callId}`),
-    async listDeliveries(recipient: string) {
+    async listDeliveries(recipient: string, sender = dealership.dealershipNumber) {
       const response = await sendRequest('GET', '/outbound-deliveries', { params: { to: recipient } });
       const { items } = (await response.json()) as { items: OutboundDelivery[] };
-      // Earlier tests on the same server may have used the same recipient.
-      return items.filter(({ sentAt }) => !sentAt || Date.parse(sentAt) >= startTimeMs);
+      // Tests share the server and their phone numbers. Only their dealerships and email addresses differ.
+      return items.filter(({ channel, from }) => channel === 'email' || from === sender);
     },
   };
 }

@@ -1,8 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import type { Call } from '../api/generated';
-import { selectOwnCall } from '../store/callStore';
-import { useSession, useSessionStore } from './useSession';
+import { selectOwnCall, selectRingingCall } from '../store/callStore';
+import { useIsOffline, useSession, useSessionStore } from './useSession';
 
 const TICK_INTERVAL_MS = 250;
 
@@ -23,6 +23,12 @@ export function useScreenCall(callId: string): Call | undefined {
 export function useOwnCall(): Call | undefined {
   const { userId } = useSession();
   return useSessionStore('calls', (state) => selectOwnCall(state, userId));
+}
+
+export function useRingingCall(): Call | undefined {
+  const { userId } = useSession();
+  const isOffline = useIsOffline();
+  return useSessionStore('calls', (state) => selectRingingCall(state, userId, isOffline));
 }
 
 function getEpochSec(): number {

@@ -2,12 +2,8 @@ import type { NavigationHelpers, NavigationState } from '@react-navigation/nativ
 import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Call } from '../api/generated';
 import { MinimizedCallBar } from '../components/calls/MinimizedCallBar';
-import { useCaller } from '../hooks/useCaller';
-import { useOwnCall } from '../hooks/useCalls';
-import { useIsOffline, useSession, useSessionStore } from '../hooks/useSession';
-import { selectRingingCall } from '../store/callStore';
+import { useOwnCall, useRingingCall } from '../hooks/useCalls';
 import type { RootStackParamList } from './types';
 
 interface Props {
@@ -19,16 +15,12 @@ interface Props {
 
 const CALL_ROUTE_NAMES = ['IncomingCall', 'CallInProgress'];
 
-/** The `layout` of the signed-in navigator: rings for incoming calls, and shows a minimized call as a bar. */
+/** The `layout` of the signed-in navigator: opens an incoming call, and shows a minimized call as a bar. */
 export function CallHost({ state, navigation, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const { userId } = useSession();
-  const isOffline = useIsOffline();
   const ownCall = useOwnCall();
-  // A phone that is on a call does not ring. Neither does an offline one, which would never be told to stop.
-  const ringingCall = useSessionStore('calls', (calls) =>
-    ownCall || isOffline ? undefined : selectRingingCall(calls, userId),
-  );
+  const ringingCall = useRingingCall();
+  const ringingCallId = ringingCall?.id;
 
   const isCallScreenOpen = CALL_ROUTE_NAMES.includes(state.routes[state.index]?.name ?? '');
   const minimizedCall = isCallScreenOpen ? undefined : (ownCall ?? ringingCall);
@@ -36,9 +28,16 @@ export function CallHost({ state, navigation, children }: Props): ReactElement {
   const topInset = minimizedCall ? 0 : insets.top;
   const screenInsets = useMemo(() => ({ ...insets, top: topInset }), [insets, topInset]);
 
+  const openIncomingCall = useEffectEvent((callId: string) => {
+    Keyboard.dismiss();
+    navigation.navigate('IncomingCall', { callId });
+  });
+  useEffect(() => {
+    if (ringingCallId) openIncomingCall(ringingCallId);
+  }, [ringingCallId]);
+
   return (
     <View style={styles.host}>
-      {ringingCall && <IncomingCallAlert key={ringingCall.id} call={ringingCall} navigation={navigation} />}
       {minimizedCall && (
         <MinimizedCallBar
           call={minimizedCall}
@@ -50,26 +49,6 @@ export function CallHost({ state, navigation, children }: Props): ReactElement {
       <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
     </View>
   );
-}
-
-/** Opens the Incoming call screen, and plays the ringtone for as long as it is mounted. */
-function IncomingCallAlert({ call, navigation }: { call: Call } & Pick<Props, 'navigation'>): null {
-  const { title } = useCaller(call);
-  const startRingtone = useSessionStore('staffCall', (state) => state.startRingtone);
-  const stopRingtone = useSessionStore('staffCall', (state) => state.stopRingtone);
-
-  const startAlert = useEffectEvent(() => {
-    Keyboard.dismiss();
-    startRingtone(title);
-    navigation.navigate('IncomingCall', { callId: call.id });
-  });
-
-  useEffect(() => {
-    startAlert();
-    return stopRingtone;
-  }, [stopRingtone]);
-
-  return null;
 }
 
 const styles = StyleSheet.create({

@@ -2,8 +2,6 @@ import { AiBookingsScreen } from '../screens/AiBookingsScreen';
 import { AppointmentFormScreen } from '../screens/AppointmentFormScreen';
 import { Stack } from './stack';
 
-export type AppointmentsTabParams = undefined;
-
 export type RecordParamList = {
   AppointmentForm: { appointmentId: string } | { customerId?: string; date?: string };
   /** Inclusive dates on which the bookings were made, in the dealership's time zone. */

@@ -4,16 +4,16 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountParamList } from './accountScreens';
 import type { CallParamList } from './callScreens';
 import type { ConversationParamList } from './conversationScreens';
-import type { InboxParamList, InboxTabParams } from './inboxScreens';
+import type { InboxParamList } from './inboxScreens';
 import type { InsightParamList } from './insightScreens';
 import type { LinkParamList } from './linkScreens';
-import type { AppointmentsTabParams, RecordParamList } from './recordScreens';
+import type { RecordParamList } from './recordScreens';
 import type { SettingsParamList } from './settingsScreens';
 import type { SignInParamList } from './signInScreens';
 
 export type TabParamList = {
-  Inbox: InboxTabParams;
-  Appointments: AppointmentsTabParams;
+  Inbox: undefined;
+  Appointments: undefined;
   Insights: undefined;
   Account: undefined;
 };

@@ -12,13 +12,13 @@ import { ScreenLayout, SearchField, TextButton, useAndroidBackButton } from '../
 import { useInboxEntries } from '../hooks/useInboxEntries';
 import { useIsOffline, useSessionStore } from '../hooks/useSession';
 import type { TabScreenProps } from '../navigation/types';
-import { countActiveFilters, NO_FILTERS } from '../store/inboxFilters';
+import { countActiveFilters } from '../store/inboxFilters';
 import { spacing } from '../theme';
 
 /** The window width, at the default text size, below which the full placeholder would be cut off. */
 const FULL_PLACEHOLDER_MIN_WIDTH = 375;
 
-export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): ReactElement {
+export function InboxScreen({ navigation }: TabScreenProps<'Inbox'>): ReactElement {
   const { t } = useTranslation(['inbox', 'common']);
   const { queryText, filters, result, pendingRequest, setQueryText, setFilters } = useSessionStore(
     'inbox',
@@ -46,14 +46,6 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
   useAndroidBackButton(isSearching && isScreenFocused ? cancelSearch : null);
 
   useEffect(() => navigation.addListener('blur', () => setIsSearchFocused(false)), [navigation]);
-
-  const requestedFilters = route.params?.filters;
-  useEffect(() => {
-    if (!requestedFilters) return;
-    setQueryText('');
-    setFilters({ ...NO_FILTERS, ...requestedFilters });
-    navigation.setParams({ filters: undefined });
-  }, [navigation, requestedFilters, setFilters, setQueryText]);
 
   return (
     <ScreenLayout
@@ -93,7 +85,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
         <OfflineBanner message={t(hasQuery ? 'search.offline' : 'offline')} style={styles.banner} />
       </View>
       {/* A new key starts each search or filter result at the top. */}
-      <InboxList key={JSON.stringify([result?.query ?? '', filters])} entries={entries} />
+      <InboxList key={JSON.stringify([hasQuery, result?.query ?? '', filters])} entries={entries} />
     </ScreenLayout>
   );
 }

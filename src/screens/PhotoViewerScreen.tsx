@@ -53,7 +53,7 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
         style={[styles.closeButton, { top: insets.top + spacing.sm }]}
       />
       {total > 1 && (
-        <View style={[styles.pager, { bottom: insets.bottom + spacing.lg }]}>
+        <View aria-live="polite" style={[styles.pager, { bottom: insets.bottom + spacing.lg }]}>
           <IconButton
             icon="chevron-left"
             color="text"
@@ -61,7 +61,7 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
             isDisabled={currentIndex === 0}
             onPress={() => galleryRef.current?.setIndex(currentIndex - 1)}
           />
-          <Text aria-live="polite" variant="small" weight="semibold">
+          <Text variant="small" weight="semibold">
             {t('photos.position', { position: currentIndex + 1, total })}
           </Text>
           <IconButton

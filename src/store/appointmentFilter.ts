@@ -1,6 +1,7 @@
 import type { AppointmentFilter } from '../api/appointments';
 import type { Appointment } from '../api/generated';
-import { addDays, getDayStartMs } from '../utils/calendarDates';
+import { addDays } from '../utils/calendarDates';
+import { getDayStartMs } from '../utils/dates';
 
 export function isActiveAppointment({ status }: Pick<Appointment, 'status'>): boolean {
   return status === 'booked' || status === 'confirmed';

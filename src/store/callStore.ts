@@ -36,7 +36,9 @@ export function selectOwnCall(state: CallState, userId: string): Call | undefine
   return selectActiveCalls(state).find((call) => call.staffId === userId);
 }
 
-export function selectRingingCall(state: CallState, userId: string): Call | undefined {
+/** A phone that is on a call does not ring. Neither does an offline one, which would never be told to stop. */
+export function selectRingingCall(state: CallState, userId: string, isOffline = false): Call | undefined {
+  if (isOffline || selectOwnCall(state, userId)) return undefined;
   return selectActiveCalls(state).find((call) => call.ringingUserIds.includes(userId));
 }
 

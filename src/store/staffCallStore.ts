@@ -64,8 +64,9 @@ export function createStaffCallStore({
 
     /** A change of network breaks the connection. If this attempt fails too, the user can start another. */
     function reconnectAudio(callId: string): void {
+      const { isSpeakerOn, connectAudio, setSpeakerOn } = get();
       releaseAudio();
-      get().connectAudio(callId, 'app-audio').catch(ignoreError);
+      connectAudio(callId, 'app-audio').then(() => setSpeakerOn(isSpeakerOn), ignoreError);
     }
 
     async function negotiateAudio(callId: string, action: AppAudioAction): Promise<void> {

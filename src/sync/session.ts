@@ -11,6 +11,7 @@ import { loadUserStorage, type UserStorage } from '../store/userStorage';
 import { ignoreError } from '../utils/ignoreError';
 import { startAlertDelivery } from './alertDelivery';
 import { startBackgroundConnection } from './backgroundConnection';
+import { startCallRinging } from './callRinging';
 import { createEventDispatcher, type EventDispatcher } from './eventDispatcher';
 import { createEventSocket, type EventSocket } from './eventSocket';
 import { startOutboxSender } from './outboxSender';
@@ -76,18 +77,17 @@ export async function startSession({
   });
   const socket = createEventSocket(platform, tokenManager);
   const dispatcher = createEventDispatcher(stores);
-  const stopSync = startSync({ platform, connection, socket, dispatcher });
-  const stopOutboxSender = startOutboxSender({ http, platform, connection, stores });
-  const stopTimelinePrefetch = startTimelinePrefetch(stores);
-  const stopAlertDelivery = startAlertDelivery({ userId, http, platform, socket, stores });
-  const stopBackgroundConnection = startBackgroundConnection(platform, stores);
+  const stopFunctions = [
+    startSync({ platform, connection, socket, dispatcher }),
+    startOutboxSender({ http, platform, connection, stores }),
+    startTimelinePrefetch(stores),
+    startAlertDelivery({ userId, http, platform, socket, stores }),
+    startCallRinging({ userId, connection, stores }),
+    startBackgroundConnection(platform, stores),
+  ];
 
   function stop(): void {
-    stopSync();
-    stopOutboxSender();
-    stopTimelinePrefetch();
-    stopAlertDelivery();
-    stopBackgroundConnection();
+    stopFunctions.forEach((stopFunction) => stopFunction());
     dispatcher.dispose();
     tokenManager.dispose();
   }

@@ -14,10 +14,6 @@ export function addDays(date: string, dayCount: number): string {
   return formatIsoDate(dayjs(date).add(dayCount, 'day'));
 }
 
-export function getDayStartMs(date: string, timeZone: string | undefined): number {
-  return (timeZone ? dayjs.tz(date, timeZone) : dayjs(date)).valueOf();
-}
-
 /** Sunday to Saturday, in either app language. */
 export function listWeekDates(date: string): string[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, weekday) => addDays(getWeekStart(date), weekday));

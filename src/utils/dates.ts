@@ -15,6 +15,11 @@ export function toDayjs(value: ConfigType, timeZone?: string): Dayjs {
   return (timeZone ? dayjs(value).tz(timeZone) : dayjs(value)).locale(i18n.language);
 }
 
+/** The first instant of a `YYYY-MM-DD` date in `timeZone`. */
+export function getDayStartMs(date: string, timeZone: string | undefined): number {
+  return (timeZone ? dayjs.tz(date, timeZone) : dayjs(date)).valueOf();
+}
+
 /** "2027-01-12" */
 export function formatIsoDate(value: ConfigType, timeZone?: string): string {
   return toDayjs(value, timeZone).format('YYYY-MM-DD');

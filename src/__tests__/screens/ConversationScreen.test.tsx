@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ConversationScreen } from '../../screens/ConversationScreen';
 import { buildProfile, buildStaffMember, createUuid } from '../support/factories';
 import { FakeApiError } from '../support/fakeApi';
+import { pressControl } from '../support/pressControl';
 import { renderScreen } from '../support/render';
-import { pressControl, renderConversation } from '../support/renderConversation';
+import { renderConversation } from '../support/renderConversation';
 import { appendMessage, createConversationApi } from '../support/timelineRecords';
 
 const READ_ROUTE = 'POST /conversations/:id/read';
@@ -12,8 +13,6 @@ const colleague = buildStaffMember({ name: 'Sam Ortiz' });
 function advanceClock(durationMs = 1000) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
-
-beforeEach(() => jest.useFakeTimers());
 
 describe('timeline', () => {
   it('shows what arrived while the app was in the background', async () => {

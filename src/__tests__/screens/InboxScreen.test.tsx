@@ -19,10 +19,9 @@ const marcusReplyEvent = buildUpdateEvent(marcus, {
 });
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2026-01-07T15:00:00.000Z') }));
-afterEach(() => jest.useRealTimers());
 
-function renderInbox(conversations: Conversation[] = [dana, marcus], params?: object) {
-  return renderScreen(InboxScreen, { api: createFakeApi({ profile, conversations }), params });
+function renderInbox(conversations: Conversation[] = [dana, marcus]) {
+  return renderScreen(InboxScreen, { api: createFakeApi({ profile, conversations }) });
 }
 
 /** Runs the debounce and gesture timers, and the requests that they start. */
@@ -90,7 +89,9 @@ describe('live updates', () => {
   });
 
   it('removes a row that stops matching the filters', async () => {
-    const { api } = await renderInbox([dana], { filters: { needsAttention: true } });
+    const { api } = await renderInbox([dana]);
+    fireEvent.press(screen.getByLabelText('Needs attention · 1'));
+    await advanceOneSecond();
 
     act(() => api.emitEvent(buildUpdateEvent(dana, { needsAttention: false })));
 
@@ -107,6 +108,17 @@ describe('live updates', () => {
 
     fireEvent(getRow('Dana Whitfield'), 'touchEnd');
     await advanceOneSecond();
+    expect(getRowNames()).toEqual(['Dana Whitfield', 'Marcus Bell']);
+  });
+
+  it('resumes after a scroll whose end is never reported', async () => {
+    const { api } = await renderInbox([dana]);
+    fireEvent(getRow('Dana Whitfield'), 'scrollBeginDrag');
+
+    act(() => api.emitEvent(marcusReplyEvent));
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await advanceOneSecond();
+
     expect(getRowNames()).toEqual(['Dana Whitfield', 'Marcus Bell']);
   });
 });

@@ -10,8 +10,6 @@ async function submitCredentials(email: string, password: string) {
   await act(flushPromises);
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('opens the inbox after a successful sign-in', async () => {
   const { api } = await renderApp();
 

@@ -2,8 +2,6 @@ import { createFakeApi } from '../support/fakeApi';
 import { buildInboxConversation, buildUpdateEvent } from '../support/inboxFactories';
 import { flushPromises, startTestSession } from '../support/testSession';
 
-afterEach(() => jest.useRealTimers());
-
 describe('conversationStore', () => {
   it('discards a response that is older than an event', async () => {
     const conversation = buildInboxConversation('Marcus Bell');
@@ -16,7 +14,6 @@ describe('conversationStore', () => {
   });
 
   it('caches an opened conversation that is older than the 200 most recent', async () => {
-    jest.useFakeTimers();
     const lastActivityAt = '2020-01-01T00:00:00.000Z';
     const opened = buildInboxConversation('Opened', { lastActivityAt });
     const unopened = buildInboxConversation('Unopened', { lastActivityAt });

@@ -8,9 +8,6 @@ const ROUTE = 'GET /conversations';
 const marcus = buildInboxConversation('Marcus Bell');
 const dana = buildInboxConversation('Dana Whitfield');
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function startSessionWithTwoPages() {
   const api = createFakeApi();
   api.setHandler(ROUTE, ({ query }) =>

@@ -36,8 +36,6 @@ async function startStore(messageCount: number) {
   };
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('pages backwards from the newest messages', async () => {
   const { actions, newest, getSequenceRange } = await startStore(100);
 

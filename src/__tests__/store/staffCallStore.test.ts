@@ -36,6 +36,17 @@ describe('connecting', () => {
 
     expect(api.getRequests('POST /calls/:id/app-audio')).toHaveLength(1);
   });
+
+  it('keeps the speaker on across a reconnection', async () => {
+    const { callAudio, session, staffCall } = await answerCall();
+    staffCall.setSpeakerOn(true);
+    const [onFailure] = callAudio.openConnection.mock.lastCall ?? [];
+
+    onFailure?.();
+    await flushPromises();
+
+    expect(session.stores.staffCall.getState().isSpeakerOn).toBe(true);
+  });
 });
 
 describe('the microphone is released', () => {

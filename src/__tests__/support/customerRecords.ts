@@ -58,7 +58,6 @@ export function toStart(time: string, date = '2027-01-12') {
 
 export function fixCurrentTime() {
   beforeEach(() => jest.useFakeTimers({ now: Date.parse(TEST_NOW) }));
-  afterEach(() => jest.useRealTimers());
 }
 
 export function buildAppointment({

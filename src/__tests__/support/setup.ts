@@ -1,5 +1,4 @@
 import { configure } from '@testing-library/react-native';
-import '../../i18n';
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
 jest.mock(
@@ -9,5 +8,17 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+// Hermes has none of these.
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+]) {
+  Reflect.deleteProperty(Intl, name);
+}
 
 configure({ asyncUtilTimeout: 10_000 });

@@ -30,8 +30,6 @@ function runRetries() {
   return jest.advanceTimersByTimeAsync(120_000);
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 it('moves a sent message from the outbox to the timeline', async () => {
   const { enqueueMessage, getOutbox, getTimelineBodies } = await startOutbox();
 

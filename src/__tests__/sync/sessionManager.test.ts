@@ -17,8 +17,6 @@ async function restoreOffline(platform: TestPlatform) {
   return session?.stores;
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('a cold start without a network', () => {
   it('restores the profile and the dealership', async () => {
     const { api, platform, session } = await startTestSession();

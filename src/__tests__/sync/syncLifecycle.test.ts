@@ -20,7 +20,6 @@ function emitRenameEvent(api: FakeApi) {
   });
 }
 
-beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 it('applies an event to the stores', async () => {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDealership } from '../../hooks/useSession';
-import { addDays, getDayStartMs } from '../../utils/calendarDates';
+import { addDays } from '../../utils/calendarDates';
+import { getDayStartMs } from '../../utils/dates';
 import { Banner, Section } from '../ui';
 import { findBookableDate, isClosedOn } from './bookableDates';
 import { SlotGrid } from './SlotGrid';

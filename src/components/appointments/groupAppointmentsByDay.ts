@@ -1,6 +1,6 @@
 import type { Appointment } from '../../api/generated';
-import { addDays, getDayStartMs } from '../../utils/calendarDates';
-import { formatIsoDate } from '../../utils/dates';
+import { addDays } from '../../utils/calendarDates';
+import { formatIsoDate, getDayStartMs } from '../../utils/dates';
 
 export interface DayGroup {
   date: string;

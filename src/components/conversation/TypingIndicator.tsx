@@ -44,11 +44,11 @@ export function TypingIndicator({ conversationId }: Props): ReactElement | null 
   if (!colleague) return null;
 
   return (
-    <View style={styles.indicator}>
+    <View aria-live="polite" style={styles.indicator}>
       <Pulse>
         <Icon name="dots-horizontal" size={18} color="primary" />
       </Pulse>
-      <Text aria-live="polite" variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted">
         {t('typing', { name: getFirstName(colleague.name) })}
       </Text>
     </View>

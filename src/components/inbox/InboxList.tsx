@@ -38,6 +38,11 @@ export function InboxList({ entries }: { entries: InboxEntry[] }): ReactElement 
     if (scrollOffsetRef.current <= TOP_THRESHOLD) listRef.current?.scrollToTop({ animated: false });
   }, [firstConversationId]);
 
+  function handleRefresh(): Promise<void> {
+    setGestureActive('scroll', false);
+    return refreshInbox();
+  }
+
   function renderEntry({ item, index }: ListRenderItemInfo<InboxEntry>): ReactElement {
     return (
       <CardSegment
@@ -65,7 +70,7 @@ export function InboxList({ entries }: { entries: InboxEntry[] }): ReactElement 
         ListHeaderComponent={<InboxListHeader entryCount={displayedEntries.length} />}
         ListEmptyComponent={InboxPlaceholder}
         ListFooterComponent={InboxListFooter}
-        refreshControl={<PullToRefresh onRefresh={refreshInbox} />}
+        refreshControl={<PullToRefresh onRefresh={handleRefresh} />}
         onScroll={({ nativeEvent }) => {
           scrollOffsetRef.current = nativeEvent.contentOffset.y;
         }}

@@ -11,6 +11,8 @@ interface GestureLock {
 
 /** Bridges the gap between two taps, and between a touch and the scroll or swipe that takes it over. */
 const RELEASE_DELAY_MS = 400;
+/** Android reports no end of a scroll that pull to refresh takes over. */
+const GESTURE_TIMEOUT_MS = 5000;
 
 /** A further page moves no visible row, so it need not wait for the end of a scroll. */
 function appendOlderEntries(lockedEntries: InboxEntry[], entries: InboxEntry[]): InboxEntry[] {
@@ -29,8 +31,10 @@ export function useGestureLock(entries: InboxEntry[]): GestureLock {
   if (activeGesture && !lockedEntries) setLockedEntries(entries);
 
   useEffect(() => {
-    if (activeGesture || !lockedEntries) return undefined;
-    const timer = setTimeout(() => setLockedEntries(null), RELEASE_DELAY_MS);
+    if (!lockedEntries) return undefined;
+    const timer = activeGesture
+      ? setTimeout(() => setActiveGesture(null), GESTURE_TIMEOUT_MS)
+      : setTimeout(() => setLockedEntries(null), RELEASE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [activeGesture, lockedEntries]);
 

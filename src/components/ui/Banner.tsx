@@ -19,9 +19,9 @@ export function Banner({ message, icon, tone = 'warning', action, style }: Props
   const { foreground, background } = toneColors[tone];
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} size={18} color={foreground} />
-      <Text aria-live="polite" variant="small" weight="medium" color={foreground} style={styles.message}>
+      <Text variant="small" weight="medium" color={foreground} style={styles.message}>
         {message}
       </Text>
       {action && <TextButton {...action} color="text" />}

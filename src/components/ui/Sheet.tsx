@@ -111,7 +111,7 @@ function PresentedSheet({
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
+          accessibilityViewIsModal
           aria-label={title}
           onAccessibilityEscape={requestClose}
           style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}

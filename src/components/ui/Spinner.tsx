@@ -11,5 +11,5 @@ interface Props {
 export function Spinner({ color = 'primary', style }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={t('loading')} color={colors[color]} style={style} />;
+  return <ActivityIndicator accessibilityLabel={t('loading')} color={colors[color]} style={style} />;
 }

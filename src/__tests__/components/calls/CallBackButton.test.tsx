@@ -1,11 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakePermissions } from '../../../../dev/fakes/permissions';
 import { CallBackButton } from '../../../components/calls/CallBackButton';
 import { createCallFixture } from '../../support/callFactories';
 import { buildConversation } from '../../support/factories';
 import { FakeApiError } from '../../support/fakeApi';
+import { pressControl } from '../../support/pressControl';
 import { renderInSession } from '../../support/render';
-import { flushPromises } from '../../support/testSession';
 
 async function renderButton(options: Parameters<typeof createCallFixture>[1] = {}) {
   const fixture = createCallFixture({}, options);
@@ -16,11 +16,6 @@ async function renderButton(options: Parameters<typeof createCallFixture>[1] = {
   const waitForCallScreen = () =>
     waitFor(() => expect(onNavigate).toHaveBeenCalledWith('CallInProgress', fixture.params));
   return { ...fixture, waitForCallScreen };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await act(flushPromises);
 }
 
 it('places one call on a double tap', async () => {
@@ -46,10 +41,10 @@ it('is disabled while the customer has no number', async () => {
 
 it('saves a missing mobile number and then calls', async () => {
   const { api, waitForCallScreen } = await renderButton({ profile: { mobile: null } });
-  await pressButton('Call back');
+  await pressControl('Call back');
 
   fireEvent.changeText(await screen.findByLabelText('Your mobile number'), '312 555 0163');
-  await pressButton('Save and call');
+  await pressControl('Save and call');
   await waitForCallScreen();
 
   expect(api.records.profile.mobile).toBe('+13125550163');
@@ -57,10 +52,10 @@ it('saves a missing mobile number and then calls', async () => {
 
 it('rejects an incomplete mobile number', async () => {
   await renderButton({ profile: { mobile: null } });
-  await pressButton('Call back');
+  await pressControl('Call back');
 
   fireEvent.changeText(await screen.findByLabelText('Your mobile number'), '312 555');
-  await pressButton('Save and call');
+  await pressControl('Save and call');
 
   expect(await screen.findByText('Enter a mobile number with its area code.')).toBeOnTheScreen();
 });
@@ -68,7 +63,7 @@ it('rejects an incomplete mobile number', async () => {
 it('explains a denied microphone and places no call', async () => {
   const { api } = await renderButton({ services: { permissions: createFakePermissions(['microphone']) } });
 
-  await pressButton('Call back');
+  await pressControl('Call back');
 
   expect(await screen.findByText('Microphone access is needed')).toBeOnTheScreen();
   expect(api.getRequests('POST /calls/callback')).toEqual([]);
@@ -78,9 +73,9 @@ it('calls on the mobile without the microphone', async () => {
   const { api, waitForCallScreen } = await renderButton({
     services: { permissions: createFakePermissions(['microphone']) },
   });
-  await pressButton('Call back');
+  await pressControl('Call back');
 
-  await pressButton('Call on my mobile');
+  await pressControl('Call on my mobile');
   await waitForCallScreen();
 
   expect(api.getRequests('POST /calls/callback')).toHaveLength(1);
@@ -89,10 +84,10 @@ it('calls on the mobile without the microphone', async () => {
 it('offers a retry when the server refuses the call', async () => {
   const { api, waitForCallScreen } = await renderButton();
   api.failRequests('POST /calls/callback', new FakeApiError(409, 'customer_in_call'));
-  await pressButton('Call back');
+  await pressControl('Call back');
   await screen.findByText('This customer is already on a call with the dealership.');
 
-  await pressButton('Retry');
+  await pressControl('Retry');
   await waitForCallScreen();
 
   expect(api.getRequests('POST /calls/callback')).toHaveLength(2);

@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { PhotoPickerResult } from '../../../platform/media';
 import { ConversationScreen } from '../../../screens/ConversationScreen';
 import { createUuid } from '../../support/factories';
+import { pressControl } from '../../support/pressControl';
 import { renderScreen } from '../../support/render';
-import { pressControl, renderConversation } from '../../support/renderConversation';
+import { renderConversation } from '../../support/renderConversation';
 import type { TestPlatform } from '../../support/testPlatform';
 
 function typeReply(text: string) {
@@ -21,8 +22,6 @@ async function takePhoto(platform: TestPlatform, result: PhotoPickerResult) {
   await pressControl('Add photos');
   await pressControl('Take a photo');
 }
-
-beforeEach(() => jest.useFakeTimers());
 
 it.each([
   [0, false],

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PhoneField } from '../../../components/ui';
+import '../../../i18n';
 
 describe('PhoneField', () => {
   it.each([
