@@ -111,7 +111,7 @@ test('a new dealership goes from the CLI through set-up to an advisor’s first 
     await pressButton(page, 'Send');
 
     await expect
-      .poll(() => simulator.listDeliveries(CUSTOMER_PHONE))
+      .poll(() => simulator.listDeliveries(CUSTOMER_PHONE, dealershipNumber))
       .toMatchObject([{ from: dealershipNumber, body: expect.stringContaining('We do. When suits you?') }]);
   });
 });

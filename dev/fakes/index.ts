@@ -19,7 +19,7 @@ import { keyValueStorage, tokenStorage } from './storage';
  */
 export function createFakeServices(params: URLSearchParams): PlatformServices {
   const permissions = createFakePermissions(params.get('denied')?.split(',') ?? []);
-  const notificationCenter = createNotificationCenter();
+  const notificationCenter = createNotificationCenter(parseInt(params.get('insets') ?? '0'));
   return {
     serverUrl: `${location.origin}/api`,
     httpAdapter: 'xhr',

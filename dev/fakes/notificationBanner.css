@@ -1,11 +1,10 @@
 .notification-banner {
   position: fixed;
-  top: 10px;
   right: 8px;
   left: 8px;
   z-index: 10000;
   max-width: 400px;
-  margin: auto;
+  margin: 6px auto;
   padding: 14px 16px 14px 64px;
   border-radius: 22px;
   background:

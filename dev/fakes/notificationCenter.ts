@@ -5,7 +5,7 @@ import './notificationBanner.css';
 const BANNER_DURATION_MS = 6000;
 
 /** Shows the newest notification as a banner above the app. */
-export function createNotificationCenter(): NotificationCenter {
+export function createNotificationCenter(topInset: number): NotificationCenter {
   const presses = createBufferedEmitter<NotificationTarget>();
 
   function removeBanner(selector = ''): Promise<void> {
@@ -26,6 +26,7 @@ export function createNotificationCenter(): NotificationCenter {
         banner.remove();
         presses.emit(target);
       });
+      banner.style.top = `${topInset}px`;
       document.body.append(banner);
       setTimeout(() => banner.remove(), BANNER_DURATION_MS);
       return true;

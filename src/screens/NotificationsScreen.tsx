@@ -4,8 +4,9 @@ import { Platform } from 'react-native';
 import { NotificationPermissionBanner } from '../components/account/NotificationPermissionBanner';
 import { ProfileToggle } from '../components/account/ProfileToggle';
 import { QuietHoursSection } from '../components/account/QuietHoursSection';
+import { OfflineBanner } from '../components/common/OfflineBanner';
 import { Banner, ListCard, ScreenHeader, ScreenLayout, Section } from '../components/ui';
-import { useIsOffline, useProfile } from '../hooks/useSession';
+import { useProfile } from '../hooks/useSession';
 
 const PREFERENCES = [
   { name: 'newConversation', icon: 'message-plus-outline', tone: 'primary' },
@@ -17,11 +18,10 @@ const PREFERENCES = [
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation(['alerts', 'settings']);
   const { notifPrefs } = useProfile();
-  const isOffline = useIsOffline();
 
   return (
     <ScreenLayout header={<ScreenHeader title={t('title')} />}>
-      {isOffline && <Banner icon="cloud-off-outline" message={t('settings:offline')} />}
+      <OfflineBanner message={t('settings:offline')} />
       <NotificationPermissionBanner />
       <Section title={t('preferences.section')} footnote={t('preferences.footnote')}>
         <ListCard>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listInvites, zInvites } from '../api/invites';
+import { OfflineBanner } from '../components/common/OfflineBanner';
 import { InviteItem } from '../components/staff/InviteItem';
 import { InviteSheet } from '../components/staff/InviteSheet';
 import { TeamSection } from '../components/staff/TeamSection';
@@ -65,7 +66,7 @@ export function StaffScreen(): ReactElement {
         />
       }
     >
-      {isOffline && <Banner icon="cloud-off-outline" message={t('settings:offline')} />}
+      <OfflineBanner message={t('settings:offline')} />
       <TeamSection />
       <Section title={t('invites.section')}>{renderInvites()}</Section>
       {isInviting && <InviteSheet onSent={reloadInvites} onClose={() => setIsInviting(false)} />}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
 import { SignOutButton } from '../components/account/SignOutButton';
@@ -6,12 +6,12 @@ import { LockedCallCard } from '../components/lock/LockedCallCard';
 import { PasswordUnlockForm } from '../components/lock/PasswordUnlockForm';
 import { useBiometry } from '../components/lock/useBiometry';
 import { SignInLayout } from '../components/signIn/SignInLayout';
+import { StaffMemberCard } from '../components/staff/StaffMemberCard';
 import { Button, useAndroidBackButton } from '../components/ui';
-import { useOwnCall } from '../hooks/useCalls';
+import { useOwnCall, useRingingCall } from '../hooks/useCalls';
 import { useIsForeground } from '../hooks/useIsForeground';
-import { useSession, useSessionStore } from '../hooks/useSession';
+import { useSessionStore } from '../hooks/useSession';
 import { useSubmit } from '../hooks/useSubmit';
-import { selectRingingCall } from '../store/callStore';
 
 function exitApp(): void {
   BackHandler.exitApp();
@@ -19,19 +19,23 @@ function exitApp(): void {
 
 export function UnlockScreen(): ReactElement {
   const { t } = useTranslation('account');
-  const { userId } = useSession();
+  const profile = useSessionStore('profile', (state) => state.profile);
   const isForeground = useIsForeground();
   const biometry = useBiometry();
   const biometricUnlock = useSubmit(useSessionStore('lock', (state) => state.unlockWithBiometrics));
   const [prefersPassword, setPrefersPassword] = useState(false);
   const ownCall = useOwnCall();
-  const call = useSessionStore('calls', (state) => ownCall ?? selectRingingCall(state, userId));
+  const call = useRingingCall() ?? ownCall;
+  const hasPromptedRef = useRef(false);
   const showsPasswordForm = prefersPassword || !biometry.isAvailable;
 
   // The back button must not reach the navigator behind this screen.
   useAndroidBackButton(exitApp);
 
   const startUnlock = useEffectEvent(() => {
+    // Some Android prompts background the app, so prompting on every return would never end.
+    if (hasPromptedRef.current) return;
+    hasPromptedRef.current = true;
     Keyboard.dismiss();
     // The system prompt would cover a call's buttons.
     if (!call && !showsPasswordForm) biometricUnlock.submit();
@@ -43,6 +47,7 @@ export function UnlockScreen(): ReactElement {
   return (
     <SignInLayout title={t('lock.title')} needsMoreSpace={call !== undefined}>
       {call && <LockedCallCard key={call.id} call={call} isRinging={!ownCall} />}
+      {!call && profile && <StaffMemberCard staffMember={profile} />}
       {showsPasswordForm && <PasswordUnlockForm />}
       {biometry.isAvailable && (
         <Button

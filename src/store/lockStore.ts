@@ -43,6 +43,12 @@ export function createLockStore({ http, platform, localSettings }: StoreContext)
       }
     }
 
+    function unlockApp(): void {
+      // A check that succeeds after the user has left the app starts the grace period instead.
+      if (platform.lifecycle.isForeground()) set({ isLocked: false });
+      else gracePeriodStartMs = Date.now();
+    }
+
     return {
       isEnabled: isInitiallyEnabled,
       isLocked: isInitiallyEnabled,
@@ -52,11 +58,11 @@ export function createLockStore({ http, platform, localSettings }: StoreContext)
         set({ isEnabled });
       },
       async unlockWithBiometrics() {
-        if (await authenticateUser()) set({ isLocked: false });
+        if (await authenticateUser()) unlockApp();
       },
       async unlockWithPassword(password) {
         await confirmPassword(http, password);
-        set({ isLocked: false });
+        unlockApp();
       },
       dispose: platform.lifecycle.subscribe(handleLifecycleChange),
     };

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { postAlertReceipt, registerDevice } from '../api/alerts';
-import type { Alert, AlertType } from '../api/generated';
+import type { Alert, AlertType, ServerFrame } from '../api/generated';
 import type { HttpClient } from '../api/httpClient';
 import type { PlatformServices } from '../platform';
 import type { KeyValueStorage } from '../platform/storage';
@@ -62,11 +62,16 @@ export function startAlertDelivery({ userId, http, platform, socket, stores }: D
     if (hasReachedUser && URGENT_TYPES.includes(alert.type)) await postAlertReceipt(http, alert.id);
   }
 
-  const subscriptions = [
+  async function handleFrame(frame: ServerFrame): Promise<void> {
     // Each heartbeat retries a registration that has failed.
-    socket.subscribe(({ type }) => {
-      if (type === 'sync.ready' || type === 'heartbeat') ensureRegistration().catch(ignoreError);
-    }),
+    if (frame.type === 'sync.ready' || frame.type === 'heartbeat') await ensureRegistration();
+    if (frame.type === 'conversation.updated' && frame.conversation.customer.isDeleted) {
+      await notificationCenter.cancelNotification(frame.conversation.id);
+    }
+  }
+
+  const subscriptions = [
+    socket.subscribe((frame) => void handleFrame(frame).catch(ignoreError)),
     pushService.onNotification((alert) => void handleAlert(alert).catch(ignoreError)),
     pushService.onOpen((target) => {
       if (target.userId === userId)

@@ -36,6 +36,17 @@ it('gives a locked app no new grace period', async () => {
   expect(stores.lock.getState().isLocked).toBe(true);
 });
 
+it('is locked a minute after an unlock that finished in the background', async () => {
+  const { platform, stores, backgroundApp } = await startSessionWithLock();
+  backgroundApp(60);
+  platform.setForeground(false);
+  await stores.lock.getState().unlockWithBiometrics();
+
+  backgroundApp(60);
+
+  expect(stores.lock.getState().isLocked).toBe(true);
+});
+
 it('stays off when the biometric check fails', async () => {
   const { platform, stores } = await startTestSession();
   jest.mocked(platform.biometrics.authenticate).mockResolvedValue(false);

@@ -1,7 +1,7 @@
 import { createFakePermissions } from '../../../dev/fakes/permissions';
 import { emitAlert } from '../support/alertFactories';
 import { buildAppointment, toStart } from '../support/customerRecords';
-import { buildProfile, createUuid } from '../support/factories';
+import { buildConversation, buildProfile, createUuid } from '../support/factories';
 import { createFakeApi } from '../support/fakeApi';
 import { createTestPlatform } from '../support/testPlatform';
 import { flushPromises, startTestSession } from '../support/testSession';
@@ -93,6 +93,16 @@ describe('a notification', () => {
     await sessionManager.getState().signOut();
 
     expect(platform.notificationCenter.cancelAllNotifications).toHaveBeenCalled();
+  });
+
+  it('is removed when its customer is deleted', async () => {
+    const { api, platform } = await startTestSession();
+    const conversation = buildConversation();
+    conversation.customer.isDeleted = true;
+
+    api.emitEvent({ type: 'conversation.updated', conversation });
+
+    expect(platform.notificationCenter.cancelNotification).toHaveBeenCalledWith(conversation.id);
   });
 
   it('cannot be opened by another account', async () => {

@@ -2,15 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile, useSessionStore } from '../../hooks/useSession';
-import { formatClockTime } from '../../utils/dates';
+import { formatShortClockTime } from '../../utils/dates';
 import { ListCard, ListItem, Section } from '../ui';
 import { AppearanceItem } from './preferenceItems';
 import { ProfileToggle } from './ProfileToggle';
-
-/** "21:00" gives "9 PM". */
-function formatShortTime(time: string): string {
-  return formatClockTime(time).replace(':00', '');
-}
 
 export function PersonalSettingsSection(): ReactElement {
   const { t } = useTranslation(['alerts', 'settings', 'common']);
@@ -21,7 +16,10 @@ export function PersonalSettingsSection(): ReactElement {
   function summarizeNotifications(): string {
     if (isPermissionDenied || !Object.values(notifPrefs).includes(true)) return t('common:off');
     if (!quietStart || !quietEnd) return t('common:on');
-    return t('quietHours.summary', { start: formatShortTime(quietStart), end: formatShortTime(quietEnd) });
+    return t('quietHours.summary', {
+      start: formatShortClockTime(quietStart),
+      end: formatShortClockTime(quietEnd),
+    });
   }
 
   return (

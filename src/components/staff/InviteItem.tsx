@@ -59,12 +59,12 @@ export function InviteItem({
       <OptionSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        title={email}
+        title={t('invites.menuTitle')}
         options={[
           {
             value: 'resend',
             label: t('invites.resend'),
-            subtitle: t('invites.resendDetail'),
+            subtitle: t('invites.resendDetail', { email }),
             icon: 'email-sync-outline',
           },
           { value: 'revoke', label: t('invites.revoke.label'), icon: 'email-remove-outline', tone: 'danger' },

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { StaffMember } from '../../api/generated';
 import { sizes, spacing } from '../../theme';
-import { Avatar, Card, Icon, PressableScale, Text } from '../ui';
-import { RoleTag } from './RoleTag';
+import { Avatar, Card, Icon, PressableScale, Tag, Text } from '../ui';
 
 interface Props {
   staffMember: StaffMember;
@@ -14,6 +13,7 @@ interface Props {
 
 export function StaffMemberCard({ staffMember: { name, email, role }, onOpenProfile }: Props): ReactElement {
   const { t } = useTranslation('account');
+  const roleName = t(`roles.${role}.name`);
 
   const card = (
     <Card accessible={!onOpenProfile} style={styles.card}>
@@ -27,7 +27,7 @@ export function StaffMemberCard({ staffMember: { name, email, role }, onOpenProf
             {email}
           </Text>
         </View>
-        <RoleTag role={role} />
+        <Tag label={roleName} tone={role === 'manager' ? 'primary' : 'neutral'} />
       </View>
       {onOpenProfile && <Icon name="chevron-right" size={20} />}
     </Card>
@@ -35,10 +35,7 @@ export function StaffMemberCard({ staffMember: { name, email, role }, onOpenProf
 
   if (!onOpenProfile) return card;
   return (
-    <PressableScale
-      aria-label={[t('profile.title'), name, t(`roles.${role}.name`)].join(', ')}
-      onPress={onOpenProfile}
-    >
+    <PressableScale aria-label={[t('profile.title'), name, roleName].join(', ')} onPress={onOpenProfile}>
       {card}
     </PressableScale>
   );

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { StaffMember, StaffRole } from '../../api/generated';
 import { useIsOffline, useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
-import { Button, FieldError, Sheet, useConfirmation, useToast } from '../ui';
+import { DestructiveButton } from '../common/DestructiveButton';
+import { FieldError, Sheet, useConfirmation, useToast } from '../ui';
 import { RolePicker } from './RolePicker';
 import { StaffMemberCard } from './StaffMemberCard';
 
@@ -39,20 +40,6 @@ export function StaffMemberSheet({ staffMember, onClose }: Props): ReactElement 
     onClose();
   });
 
-  const removal = useSubmit(async () => {
-    const isConfirmed = await requestConfirmation({
-      icon: 'account-remove-outline',
-      title: t('staff.remove.title', { name }),
-      message: t('staff.remove.message'),
-      confirmLabel: t('common:remove'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await stores.staff.getState().removeStaffMember(staffMember);
-    showToast({ message: t('staff.remove.done', { name }) });
-    onClose();
-  });
-
   return (
     <Sheet isOpen onClose={onClose}>
       <StaffMemberCard staffMember={staffMember} />
@@ -61,14 +48,18 @@ export function StaffMemberSheet({ staffMember, onClose }: Props): ReactElement 
         isDisabled={isOffline || roleChange.isSubmitting}
         onSelect={roleChange.submit}
       />
-      <FieldError message={roleChange.errorMessage ?? removal.errorMessage} />
+      <FieldError message={roleChange.errorMessage} />
       {!isSelf && (
-        <Button
-          variant="dangerSecondary"
-          label={t('staff.remove.label')}
-          isLoading={removal.isSubmitting}
-          isDisabled={isOffline}
-          onPress={removal.submit}
+        <DestructiveButton
+          icon="account-remove-outline"
+          texts={{
+            label: t('staff.remove.label'),
+            title: t('staff.remove.title', { name }),
+            message: t('staff.remove.message'),
+            confirmLabel: t('common:remove'),
+            success: t('staff.remove.done', { name }),
+          }}
+          onConfirm={() => stores.staff.getState().removeStaffMember(staffMember).then(onClose)}
         />
       )}
     </Sheet>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useSession, useSessionStore } from '../../hooks/useSession';
 import { sizes } from '../../theme';
 import { Avatar, ListCard, ListItem, Section, SkeletonList } from '../ui';
-import { RoleTag } from './RoleTag';
 import { StaffMemberSheet } from './StaffMemberSheet';
 
 export function TeamSection(): ReactElement {
@@ -19,14 +18,12 @@ export function TeamSection(): ReactElement {
   return (
     <Section title={t('staff.team', { memberCount: staffMembers.length })}>
       <ListCard>
-        {staffMembers.map(({ id, name, email, role }) => (
+        {staffMembers.map(({ id, name, role }) => (
           <ListItem
             key={id}
-            aria-label={[name, t(`roles.${role}.name`), email].join(', ')}
             leading={<Avatar name={name} size={sizes.iconTile} />}
             title={id === userId ? t('staff.self', { name }) : name}
-            subtitle={email}
-            trailing={role === 'manager' && <RoleTag role={role} />}
+            subtitle={t(`roles.${role}.name`)}
             onPress={() => setSelectedId(id)}
           />
         ))}
