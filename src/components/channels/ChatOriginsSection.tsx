@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addChatOrigin, removeChatOrigin } from '../../api/channels';
-import { getErrorMessage } from '../../api/errorMessage';
 import type { ChannelOverview } from '../../api/generated';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useSession } from '../../hooks/useSession';
 import { IconButton, ListCard, ListItem, Section, useToast } from '../ui';
 import { ChatOriginSheet } from './ChatOriginSheet';
@@ -17,11 +17,8 @@ export function ChatOriginsSection({ origins, onAdded, onRemoved }: Props): Reac
   const { t } = useTranslation(['channels', 'common']);
   const { http } = useSession();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function showError(error: unknown): void {
-    showToast({ message: getErrorMessage(error), isError: true });
-  }
 
   async function addOrigin(origin: string): Promise<void> {
     onAdded(await addChatOrigin(http, origin));
@@ -32,7 +29,7 @@ export function ChatOriginsSection({ origins, onAdded, onRemoved }: Props): Reac
     await onRemoved();
     showToast({
       message: t('origins.removed', { website: formatOrigin(origin) }),
-      action: { label: t('common:undo'), onPress: () => void addOrigin(origin).catch(showError) },
+      action: { label: t('common:undo'), onPress: () => void addOrigin(origin).catch(showErrorToast) },
     });
   }
 
@@ -49,7 +46,7 @@ export function ChatOriginsSection({ origins, onAdded, onRemoved }: Props): Reac
               <IconButton
                 icon="trash-can-outline"
                 label={t('origins.remove', { website: formatOrigin(origin) })}
-                onPress={() => void removeOrigin(origin).catch(showError)}
+                onPress={() => void removeOrigin(origin).catch(showErrorToast)}
               />
             }
           />

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePlatform } from '../../platform';
+import { useCopyText } from '../../hooks/useCopyText';
 import { createThemedStyles } from '../../theme';
-import { Button, Card, Text, useToast } from '../ui';
+import { Button, Card, Text } from '../ui';
 
 interface Props {
   instructions: string;
@@ -12,15 +11,8 @@ interface Props {
 }
 
 export function CopyCard({ instructions, value, buttonLabel }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const { clipboard } = usePlatform();
-  const showToast = useToast();
-
-  function copyValue(): void {
-    clipboard.copyText(value);
-    showToast({ message: t('copied') });
-  }
+  const copyText = useCopyText();
 
   return (
     <Card style={styles.card}>
@@ -32,7 +24,13 @@ export function CopyCard({ instructions, value, buttonLabel }: Props): ReactElem
           {value}
         </Text>
       </View>
-      <Button label={buttonLabel} icon="content-copy" variant="secondary" size="small" onPress={copyValue} />
+      <Button
+        label={buttonLabel}
+        icon="content-copy"
+        variant="secondary"
+        size="small"
+        onPress={() => copyText(value)}
+      />
     </Card>
   );
 }

@@ -2,14 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Customer } from '../../api/generated';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useIsOffline } from '../../hooks/useSession';
-import { usePlatform } from '../../platform';
 import { spacing, type Tone } from '../../theme';
 import { toDayjs } from '../../utils/dates';
 import { getLanguageName } from '../../utils/languages';
 import { formatCustomerName } from '../../utils/names';
 import { formatPhoneNumber } from '../../utils/phoneNumbers';
-import { Avatar, Icon, IconButton, IconTile, ListCard, ListItem, Text, useToast, type IconName } from '../ui';
+import { Avatar, Icon, IconButton, IconTile, ListCard, ListItem, Text, type IconName } from '../ui';
 import { CustomerFormSheet } from './CustomerFormSheet';
 import { EmptySectionCard } from './EmptySectionCard';
 
@@ -76,13 +76,7 @@ export function ContactSection({ customer, onChange }: CustomerSectionProps): Re
 /** Copies its text. Dialing from here would show the staff member's own number to the customer. */
 function ContactItem({ text, icon, tone }: { text: string; icon: IconName; tone: Tone }): ReactElement {
   const { t } = useTranslation();
-  const { clipboard } = usePlatform();
-  const showToast = useToast();
-
-  function copyText(): void {
-    clipboard.copyText(text);
-    showToast({ message: t('copied') });
-  }
+  const copyText = useCopyText();
 
   return (
     <ListItem
@@ -91,7 +85,7 @@ function ContactItem({ text, icon, tone }: { text: string; icon: IconName; tone:
       aria-label={`${t('copy')} ${text}`}
       trailing={<Icon name="content-copy" size={16} />}
       hasChevron={false}
-      onPress={copyText}
+      onPress={() => copyText(text)}
     />
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useSessionStore } from '../../hooks/useSession';
-import { usePlatform } from '../../platform';
 import { ignoreError } from '../../utils/ignoreError';
-import { ListCard, ListItem, Sheet, useConfirmation, useToast } from '../ui';
+import { ListCard, ListItem, Sheet, useConfirmation } from '../ui';
 import { splitAtLinks } from './links';
 import type { TimelineItem } from './timelineItems';
 import { useMessageRetry } from './useMessageRetry';
@@ -18,8 +18,7 @@ const MAX_LINK_COUNT = 5;
 
 export function MessageMenu({ item, onClose }: Props): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
-  const { clipboard } = usePlatform();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const requestConfirmation = useConfirmation();
   const retryMessage = useMessageRetry();
   const removeMessage = useSessionStore('outbox', (state) => state.removeMessage);
@@ -29,11 +28,6 @@ export function MessageMenu({ item, onClose }: Props): ReactElement {
     0,
     MAX_LINK_COUNT,
   );
-
-  function copyBody(): void {
-    clipboard.copyText(message.body);
-    showToast({ message: t('common:copied') });
-  }
 
   async function confirmRemoval(clientMessageId: string): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -63,7 +57,7 @@ export function MessageMenu({ item, onClose }: Props): ReactElement {
           icon="content-copy"
           isDisabled={message.body === ''}
           title={t('menu.copy')}
-          {...getActionProps(copyBody)}
+          {...getActionProps(() => copyText(message.body))}
         />
         {urls.map((url) => (
           <ListItem
