@@ -1,7 +1,6 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { aborted } from 'node:util';
-import { mapValues, noop } from 'es-toolkit';
+import { mapValues, noop, withTimeout } from 'es-toolkit';
 import {
   Logger,
   parseCronItems,
@@ -19,6 +18,7 @@ const QUEUE_POOL_SIZE = 4;
 const HEARTBEAT_INTERVAL_MS = 5000;
 const HEARTBEAT_TIMEOUT_SEC = 30;
 const RESTART_DELAY_MS = 500;
+const RESULT_FLUSH_TIMEOUT_MS = 2000;
 
 const CRON_ITEMS = parseCronItems(
   Object.entries(recurringJobs).map(([task, job]) => ({
@@ -57,7 +57,7 @@ export function startJobRunner(context: ServiceContext): JobRunner {
   };
 }
 
-/** graphile-worker stops for good after a long database outage, so a pool that has ended is replaced. */
+/** graphile-worker stops for good when it fails to record a result, so a pool that has ended is replaced. */
 async function superviseWorkers(context: ServiceContext, shutdownSignal: AbortSignal): Promise<void> {
   while (!shutdownSignal.aborted) {
     await runWorkerPool(context, shutdownSignal).catch((error: unknown) =>
@@ -74,6 +74,7 @@ async function superviseWorkers(context: ServiceContext, shutdownSignal: AbortSi
 async function runWorkerPool(context: ServiceContext, shutdownSignal: AbortSignal): Promise<void> {
   const stopController = new AbortController();
   const requestStop = (): void => stopController.abort();
+  const stopRequest = once(stopController.signal, 'abort');
   shutdownSignal.addEventListener('abort', requestStop);
   // A pool of its own keeps a burst of requests from starving the queue's bookkeeping.
   const pgPool = createPool(context.config.databaseUrl, QUEUE_POOL_SIZE, requestStop);
@@ -81,7 +82,10 @@ async function runWorkerPool(context: ServiceContext, shutdownSignal: AbortSigna
   const events: WorkerEvents = new EventEmitter();
   let heartbeatTimer: NodeJS.Timeout | undefined;
   events.on('pool:create', ({ workerPool }) => (heartbeatTimer = startHeartbeat(context, workerPool.id)));
+  const workerTasks: Promise<void>[] = [];
+  events.on('worker:create', ({ worker }) => workerTasks.push(worker.promise));
   events.on('worker:getJob:error', requestStop);
+  events.on('pool:gracefulShutdown', requestStop);
 
   try {
     const runner = await run({
@@ -90,10 +94,15 @@ async function runWorkerPool(context: ServiceContext, shutdownSignal: AbortSigna
       events,
       concurrency: context.config.jobConcurrency,
       parsedCronItems: CRON_ITEMS,
-      // Only batched results are retried after any error. Otherwise a failure is an unhandled rejection.
+      // Without batching, a failure to record a result is an unhandled rejection.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-    await Promise.race([runner.promise, aborted(stopController.signal, runner).then(() => runner.stop())]);
+    await stopRequest;
+
+    // `stop` rejects when the runner has already stopped itself, and can hang after a failed batch of results.
+    const stopTask = runner.stop().catch(noop);
+    await Promise.allSettled(workerTasks);
+    await withTimeout(() => stopTask, RESULT_FLUSH_TIMEOUT_MS);
   } finally {
     shutdownSignal.removeEventListener('abort', requestStop);
     clearInterval(heartbeatTimer);

@@ -36,20 +36,40 @@ function countLockedJobs(poolId) {
   return server.db.$count(sql`graphile_worker.jobs`, sql`locked_by = ${poolId}`);
 }
 
-it('runs jobs again after a database outage', async () => {
-  const jobRunner = startJobRunner({
-    ...server.context,
-    config: { ...server.context.config, jobConcurrency: 1 },
-  });
+function startTestRunner() {
+  const config = { ...server.context.config, jobConcurrency: 1 };
+  const jobRunner = startJobRunner({ ...server.context, config });
   onTestFinished(() => jobRunner.stop());
+}
+
+function waitForLogLine(text) {
+  return vi.waitUntil(() => logLines.some((line) => line.includes(text)), WAIT_OPTIONS);
+}
+
+it('runs jobs again after a database outage', async () => {
+  startTestRunner();
   await vi.waitUntil(() => server.db.$count(jobWorkers), WAIT_OPTIONS);
 
-  await runDatabaseOutage(server.variables.DATABASE_URL, () =>
-    vi.waitUntil(() => logLines.some((line) => line.includes('Job workers failed')), WAIT_OPTIONS),
-  );
+  await runDatabaseOutage(server.variables.DATABASE_URL, () => waitForLogLine('Job workers failed'));
   await fixture.sendReply();
 
   await expect.poll(fixture.listSentTexts, WAIT_OPTIONS).toHaveLength(1);
+});
+
+it('runs jobs again after it has failed to record a result', async () => {
+  const sendInvite = (email) =>
+    fixture.dealership.manager.api.post('/invites').send({ email, role: 'advisor' });
+  await server.db.execute(sql`
+    create function refuse_delete() returns trigger language plpgsql as 'begin raise exception ''refused''; end';
+    create trigger refuse_delete before delete on graphile_worker._private_jobs execute function refuse_delete()`);
+  startTestRunner();
+  await sendInvite('first@lakeside.example');
+  await waitForLogLine('Failed to complete jobs');
+  await server.db.execute(sql`drop function refuse_delete cascade`);
+
+  await sendInvite('second@lakeside.example');
+
+  await expect.poll(() => server.gateways.email.sentMessages, WAIT_OPTIONS).toHaveLength(2);
 });
 
 it('unlocks the jobs of a worker pool that has no heartbeat', async () => {
