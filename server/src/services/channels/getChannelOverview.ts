@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, max } from 'drizzle-orm';
+import { and, desc, eq, inArray, max, sql } from 'drizzle-orm';
 import type { GatewayStatus } from '../../channels/gateway.ts';
 import type { Queryable } from '../../db/database.ts';
 import { conversations } from '../../db/schema/conversations.ts';
@@ -76,7 +76,8 @@ async function findLastReceivedAt(
     .from(messages)
     .where(
       and(
-        inArray(messages.conversationId, recentConversationIds),
+        // With `in`, the planner can choose a hash join that reads the whole messages table.
+        sql`${messages.conversationId} = any(array(${recentConversationIds}))`,
         eq(messages.kind, kind),
         eq(messages.direction, 'in'),
       ),
