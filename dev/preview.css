@@ -35,6 +35,12 @@ body,
   display: flex;
 }
 
+/* On a phone, text wraps inside a long word, and lists keep their own scroll position. */
+* {
+  min-width: 0;
+  overflow-anchor: none;
+}
+
 /* Fields draw their own focus state, as they do on a phone. */
 input,
 textarea {

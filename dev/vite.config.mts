@@ -44,7 +44,13 @@ const apiProxy: ProxyOptions = {
 export default defineConfig({
   root: import.meta.dirname,
   cacheDir: '../node_modules/.vite',
-  plugins: [rnw({ babel: { plugins: [[WORKLETS_PLUGIN, { omitNativeOnlyData: true }]] } })],
+  plugins: [
+    rnw({
+      // Extends the plugin's default to the bottom sheet, whose worklets need Babel too.
+      exclude: /\/node_modules\/(?!react-native|@react-native|@gorhom)/,
+      babel: { plugins: [[WORKLETS_PLUGIN, { omitNativeOnlyData: true }]] },
+    }),
+  ],
   optimizeDeps: { rolldownOptions: { plugins: [dependencyWorklets] } },
   build: {
     rolldownOptions: {

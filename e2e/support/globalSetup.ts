@@ -55,6 +55,8 @@ async function startPreview(): Promise<RunningServer> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'lanebell-preview-'));
   const config = {
     configFile: path.join(PROJECT_DIRECTORY, 'dev/vite.config.mts'),
+    // A development build also reports the warnings of React and its libraries.
+    mode: process.env.NODE_ENV,
     logLevel: 'error',
     build: { outDir: outputDirectory, minify: false, reportCompressedSize: false },
     preview: { port: 0 },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonalSettingsSection } from '../components/account/PersonalSettingsSection';
+import { DealershipSubtitle } from '../components/common/DealershipSubtitle';
 import { OfflineBanner } from '../components/common/OfflineBanner';
 import { DealershipSettingsSection } from '../components/settings/DealershipSettingsSection';
 import { StaffMemberCard } from '../components/staff/StaffMemberCard';
@@ -11,7 +12,7 @@ import { formatPhoneNumber } from '../utils/phoneNumbers';
 
 export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const { name, dealershipNumber } = useDealership();
+  const { dealershipNumber } = useDealership();
   const profile = useProfile();
   const isManager = useIsManager();
 
@@ -20,7 +21,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
       header={
         <LargeHeader
           title={t('common:tabs.account')}
-          subtitle={`${name} · ${formatPhoneNumber(dealershipNumber)}`}
+          subtitle={<DealershipSubtitle detail={formatPhoneNumber(dealershipNumber)} />}
         />
       }
     >

@@ -24,7 +24,19 @@ export function AiAnsweringScreen({ navigation }: RootScreenProps<'AiAnswering'>
   const openRehearsal = (): void => navigation.navigate('Rehearsal');
 
   return (
-    <EditorLayout title={t('ai.title')} onSave={save} {...editorState}>
+    <EditorLayout
+      title={t('ai.title')}
+      onSave={save}
+      {...editorState}
+      footer={
+        <Button
+          variant="secondary"
+          icon="play-circle-outline"
+          label={t(editorState.isDirty ? 'ai.saveAndTry' : 'rehearsal.title')}
+          onPress={() => (editorState.isDirty ? save(openRehearsal) : openRehearsal())}
+        />
+      }
+    >
       <ListCard>
         <ToggleItem
           icon="creation"
@@ -56,12 +68,6 @@ export function AiAnsweringScreen({ navigation }: RootScreenProps<'AiAnswering'>
           />
         </ListCard>
       </Section>
-      <Button
-        variant="secondary"
-        icon="play-circle-outline"
-        label={t(editorState.isDirty ? 'ai.saveAndTry' : 'rehearsal.title')}
-        onPress={() => (editorState.isDirty ? save(openRehearsal) : openRehearsal())}
-      />
       <Section title={t('ai.deskNumber')}>
         <PhoneField
           label={t('ai.deskNumber')}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorLayout } from '../components/settings/EditorLayout';
 import { HolidaysSection } from '../components/settings/HolidaysSection';
-import { ImportDateOrderSection } from '../components/settings/ImportDateOrderSection';
 import { TimeZoneCard } from '../components/settings/TimeZoneCard';
 import { isValidHours } from '../components/settings/WeekdayRow';
 import { WeeklyHoursSection } from '../components/settings/WeeklyHoursSection';
@@ -19,7 +18,6 @@ export function BusinessHoursScreen(): ReactElement {
       <TimeZoneCard draft={draft} onChange={onChange} />
       <WeeklyHoursSection draft={draft} onChange={onChange} />
       <HolidaysSection draft={draft} onChange={onChange} />
-      <ImportDateOrderSection draft={draft} onChange={onChange} />
     </EditorLayout>
   );
 }

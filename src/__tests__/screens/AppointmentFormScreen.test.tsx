@@ -9,7 +9,7 @@ import {
   toStart,
   VEHICLE,
 } from '../support/customerRecords';
-import { createUuid } from '../support/factories';
+import { buildConversation, createUuid } from '../support/factories';
 import { FakeApiError } from '../support/fakeApi';
 import { pressControl } from '../support/pressControl';
 import { renderScreen } from '../support/render';
@@ -135,6 +135,16 @@ describe('a stored appointment', () => {
     await pressControl('Yes, cancel it');
 
     expect(getSentChanges()).toMatchObject({ status: 'cancelled' });
+  });
+
+  it("opens the customer's conversation", async () => {
+    const conversation = buildConversation({ customerId: CUSTOMER.id });
+    const { api, onNavigate } = await renderStoredAppointment();
+    api.setHandler('POST /conversations', () => conversation);
+
+    await pressControl('Text or call the customer');
+
+    expect(onNavigate).toHaveBeenCalledWith('Conversation', { conversationId: conversation.id });
   });
 
   it('opens the call in which the AI booked it', async () => {

@@ -110,3 +110,16 @@ it('offers Retry when the first load fails', async () => {
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
+
+it('saves the date order of imported files as soon as it is chosen', async () => {
+  const api = createChannelsApi();
+  api.setHandler('PUT /dealership', ({ body }) => body);
+  await renderScreen(ChannelsScreen, { api });
+
+  await pressButton('Dates in imported files, Automatic');
+  fireEvent.press(await screen.findByRole('radio', { name: /^Day first/ }));
+
+  await waitFor(() =>
+    expect(api.getRequests('PUT /dealership')).toMatchObject([{ body: { importDateOrder: 'dayFirst' } }]),
+  );
+});

@@ -21,6 +21,7 @@ import {
 import { AiBookingBanner } from './AiBookingBanner';
 import { AppointmentFormError } from './AppointmentFormError';
 import { MAX_NOTES_LENGTH, zAppointmentForm, type AppointmentFormValues } from './appointmentFormSchema';
+import { ContactCustomerButton } from './ContactCustomerButton';
 import { CustomerField } from './CustomerField';
 import { DateField } from './DateField';
 import { ServiceField } from './ServiceField';
@@ -77,7 +78,14 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
 
   return (
     <ScreenLayout
-      header={<ScreenHeader title={t(appointment ? 'form.title' : 'new')} />}
+      header={
+        <ScreenHeader
+          title={t(appointment ? 'form.title' : 'new')}
+          trailing={
+            !!appointment?.customer.phone && <ContactCustomerButton customerId={appointment.customerId} />
+          }
+        />
+      }
       footer={
         <>
           <AppointmentFormError form={form} slots={slotsQuery.slots ?? []} submitError={error} />

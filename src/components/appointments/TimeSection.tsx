@@ -47,7 +47,7 @@ export function TimeSection({
       {error !== null && (
         <Banner
           icon="alert-circle-outline"
-          tone="neutral"
+          tone="danger"
           message={t('slots.loadFailed')}
           action={{ label: t('common:retry'), onPress: () => void reload() }}
         />

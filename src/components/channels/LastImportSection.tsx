@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ChannelOverview } from '../../api/generated';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
 import { ListCard, Section } from '../ui';
+import { ImportDateOrderItem } from './ImportDateOrderItem';
 import { StatusRow } from './StatusRow';
 
 type LastImport = ChannelOverview['lastImport'];
@@ -35,6 +36,7 @@ export function LastImportSection({ lastImport }: { lastImport: LastImport }): R
           statusLabel={t(`import.status.${status}`)}
           statusTone={STATUS_TONES[status]}
         />
+        <ImportDateOrderItem />
       </ListCard>
     </Section>
   );

@@ -51,7 +51,7 @@ export function ComposerMenu({
     if (savedReplies.length === 0) {
       return (
         <EmptyState
-          tiles={[{ icon: 'lightning-bolt', tone: 'primary' }]}
+          tiles={[{ icon: 'text-box-outline', tone: 'primary' }]}
           message={t('savedReplies.empty')}
           detail={t(isManager ? 'savedReplies.managerHint' : 'savedReplies.advisorHint')}
         />
@@ -64,7 +64,7 @@ export function ComposerMenu({
           return (
             <ListItem
               key={id}
-              icon="lightning-bolt"
+              icon="text-box-outline"
               title={title}
               subtitle={text}
               hasChevron={false}

@@ -8,7 +8,8 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { spacing } from '../../theme';
 import { formatConversationTitle, getFirstName } from '../../utils/names';
 import { CallBackButton } from '../calls/CallBackButton';
-import { Avatar, IconButton, Text, useToast } from '../ui';
+import { CustomerPanel } from '../customers/CustomerPanel';
+import { Avatar, IconButton, PressableScale, Text, useToast } from '../ui';
 import { AssignSheet } from './AssignSheet';
 
 interface Props {
@@ -30,7 +31,7 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
     state.staffMembers.find((member) => member.id === assigneeId),
   );
   const updateConversation = useSessionStore('conversations', (state) => state.updateConversation);
-  const [isAssignSheetOpen, setIsAssignSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'assign' | 'customer' | null>(null);
   const isClosed = status === 'closed';
 
   const assignment = useSubmit(
@@ -55,25 +56,33 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
   }
 
   return (
-    <View style={styles.header}>
-      {width >= MIN_WIDTH_WITH_AVATAR && <Avatar name={conversation.customer.name} size={38} />}
-      <View style={styles.titles}>
-        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {formatConversationTitle(conversation)}
-        </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {[t(`channels.${channel}`), t(`inbox:statuses.${status}`), getAssigneeLabel()]
-            .filter(Boolean)
-            .join(' · ')}
-        </Text>
-      </View>
+    <View style={styles.row}>
+      {/* Screen readers open the panel from the vehicle bar, so the name stays a heading. */}
+      <PressableScale
+        accessible={false}
+        role="none"
+        onPress={() => setOpenSheet('customer')}
+        style={styles.row}
+      >
+        {width >= MIN_WIDTH_WITH_AVATAR && <Avatar name={conversation.customer.name} size={38} />}
+        <View style={styles.titles}>
+          <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {formatConversationTitle(conversation)}
+          </Text>
+          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {[t(`channels.${channel}`), t(`inbox:statuses.${status}`), getAssigneeLabel()]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </View>
+      </PressableScale>
       <View style={styles.actions}>
         <CallBackButton conversation={conversation} />
         <IconButton
           icon="account-arrow-right-outline"
           label={t('header.assign')}
           isLoading={assignment.isSubmitting}
-          onPress={() => setIsAssignSheetOpen(true)}
+          onPress={() => setOpenSheet('assign')}
         />
         <IconButton
           icon={isClosed ? 'restore' : 'check-circle-outline'}
@@ -82,9 +91,15 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
           onPress={() => statusChange.submit(isClosed ? 'open' : 'closed')}
         />
       </View>
+      <CustomerPanel
+        customerId={conversation.customerId}
+        currentConversationId={id}
+        isOpen={openSheet === 'customer' && !conversation.customer.isDeleted}
+        onClose={() => setOpenSheet(null)}
+      />
       <AssignSheet
-        isOpen={isAssignSheetOpen}
-        onClose={() => setIsAssignSheetOpen(false)}
+        isOpen={openSheet === 'assign'}
+        onClose={() => setOpenSheet(null)}
         assigneeId={assigneeId}
         onSelect={assignment.submit}
       />
@@ -93,7 +108,7 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
   actions: { flexDirection: 'row', marginStart: -spacing.xs },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { zChannel, zConversationStatus } from '../../api/generated/zod.gen';
@@ -26,6 +26,12 @@ function toggleValue<Value>(values: Value[], value: Value): Value[] {
 
 export function FilterChips({ filters, onChange, attentionCount }: Props): ReactElement {
   const { t } = useTranslation('inbox');
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isUnfiltered = countActiveFilters(filters) === 0;
+
+  useEffect(() => {
+    if (isUnfiltered) scrollViewRef.current?.scrollTo({ x: 0 });
+  }, [isUnfiltered]);
 
   function formatFlagLabel(name: (typeof FLAG_NAMES)[number]): string {
     const label = t(`flags.${name}`);
@@ -34,6 +40,7 @@ export function FilterChips({ filters, onChange, attentionCount }: Props): React
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -41,11 +48,7 @@ export function FilterChips({ filters, onChange, attentionCount }: Props): React
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
-      <Chip
-        label={t('filters.all')}
-        isSelected={countActiveFilters(filters) === 0}
-        onPress={() => onChange(NO_FILTERS)}
-      />
+      <Chip label={t('filters.all')} isSelected={isUnfiltered} onPress={() => onChange(NO_FILTERS)} />
       {FLAG_NAMES.map((name) => (
         <Chip
           key={name}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useDealership } from '../../hooks/useSession';
 import { formatOpeningStatus } from '../../utils/openingStatus';
+import { DealershipSubtitle } from '../common/DealershipSubtitle';
 import { IconButton, LargeHeader } from '../ui';
 
 export function InboxHeader({ isRefreshing }: { isRefreshing: boolean }): ReactElement {
@@ -15,7 +16,7 @@ export function InboxHeader({ isRefreshing }: { isRefreshing: boolean }): ReactE
   return (
     <LargeHeader
       title={t('common:tabs.inbox')}
-      subtitle={`${dealership.name} · ${formatOpeningStatus(dealership, nowMs)}`}
+      subtitle={<DealershipSubtitle detail={formatOpeningStatus(dealership, nowMs)} />}
       isRefreshing={isRefreshing}
       trailing={
         <IconButton

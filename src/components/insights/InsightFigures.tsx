@@ -53,11 +53,17 @@ export function InsightFiguresSkeleton(): ReactElement {
   return (
     <>
       <Skeleton height={148} borderRadius={radius.card} />
-      <Skeleton height={120} borderRadius={radius.card} />
+      <View style={styles.row}>
+        <Skeleton height={120} borderRadius={radius.card} style={styles.halfCard} />
+        <Skeleton height={120} borderRadius={radius.card} style={styles.halfCard} />
+      </View>
       <Skeleton height={200} borderRadius={radius.card} />
       <SkeletonList rowCount={1} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.md } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  halfCard: { flex: 1 },
+});

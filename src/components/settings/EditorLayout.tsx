@@ -12,6 +12,7 @@ interface Props {
   isSaving: boolean;
   errorMessage: string | undefined;
   onSave: () => void;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -22,6 +23,7 @@ export function EditorLayout({
   isSaving,
   errorMessage,
   onSave,
+  footer,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -44,6 +46,7 @@ export function EditorLayout({
           )}
         </>
       }
+      footer={footer}
     >
       {children}
     </ScreenLayout>

@@ -15,7 +15,9 @@ export function SheetButtons({ onSubmit, onRemove }: Props): ReactElement {
   return (
     <View style={styles.buttons}>
       <Button label={t(onRemove ? 'done' : 'add')} onPress={onSubmit} />
-      {onRemove && <Button label={t('remove')} variant="dangerSecondary" onPress={onRemove} />}
+      {onRemove && (
+        <Button label={t('remove')} variant="dangerSecondary" icon="trash-can-outline" onPress={onRemove} />
+      )}
     </View>
   );
 }

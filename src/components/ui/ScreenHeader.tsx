@@ -33,7 +33,7 @@ export function BackButton(): ReactElement {
 export function ScreenHeader({ title, action, trailing }: Props): ReactElement {
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.side, action && styles.wideSide]}>
         <BackButton />
       </View>
       <Text
@@ -46,7 +46,7 @@ export function ScreenHeader({ title, action, trailing }: Props): ReactElement {
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.trailing]}>
+      <View style={[styles.side, action && styles.wideSide, styles.trailing]}>
         {action && <TextButton {...action} variant="headline" style={styles.action} />}
         {trailing}
       </View>
@@ -62,7 +62,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   // Equal minimum widths center the title; a longer action takes its space from the title.
-  side: { minWidth: 80 },
+  side: { minWidth: sizes.touchTarget },
+  wideSide: { minWidth: 80 },
   trailing: { alignItems: 'flex-end' },
   action: { paddingHorizontal: spacing.md },
   title: { flex: 1, fontSize: 17 },

@@ -80,6 +80,7 @@ const useStyles = createThemedStyles(({ colors, sizes }) => ({
   scrollContainer: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   fixedContent: { flex: 1 },
-  footerBar: { backgroundColor: colors.background },
+  // The shadow fades out the content that scrolls under the footer.
+  footerBar: { backgroundColor: colors.background, boxShadow: `0 -6px 10px 2px ${colors.background}` },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));
