@@ -1,0 +1,73 @@
+// The entry of the RTP thread. It owns the sockets, jitter buffers and pacing of all SIP calls.
+import { parentPort } from 'node:worker_threads';
+import { SAMPLES_PER_FRAME } from '../../callLeg.ts';
+import type { MediaSettings } from '../../media/mediaSettings.ts';
+import { RtpPortPool } from '../rtpPortPool.ts';
+import type { ThreadCommand, ThreadEvent } from './messages.ts';
+import { SocketLeg } from './socketLeg.ts';
+
+const legsByStreamId = new Map<string, SocketLeg>();
+const portPoolsByRange = new Map<string, RtpPortPool>();
+const pendingFrames: { streamId: string; playedMs: number; frame: Int16Array }[] = [];
+
+function postEvent(event: ThreadEvent, transferList?: ArrayBuffer[]): void {
+  parentPort?.postMessage(event, transferList);
+}
+
+function postPendingFrames(): void {
+  const samples = new Int16Array(pendingFrames.length * SAMPLES_PER_FRAME);
+  const streams = pendingFrames.splice(0).map(({ streamId, playedMs, frame }, index) => {
+    samples.set(frame, index * SAMPLES_PER_FRAME);
+    return { streamId, playedMs };
+  });
+  postEvent({ type: 'frames', streams, samples }, [samples.buffer]);
+}
+
+function getPortPool(settings: MediaSettings): RtpPortPool {
+  const range = `${settings.bindAddress}:${settings.portRange.join('-')}`;
+  const portPool = portPoolsByRange.get(range) ?? new RtpPortPool(settings);
+  portPoolsByRange.set(range, portPool);
+  return portPool;
+}
+
+async function openStream(streamId: string, settings: MediaSettings): Promise<void> {
+  const socket = await getPortPool(settings).openSocket();
+  const leg = new SocketLeg(socket, settings.inactivityTimeoutMs);
+  legsByStreamId.set(streamId, leg);
+
+  leg.on('audio', (frame) => {
+    // All legs share one timer, so the microtask runs once each has added its frame.
+    if (pendingFrames.length === 0) queueMicrotask(postPendingFrames);
+    pendingFrames.push({ streamId, playedMs: leg.playedMs, frame });
+  });
+  leg.on('digit', (digit) => postEvent({ type: 'digit', streamId, digit }));
+  leg.once('ended', (reason) => {
+    legsByStreamId.delete(streamId);
+    if (reason === 'media_timeout') postEvent({ type: 'timedOut', streamId });
+  });
+  postEvent({ type: 'opened', streamId, port: socket.address().port });
+}
+
+function handleCommand(command: ThreadCommand): void {
+  const { streamId } = command;
+  const leg = legsByStreamId.get(streamId);
+  switch (command.type) {
+    case 'open':
+      openStream(streamId, command.settings).catch((error: unknown) =>
+        postEvent({ type: 'openFailed', streamId, error }),
+      );
+      return;
+    case 'configure':
+      return leg?.setFormat(command.format);
+    case 'start':
+      return leg?.startFrames();
+    case 'play':
+      return leg?.playAudio(command.samples);
+    case 'clear':
+      return leg?.clearPlayback();
+    case 'close':
+      return leg?.hangUp();
+  }
+}
+
+parentPort?.on('message', handleCommand);

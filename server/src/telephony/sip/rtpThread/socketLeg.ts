@@ -1,0 +1,51 @@
+import type { Socket } from 'node:dgram';
+import { SAMPLE_RATE_HZ } from '../../callLeg.ts';
+import { findCodec, PCMU } from '../../media/codecs.ts';
+import { RtpCallLeg, type SentPacket } from '../../media/rtpCallLeg.ts';
+import { parseRtpPacket, serializeRtpPacket } from '../rtpPackets.ts';
+import type { StreamFormat } from './messages.ts';
+
+/** The media of one SIP call, on the RTP thread. */
+export class SocketLeg extends RtpCallLeg {
+  readonly #socket: Socket;
+  #format: StreamFormat | undefined;
+  #enqueuedMs = 0;
+
+  constructor(socket: Socket, inactivityTimeoutMs: number) {
+    super(inactivityTimeoutMs);
+    this.#socket = socket;
+    // A socket that keeps failing ends the call through the inactivity timeout.
+    socket.on('error', () => undefined);
+    socket.on('message', (datagram, { address }) => {
+      const packet = address === this.#format?.address ? parseRtpPacket(datagram) : null;
+      if (packet) this.receivePacket(packet);
+    });
+  }
+
+  get playedMs(): number {
+    return this.#enqueuedMs - this.queuedPlaybackMs;
+  }
+
+  setFormat(format: StreamFormat): void {
+    this.#format = format;
+    this.setMediaFormat({ ...format, codec: findCodec(format.payloadType) ?? PCMU });
+  }
+
+  startFrames(): void {
+    this.markAnswered();
+  }
+
+  override playAudio(samples: Int16Array): void {
+    this.#enqueuedMs += (samples.length * 1000) / SAMPLE_RATE_HZ;
+    super.playAudio(samples);
+  }
+
+  protected sendPacket(packet: SentPacket): void {
+    const remote = this.#format;
+    if (remote?.isReceiving) this.#socket.send(serializeRtpPacket(packet), remote.port, remote.address);
+  }
+
+  protected releaseResources(): void {
+    this.#socket.close();
+  }
+}
