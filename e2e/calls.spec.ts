@@ -2,16 +2,13 @@ import type { Page } from '@playwright/test';
 import type { Call } from '../src/api/generated';
 import { CLOSED_NOW, OPEN_NOW } from './support/businessHours';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const CUSTOMER_PHONE = '+16305550148';
 const STAFF_MOBILE = '+16305550163';
 const CALL_TIMER = /^\d\d:\d\d$/;
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-test('check 7: Call back rings the staff mobile first and shows the dealership number', async ({
+test('acceptance check 7: Call back rings the staff mobile first and shows the dealership number', async ({
   page,
   dealership,
   signIn,
@@ -46,7 +43,7 @@ test('check 7: Call back rings the staff mobile first and shows the dealership n
 test.describe('after hours', () => {
   test.use({ dealershipFields: CLOSED_NOW });
 
-  test('check 8: the AI books an oil change in Spanish', async ({
+  test('acceptance check 8: the AI books an oil change in Spanish', async ({
     page,
     requestAsManager,
     signIn,
@@ -77,7 +74,7 @@ test.describe('after hours', () => {
 test.describe('in business hours', () => {
   test.use({ dealershipFields: { ...OPEN_NOW, overflowRingSec: 20 } });
 
-  test('check 9: the AI picks up after 20 s when nobody answers', async ({
+  test('acceptance check 9: the AI picks up after 20 s when nobody answers', async ({
     page,
     requestAsManager,
     signIn,

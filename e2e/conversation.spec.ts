@@ -1,17 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expect, signInOnPage, test } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
 
 const CUSTOMER_PHONE = '+13125550117';
 const CUSTOMER_TEXT = 'Any news on the brakes?';
 const REPLY = 'It will be ready by 3 PM.';
-
-function findButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function findVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
 
 async function openConversation(page: Page) {
   await page.getByRole('button', { name: /\(312\) 555-0117/ }).click();
@@ -23,7 +16,7 @@ async function typeReply(page: Page) {
 
 async function sendReply(page: Page) {
   await typeReply(page);
-  await findButton(page, 'Send').click();
+  await getButton(page, 'Send').click();
 }
 
 async function createPhoto(page: Page, width: number, height: number) {
@@ -39,7 +32,7 @@ async function createPhoto(page: Page, width: number, height: number) {
 }
 
 function getPreviewSize(page: Page, position: number) {
-  return findButton(page, `Preview photo ${position}`)
+  return getButton(page, `Preview photo ${position}`)
     .locator('img')
     .evaluate(async (image: HTMLImageElement) => {
       await image.decode();
@@ -52,14 +45,14 @@ test.describe('in an open text conversation', () => {
     await simulator.sendText(CUSTOMER_PHONE, CUSTOMER_TEXT);
     await signIn();
     await openConversation(page);
-    await expect(findVisibleText(page, CUSTOMER_TEXT)).toBeVisible();
+    await expect(getVisibleText(page, CUSTOMER_TEXT)).toBeVisible();
   });
 
   test('acceptance check 4: a reply is sent and the status becomes waiting', async ({ page, simulator }) => {
     await sendReply(page);
 
-    await expect(findVisibleText(page, /· Sent$/)).toBeVisible();
-    await expect(findVisibleText(page, 'Text · Waiting · Unassigned')).toBeVisible();
+    await expect(getVisibleText(page, /· Sent$/)).toBeVisible();
+    await expect(getVisibleText(page, 'Text · Waiting · Unassigned')).toBeVisible();
     expect(await simulator.listDeliveries(CUSTOMER_PHONE)).toMatchObject([
       { body: expect.stringContaining(REPLY) },
     ]);
@@ -72,11 +65,11 @@ test.describe('in an open text conversation', () => {
   }) => {
     await context.setOffline(true);
     await sendReply(page);
-    await expect(findVisibleText(page, 'Queued')).toBeVisible();
+    await expect(getVisibleText(page, 'Queued')).toBeVisible();
 
     await context.setOffline(false);
 
-    await expect(findVisibleText(page, /· Sent$/)).toBeVisible();
+    await expect(getVisibleText(page, /· Sent$/)).toBeVisible();
     expect(await simulator.listDeliveries(CUSTOMER_PHONE)).toHaveLength(1);
   });
 
@@ -85,16 +78,16 @@ test.describe('in an open text conversation', () => {
     simulator,
   }) => {
     const photos = [await createPhoto(page, 4000, 3000), await createPhoto(page, 2400, 3200)];
-    await findButton(page, 'Add photos').click();
+    await getButton(page, 'Add photos').click();
     const fileChooser = page.waitForEvent('filechooser');
-    await findButton(page, 'Take a photo').click();
+    await getButton(page, 'Take a photo').click();
     await (await fileChooser).setFiles(photos);
     expect(await getPreviewSize(page, 1)).toEqual([1600, 1200]);
     expect(await getPreviewSize(page, 2)).toEqual([1200, 1600]);
 
-    await findButton(page, 'Send').click();
+    await getButton(page, 'Send').click();
 
-    await expect(findVisibleText(page, /· Sent$/)).toBeVisible();
+    await expect(getVisibleText(page, /· Sent$/)).toBeVisible();
     expect(await simulator.listDeliveries(CUSTOMER_PHONE)).toMatchObject([
       { channel: 'mms', photoUrls: [expect.any(String), expect.any(String)] },
     ]);
@@ -109,26 +102,23 @@ test.describe('in an open text conversation', () => {
     await page.reload();
     await openConversation(page);
 
-    await expect(findVisibleText(page, CUSTOMER_TEXT)).toBeVisible();
-    await expect(findVisibleText(page, 'Queued')).toBeVisible();
+    await expect(getVisibleText(page, CUSTOMER_TEXT)).toBeVisible();
+    await expect(getVisibleText(page, 'Queued')).toBeVisible();
   });
 
   test('a reply whose response is lost is delivered once', async ({ page, simulator }) => {
     await page.routeWebSocket(/\/events/, (socket) => socket.close());
     await page.reload();
     await openConversation(page);
-    let requestCount = 0;
-    await page.route('/api/conversations/*/messages', async (route) => {
-      const response = await route.fetch();
-      requestCount += 1;
-      await (requestCount === 1 ? route.abort() : route.fulfill({ response }));
+    await page.route('/api/conversations/*/messages', (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
     });
-    const repeatedResponse = page.waitForResponse('/api/conversations/*/messages');
 
     await sendReply(page);
-    await repeatedResponse;
 
-    await expect(findVisibleText(page, REPLY)).toHaveCount(1);
+    // Only a message that the server has confirmed shows its author.
+    await expect(getVisibleText(page, /^Alex · /)).toBeVisible();
+    await expect(getVisibleText(page, REPLY)).toHaveCount(1);
     await expect.poll(() => simulator.listDeliveries(CUSTOMER_PHONE)).toHaveLength(1);
   });
 
@@ -149,7 +139,7 @@ test.describe('in a conversation of 90 texts', () => {
     await page.mouse.move(300, 400);
     await expect(async () => {
       await page.mouse.wheel(0, deltaY);
-      await expect(findVisibleText(page, text)).toBeInViewport({ timeout: 250 });
+      await expect(getVisibleText(page, text)).toBeInViewport({ timeout: 250 });
     }).toPass({ intervals: [0] });
   }
 
@@ -166,21 +156,21 @@ test.describe('in a conversation of 90 texts', () => {
   test('scrolling up pages back to the first text', async ({ page }) => {
     const readResponse = page.waitForResponse('/api/conversations/*/read');
     await openConversation(page);
-    await expect(findVisibleText(page, 'Text 90')).toBeInViewport();
+    await expect(getVisibleText(page, 'Text 90')).toBeInViewport();
     await readResponse;
 
     await scrollUntilVisible(page, 'Text 1', -600);
 
-    await expect(findButton(page, 'Go to the latest message')).toBeVisible();
+    await expect(getButton(page, 'Go to the latest message')).toBeVisible();
   });
 
   test('a search result opens at its match and pages forward', async ({ page }) => {
     await page.getByRole('searchbox').fill('alternator');
     await page.getByRole('button', { name: /alternator/ }).click();
-    await expect(findVisibleText(page, 'The alternator whines')).toBeInViewport();
+    await expect(getVisibleText(page, 'The alternator whines')).toBeInViewport();
 
     await scrollUntilVisible(page, 'Text 90', 600);
 
-    await expect(findVisibleText(page, 'Text 89')).toBeInViewport();
+    await expect(getVisibleText(page, 'Text 89')).toBeInViewport();
   });
 });

@@ -29,7 +29,7 @@ export function Stepper({ label, valueText, value, bounds, step = 1, onChange }:
       <Text variant="headline" weight="medium" style={styles.label}>
         {label}
       </Text>
-      <View style={styles.controls}>
+      <View aria-live="polite" style={styles.controls}>
         <IconButton
           icon="minus"
           variant="secondary"
@@ -37,7 +37,7 @@ export function Stepper({ label, valueText, value, bounds, step = 1, onChange }:
           isDisabled={value - step < (bounds.minValue ?? 0)}
           onPress={() => changeValue(-step)}
         />
-        <Text aria-live="polite" variant="headline" align="center" style={styles.value}>
+        <Text variant="headline" align="center" style={styles.value}>
           {valueText}
         </Text>
         <IconButton
