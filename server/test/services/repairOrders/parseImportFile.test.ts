@@ -45,6 +45,8 @@ describe('formats', () => {
     ['UTF-16', (text) => Buffer.from(`\uFEFF${text}`, 'utf16le')],
     ['semicolons', (text) => `sep=;\n${text.replaceAll('\t', ';')}`],
     ['a repeated page header', (text) => text.replace(/^(RO#.*\n)(.*\n)/m, '$1$2Page 2\n$1')],
+    ['a form feed before a page header', (text) => text.replace(/^(RO#.*\n)(.*\n)/m, '$1$2\f$1')],
+    ["Excel's subtotal rows", (text) => text.replace(/^010517/m, `R10442 Total${'\t'.repeat(14)}69.95\n$&`)],
     ['text formulas', (text) => text.replace('010517', '="010517"')],
     ['a repeated row', (text) => text.replace(/^010517.*\n/m, '$&$&')],
   ])('reads the report saved with %s', async (_description, convertText) => {
@@ -83,6 +85,35 @@ describe('formats', () => {
     ]);
   });
 
+  it('keeps a line whose description starts with "Total"', async () => {
+    const { orders } = await parseFile(
+      'RO,Date,Description,Amount\nR1,5/2/2024,Belt,100\n,,Total Care plan,50',
+    );
+
+    expect(orders[0].totalCents).toBe(15000);
+  });
+
+  it('reads "Total" beside a quantity as the amount of the line', async () => {
+    const { orders } = await parseFile('RO,Date,Qty,Price,Total\nR1,5/2/2024,2,10,20\nR1,5/2/2024,4,5,20');
+
+    expect(orders[0].totalCents).toBe(4000);
+  });
+
+  it('warns when no column holds an amount or a total', async () => {
+    const { warnings } = await parseFile('RO,Date,Labor,Parts\nR1,5/2/2024,10,20');
+
+    expect(warnings).toEqual([{ row: 1, message: expect.stringContaining('amount or total') }]);
+  });
+
+  it.each(['00/00/0000', '1/0/1900', '0001-01-01T00:00:00', '  /  /  ', '0', '12/31/9999'])(
+    'leaves an order with the close date %j open',
+    async (closeDate) => {
+      const { orders } = await parseFile(createCsv({ Status: '', 'Close Date': closeDate }));
+
+      expect(orders).toMatchObject([{ status: 'open', closedAt: null }]);
+    },
+  );
+
   it('closes the orders of a history that has no status or close date', async () => {
     expect((await parseFile('RO,Date\nR1,5/2/2024')).orders[0].status).toBe('closed');
   });
@@ -99,6 +130,7 @@ describe('formats', () => {
     ['Promised', '5/2/2024 3:30 PM'],
     ['Promise Date,Promise Time', '02MAY24,15:30'],
     ['Promised Time', '3:30pm'],
+    ['Date Promised', '05/02/2024 03:30:00 PM CDT'],
   ])("reads the promised time from %s in the dealership's time zone", async (headers, cells) => {
     const { orders } = await parseFile(`RO,Date,${headers}\nR1,5/2/2024,${cells}`);
 

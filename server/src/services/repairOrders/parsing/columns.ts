@@ -4,6 +4,7 @@ import { type ColumnMapping, IMPORT_FIELDS, type ImportField } from '../../../sc
 export type ColumnIndexes = Partial<Record<ImportField, number>>;
 
 const NUMBER = '(number|num|nbr|no|id)';
+const LINE_AMOUNT = '((operation)?line|ext|extended)(amount|total|sale|price)s?';
 const PERSON = '(customer|cust|client|owner)';
 
 /** Spellings of each field's header after `normalizeHeader`, best first. */
@@ -39,7 +40,7 @@ const HEADER_SPELLINGS: Record<ImportField, string[]> = {
     'descriptions?|desc',
     'services?|operations?|jobs?|workperformed|concern|complaint',
   ],
-  amount: ['(operation)?line(amount|total|sale|price)s?', 'amount|amt|price|charge|sale'],
+  amount: [LINE_AMOUNT, 'amount|amt|price|charge|sale'],
   // A dealer system's grand total includes warranty and internal work, which the customer does not pay.
   total: [
     `${PERSON}(pay)?total(sale|amount)?|${PERSON}pay(amount)?|cptotal`,
@@ -59,6 +60,11 @@ function normalizeHeader(header: string): string {
     .replace(/\((usd|cad)\)|[^\p{L}\d]/gu, '');
 }
 
+function hasUnitPriceOnly(headers: string[]): boolean {
+  const hasHeader = (pattern: RegExp): boolean => headers.some((header) => pattern.test(header));
+  return hasHeader(/^(qty|quantity)$/) && !hasHeader(new RegExp(`^(${LINE_AMOUNT}|amount|amt)$`));
+}
+
 /** Assigns each column of a candidate header row to at most one field. `mapping` overrides the known spellings. */
 export function findColumns(cells: string[], mapping: ColumnMapping): ColumnIndexes {
   const headers = cells.map(normalizeHeader);
@@ -75,6 +81,8 @@ export function findColumns(cells: string[], mapping: ColumnMapping): ColumnInde
     const mappedHeader = mapping[field];
     if (mappedHeader) assignColumn(field, (header) => header === normalizeHeader(mappedHeader));
   }
+  // Beside a quantity, "Price" is that of one unit and "Total" is that of the line.
+  if (!mapping.amount && hasUnitPriceOnly(headers)) assignColumn('amount', (header) => header === 'total');
   for (const { field, pattern } of HEADER_PATTERNS) {
     if (!mapping[field]) assignColumn(field, (header) => pattern.test(header));
   }

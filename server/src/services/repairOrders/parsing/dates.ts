@@ -16,6 +16,9 @@ const EXCEL_SERIAL = /^[2-5]\d{4}(\.\d+)?$/;
 const INSTANT = /^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d(:?\d\d)?)$/;
 const TIME_SUFFIX =
   /(?:^|T|,? )(?=\d\d?(?::| ?[ap]))(?<hour>\d\d?)(?::(?<minute>\d\d)(?::[\d.]+)?)? ?(?:(?<meridiem>[ap])\.?m?\.?)?$/i;
+const TIME_ZONE_SUFFIX = / [ECMP][SD]?T$/;
+/** What databases and Excel print for no date: "/ /", "00/00/0000", "1/0/1900", "0001-01-01", "12/31/9999". */
+const PLACEHOLDER_DATE = /^[0/.: -]+$|\b(0001|1899|1900|9999)-\d|\d[-/.](0001|1899|1900|9999)\b/;
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* /i;
 
 /** A date whose first two numbers are a day and a month, in either order. */
@@ -68,7 +71,7 @@ function parseTimePart({
 function convertToWallClock(text: string, timezone: string): string {
   if (EXCEL_SERIAL.test(text))
     return EXCEL_EPOCH.add({ minutes: Math.round(Number(text) * 24 * 60) }).toString();
-  if (!INSTANT.test(text)) return text.replace(WEEKDAY_PREFIX, '');
+  if (!INSTANT.test(text)) return text.replace(WEEKDAY_PREFIX, '').replace(TIME_ZONE_SUFFIX, '');
   // Programs write a plain date as midnight UTC, which would be the previous day in the Americas.
   if (/T00:00(:00(\.0+)?)?Z$/.test(text)) return text.slice(0, 10);
   try {
@@ -88,6 +91,10 @@ export function parseTimeOfDay(text: string, timezone: string): string | null {
   const groups = TIME_SUFFIX.exec(convertToWallClock(text, timezone))?.groups;
   const time = groups ? parseTimePart(groups) : null;
   return time === '00:00' ? null : time;
+}
+
+export function isPlaceholderDate(text: string): boolean {
+  return PLACEHOLDER_DATE.test(text) && !EXCEL_SERIAL.test(text);
 }
 
 export function isTimeOnly(text: string): boolean {

@@ -4,7 +4,10 @@ import { getNumberKey } from '../importedOrder.ts';
 import type { ColumnIndexes } from './columns.ts';
 import { type Cells, cleanCell, type LineDraft, MAX_LINE_COUNT, type OrderDraft } from './orderDraft.ts';
 
-const TOTAL_LABEL = /^((grand|report|page|order|ro|sub) ?)?totals?\b/i;
+const TOTAL_LABEL = /^(\S+ )?(sub|grand)?totals?\b/i;
+/** Stricter, because the description of a line can also start with the word: "Total Care package". */
+const TOTAL_DESCRIPTION =
+  /^(\S+ )?(sub|grand)?totals?( for .+| (labor|parts|due|sales?|amount|charges))?(:.*)?$/i;
 const LINE_SEPARATOR = /\||\r?\n/;
 
 /** Rows of one order must agree on these, or they are two orders with one number. */
@@ -67,13 +70,15 @@ export class DraftCollector {
 
   /** Tests for what reports print between orders: blank rows, repeated headers, totals and footers. */
   private isLayoutRow(row: string[], cells: Cells): boolean {
-    if (this.getCell(row, 'roNumber') === this.getCell(this.headerCells, 'roNumber')) return true;
+    if (cells.roNumber === this.getCleanText(this.getCell(this.headerCells, 'roNumber'))) return true;
     if (cells.vin || /\d/.test(cells.openedAt ?? '')) return false;
 
     const texts = row.map(cleanCell).filter((text) => text !== '');
-    if (texts.some((text) => TOTAL_LABEL.test(text))) return true;
+    const description = cleanCell(this.getCell(row, 'description'));
+    if (texts.some((text) => (text === description ? TOTAL_DESCRIPTION : TOTAL_LABEL).test(text)))
+      return true;
     if (cells.roNumber) return texts.length === 1 && !/^\S*\d\S*$/.test(cells.roNumber);
-    return !this.namesOrder(cells) && cleanCell(this.getCell(row, 'description')) === '';
+    return !this.namesOrder(cells) && description === '';
   }
 
   private namesOrder({ total, ...otherCells }: Cells): boolean {

@@ -25,6 +25,7 @@ export interface DraftFile {
   drafts: OrderDraft[];
   /** False for a history that has neither statuses nor close dates, whose orders are all closed. */
   tracksStatus: boolean;
+  warnings: RowIssue[];
 }
 
 /** ASCII words with single spaces, which is nearly every cell and needs no cleaning. */

@@ -45,10 +45,10 @@ async function readDrafts(content: Buffer, columnMapping: ColumnMapping): Promis
 
 /** Reads a JSON, CSV, TSV or XLSX file. Throws an `ImportFileError` when no part of it can be trusted. */
 export async function parseImportFile(content: Buffer, settings: FileSettings): Promise<ParsedFile> {
-  const { drafts, tracksStatus } = await readDrafts(content, settings.columnMapping);
+  const { drafts, tracksStatus, warnings } = await readDrafts(content, settings.columnMapping);
   const dateOrder = decideDateOrder(drafts, settings.defaultDateOrder);
 
-  const file: ParsedFile = { orders: [], errors: [], warnings: [] };
+  const file: ParsedFile = { orders: [], errors: [], warnings };
   while (drafts.length > 0) {
     // Removing each batch lets its drafts be collected while the orders accumulate.
     for (const draft of drafts.splice(0, PARSE_BATCH_SIZE)) {

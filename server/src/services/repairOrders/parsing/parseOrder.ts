@@ -8,7 +8,14 @@ import { classifySourceStatus } from '../sourceStatus.ts';
 import { MAX_AMOUNT_CENTS, parseAmountCents, parseWholeNumber } from './amounts.ts';
 import { CellReader } from './cellReader.ts';
 import { parseCustomerName, parseEmail, parsePhone, parseVehicleName } from './contacts.ts';
-import { type DateSettings, expandYear, isTimeOnly, parseDate, parseTimeOfDay } from './dates.ts';
+import {
+  type DateSettings,
+  expandYear,
+  isPlaceholderDate,
+  isTimeOnly,
+  parseDate,
+  parseTimeOfDay,
+} from './dates.ts';
 import { RowError } from './errors.ts';
 import { MAX_LINE_COUNT, type OrderDraft } from './orderDraft.ts';
 
@@ -56,6 +63,7 @@ function readPromisedAt(reader: CellReader, openedAt: string, settings: DateSett
   const field = reader.draft.cells.promisedTime ? 'promisedTime' : 'promisedAt';
   return reader.readOptional(field, (text) => {
     const dateText = reader.draft.cells.promisedAt ?? text;
+    if (isPlaceholderDate(dateText)) return null;
     const date = isTimeOnly(dateText) ? openedAt : parseDate(dateText, settings);
     const time = parseTimeOfDay(text, settings.timezone);
     return time === null ? null : toInstant(Temporal.PlainDate.from(date), time, settings.timezone);
@@ -67,7 +75,9 @@ function readStatus(
   settings: ParseSettings,
 ): Pick<ImportedOrder, 'status' | 'sourceStatus' | 'closedAt'> {
   const sourceStatus = reader.read('status', String);
-  const closedAt = reader.read('closedAt', (text) => parseDate(text, settings));
+  const closedAt = reader.read('closedAt', (text) =>
+    isPlaceholderDate(text) ? null : parseDate(text, settings),
+  );
   const meaning = classifySourceStatus(sourceStatus);
   const isClosed =
     meaning === 'closed' || (meaning !== 'open' && closedAt !== null) || !settings.tracksStatus;

@@ -78,5 +78,5 @@ export function readJson(content: Buffer): DraftFile {
     throw new ImportFileError(`The file has more than ${MAX_ROW_COUNT} records.`);
   const drafts = records.map(createDraft);
   rejectRepeatedNumbers(drafts);
-  return { drafts, tracksStatus: true };
+  return { drafts, tracksStatus: true, warnings: [] };
 }

@@ -12,6 +12,8 @@ const MAX_ROW_BYTES = 256 * 1024;
 const MAX_TITLE_ROW_COUNT = 50;
 const CHUNK_BYTES = 16 * 1024;
 const DELIMITERS = [',', '\t', ';', '|'];
+const NO_CHARGES_WARNING =
+  'No header is known as amount or total, so new orders total 0. Map a column to one.';
 
 interface TableHeader {
   delimiter: string;
@@ -92,6 +94,11 @@ export async function readTable(content: Buffer, header: TableHeader): Promise<D
       `Row ${Number(error.records) + 1} has a quote that is never closed, or is too long.`,
     );
   }
-  const { status, closedAt } = header.columns;
-  return { drafts: collector.drafts, tracksStatus: status !== undefined || closedAt !== undefined };
+  const { status, closedAt, amount, total } = header.columns;
+  const hasCharges = amount !== undefined || total !== undefined;
+  return {
+    drafts: collector.drafts,
+    tracksStatus: status !== undefined || closedAt !== undefined,
+    warnings: hasCharges ? [] : [{ row: header.rowNumber, message: NO_CHARGES_WARNING }],
+  };
 }
