@@ -1,10 +1,11 @@
-import { and, asc, eq, inArray, ne } from 'drizzle-orm';
+import { and, asc, eq, inArray, isNotNull, ne } from 'drizzle-orm';
 import { compact, union, uniq } from 'es-toolkit';
 import type { Transaction } from '../../db/database.ts';
 import { appointments } from '../../db/schema/appointments.ts';
 import { calls } from '../../db/schema/calls.ts';
 import { conversations, type ConversationRow } from '../../db/schema/conversations.ts';
 import { customers, type CustomerRow } from '../../db/schema/customers.ts';
+import { messages } from '../../db/schema/messages.ts';
 import { repairOrders } from '../../db/schema/repairOrders.ts';
 import { textConsents } from '../../db/schema/textConsents.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
@@ -73,12 +74,27 @@ async function collectIdentifiers(
   const ownVehicles = await listVehicles(tx, customer.id);
   const orders = await tx.select().from(repairOrders).where(eq(repairOrders.customerId, customer.id));
   return {
-    name: customer.name,
+    name: customer.name ?? (await findEmailSenderName(tx, ownConversations)),
     phones: union(customer.phones, compact(ownConversations.map(({ phone }) => phone))),
     emails: union(customer.emails, compact(ownConversations.map(({ email }) => email))),
     vins: uniq(compact([...ownVehicles, ...orders].map(({ vin }) => vin))),
     roNumbers: orders.map(({ roNumber }) => roNumber),
   };
+}
+
+/** A customer who only ever emailed has no name on record, but signs with the one in their From header. */
+async function findEmailSenderName(
+  tx: Transaction,
+  ownConversations: ConversationRow[],
+): Promise<string | null> {
+  const conversationIds = ownConversations.map(({ id }) => id);
+  const rows = await tx
+    .select({ emailDetails: messages.emailDetails })
+    .from(messages)
+    .where(and(inArray(messages.conversationId, conversationIds), isNotNull(messages.emailDetails)));
+  // `sender` is an address when someone else wrote into the thread.
+  const senders = compact(rows.map(({ emailDetails }) => emailDetails?.sender));
+  return senders.find((sender) => !sender.includes('@')) ?? null;
 }
 
 async function deleteCustomerRecords(

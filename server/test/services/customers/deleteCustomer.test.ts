@@ -102,6 +102,16 @@ async function findTablesWithIdentifiers() {
   return tableNames;
 }
 
+it('masks the name with which a nameless customer signs their email', async () => {
+  const fixture = await createBookingFixture(server);
+  await fixture.receiveEmail({ from: 'Priya Nair <pn@example.com>', text: 'Thanks, Priya' });
+  const { customerId } = await fixture.getConversation();
+
+  await fixture.dealership.manager.api.delete(`/customers/${customerId}`);
+
+  expect((await fixture.getLastMessage()).body).toBe('Thanks, [removed]');
+});
+
 it('leaves no identifier in any table', async () => {
   await clearDatabase();
   const fixture = await createCustomerFixture();
