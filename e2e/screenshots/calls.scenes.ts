@@ -1,0 +1,93 @@
+import { OPEN_NOW } from '../support/businessHours';
+import { LONG_NAME, LONG_NAME_PHONE, longContentScene } from './support/longContent';
+import { sampleScene, scene } from './support/scene';
+
+const CALLER_PHONE = '+13125550172';
+const MANAGER_MOBILE = '+13125550163';
+const MARCUS_PHONE = '+13125550117';
+const CALL_TIMER = /^\d\d:\d\d$/;
+
+sampleScene('callback', async ({ app, dealership, simulator }) => {
+  async function getLatestCallId(phone: string) {
+    return String((await simulator.listDeliveries(phone)).at(-1)?.callId);
+  }
+
+  async function answerMobile() {
+    await app.waitForText('Ringing your mobile…');
+    await simulator.sendTurn(await getLatestCallId(MANAGER_MOBILE), { digit: '1' });
+    await app.waitForText('Calling the customer…');
+  }
+
+  await app.open(dealership.manager);
+  await app.captureAfter('callback-ringing', 'Marcus Bell', 'Call back');
+  await answerMobile();
+  await simulator.endCall(await getLatestCallId(MARCUS_PHONE));
+  await app.waitForText('Retry');
+  await app.capture('callback-failed');
+  await app.press('Retry');
+  await answerMobile();
+  await simulator.sendTurn(await getLatestCallId(MARCUS_PHONE), { text: 'Hello?' });
+  await app.waitForText(CALL_TIMER);
+  await app.capture('in-progress');
+  await app.captureAfter('minimized', 'Minimize');
+  await app.press(/^Return to the call/);
+  await app.setOffline(true);
+  await app.capture('in-progress-offline');
+  await simulator.endCall(await getLatestCallId(MARCUS_PHONE));
+});
+
+sampleScene('callback without a mobile number', async ({ app, dealership }) => {
+  await app.open(dealership.advisor);
+  await app.captureAfter('mobile-number', 'Marcus Bell', 'Call back');
+  await app.captureAfter('mobile-number-invalid', 'Save and call');
+});
+
+sampleScene('callback without the microphone', async ({ app, dealership }) => {
+  await app.open(dealership.manager, { denied: 'microphone' });
+  await app.captureAfter('microphone-denied', 'Marcus Bell', 'Call back');
+});
+
+scene.describe('in business hours', () => {
+  scene.use({ dealershipFields: { ...OPEN_NOW, overflowRingSec: 60 } });
+
+  scene('incoming call', async ({ app, dealership, requestAsManager, simulator }) => {
+    const customer = { name: 'Owen Park', phones: [CALLER_PHONE] };
+    const { id } = await requestAsManager<{ id: string }>('POST', '/customers', customer);
+    await requestAsManager('POST', `/customers/${id}/vehicles`, {
+      year: 2020,
+      make: 'Honda',
+      model: 'Ridgeline',
+    });
+    await app.open(dealership.advisor);
+
+    const callId = await simulator.startCall(CALLER_PHONE);
+    await app.waitForText('AI answers in');
+    await app.capture('incoming');
+    await app.press('Send to AI');
+    await app.waitForText('AI is on a call');
+    await simulator.sendTurn(callId, { text: 'My brakes have started squeaking.' });
+    await app.capture('live-banner');
+    await simulator.sendTurn(callId, { text: 'Yes. Anything Thursday?' });
+    await app.captureAfter('live', 'AI is on a call');
+    await app.setOffline(true);
+    await app.capture('live-offline');
+    await app.setOffline(false);
+    await simulator.endCall(callId);
+    await app.waitForText('Open conversation');
+    await app.capture('live-ended');
+  });
+
+  longContentScene('long content', async ({ app, dealership, simulator }) => {
+    await app.open(dealership.advisor);
+    const callId = await simulator.startCall(LONG_NAME_PHONE);
+    await app.waitForText('AI answers in');
+    await app.capture('incoming-long');
+    await app.press('Answer');
+    await app.waitForText(CALL_TIMER);
+    await app.captureAfter('in-progress-long', 'Mute');
+    await app.captureAfter('minimized-long', 'Minimize');
+    await simulator.endCall(callId);
+    await simulator.endCall(await simulator.startCall(LONG_NAME_PHONE));
+    await app.captureAfter('missed', LONG_NAME);
+  });
+});

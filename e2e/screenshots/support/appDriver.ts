@@ -1,0 +1,84 @@
+import type { Page, Request, Route } from '@playwright/test';
+import { expect, signInOnPage, type Login } from '../../support/fixtures';
+import { captureVariants } from './captureVariants';
+
+const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'] as const;
+
+export type AppDriver = ReturnType<typeof createAppDriver>;
+
+/** The steps that scenes are written in. File names start with `areaName`. */
+export function createAppDriver(page: Page, areaName: string) {
+  const pendingRequests = new Set<Request>();
+  page.on('request', (request) => pendingRequests.add(request));
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+  page.on('load', () => pendingRequests.clear());
+
+  /** A string matches a whole name or its first part. Sheets and dialogs are last in the DOM, so they win. */
+  function getControl(label: string | RegExp) {
+    const name = typeof label === 'string' ? new RegExp(`^${label.replace(/[^\w\s]/g, '.')}($|,| ·)`) : label;
+    return CONTROL_ROLES.map((role) => page.getByRole(role, { name }))
+      .reduce((union, locator) => union.or(locator))
+      .last();
+  }
+
+  async function press(...labels: (string | RegExp)[]) {
+    for (const label of labels) await getControl(label).click();
+  }
+
+  async function load({ denied = '', link = '' } = {}) {
+    await page.goto(`/?insets=47,34&denied=${denied}#${link}`);
+  }
+
+  async function capture(stateName: string) {
+    await expect.poll(() => pendingRequests.size).toBe(0);
+    await captureVariants(page, `${areaName}.${stateName}.png`);
+  }
+
+  /** Captures the screen while `apiPath` is pending and after it fails, then loads it with Retry. */
+  async function captureLoadStates(screenName: string, apiPath: string, openScreen: () => Promise<void>) {
+    const urlPattern = `/api${apiPath}`;
+    const pendingRoutes: Route[] = [];
+    await page.route(urlPattern, (route) => {
+      pendingRequests.delete(route.request());
+      pendingRoutes.push(route);
+    });
+    await openScreen();
+    await capture(`${screenName}-loading`);
+
+    const failRoute = (route: Route) => route.fulfill({ status: 500 });
+    await page.route(urlPattern, failRoute);
+    await Promise.all(pendingRoutes.map(failRoute));
+    await getControl('Retry').waitFor();
+    await capture(`${screenName}-error`);
+
+    await page.unroute(urlPattern);
+    await press('Retry');
+  }
+
+  return {
+    load,
+    press,
+    capture,
+    captureLoadStates,
+    async open(login: Login, options?: { denied: string }) {
+      await load(options);
+      await signInOnPage(page, login);
+    },
+    /** Presses the controls in order, then captures the result. */
+    async captureAfter(stateName: string, ...labels: (string | RegExp)[]) {
+      await press(...labels);
+      await capture(stateName);
+    },
+    fill: (label: string, text: string) =>
+      page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).last().fill(text),
+    closeSheet: () => getControl('Dismiss').click({ position: { x: 4, y: 4 } }),
+    scrollTo: (text: string) =>
+      page
+        .getByText(text, { exact: true })
+        .last()
+        .evaluate((element) => element.scrollIntoView()),
+    waitForText: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).last().waitFor(),
+    setOffline: (isOffline: boolean) => page.context().setOffline(isOffline),
+  };
+}

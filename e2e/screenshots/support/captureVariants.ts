@@ -1,0 +1,73 @@
+import type { Page, ViewportSize } from '@playwright/test';
+import type { i18n } from 'i18next';
+import path from 'node:path';
+
+declare global {
+  interface Window {
+    /** Exposed by dev/main.tsx. */
+    i18n: i18n;
+  }
+}
+
+interface Variant {
+  viewport: ViewportSize;
+  colorScheme: 'light' | 'dark';
+  language: 'en' | 'es';
+}
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
+
+const SMALL_PHONE = { width: 320, height: 640 };
+const PHONE = { width: 390, height: 844 };
+const TABLET = { width: 820, height: 1180 };
+
+/** Scenes find controls by their English names, so every capture ends in this variant. */
+const DEFAULT_VARIANT: Variant = { viewport: PHONE, colorScheme: 'light', language: 'en' };
+
+/** Ordered so that each variant differs from the previous one in one setting. */
+const VARIANTS: Record<string, Variant> = {
+  '390-light': DEFAULT_VARIANT,
+  '820-light': { viewport: TABLET, colorScheme: 'light', language: 'en' },
+  '820-dark': { viewport: TABLET, colorScheme: 'dark', language: 'en' },
+  '390-dark': { viewport: PHONE, colorScheme: 'dark', language: 'en' },
+  '320-dark': { viewport: SMALL_PHONE, colorScheme: 'dark', language: 'en' },
+  '320-light': { viewport: SMALL_PHONE, colorScheme: 'light', language: 'en' },
+  '320-spanish': { viewport: SMALL_PHONE, colorScheme: 'light', language: 'es' },
+};
+
+/** Resolves once the DOM has not changed for several frames in a row. */
+function waitForStableLayout(page: Page) {
+  return page.evaluate(async () => {
+    let stableFrameCount = 0;
+    const observer = new MutationObserver(() => (stableFrameCount = 0));
+    observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+    await document.fonts.ready;
+    while (stableFrameCount++ < 6) await new Promise(requestAnimationFrame);
+    observer.disconnect();
+  });
+}
+
+async function applyVariant(page: Page, { viewport, colorScheme, language }: Variant) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(async (code) => {
+    if (window.i18n.language !== code) await window.i18n.changeLanguage(code);
+  }, language);
+  await waitForStableLayout(page);
+}
+
+/** Writes `screenshots/<variant>/<fileName>` for each variant whose name matches the `VARIANTS` pattern. */
+export async function captureVariants(page: Page, fileName: string) {
+  const variantPattern = new RegExp(process.env.VARIANTS ?? '');
+  for (const [variantName, variant] of Object.entries(VARIANTS)) {
+    if (!variantPattern.test(variantName)) continue;
+    await applyVariant(page, variant);
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, variantName, fileName),
+      animations: 'disabled',
+      // On a phone, the system draws notifications.
+      style: '.notification-banner { display: none }',
+    });
+  }
+  await applyVariant(page, DEFAULT_VARIANT);
+}
