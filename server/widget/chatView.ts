@@ -3,6 +3,9 @@ import type { ChatSession } from './chatSession.ts';
 import { createElement, createIcon } from './dom.ts';
 import { MAX_MESSAGE_LENGTH, type WidgetContext } from './widgetContext.ts';
 
+/** Excludes trailing punctuation, which belongs to the sentence. */
+const URL_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)"'])/;
+
 /** Returns the timeline and the composer of a live chat. */
 export function createChatView(context: WidgetContext, session: ChatSession): HTMLElement[] {
   const { store, text } = context;
@@ -45,10 +48,10 @@ function getStatusText({ text }: WidgetContext, { isReconnecting, messages }: Ch
   return messages.length > 0 && messages.every((message) => message.isFromVisitor) ? text.awaitingReply : '';
 }
 
-function createStoredBubble({ profile, language, text }: WidgetContext, message: ChatMessage): HTMLElement {
+function createStoredBubble({ profile, text }: WidgetContext, message: ChatMessage): HTMLElement {
   const createdAt = new Date(message.createdAt);
   const isToday = createdAt.toDateString() === new Date().toDateString();
-  const time = createdAt.toLocaleString(language, {
+  const time = createdAt.toLocaleString(text.locale, {
     dateStyle: isToday ? undefined : 'medium',
     timeStyle: 'short',
   });
@@ -60,9 +63,18 @@ function createBubble(className: string, body: string, caption?: string): HTMLEl
   return createElement(
     'div',
     { class: `message ${className}` },
-    createElement('p', { dir: 'auto' }, body),
+    createElement('p', { dir: 'auto' }, ...linkUrls(body)),
     caption !== undefined && createElement('small', {}, caption),
   );
+}
+
+function linkUrls(body: string): (Node | string)[] {
+  // `split` puts what the pattern captures at the odd indexes.
+  return body
+    .split(URL_PATTERN)
+    .map((part, index) =>
+      index % 2 === 0 ? part : createElement('a', { href: part, target: '_blank', rel: 'noreferrer' }, part),
+    );
 }
 
 function createComposer({ store, text }: WidgetContext, onSend: (body: string) => void): HTMLElement {

@@ -24,6 +24,8 @@ async function mountWidget(script: HTMLOrSVGScriptElement | null): Promise<void>
   if (document.readyState === 'loading') {
     await new Promise((resolve) => document.addEventListener('DOMContentLoaded', resolve));
   }
+  // A site can load the script twice, from its template and from a tag manager.
+  if (document.querySelector(host.localName)) return;
   document.body.append(host);
   createWidget(shadowRoot, { api, store, profile, language, text: TRANSLATIONS[language] });
 }

@@ -36,11 +36,11 @@ export function createPanelHeader(context: WidgetContext, onClose: () => void): 
   return [titleBar, createElement('p', { class: 'notice' }, createIcon('clock'), getClosedNotice(context))];
 }
 
-function getClosedNotice({ profile, language, text }: WidgetContext): string {
+function getClosedNotice({ profile, text }: WidgetContext): string {
   if (!profile.nextOpenAt) return text.closedNotice;
   const nextOpenAt = new Date(profile.nextOpenAt);
   return text.closedUntil(
-    nextOpenAt.toLocaleDateString(language, { weekday: 'long' }),
-    nextOpenAt.toLocaleTimeString(language, { timeStyle: 'short' }),
+    nextOpenAt.toLocaleDateString(text.locale, { weekday: 'long' }),
+    nextOpenAt.toLocaleTimeString(text.locale, { hour: 'numeric', minute: '2-digit' }),
   );
 }

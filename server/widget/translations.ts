@@ -1,4 +1,5 @@
 const en = {
+  locale: 'en-US',
   openChat: 'Chat with us',
   unreadReplies: (count: number) => `Chat with us, unread replies: ${count}`,
   closeChat: 'Close chat',
@@ -39,6 +40,7 @@ const en = {
 export type Translations = typeof en;
 
 const es: Translations = {
+  locale: 'es-US',
   openChat: 'Escríbanos',
   unreadReplies: (count) => `Escríbanos, respuestas sin leer: ${count}`,
   closeChat: 'Cerrar el chat',
@@ -46,11 +48,11 @@ const es: Translations = {
   open: 'Abierto ahora',
   closed: 'Cerrado ahora',
   closedNotice: 'Estamos cerrados. Le responderemos al volver.',
-  closedUntil: (weekday, time) => `Estamos cerrados. Le responderemos el ${weekday} a partir de las ${time}.`,
+  closedUntil: (weekday, time) => `Estamos cerrados. Abrimos el ${weekday} a las ${time} y le responderemos.`,
   heading: '¿Cómo podemos ayudarle?',
   replyMethod: '¿Cómo le respondemos?',
   textMe: 'Por SMS',
-  chatHere: 'Chatear aquí',
+  chatHere: 'Por chat',
   name: 'Su nombre',
   phone: 'Número de celular',
   message: 'Mensaje',
@@ -76,6 +78,7 @@ const es: Translations = {
 };
 
 const fr: Translations = {
+  locale: 'fr-CA',
   openChat: 'Écrivez-nous',
   unreadReplies: (count) => `Écrivez-nous, réponses non lues : ${count}`,
   closeChat: 'Fermer la discussion',

@@ -197,10 +197,12 @@ h3:focus-visible {
 }
 
 .title h2 {
+  display: -webkit-box;
   overflow: hidden;
   font-size: 17px;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  line-height: 20px;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .hours {
@@ -421,6 +423,15 @@ h3:focus-visible {
   white-space: pre-wrap;
 }
 
+.message a {
+  color: inherit;
+  font-weight: 500;
+}
+
+.message.reply a {
+  color: var(--primary);
+}
+
 .message small {
   padding: 0 6px;
 }
@@ -506,6 +517,16 @@ h3:focus-visible {
     width: 100%;
     height: var(--viewport-height);
     border-radius: 0;
+  }
+}
+
+@media (max-width: 350px) {
+  .title-bar .tile {
+    display: none;
+  }
+
+  .title {
+    margin-left: 0;
   }
 }
 

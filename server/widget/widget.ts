@@ -52,7 +52,9 @@ export function createWidget(root: ShadowRoot, context: WidgetContext): void {
   }
 
   function showStartForm(): void {
-    store.updateState({ view: 'form', unsentMessages: [], lastReadSequence: 0 });
+    const { unsentMessages, draft } = store.state;
+    const unsentText = [...unsentMessages.map(({ body }) => body), draft].join('\n').trim();
+    store.updateState({ view: 'form', draft: unsentText, unsentMessages: [], lastReadSequence: 0 });
     renderView();
   }
 

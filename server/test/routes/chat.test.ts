@@ -102,7 +102,8 @@ describe('"Chat here"', () => {
     ]);
   });
 
-  it('ends a waiting poll when the server shuts down', async () => {
+  // The test's timeout is shorter than the poll's.
+  it('ends a waiting poll when the server shuts down', { timeout: 24_000 }, async () => {
     const { config, clock, logger } = server.context;
     const otherServer = await startServer({ config, clock, logger, ...createFakeAdapters() });
     const waitForMessages = vi.spyOn(otherServer.context.chatPoller, 'waitForMessages');
