@@ -16,7 +16,7 @@ interface XmlElement {
   [key: string]: XmlElement[] | string | undefined;
 }
 
-const MAX_DOCUMENT_LENGTH = 100_000;
+const MAX_DOCUMENT_LENGTH = 50_000;
 const MAX_PROSPECT_COUNT = 20;
 
 const xmlParser = new XMLParser({

@@ -81,10 +81,10 @@ function findMessageIds(text = ''): string[] {
   return [...new Set(text.match(MESSAGE_ID_PATTERN))].slice(-MAX_REFERENCE_COUNT);
 }
 
-/** Providers send ADF as the text, as a body labeled HTML, or as an XML attachment. */
+/** Providers send ADF as the text, as a body labeled HTML, or as one XML attachment. */
 function findLeads(mail: ParsedMail, text: string): SalesLead[] {
-  const xmlParts = mail.attachments.filter((part) => part.contentType.endsWith('xml'));
-  for (const candidate of [text, mail.html || '', ...xmlParts.map((part) => part.content.toString())]) {
+  const xmlPart = mail.attachments.find((part) => /(?:\/|adf\+)xml$/.test(part.contentType));
+  for (const candidate of [text, mail.html || '', xmlPart?.content.toString() ?? '']) {
     const leads = parseAdfLeads(candidate);
     if (leads.length > 0) return leads;
   }
