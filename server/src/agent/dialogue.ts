@@ -92,6 +92,13 @@ export class Dialogue {
     this.state.summarySentences = uniqBy([...this.state.summarySentences, sentence], ({ text }) => text);
   }
 
+  /** Removes the latest sentence that has one of `keys`, once later events have made it untrue. */
+  removeSummary(...keys: SummaryKey[]): void {
+    const { summarySentences } = this.state;
+    const index = summarySentences.findLastIndex((sentence) => keys.some((key) => key === sentence.key));
+    if (index >= 0) summarySentences.splice(index, 1);
+  }
+
   /** The first reason stands, except that an emergency replaces any other. */
   flagForAttention(reason: AgentAttentionReason): void {
     if (reason === 'emergency' || !this.state.attentionReason) this.state.attentionReason = reason;

@@ -65,6 +65,8 @@ const BookingTaskSchema = z.object({
   schedule: ScheduleSchema,
   /** The caller wants this booking in addition to one for the same service and vehicle. */
   isDuplicateAllowed: z.boolean(),
+  /** The caller said "also", so the work may belong on an appointment that they already have. */
+  isAddition: z.boolean(),
   isReadBackDenied: z.boolean(),
 });
 
@@ -106,11 +108,14 @@ export const DialogueStateSchema = z.object({
   /** Questions about the caller's records that are not answered yet. */
   pendingLookups: z.array(z.enum(['askRepairStatus', 'askAppointment'])),
   followUp: FollowUpSchema.nullable(),
+  /** A request that was not understood, until the caller says whether it is for a service visit. */
+  unrecognizedRequest: z.string().nullable(),
   /** Selects "Anything else?" over "How can I help?". */
   hasCompletedRequest: z.boolean(),
   /** What the next words may continue: the message just taken, or the hours just given ("and tomorrow?"). */
   openTopic: z.enum(['message', 'hours']).nullable(),
   hasRungStaff: z.boolean(),
+  hasGivenSafetyAdvice: z.boolean(),
   failureCount: z.int(),
   silenceCount: z.int(),
   /** Silence timeouts still to be ignored because the caller asked for time. */
@@ -153,9 +158,11 @@ export function createDialogueState(details: CallDetails): DialogueState {
     task: null,
     pendingLookups: [],
     followUp: null,
+    unrecognizedRequest: null,
     hasCompletedRequest: false,
     openTopic: null,
     hasRungStaff: false,
+    hasGivenSafetyAdvice: false,
     failureCount: 0,
     silenceCount: 0,
     holdSilenceCount: 0,

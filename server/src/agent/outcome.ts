@@ -15,6 +15,7 @@ const SUMMARY_RANKS: Record<string, number> = {
   bookingUnfinished: 1,
   serviceBookingUnfinished: 1,
   notes: 1,
+  noteAdded: 1,
   hoursGiven: 3,
   questionAnswered: 3,
   appointmentChecked: 3,
@@ -39,7 +40,9 @@ export function getOutcome(dialogue: Dialogue): AgentOutcome {
   const { state } = dialogue;
   const unfinishedSentences = summarizeUnfinishedTask(dialogue);
   if (state.pendingLookups.length > 0) unfinishedSentences.push(dialogue.formatSummary('callerUnknown'));
-  if (state.failureCount > 0 && !state.task && !state.hasCompletedRequest) {
+  const hasFailed =
+    state.failureCount > 0 || state.summarySentences.some(({ key }) => key === 'unrecognized');
+  if (state.unrecognizedRequest || (hasFailed && !state.task && !state.hasCompletedRequest)) {
     unfinishedSentences.push(dialogue.formatSummary('notUnderstood'));
   }
 

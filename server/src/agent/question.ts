@@ -30,6 +30,8 @@ export interface Question {
   onDeny?: Handler;
   /** `index` points into `offeredSlots`. */
   onSelectSlot?: (index: number) => void;
+  /** Takes a sentence in which the interpreter found nothing. Without it, the sentence counts as a failure. */
+  onUnrecognized?: (text: string) => void;
   /** Present when the call can go on without an answer. Runs after repeated failures or silences. */
   onSkip?: Handler;
 }

@@ -47,14 +47,15 @@ function selectAppointment(dialogue: Dialogue, task: ChangeTask, appointment: Ca
     const dates = schedule.filter.dates.filter((date) => date !== getSlotDate(appointment.slot));
     resetSchedule(schedule, dates.length > 0 ? { ...schedule.filter, dates } : createSlotFilter());
   }
-  schedule.needsPreference = isUnrestricted(schedule.filter);
+  // "I can't make it Tuesday" rules out a day and proposes none.
+  schedule.needsPreference = isUnrestricted({ ...schedule.filter, excludedDates: [] });
   dialogue.say('existingAppointment', { service: appointment.serviceName, slot: appointment.slot });
 }
 
 /** Returns the appointment that the caller must mean: their only one, or the only one on a day that they named. */
 export function inferAppointment(dialogue: Dialogue, task: ChangeTask): CallerAppointment | undefined {
   const { appointments } = dialogue.state.caller;
-  const { dates } = task.schedule.filter;
+  const dates = [...task.schedule.filter.dates, ...task.schedule.filter.excludedDates];
   const candidates =
     appointments.length === 1
       ? appointments
@@ -62,6 +63,26 @@ export function inferAppointment(dialogue: Dialogue, task: ChangeTask): CallerAp
   return (
     dialogue.findAppointment(task.appointmentId) ?? (candidates.length === 1 ? candidates[0] : undefined)
   );
+}
+
+/** Selects the caller's only appointment for a service that they named: "cancel the oil change". */
+export function selectAppointmentByService(
+  dialogue: Dialogue,
+  task: ChangeTask,
+  serviceTypeId: string,
+): void {
+  const [appointment, ...otherAppointments] = dialogue.state.caller.appointments.filter(
+    (candidate) => candidate.serviceTypeId === serviceTypeId,
+  );
+  const isNewSelection =
+    appointment && otherAppointments.length === 0 && appointment.id !== task.appointmentId;
+  if (isNewSelection) selectAppointment(dialogue, task, appointment);
+}
+
+/** The inbox shows only the start of a summary, which must not report a booking that the same call changed. */
+function removeSupersededSummary(dialogue: Dialogue, appointment: CallerAppointment): void {
+  if (appointment.id === dialogue.state.appointmentId)
+    dialogue.removeSummary('booked', 'bookedWithVehicle', 'rescheduled');
 }
 
 /** At "Shall I cancel it?", another day means the appointment on that day if there is one, and otherwise a move. */
@@ -101,6 +122,7 @@ async function cancelAppointment(dialogue: Dialogue, appointment: CallerAppointm
 
   caller.appointments = caller.appointments.filter(({ id }) => id !== appointment.id);
   dialogue.say('cancelled');
+  removeSupersededSummary(dialogue, appointment);
   dialogue.addSummary('cancelled', { service: appointment.serviceName, slot: appointment.slot });
   await completeAppointmentTask(dialogue, appointment);
 }
@@ -112,7 +134,11 @@ function confirmCancellation(dialogue: Dialogue, appointment: CallerAppointment)
     offeredSlots: [slot],
     prompts: [{ key: 'existingAppointment', values: { service, slot } }, { key: 'askCancel' }],
     onConfirm: () => cancelAppointment(dialogue, appointment),
-    onDeny: () => keepAppointment(dialogue),
+    onDeny: () => {
+      dialogue.completeTask();
+      dialogue.addSummary('appointmentKept', { service, slot });
+      keepAppointment(dialogue);
+    },
   });
 }
 
@@ -128,6 +154,7 @@ async function moveAppointment(
 
   dialogue.say('allSet');
   dialogue.say('seeYou', { slots: [slot] });
+  removeSupersededSummary(dialogue, appointment);
   dialogue.addSummary('rescheduled', {
     service: appointment.serviceName,
     previousSlot: appointment.slot,

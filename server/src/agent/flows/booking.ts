@@ -1,18 +1,15 @@
-import { remove } from 'es-toolkit';
 import type { ServiceType } from '../../schemas/dealership.ts';
 import type { CommandOfType } from '../commands.ts';
 import type { Dialogue } from '../dialogue.ts';
-import type { BookingTask, CallerAppointment, Slot } from '../dialogueState.ts';
+import type { BookingTask, Slot } from '../dialogueState.ts';
 import { createKeyMenu, createYesNoQuestion, type Question } from '../question.ts';
 import { askForName, askForPhone, storeCallerLanguage } from './callerDetails.ts';
 import { apologizeForTakenSlot, completeAppointmentTask } from './confirmation.ts';
+import { askAboutAddition, askAboutDuplicate, findDuplicate } from './existingAppointment.ts';
 import { abandonTask } from './followUp.ts';
 import { advanceSchedule, createSchedule } from './scheduling.ts';
 import { askForService } from './serviceStep.ts';
-import { hasExactTime, isUnrestricted, matchesFilter } from './slotSelection.ts';
 import { askForVehicle, clearVehicle } from './vehicleStep.ts';
-
-const MAX_NOTES_LENGTH = 1000;
 
 export function createBookingTask(isRequested: boolean): BookingTask {
   return {
@@ -25,6 +22,7 @@ export function createBookingTask(isRequested: boolean): BookingTask {
     vehicleStep: 'select',
     schedule: createSchedule(),
     isDuplicateAllowed: false,
+    isAddition: false,
     isReadBackDenied: false,
   };
 }
@@ -64,7 +62,7 @@ async function bookSlot(
   await storeNewVehicle(dialogue, task);
 
   const booking = { serviceTypeId: serviceType.id, vehicleId: task.vehicle?.id ?? null, slot };
-  const notes = task.notes.join('\n').slice(0, MAX_NOTES_LENGTH);
+  const notes = task.notes.join('\n');
   const id = await dialogue.records.bookAppointment({ ...booking, customerId: caller.customerId, notes });
   if (!id) return apologizeForTakenSlot(dialogue, task.schedule);
 
@@ -72,11 +70,7 @@ async function bookSlot(
   caller.appointments.push(appointment);
   dialogue.say('allSet');
   dialogue.say('seeYou', { slots: [slot] });
-  // An earlier attempt in this call no longer needs reporting.
-  remove(
-    dialogue.state.summarySentences,
-    ({ key }) => key === 'bookingUnfinished' || key === 'serviceBookingUnfinished',
-  );
+  dialogue.removeSummary('bookingUnfinished', 'serviceBookingUnfinished');
   const vehicle = task.vehicle ?? undefined;
   dialogue.addSummary(vehicle ? 'bookedWithVehicle' : 'booked', { service: serviceType.name, vehicle, slot });
   for (const text of task.notes) dialogue.addSummary('notes', { text });
@@ -96,46 +90,6 @@ function offerBooking(dialogue: Dialogue, task: BookingTask): Question {
     },
     onDeny: declineBooking,
     onSkip: declineBooking,
-  });
-}
-
-function findDuplicate(dialogue: Dialogue, task: BookingTask): CallerAppointment | undefined {
-  if (task.isDuplicateAllowed || task.vehicle?.id === null) return undefined;
-  const { appointments } = dialogue.state.caller;
-  // A day with no service, as in "can I come Wednesday?", is most likely about an existing appointment.
-  if (!task.serviceTypeId) return isUnrestricted(task.schedule.filter) ? undefined : appointments[0];
-
-  return appointments.find(
-    ({ serviceTypeId, vehicleId }) =>
-      serviceTypeId === task.serviceTypeId && vehicleId === (task.vehicle?.id ?? null),
-  );
-}
-
-function askAboutDuplicate(
-  dialogue: Dialogue,
-  task: BookingTask,
-  duplicate: CallerAppointment,
-): Question | null {
-  const { schedule } = task;
-  if (hasExactTime(schedule.filter) && matchesFilter(duplicate.slot, schedule.filter)) {
-    dialogue.say('alreadyBooked');
-    dialogue.completeTask();
-    return null;
-  }
-
-  return createYesNoQuestion({
-    prompts: [
-      { key: 'existingAppointment', values: { service: duplicate.serviceName, slot: duplicate.slot } },
-      { key: 'askMoveInstead' },
-    ],
-    onConfirm: () => {
-      dialogue.state.task = { type: 'reschedule', appointmentId: duplicate.id, schedule };
-    },
-    onDeny: () => {
-      task.isDuplicateAllowed = true;
-      task.isRequested = task.serviceTypeId === null;
-      dialogue.addSummary('appointmentChecked');
-    },
   });
 }
 
@@ -186,8 +140,9 @@ export async function advanceBooking(dialogue: Dialogue, task: BookingTask): Pro
   if (!task.isRequested) return offerBooking(dialogue, task);
 
   const serviceType = dialogue.findServiceType(task.serviceTypeId);
-  const vehicleQuestion = serviceType && askForVehicle(dialogue, task);
-  if (vehicleQuestion) return vehicleQuestion;
+  const question =
+    serviceType && (askAboutAddition(dialogue, task, serviceType.name) ?? askForVehicle(dialogue, task));
+  if (question) return question;
 
   const duplicate = findDuplicate(dialogue, task);
   if (duplicate) return askAboutDuplicate(dialogue, task, duplicate);

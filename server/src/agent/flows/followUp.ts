@@ -18,6 +18,7 @@ export function abandonTask(dialogue: Dialogue): void {
 export function takeMessage(dialogue: Dialogue, reason: AgentAttentionReason): void {
   abandonTask(dialogue);
   dialogue.flagForAttention(reason);
+  dialogue.state.unrecognizedRequest = null;
   dialogue.state.isIdentificationSkipped = true;
   dialogue.state.followUp = { reason, step: 'message', closingPrompt: 'callbackRequested' };
 }

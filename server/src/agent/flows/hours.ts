@@ -21,13 +21,14 @@ function listUpcomingDates(dialogue: Dialogue): string[] {
   return Array.from({ length: UPCOMING_DAY_COUNT }, (_item, dayOffset) => addDays(dialogue.today, dayOffset));
 }
 
-function findNextOpening(dialogue: Dialogue, after: Slot): Slot | undefined {
-  return listUpcomingDates(dialogue)
+function tellNextOpening(dialogue: Dialogue, after: Slot): void {
+  const nextOpening = listUpcomingDates(dialogue)
     .flatMap((date) => {
       const hours = getHoursOnDate(dialogue, date);
       return hours ? `${date}T${hours.open}` : [];
     })
     .find((opening) => opening > after);
+  if (nextOpening) dialogue.say('nextOpening', { slots: [nextOpening] });
 }
 
 function tellWeeklyHours(dialogue: Dialogue): void {
@@ -39,6 +40,7 @@ function tellWeeklyHours(dialogue: Dialogue): void {
   for (const { date } of holidays) {
     if (upcomingDates.includes(date)) dialogue.say('dayClosed', { day: date });
   }
+  if (!isOpenNow(dialogue)) tellNextOpening(dialogue, dialogue.now);
 }
 
 function tellDayHours(dialogue: Dialogue, day: string): void {
@@ -46,8 +48,7 @@ function tellDayHours(dialogue: Dialogue, day: string): void {
   if (hours && dialogue.now < `${day}T${hours.close}`) return dialogue.say('dayHours', { day, hours });
 
   dialogue.say(hours ? 'closedNow' : 'dayClosed', { day });
-  const nextOpening = findNextOpening(dialogue, hours ? dialogue.now : `${day}T00:00`);
-  if (nextOpening) dialogue.say('nextOpening', { slots: [nextOpening] });
+  tellNextOpening(dialogue, hours ? dialogue.now : `${day}T00:00`);
 }
 
 export function tellHours(dialogue: Dialogue, day?: string): void {

@@ -23,6 +23,14 @@ function forwardQuestion(dialogue: Dialogue, kind: 'price' | 'question', utteran
   forwardRequest(dialogue, 'messageTaken');
 }
 
+/** The utterance is already the message, so the caller is not asked for one. */
+export function forwardNotice(dialogue: Dialogue, utterance: string): void {
+  dialogue.acknowledge('gotIt');
+  dialogue.say('messageTaken');
+  dialogue.addSummary('message', { text: utterance });
+  forwardRequest(dialogue, 'messageTaken');
+}
+
 function recordSalesLead(dialogue: Dialogue, utterance: string): void {
   dialogue.say('salesInterest');
   dialogue.addSummary('salesLead', { text: utterance });
@@ -40,6 +48,8 @@ export function requestStaff(
       return requestPerson(dialogue, utterance);
     case 'sales':
       return recordSalesLead(dialogue, utterance);
+    case 'notice':
+      return forwardNotice(dialogue, utterance);
     case 'price':
     case 'question':
       return forwardQuestion(dialogue, reason, utterance);
@@ -79,7 +89,15 @@ export function tellDuration(dialogue: Dialogue, utterance: string): void {
   dialogue.addSummary('questionAnswered', { text: utterance });
 }
 
+/** No phrase list covers every emergency, so a hint of one gets the advice once, and the call goes on. */
+export function giveSafetyAdvice(dialogue: Dialogue): void {
+  if (!dialogue.state.hasGivenSafetyAdvice) dialogue.say('emergency');
+  dialogue.state.hasGivenSafetyAdvice = true;
+}
+
 export function reportDanger(dialogue: Dialogue, utterance: string): void {
+  dialogue.state.hasGivenSafetyAdvice = true;
+  dialogue.state.unrecognizedRequest = null;
   dialogue.say('emergency');
   if (dialogue.dealership.dealershipNumber.startsWith('+1')) dialogue.say('emergencyNumber');
   dialogue.say('emergencyFlagged');

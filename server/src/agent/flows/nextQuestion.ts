@@ -8,6 +8,7 @@ import { askWhoIsCalling } from './identification.ts';
 import { listLanguageOptions } from './language.ts';
 import { requestPerson } from './inquiries.ts';
 import { advanceTask, startAppointmentChange, startBooking } from './tasks.ts';
+import { askAboutUnrecognizedRequest } from './unrecognizedRequest.ts';
 
 function listMainMenuOptions(dialogue: Dialogue): KeyOption[] {
   const { state } = dialogue;
@@ -50,7 +51,7 @@ function askForRequest(dialogue: Dialogue): Question {
   }
   return {
     expectedAnswer: 'request',
-    prompts: [{ key: dialogue.hasSaid('emergency') ? 'askIfSafe' : 'askAnythingElse' }],
+    prompts: [{ key: dialogue.hasSaid('emergencyFlagged') ? 'askIfSafe' : 'askAnythingElse' }],
     keypad: { prompts: [{ key: 'keyHangUp' }], options },
     onConfirm: () => {
       dialogue.acknowledge('sure');
@@ -67,6 +68,7 @@ export async function getNextQuestion(dialogue: Dialogue): Promise<Question> {
     askWhoIsCalling(dialogue) ??
     (await advanceTask(dialogue)) ??
     (await advanceFollowUp(dialogue)) ??
+    askAboutUnrecognizedRequest(dialogue) ??
     askForRequest(dialogue)
   );
 }

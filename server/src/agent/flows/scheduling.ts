@@ -30,7 +30,7 @@ export function recheckSchedule(schedule: Schedule): void {
   resetSchedule(schedule, filter);
 }
 
-/** `appointmentSlot` is what "later" refers to before any slot has been offered. */
+/** `appointmentSlot` is what "later" and "the afternoon" refer to before any slot has been offered. */
 export function applyPreference(
   dialogue: Dialogue,
   schedule: Schedule,
@@ -48,7 +48,9 @@ export function applyPreference(
   const currentSlots = selectedSlot
     ? [selectedSlot]
     : (offer?.slots ?? (appointmentSlot ? [appointmentSlot] : []));
-  const filter = mergePreference(schedule.filter, preference, currentSlots);
+  const isTimeChange = appointmentSlot && !offer && !selectedSlot && preference.time;
+  const impliedDates = isTimeChange ? [getSlotDate(appointmentSlot)] : schedule.filter.dates;
+  const filter = mergePreference({ ...schedule.filter, dates: impliedDates }, preference, currentSlots);
   const isRestatement = selectedSlot && !needsPreference && matchesFilter(selectedSlot, filter);
   if (isRestatement) return;
 

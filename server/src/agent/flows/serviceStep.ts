@@ -1,6 +1,7 @@
 import type { CommandOfType } from '../commands.ts';
 import type { Dialogue } from '../dialogue.ts';
 import type { BookingTask } from '../dialogueState.ts';
+import { findDiagnosticTypeId } from '../interpreter/extractors/service.ts';
 import { createKeyMenu, type KeyOption, type Question } from '../question.ts';
 import { abandonTask, forwardRequest } from './followUp.ts';
 import { recheckSchedule } from './scheduling.ts';
@@ -37,11 +38,19 @@ export function setService(
     if (isNewNote) dialogue.say('addedToNotes');
   } else if (serviceType) {
     selectServiceType(task, serviceType.id);
-    dialogue.acknowledge('gotIt');
-    if (command.notes && task.isRequested) dialogue.say('canBookService', { service: serviceType.name });
+    task.isAddition = command.isAdditional;
+    if (task.isRequested) dialogue.acknowledge('gotIt');
+    if (command.notes && task.isRequested && !task.isAddition)
+      dialogue.say('canBookService', { service: serviceType.name });
   } else if (task.isRequested) {
     forwardBooking(dialogue);
   }
+}
+
+/** Books a request that names no known service or symptom as a diagnostic, with the caller's words as notes. */
+export function setDiagnosticService(dialogue: Dialogue, task: BookingTask, notes: string): void {
+  const serviceTypeId = findDiagnosticTypeId(dialogue.dealership.serviceTypes);
+  setService(dialogue, task, { type: 'setService', serviceTypeId, notes, isAdditional: false });
 }
 
 export function askForService(dialogue: Dialogue, task: BookingTask): Question | null {
@@ -74,5 +83,6 @@ export function askForService(dialogue: Dialogue, task: BookingTask): Question |
     prompts: [{ key: 'askService' }],
     retryPrompts: [{ key: 'askServiceAgain', values: { service: exampleType.name } }],
     keypad: createKeyMenu(options),
+    onUnrecognized: (text) => setDiagnosticService(dialogue, task, text),
   };
 }

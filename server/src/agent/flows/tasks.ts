@@ -8,9 +8,11 @@ import {
   correctCancellation,
   inferAppointment,
   keepAppointment,
+  selectAppointmentByService,
   tellAppointments,
 } from './appointmentChange.ts';
 import { abortBooking, advanceBooking, clearBookingField, createBookingTask } from './booking.ts';
+import { isCallerIdentified } from './callerDetails.ts';
 import { tellRepairStatus } from './repairStatus.ts';
 import { applyPreference, createSchedule } from './scheduling.ts';
 import { setService } from './serviceStep.ts';
@@ -139,6 +141,10 @@ function applyChangeDetails(dialogue: Dialogue, task: ChangeTask, commands: Comm
   if (hasCommand(commands, 'changeField')) task.schedule.needsPreference = true;
   if (preference)
     applyPreference(dialogue, task.schedule, preference, inferAppointment(dialogue, task)?.slot);
+
+  const serviceTypeId = (findCommand(commands, 'setService') ?? findCommand(commands, 'startFlow'))
+    ?.serviceTypeId;
+  if (serviceTypeId) selectAppointmentByService(dialogue, task, serviceTypeId);
 }
 
 /** Starts the task that `commands` ask for or imply, and gives it their details. */
@@ -154,6 +160,14 @@ export function applyTaskCommands(dialogue: Dialogue, commands: Command[]): void
   if (task !== previousTask && (task.type !== 'book' || task.isRequested)) dialogue.acknowledge('canHelp');
   if (task.type === 'book') applyBookingDetails(dialogue, task, commands);
   else applyChangeDetails(dialogue, task, commands);
+}
+
+/** Offers to book the service that a caller named in the message for the person they asked for. */
+export function offerBookingFromMessage(dialogue: Dialogue, commands: Command[]): void {
+  const { state } = dialogue;
+  const serviceTypeId = findCommand(commands, 'setService')?.serviceTypeId;
+  if (!serviceTypeId || state.followUp?.reason !== 'personRequested' || !isCallerIdentified(dialogue)) return;
+  state.task = { ...createBookingTask(false), serviceTypeId };
 }
 
 /** Answers the questions about the caller's own records, which wait until the caller is identified. */

@@ -1,12 +1,28 @@
 import { findCommand, hasCommand } from '../commands.ts';
 import { isCompleteAnswer } from './completeness.ts';
 import { extractCommands } from './extractCommands.ts';
+import { hasIntent } from './extractors/intents.ts';
 import { detectLanguage, hasLanguageEvidence, listLikelyReadings } from './languageDetection.ts';
-import { BUILT_IN_LANGUAGES } from './phrasebooks.ts';
+import { BUILT_IN_LANGUAGES, PHRASEBOOKS } from './phrasebooks.ts';
 import type { Interpretation, Interpreter, InterpreterContext } from './types.ts';
+import { createUtterance } from './utterance.ts';
 
 /** About a minute of speech. The rest of a longer utterance is ignored, which bounds the work per turn. */
 export const MAX_UTTERANCE_LENGTH = 1000;
+
+/** "Cambio de aceite" is too short for statistics, but it is a request in only one phrasebook. */
+function detectShortRequestLanguage(text: string, context: InterpreterContext): string | null {
+  if (context.expectedAnswer !== 'request') return null;
+  const [phrasebook, ...otherPhrasebooks] = PHRASEBOOKS.filter((candidate) => {
+    const utterance = createUtterance(text, candidate);
+    const { commands } = extractCommands(utterance, context);
+    return (
+      hasIntent(utterance, 'nativeGreeting') ||
+      hasCommand(commands, 'startFlow', 'askHours', 'askRepairStatus')
+    );
+  });
+  return phrasebook && otherPhrasebooks.length === 0 ? phrasebook.language : null;
+}
 
 /** Interprets an utterance with the phrasebooks alone. */
 export function interpretUtterance(rawText: string, context: InterpreterContext): Interpretation {
@@ -20,10 +36,12 @@ export function interpretUtterance(rawText: string, context: InterpreterContext)
     best.commands.length === 0 && !best.isHedged && result.commands.length > 0 ? result : best,
   );
 
-  const language = hasLanguageEvidence(text, commands) ? detectLanguage(utterance, readings) : null;
+  const language = hasLanguageEvidence(text, commands)
+    ? detectLanguage(utterance, readings)
+    : detectShortRequestLanguage(text, context);
   // Words that another language shares with a built-in one give unreliable commands, but danger is never dropped.
   if (language && !BUILT_IN_LANGUAGES.includes(language) && !hasCommand(commands, 'reportDanger')) {
-    return { commands: [], language, isUnsure: true, isComplete: false };
+    return { commands: [], language, isUnsure: true, mentionsHazard: false, isComplete: false };
   }
 
   // An unmatched question may be a rewording of one that the manager has answered.
@@ -34,6 +52,7 @@ export function interpretUtterance(rawText: string, context: InterpreterContext)
     commands,
     language,
     isUnsure,
+    mentionsHazard: hasIntent(utterance, 'hazard'),
     isComplete: !isHedged && isCompleteAnswer(utterance, commands, context),
   };
 }

@@ -3,7 +3,8 @@ import { extractDetails } from './details.ts';
 import { type Answer, classifyAnswer, classifyBareAnswer } from './extractors/answer.ts';
 import { findControlIntent, hasIntent } from './extractors/intents.ts';
 import { findRequestedLanguage } from './extractors/languageRequest.ts';
-import { splitWords } from './patterns.ts';
+import { findServiceTypeId } from './extractors/service.ts';
+import { splitWords, TextScanner } from './patterns.ts';
 import { extractRequests } from './requests.ts';
 import type { Command, InterpreterContext } from './types.ts';
 import { consistsOf, getContentWords, type Utterance } from './utterance.ts';
@@ -15,6 +16,9 @@ interface ExtractedCommands {
 
 /** A longer reply to "What message can I give the team?" is the message, whatever phrases it contains. */
 const MAX_MESSAGE_COMMAND_WORD_COUNT = 5;
+
+/** "Do I need to bring anything?" is a question although it consists of stop words. */
+const MIN_QUESTION_WORD_COUNT = 5;
 
 const FIELD_INTENTS = [
   ['vehicle', 'changeVehicle'],
@@ -30,6 +34,13 @@ export function changesOffer(commands: Command[], context: InterpreterContext): 
   );
 }
 
+/** Callers often ask for a person only because they expect that booking needs one. */
+function extractServiceFromMessage(utterance: Utterance, context: InterpreterContext): Command | null {
+  const serviceTypeId = findServiceTypeId(utterance, context);
+  if (!serviceTypeId || extractRequests(utterance, context).claimsService) return null;
+  return { type: 'setService', serviceTypeId, notes: null, isAdditional: false };
+}
+
 function extractMessageCommand(utterance: Utterance, context: InterpreterContext): Command | null {
   const { original, text, phrasebook } = utterance;
   if (splitWords(original).length > MAX_MESSAGE_COMMAND_WORD_COUNT) return null;
@@ -40,12 +51,26 @@ function extractMessageCommand(utterance: Utterance, context: InterpreterContext
   return classifyBareAnswer(utterance) === 'no' && !hasIntent(utterance, 'message') ? { type: 'deny' } : null;
 }
 
-/** Extracts a command that steers the dialogue. It applies only when the caller gave no request or detail. */
-function extractControlCommand(utterance: Utterance, context: InterpreterContext): Command | null {
+/** Extracts the commands that steer the dialogue. They apply only when the caller gave no request or detail. */
+function extractControlCommands(utterance: Utterance, context: InterpreterContext): Command[] {
   const type = findControlIntent(utterance);
-  if (type) return { type };
+  if (type === 'abort' && hasIntent(utterance, 'goodbye')) return [{ type }, { type: 'goodbye' }];
+  if (type) return [{ type }];
+  if (context.expectedAnswer === 'request')
+    return hasIntent(utterance, 'wrongNumber') ? [{ type: 'goodbye' }] : [];
+
   const [field] = FIELD_INTENTS.find(([, intent]) => hasIntent(utterance, intent)) ?? [];
-  return field && context.expectedAnswer !== 'request' ? { type: 'changeField', field } : null;
+  return field ? [{ type: 'changeField', field }] : [];
+}
+
+/** Tests for a question beside or in place of an answer: "yes, and can I bring my dog?". */
+function hasSideQuestion(utterance: Utterance): boolean {
+  const { text, phrasebook } = utterance;
+  const scanner = new TextScanner(text);
+  scanner.consume(phrasebook.answers.negativeIdiom);
+  const [question] = scanner.consume(phrasebook.answers.questionStart);
+  if (!question || !hasIntent(utterance, 'question')) return false;
+  return getContentWords(text.slice(question.end), phrasebook).length > 0;
 }
 
 /** Classifies an utterance in which nothing else was found. */
@@ -61,7 +86,9 @@ function extractFallbackCommand(utterance: Utterance, context: InterpreterContex
   if (!isOpenPrompt) return null;
 
   if (schedule.existingAppointment.test(numericText)) return { type: 'askAppointment' };
-  const isQuestion = hasIntent(utterance, 'question') && getContentWords(text, phrasebook).length > 0;
+  const hasSubject =
+    getContentWords(text, phrasebook).length > 0 || splitWords(text).length >= MIN_QUESTION_WORD_COUNT;
+  const isQuestion = hasIntent(utterance, 'question') && hasSubject;
   return isQuestion ? { type: 'requestStaff', reason: 'question' } : null;
 }
 
@@ -75,26 +102,37 @@ function getAnswer(utterance: Utterance, context: InterpreterContext, commands: 
 export function extractCommands(utterance: Utterance, context: InterpreterContext): ExtractedCommands {
   if (hasIntent(utterance, 'danger')) return { commands: [{ type: 'reportDanger' }], isHedged: false };
   if (context.expectedAnswer === 'message') {
-    const command = extractMessageCommand(utterance, context);
+    const command =
+      extractMessageCommand(utterance, context) ?? extractServiceFromMessage(utterance, context);
     return { commands: command ? [command] : [], isHedged: false };
   }
 
   const requests = extractRequests(utterance, context);
   const details = extractDetails(utterance, context, requests);
   const commands = [...requests.commands, ...details];
+  const isOpenPrompt = context.expectedAnswer === 'request';
+  const isOnlyAnswer = commands.length === 0;
 
-  const controlCommand = commands.length === 0 ? extractControlCommand(utterance, context) : null;
-  if (controlCommand) return { commands: [controlCommand], isHedged: false };
+  const controlCommands = isOnlyAnswer ? extractControlCommands(utterance, context) : [];
+  if (controlCommands.length > 0) return { commands: controlCommands, isHedged: false };
 
-  const impliesBooking = context.expectedAnswer === 'request' && hasCommand(details, 'setService');
+  // The day in "see you Tuesday" requests no slot.
+  const isOnlySchedule = commands.length === 1 && hasCommand(commands, 'setSchedule');
+  if (isOpenPrompt && isOnlySchedule && hasIntent(utterance, 'goodbye')) {
+    return { commands: [{ type: 'goodbye' }], isHedged: false };
+  }
+
+  const impliesBooking = isOpenPrompt && hasCommand(details, 'setService');
   if (impliesBooking && !hasCommand(commands, 'startFlow') && !requests.isServiceInquiry)
     commands.push({ type: 'startFlow', flow: 'book' });
 
-  const isGoodbye = commands.length === 0 && hasIntent(utterance, 'goodbye');
   const answer = getAnswer(utterance, context, commands);
   if (answer === 'yes' && !changesOffer(commands, context)) commands.push({ type: 'confirm' });
   if (answer === 'no') commands.push({ type: 'deny' });
-  if (isGoodbye) commands.push({ type: 'goodbye' });
+  if (isOnlyAnswer && hasIntent(utterance, 'goodbye')) commands.push({ type: 'goodbye' });
+  else if (isOnlyAnswer && !isOpenPrompt && answer !== 'unsure' && hasSideQuestion(utterance)) {
+    commands.push({ type: 'requestStaff', reason: 'question' });
+  }
 
   const fallbackCommand =
     commands.length === 0 && answer === null ? extractFallbackCommand(utterance, context) : null;

@@ -37,21 +37,32 @@ export type Intent =
   | 'changeService'
   | 'changeVehicle'
   | 'additionalService'
+  /** Takes back an earlier detail: "actually", "instead". */
+  | 'correction'
   | 'appointmentQuery'
   | 'hours'
   | 'repairStatus'
   | 'assistantIdentity'
   | 'person'
   | 'message'
+  /** A statement that is itself the message for staff: "I am running late", "I was charged twice". */
+  | 'notice'
   | 'sales'
   | 'price'
   | 'question'
   /** "Do you do windshields?" */
   | 'serviceOffer'
+  /** A question that names a service but needs an advisor: "what kind of oil does it take?". */
+  | 'advice'
   | 'danger'
+  /** A word that often accompanies danger but does not prove it: "smoke", "highway". */
+  | 'hazard'
   | 'repeat'
   | 'wait'
   | 'greeting'
+  /** A greeting that speakers of other languages do not borrow, unlike "hello". */
+  | 'nativeGreeting'
+  | 'wrongNumber'
   | 'goodbye';
 
 export interface IntentPhrases {
@@ -95,7 +106,7 @@ export interface DatePhrases {
   offsets: RegExp[];
   /** Tried in order. */
   relativeDays: [pattern: RegExp, dayOffset: number][];
-  /** Optional groups: `nextWeek` or `weekAfterNext`, and `early`, `late` or `weekend`. */
+  /** Optional groups: `nextWeek` or `weekAfterNext`, and `early`, `late`, `workweek` or `weekend`. */
   weeks: RegExp[];
   /** Groups: `month` or `nextMonth`. */
   wholeMonth: RegExp;
@@ -186,6 +197,8 @@ export interface TopicPhrases {
   services: Record<ServiceConcept, RegExp>;
   questions: Record<QuestionTopic, RegExp>;
   symptom: RegExp;
+  /** Precedes a service that was already done: "since the". */
+  pastServicePrefix: RegExp;
 }
 
 export interface IdentityPhrases {
@@ -203,4 +216,8 @@ export interface IdentityPhrases {
   vehiclePrefix: RegExp;
   /** Follows a number that is a distance and not a year. */
   distanceSuffix: RegExp;
+  /** Precedes a two-digit year that follows the model: "un Sentra del 18". */
+  shortYearPrefix: RegExp;
+  olderVehicle: RegExp;
+  newerVehicle: RegExp;
 }

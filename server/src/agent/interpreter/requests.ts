@@ -5,6 +5,7 @@ import { findRequestedLanguage } from './extractors/languageRequest.ts';
 import { findQuestion } from './extractors/question.ts';
 import { extractDate } from './extractors/schedule.ts';
 import { findServiceTypeId } from './extractors/service.ts';
+import type { QuestionTopic } from './phrasebook.ts';
 import type { Command, InterpreterContext } from './types.ts';
 import type { Utterance } from './utterance.ts';
 
@@ -22,7 +23,10 @@ export interface Requests {
 
 /** In order of precedence: "cancel and rebook" is a reschedule, and "talk to sales" is sales interest. */
 const FLOWS = ['reschedule', 'cancel', 'book'] as const;
-const STAFF_REASONS = ['sales', 'person', 'message', 'price'] as const;
+const STAFF_REASONS = ['sales', 'person', 'message', 'notice', 'price'] as const;
+
+/** Staff must arrange these, so "I need a tow" counts like "can you tow it?". */
+const ARRANGEMENT_TOPICS: string[] = ['shuttle', 'loaner', 'towing'] satisfies QuestionTopic[];
 
 const QUERY_INTENTS = [
   ['repairStatus', 'askRepairStatus'],
@@ -44,36 +48,42 @@ function findStaffReason(
   if (hasIntent(utterance, 'assistantIdentity')) return undefined;
   const reason = STAFF_REASONS.find((name) => hasIntent(utterance, name));
   if (isAnswered) return reason === 'price' ? undefined : reason;
-  const asksAboutTopic =
-    hasIntent(utterance, 'question') && extractFeatures(utterance).questionTopics.length > 0;
+  const asksAboutTopic = extractFeatures(utterance).questionTopics.some(
+    (topic) => ARRANGEMENT_TOPICS.includes(topic) || hasIntent(utterance, 'question'),
+  );
   const asksAboutUnlistedService =
     hasIntent(utterance, 'serviceOffer') && !findServiceTypeId(utterance, context);
-  return reason ?? (asksAboutTopic || asksAboutUnlistedService ? 'question' : undefined);
+  const isQuestion = asksAboutTopic || asksAboutUnlistedService || hasIntent(utterance, 'advice');
+  return reason ?? (isQuestion ? 'question' : undefined);
 }
 
 /** Extracts what the caller wants done or answered, as opposed to the details of a booking. */
 export function extractRequests(utterance: Utterance, context: InterpreterContext): Requests {
   const language = findRequestedLanguage(utterance, context);
   const flow = findFlow(utterance, context);
-  const question = findQuestion(utterance, context.questions);
+  // "I left my keys in the loaner" does not ask whether there are loaners.
+  const question = hasIntent(utterance, 'notice') ? null : findQuestion(utterance, context.questions);
   const reason = findStaffReason(utterance, context, question !== null);
 
   const commands: Command[] = QUERY_INTENTS.filter(([intent]) => hasIntent(utterance, intent)).map(
     ([, type]) => ({ type }),
   );
   if (language) commands.push({ type: 'switchLanguage', language });
-  if (flow) commands.push({ type: 'startFlow', flow });
+  if (flow === 'book') commands.push({ type: 'startFlow', flow });
+  else if (flow)
+    commands.push({ type: 'startFlow', flow, serviceTypeId: findServiceTypeId(utterance, context) });
   if (reason) commands.push({ type: 'requestStaff', reason });
   if (question) commands.push({ type: 'askQuestion', questionId: question.id });
   if (!question && hasIntent(utterance, 'hours'))
     commands.push({ type: 'askHours', date: extractDate(utterance, context) });
   if (!question && hasIntent(utterance, 'duration')) commands.push({ type: 'askDuration' });
 
-  const isForStaff = reason === 'sales' || reason === 'person' || reason === 'message';
+  const isForStaff = reason !== undefined && reason !== 'price' && reason !== 'question';
   const isAboutOtherWork = isForStaff || hasCommand(commands, 'askRepairStatus', 'askAppointment');
   return {
     commands,
-    isServiceInquiry: reason === 'price' || hasCommand(commands, 'askDuration'),
+    isServiceInquiry:
+      reason === 'price' || hasIntent(utterance, 'advice') || hasCommand(commands, 'askDuration'),
     claimsService:
       flow !== 'book' && (flow !== undefined || isAboutOtherWork || question?.isAboutService === true),
     claimsSchedule: flow === undefined && (isAboutOtherWork || hasCommand(commands, 'askHours')),

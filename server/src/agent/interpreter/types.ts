@@ -16,7 +16,7 @@ export type ExpectedAnswer =
   /** A new vehicle or one of `vehicles`. */
   | 'vehicle'
   | 'phone'
-  /** Free text for staff. Apart from danger, a command is given only when it is the whole utterance. */
+  /** Free text for staff. Apart from danger and a bookable service, a command must be the whole utterance. */
   | 'message';
 
 export interface VehicleDescription {
@@ -64,7 +64,8 @@ export interface SchedulePreference {
 }
 
 export type Command =
-  | { type: 'startFlow'; flow: 'book' | 'reschedule' | 'cancel' }
+  /** `serviceTypeId` tells which appointment to move or cancel: "cancel the oil change". */
+  | { type: 'startFlow'; flow: 'book' | 'reschedule' | 'cancel'; serviceTypeId?: string }
   /** An unconditional yes. "Yes, but make it ten" gives only `setSchedule`. */
   | { type: 'confirm' }
   | { type: 'deny' }
@@ -94,8 +95,11 @@ export type Command =
   | { type: 'askDuration' }
   /** "Are you a real person?" */
   | { type: 'askAssistantIdentity' }
-  /** A request that only staff can answer. `question` is one that the manager has not answered. */
-  | { type: 'requestStaff'; reason: 'person' | 'message' | 'sales' | 'price' | 'question' }
+  /**
+   * A request that only staff can answer. `question` is one that the manager has not answered. `message` asks to
+   * leave a message, and with `notice` the utterance is the message.
+   */
+  | { type: 'requestStaff'; reason: 'person' | 'message' | 'notice' | 'sales' | 'price' | 'question' }
   | { type: 'reportDanger' }
   /** The caller named a language, which may be one that is not enabled. */
   | { type: 'switchLanguage'; language: string }
@@ -113,6 +117,8 @@ export interface Interpretation {
   language: string | null;
   /** True when nothing was understood, as for "I'm not sure", or only that some question was asked. */
   isUnsure: boolean;
+  /** True when the words hint at danger without reporting it. */
+  mentionsHazard: boolean;
   /** True when the utterance answers the prompt and does not stop mid-sentence, so an early reply is safe. */
   isComplete: boolean;
 }

@@ -43,6 +43,7 @@ export interface AgentRecords {
   /** Returns false when the slot is no longer open. */
   rescheduleAppointment(appointmentId: string, slot: Slot): Promise<boolean>;
   cancelAppointment(appointmentId: string): Promise<void>;
+  addAppointmentNote(appointmentId: string, note: string): Promise<void>;
   /** Returns the repairs whose status is recent enough to tell a caller. */
   findRepairStatuses(customerId: string): Promise<RepairStatus[]>;
   /** False when the number has opted out or texting is not connected. */

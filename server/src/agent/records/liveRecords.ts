@@ -1,6 +1,7 @@
 import { bookAppointment } from '../../services/appointments/bookAppointment.ts';
 import { changeAppointment } from '../../services/appointments/changeAppointment.ts';
 import { listUpcomingAppointments } from '../../services/appointments/listAppointments.ts';
+import { getAppointment } from '../../services/appointments/loadAppointments.ts';
 import { findOpenSlots } from '../../services/appointments/slots.ts';
 import { SlotUnavailableError } from '../../services/appointments/validateSlot.ts';
 import type { ServiceContext } from '../../services/context.ts';
@@ -11,6 +12,8 @@ import { sendAutomaticText } from '../../services/texts/sendAutomaticText.ts';
 import { createVehicle } from '../../services/vehicles/vehicles.ts';
 import { getSlotInstant, toSlot } from '../slots.ts';
 import type { AgentRecords } from './agentRecords.ts';
+
+const MAX_NOTES_LENGTH = 1000;
 
 async function catchUnavailableSlot<Result>(write: Promise<Result>): Promise<Result | null> {
   try {
@@ -73,8 +76,9 @@ export function createLiveRecords(
 
     async bookAppointment({ slot, ...booking }) {
       const start = getSlotInstant(slot, timezone);
+      const notes = booking.notes.slice(0, MAX_NOTES_LENGTH);
       const appointment = await catchUnavailableSlot(
-        bookAppointment(context, { ...booking, dealershipId, callId, start, bookedBy: 'ai' }),
+        bookAppointment(context, { ...booking, notes, dealershipId, callId, start, bookedBy: 'ai' }),
       );
       return appointment?.id ?? null;
     },
@@ -89,6 +93,12 @@ export function createLiveRecords(
 
     async cancelAppointment(appointmentId) {
       await changeAppointment(context, dealershipId, appointmentId, { status: 'cancelled' });
+    },
+
+    async addAppointmentNote(appointmentId, note) {
+      const appointment = await getAppointment(db, dealershipId, appointmentId);
+      const notes = `${appointment.notes}\n${note}`.trim().slice(0, MAX_NOTES_LENGTH);
+      await changeAppointment(context, dealershipId, appointmentId, { notes });
     },
 
     async findRepairStatuses(customerId) {

@@ -14,6 +14,7 @@ export function createRehearsalRecords(liveRecords: AgentRecords): AgentRecords 
     bookAppointment: () => Promise.resolve(randomUUID()),
     rescheduleAppointment: () => Promise.resolve(true),
     cancelAppointment: asyncNoop,
+    addAppointmentNote: asyncNoop,
     updateCaller: asyncNoop,
     sendText: asyncNoop,
   };

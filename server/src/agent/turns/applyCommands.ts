@@ -96,8 +96,11 @@ export async function applyCommands(
   const { state } = dialogue;
   // A bare no to "What does it need?" or "What day suits you?" withdraws the request.
   const isRefusal = hasCommand(commands, 'deny') && state.task !== null && !question.onDeny;
-  if ((hasCommand(commands, 'abort') || isRefusal) && isCourtesyOnly(commands))
-    return abortRequest(dialogue, question);
+  if ((hasCommand(commands, 'abort') || isRefusal) && isCourtesyOnly(commands)) {
+    abortRequest(dialogue, question);
+    if (hasCommand(commands, 'goodbye') && !dialogue.exit) sayGoodbye(dialogue, question);
+    return;
+  }
 
   const previousState = structuredClone(state);
   const slotIndex = findCommand(commands, 'selectSlot')?.index;

@@ -5,11 +5,14 @@ import { findCommand, hasCommand } from '../commands.ts';
 import type { Dialogue } from '../dialogue.ts';
 import { extendMessage, recordMessage } from '../flows/followUp.ts';
 import { switchLanguage, takeMessageInOtherLanguage } from '../flows/language.ts';
-import { reportDanger } from '../flows/inquiries.ts';
+import { giveSafetyAdvice, reportDanger } from '../flows/inquiries.ts';
+import { offerBookingFromMessage } from '../flows/tasks.ts';
+import { splitWords } from '../interpreter/patterns.ts';
 import type { Command, Interpretation, InterpreterContext } from '../interpreter/types.ts';
 import type { Question } from '../question.ts';
 import { applyCommands } from './applyCommands.ts';
 import { handleFailure, waitForCaller } from './recovery.ts';
+import { isUnrecognized, recordUnrecognizedWords } from './unrecognizedWords.ts';
 
 const MIN_MESSAGE_WORD_COUNT = 3;
 
@@ -79,26 +82,34 @@ export async function handleText(
   if (isLanguageEnabled && !state.unsupportedLanguage) switchLanguage(dialogue, language);
 
   if (hasCommand(commands, 'reportDanger')) return reportDanger(dialogue, text);
+  if (interpretation.mentionsHazard) giveSafetyAdvice(dialogue);
   if (hasCommand(commands, 'repeat')) return dialogue.repeatStatements();
   if (hasCommand(commands, 'wait') && commands.length === 1) return waitForCaller(dialogue);
   if (state.followUp?.step === 'message' && !hasCommand(commands, 'deny', 'abort', 'switchLanguage')) {
-    return recordMessage(dialogue, state.followUp, text);
+    recordMessage(dialogue, state.followUp, text);
+    return offerBookingFromMessage(dialogue, commands);
   }
   if (language && !isLanguageEnabled && !state.unsupportedLanguage) {
     return takeMessageInOtherLanguage(dialogue, language, text);
   }
 
   const hasEffect = await tryCommands(dialogue, question, commands, text);
+  const isLanguageChange = state.language !== previousLanguage || hasCommand(commands, 'switchLanguage');
+  const hasUnrecognizedWords = isUnrecognized(question, text, commands);
   const canExtendMessage = openTopic === 'message' || (isContinuation && state.followUp !== null);
-  if (hasEffect || state.language !== previousLanguage || hasCommand(commands, 'switchLanguage')) {
+  if ((hasEffect || isLanguageChange) && !hasUnrecognizedWords) {
     // Words are getting through, so the key menus are no longer needed.
     state.canTranscribe = true;
     state.usesKeypad = false;
-  } else if (canExtendMessage && text.split(/\s+/).length >= MIN_MESSAGE_WORD_COUNT) {
+    state.unrecognizedRequest = null;
+    recordUnrecognizedWords(dialogue, question, text, commands);
+  } else if (canExtendMessage && splitWords(text).length >= MIN_MESSAGE_WORD_COUNT) {
     extendMessage(dialogue, text);
-  } else if (isContinuation) {
-    dialogue.repeatStatements();
+  } else if (hasUnrecognizedWords && question.onUnrecognized) {
+    question.onUnrecognized(text);
   } else {
+    recordUnrecognizedWords(dialogue, question, text, commands);
+    if (isContinuation) return dialogue.repeatStatements();
     state.failureCount = failureCount;
     await handleFailure(dialogue, question);
   }

@@ -36,6 +36,22 @@ describe('rescheduling', () => {
     expect(text).toContain('I can fit you in on Wednesday at 9 AM. Does that work?');
   });
 
+  it('asks for a day when the caller only rules one out', async () => {
+    const { call } = await startCallWithAppointments();
+
+    const { text } = await call.sendTurns("I can't make it Tuesday");
+
+    expect(text).toContain('What day and time would suit you?');
+  });
+
+  it('keeps the day when the caller names only a part of the day', async () => {
+    const { call } = await startCallWithAppointments();
+
+    const { text } = await call.sendTurns('Can I move my appointment to the afternoon?');
+
+    expect(text).toContain('I can fit you in on Tuesday at noon');
+  });
+
   it('does not count the appointment against its own new time', async () => {
     const { call } = await startCallWithAppointments();
 
@@ -99,6 +115,26 @@ describe('cancelling', () => {
     expect(await call.listAppointments()).toMatchObject([{ status: 'booked' }, { status: 'cancelled' }]);
   });
 
+  it('finds the appointment by its service', async () => {
+    const fixture = await createDialogueFixture(server);
+    const customer = await fixture.addCustomer();
+    await fixture.addAppointment(customer, TUESDAY_9_AM);
+    await fixture.addAppointment(customer, THURSDAY_2_PM, 'Brake inspection');
+    const call = await fixture.startCall();
+
+    await call.sendTurns('I need to cancel the brake appointment', 'yes');
+
+    expect(await call.listAppointments()).toMatchObject([{ status: 'booked' }, { status: 'cancelled' }]);
+  });
+
+  it('removes a booking of the same call from the summary', async () => {
+    const { call } = await startCallWithAppointments([]);
+
+    await call.sendTurns('Oil change for the Accord on Tuesday at nine', 'yes', 'cancel that', 'yes');
+
+    expect(call.session.getOutcome().summary).toBe('Cancelled oil change on Tuesday, January 12 at 9 AM.');
+  });
+
   it('becomes a move when the caller asks for one instead', async () => {
     const { call } = await startCallWithAppointments();
 
@@ -137,6 +173,14 @@ describe('cancelling', () => {
 
     expect(await call.listAppointments()).toMatchObject([{ status: 'cancelled' }]);
   });
+});
+
+it('adds further work to the notes of an existing appointment', async () => {
+  const { call } = await startCallWithAppointments();
+
+  await call.sendTurns('Can you also check the wipers?', 'yes');
+
+  expect(await call.listAppointments()).toMatchObject([{ notes: 'Can you also check the wipers?' }]);
 });
 
 it('tells a caller when their appointment is', async () => {

@@ -166,6 +166,15 @@ describe('asking for a person', () => {
     });
   });
 
+  it('offers to book a service that the message names', async () => {
+    server.clock.setTime(AFTER_HOURS);
+    const { call } = await startKnownCustomerCall(server);
+
+    const { text } = await call.sendTurns('Can I talk to a person?', 'I just need to set up an oil change');
+
+    expect(text).toContain('Would you like to book a visit for that?');
+  });
+
   it('keeps the rest of a message that comes after a pause', async () => {
     const { call } = await startKnownCustomerCall(server);
 
@@ -217,6 +226,14 @@ describe('danger', () => {
       text: expect.stringContaining(expectedText),
       isUninterruptible: true,
     });
+  });
+
+  it('that is only hinted at gets the advice, and the booking goes on', async () => {
+    const { call } = await startKnownCustomerCall(server);
+
+    const { text } = await call.sendTurns('There is a burning smell from the dashboard');
+
+    expect(text).toMatch(/^If anyone is hurt or in danger.*Is it for your 2022 Honda Accord\?$/);
   });
 
   it('outranks an earlier reason for attention', async () => {

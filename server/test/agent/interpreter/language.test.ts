@@ -8,6 +8,9 @@ describe('language detection', () => {
     ['Hola, necesito un cambio de aceite', 'es'],
     ['hola necesito una cita para manana', 'es'],
     ['bonjour je voudrais prendre rendez vous', 'fr'],
+    ['cambio de aceite', 'es'],
+    ['hola', 'es'],
+    ['mes freins grincent', 'fr'],
   ])('detects the language of "%s"', (text, language) => {
     expect(interpretText(text).language).toBe(language);
   });
@@ -18,6 +21,8 @@ describe('language detection', () => {
 
   it.each([
     ['OK', 'confirmation'],
+    ['hello', 'request'],
+    ['gracias', 'request'],
     ['no', 'confirmation'],
     ['María Guadalupe Hernández López', 'name'],
     ['2019 Jeep Grand Cherokee Limited', 'vehicle'],

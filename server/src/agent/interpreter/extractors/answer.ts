@@ -1,8 +1,11 @@
-import { findMatch, TextScanner } from '../patterns.ts';
+import { findMatch, splitWords, TextScanner } from '../patterns.ts';
 import type { Phrasebook } from '../phrasebook.ts';
 import { getContentWords, isKnownWord, type Utterance } from '../utterance.ts';
 
 export type Answer = 'yes' | 'no' | 'unsure';
+
+/** In a longer reply, "okay" only opens the sentence: "okay, my shift ends at some point". */
+const MAX_ACKNOWLEDGEMENT_WORD_COUNT = 4;
 
 /** Approval counts only if it can be about nothing else: "good" is a yes, and "good question" is not. */
 function isApproval(statement: string, phrasebook: Phrasebook): boolean {
@@ -32,7 +35,9 @@ export function classifyAnswer({ text, phrasebook }: Utterance): Answer | null {
   const isGoodbye = scanner.consume(intents.patterns.goodbye).length > 0;
   scanner.consume(intents.patterns.greeting);
   const question = findMatch(scanner.remainder, answers.questionStart);
-  if (question || isGoodbye) scanner.consume(answers.acknowledgement);
+  const wordCount = splitWords(scanner.remainder.replace(/[,_]/g, '')).length;
+  if (question || isGoodbye || wordCount > MAX_ACKNOWLEDGEMENT_WORD_COUNT)
+    scanner.consume(answers.acknowledgement);
   const statement = scanner.remainder.slice(0, question?.start);
 
   const hasYes = (findMatch(scanner.remainder, answers.yes)?.start ?? Infinity) < statement.length;

@@ -88,10 +88,12 @@ function resolveWeek(groups: Groups, today: Temporal.PlainDate): DayRange {
   let [firstDay, lastDay] = [1, 7];
   if (groups.early) [firstDay, lastDay] = [1, 3];
   if (groups.late) [firstDay, lastDay] = [4, 6];
+  if (groups.workweek) [firstDay, lastDay] = [1, 5];
   if (groups.weekend) [firstDay, lastDay] = [6, 7];
 
   let weeks = 0;
-  if (groups.nextWeek || today.dayOfWeek > lastDay) weeks = 1;
+  if (groups.nextWeek || today.dayOfWeek > lastDay || (groups.workweek && today.dayOfWeek === lastDay))
+    weeks = 1;
   if (groups.weekAfterNext) weeks = 2;
 
   const dateInWeek = today.add({ weeks });

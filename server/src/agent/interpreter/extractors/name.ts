@@ -7,7 +7,9 @@ import { applySpelling, isSimilarName } from './spelling.ts';
 import { isVehicleName } from './vehicle.ts';
 
 const MAX_NAME_WORD_COUNT = 6;
-const CAPITALIZED_WORDS = /\p{Lu}\p{Ll}+( \p{Lu}\p{Ll}\p{L}*)+/gu;
+const CAPITALIZED_WORDS = /\p{Lu}\p{Ll}+( \p{Lu}\.)?( \p{Lu}\p{Ll}\p{L}*)+/gu;
+/** The first word of "Bob, Bob Jansen" or "Bond, James Bond". */
+const REPEATED_NAME = /(?<![^ ])(\p{L}{3,}) (?:, )?(?=(?:\p{L}+ )?\1(?![^ ]))/u;
 
 /** Parts of surnames. Callers keep their names in every language, so these belong to no phrasebook. */
 const NAME_PARTICLES = new Set(
@@ -95,7 +97,8 @@ function isVolunteeredName(words: string[], { original, phrasebook }: Utterance)
 function findNameWords(utterance: Utterance, isNameExpected: boolean): string[] {
   const { phrasebook } = utterance;
   const { nameRewrites, nameIntroduction, weakNameIntroduction, nameAnswerPrefix } = phrasebook.identity;
-  const text = applySpelling(applyRewrites(utterance.text, nameRewrites), phrasebook.vocabulary.stopWords);
+  const spokenText = applyRewrites(utterance.text, nameRewrites).replace(REPEATED_NAME, '');
+  const text = applySpelling(spokenText, phrasebook.vocabulary.stopWords);
   const bareName = isNameExpected ? findBareName(text, phrasebook) : undefined;
 
   // First and last names may be given separately: "Billie, last name Smith".

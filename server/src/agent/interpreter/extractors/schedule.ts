@@ -69,8 +69,15 @@ function findSlotIndex(
 
 /** Extracts the choice of an offered slot, or else a preference for other days and times. */
 export function extractSchedule(utterance: Utterance, context: InterpreterContext): Command | null {
-  const optionCount = context.expectedAnswer === 'slot' ? context.offeredSlots.length : 0;
   const preference = extractPreference(utterance, context);
+  // "The last one on Tuesday" chooses none of Saturday's slots.
+  const isOffered = (date: Temporal.PlainDate): boolean =>
+    context.offeredSlots.some((slot) => date.equals(slot.toPlainDate()));
+  const namesOtherWeekday =
+    utterance.phrasebook.dates.weekday.test(utterance.numericText) &&
+    preference.dates?.some(isOffered) === false;
+  const optionCount =
+    context.expectedAnswer === 'slot' && !namesOtherWeekday ? context.offeredSlots.length : 0;
   // "Two" is the slot at 2:00 if one was offered, and otherwise the second slot.
   const index =
     findOptionIndex(utterance, optionCount) ??

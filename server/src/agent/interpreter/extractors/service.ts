@@ -24,13 +24,15 @@ function scoreServiceType(label: Features, request: Features, minStemShare: numb
   return conceptCount + stemCount + share + (isNamedFirst ? 0.1 : 0);
 }
 
-/** Masks the services that the caller rules out: "not an oil change, the brakes". */
-function maskRejectedServices(utterance: Utterance): Utterance {
+/** Masks the services that the caller names without asking for them: "not an oil change", "it leaks since the oil change". */
+function maskUnrequestedServices(utterance: Utterance): Utterance {
   const { text, phrasebook } = utterance;
-  const rejections = new TextScanner(text)
-    .consume(...Object.values(phrasebook.topics.services))
-    .filter(({ start }) => phrasebook.intents.negationPrefix.test(text.slice(0, start)));
-  return { ...utterance, text: rejections.reduce(maskSpan, text) };
+  const { services, symptom, pastServicePrefix } = phrasebook.topics;
+  const prefixes = [phrasebook.intents.negationPrefix, ...(symptom.test(text) ? [pastServicePrefix] : [])];
+  const mentions = new TextScanner(text)
+    .consume(...Object.values(services))
+    .filter(({ start }) => prefixes.some((prefix) => prefix.test(text.slice(0, start))));
+  return { ...utterance, text: mentions.reduce(maskSpan, text) };
 }
 
 function isServiceExpected({ expectedAnswer }: InterpreterContext): boolean {
@@ -40,7 +42,7 @@ function isServiceExpected({ expectedAnswer }: InterpreterContext): boolean {
 /** Returns the id of the service type that the utterance names or describes. */
 export function findServiceTypeId(utterance: Utterance, context: InterpreterContext): string | undefined {
   const { text, phrasebook } = utterance;
-  const request = extractFeatures(maskRejectedServices(utterance));
+  const request = extractFeatures(maskUnrequestedServices(utterance));
   // Half of a name is enough ("the coating"), except in a symptom: a broken window needs no "Window tint".
   const minStemShare = isServiceExpected(context) && !phrasebook.topics.symptom.test(text) ? 0.5 : 1;
   const scoredTypes = context.serviceTypes
@@ -55,13 +57,22 @@ export function findServiceTypeId(utterance: Utterance, context: InterpreterCont
   )?.id;
 }
 
+export function findDiagnosticTypeId(serviceTypes: InterpreterContext['serviceTypes']): string | null {
+  return (
+    serviceTypes.find(({ name }) => getLabelFeatures(name).serviceConcepts.includes('diagnostic'))?.id ?? null
+  );
+}
+
 /** Maps a named service or a symptom to a service type, and anything else about the vehicle to the diagnostic type. */
 export function extractService(utterance: Utterance, context: InterpreterContext): Command | null {
-  const conceptCount = extractFeatures(maskRejectedServices(utterance)).serviceConcepts.length;
+  const conceptCount = extractFeatures(maskUnrequestedServices(utterance)).serviceConcepts.length;
   const hasSymptom = utterance.phrasebook.topics.symptom.test(utterance.text);
-  const isAdditional = hasIntent(utterance, 'additionalService');
-
   const serviceTypeId = findServiceTypeId(utterance, context);
+  // Midway through a booking, "the wipers are worn" adds to the service and does not replace it.
+  const isAside =
+    !isServiceExpected(context) && (hasSymptom || !serviceTypeId) && !hasIntent(utterance, 'correction');
+  const isAdditional = isAside || hasIntent(utterance, 'additionalService');
+
   if (serviceTypeId) {
     return {
       type: 'setService',
@@ -73,12 +84,9 @@ export function extractService(utterance: Utterance, context: InterpreterContext
 
   // In reply to an offer, "that is not working for me" is no symptom.
   if (conceptCount === 0 && !(hasSymptom && isServiceExpected(context))) return null;
-  const diagnosticType = context.serviceTypes.find(({ name }) =>
-    getLabelFeatures(name).serviceConcepts.includes('diagnostic'),
-  );
   return {
     type: 'setService',
-    serviceTypeId: diagnosticType?.id ?? null,
+    serviceTypeId: findDiagnosticTypeId(context.serviceTypes),
     notes: utterance.original,
     isAdditional,
   };

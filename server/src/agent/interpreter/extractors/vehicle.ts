@@ -55,7 +55,7 @@ export function isVehicleName(text: string): boolean {
 const FULL_YEAR = matchAny('19 ?[3-9][0-9]', '20 ?(0 ?|[1-9])[0-9]');
 /** One word may intervene, which is usually a misheard make. */
 const YEAR_PREFIX = matchEnd('(19|20) ?[0-9]{2}( [a-z]+)?');
-const SHORT_YEAR = matchEnd('(0 ?|[1-9])[0-9]');
+const SHORT_YEAR = matchAny('(0 ?|[1-9])[0-9]');
 
 function findYear(
   text: string,
@@ -72,8 +72,13 @@ function findYear(
     );
   if (fullYear) return { ...fullYear, year: parseDigits(fullYear) };
 
-  // Two digits are a year only directly before the make or model: "a 94 Ford".
-  const shortYear = findMatch(text.slice(0, nameStart ?? 0).trimEnd(), SHORT_YEAR);
+  // Two digits are a year only beside the make or model: "a 94 Ford", "un Sentra del 18".
+  const shortYear = new TextScanner(text)
+    .consume(SHORT_YEAR)
+    .find(
+      ({ start, end }) =>
+        end + 1 === nameStart || phrasebook.identity.shortYearPrefix.test(text.slice(0, start)),
+    );
   if (!shortYear) return null;
   const year = 2000 + parseDigits(shortYear);
   return { ...shortYear, year: year <= maxYear ? year : year - 100 };

@@ -25,6 +25,14 @@ function isModelNamed({ model }: VehicleDescription, { numericText, phrasebook }
   return match !== null && !phrasebook.intents.negationPrefix.test(numericText.slice(0, match.start));
 }
 
+/** Finds a choice by age: "the older one". */
+function findIndexByAge({ text, phrasebook }: Utterance, vehicles: VehicleDescription[]): number | null {
+  const years = vehicles.flatMap(({ year }) => year ?? []);
+  if (new Set(years).size < vehicles.length || vehicles.length < 2) return null;
+  if (phrasebook.identity.olderVehicle.test(text)) return years.indexOf(Math.min(...years));
+  return phrasebook.identity.newerVehicle.test(text) ? years.indexOf(Math.max(...years)) : null;
+}
+
 /** Selects the vehicle on file that the caller means, or else passes on the `spoken` description. */
 export function chooseVehicle(
   spoken: VehicleDescription | undefined,
@@ -34,7 +42,7 @@ export function chooseVehicle(
   const { vehicles, expectedAnswer } = context;
   if (!spoken && expectedAnswer !== 'vehicle') return null;
 
-  const optionIndex = findOptionIndex(utterance, vehicles.length);
+  const optionIndex = findOptionIndex(utterance, vehicles.length) ?? findIndexByAge(utterance, vehicles);
   const [vehicle, ...otherVehicles] = vehicles.filter((stored, index) =>
     spoken ? fitsDescription(stored, spoken) : index === optionIndex || isModelNamed(stored, utterance),
   );

@@ -71,7 +71,7 @@ async function requestInterpretation(
   chatClient: ChatClient,
   utterance: string,
   context: InterpreterContext,
-): Promise<Interpretation> {
+): Promise<Omit<Interpretation, 'mentionsHazard'>> {
   const output = await chatClient.complete({
     instructions: INTERPRETER_INSTRUCTIONS,
     input: buildInput(utterance, context),
@@ -102,7 +102,12 @@ export function createLlmInterpreter(chatClient: ChatClient, logger: Logger): In
         return builtInResult;
 
       try {
-        return await requestInterpretation(chatClient, text.slice(0, MAX_UTTERANCE_LENGTH), context);
+        const llmResult = await requestInterpretation(
+          chatClient,
+          text.slice(0, MAX_UTTERANCE_LENGTH),
+          context,
+        );
+        return { ...llmResult, mentionsHazard: builtInResult.mentionsHazard };
       } catch (error) {
         logger.warn({ err: error }, 'LLM interpretation failed');
         return builtInResult;

@@ -64,7 +64,7 @@ const LlmCommandSchema = z.union([
   z.object({ type: z.literal('askHours'), date: DateSchema.nullable() }),
   z.object({
     type: z.literal('requestStaff'),
-    reason: z.enum(['person', 'message', 'sales', 'price', 'question']),
+    reason: z.enum(['person', 'message', 'notice', 'sales', 'price', 'question']),
   }),
   z.object({ type: z.literal('switchLanguage'), language: z.string().regex(/^[a-z]{2,3}$/) }),
 ]);
@@ -104,7 +104,7 @@ An "index" is that of an item in the corresponding list. Dates are YYYY-MM-DD an
 {"type":"askAppointment"}: when their appointment is.
 {"type":"askDuration"}: how long a service takes.
 {"type":"askAssistantIdentity"}: whether the agent is a person.
-{"type":"requestStaff","reason":"person"|"message"|"sales"|"price"|"question"}: wants a person, to leave a message, to buy or sell a vehicle, a price, or an answer that is not in questions.
+{"type":"requestStaff","reason":"person"|"message"|"notice"|"sales"|"price"|"question"}: wants a person, to leave a message, staff to know what they just said (lateness, a complaint, billing, parts), to buy or sell a vehicle, a price, or an answer that is not in questions.
 {"type":"reportDanger"}: a crash, fire, injury or failed brakes.
 {"type":"switchLanguage","language"}: asks for a language by name.
 {"type":"repeat"}, {"type":"wait"}, {"type":"greet"}, {"type":"goodbye"}: asks to hear it again, needs a moment, only greets or thanks, ends the call.`;

@@ -42,6 +42,7 @@ export const prompts = {
   confirmPhone: 'That’s {phone}. Is that right?',
 
   offerBooking: 'Would you like to book a visit for that?',
+  askIfServiceVisit: 'Just to be sure, would you like to book a service visit for that?',
   offerSecondBooking: 'Would you like a second appointment as well?',
   canBookService: 'Let’s get your {service} scheduled, and I’ll note the details for your advisor.',
   askService: 'What does your vehicle need?',
@@ -84,6 +85,7 @@ export const prompts = {
 
   existingAppointment: 'Your {service} appointment is {slot}.',
   askMoveInstead: 'Would you like to move that one instead?',
+  askAddToAppointment: 'Shall I add that to your appointment {slots}?',
   noAppointment: 'I don’t see an upcoming appointment for this number.',
   askWhichAppointment: 'Which appointment do you mean: {slots}?',
   readBackReschedule: 'To confirm: your {service} appointment would now be {slot}.',
@@ -103,7 +105,7 @@ export const prompts = {
   repairStatusUnknown: 'I don’t have an up-to-date status for your vehicle.',
 
   cannotQuote: 'I can’t quote prices myself.',
-  cannotAnswer: 'I don’t have the answer to that.',
+  cannotAnswer: 'I can’t help with that myself.',
   willAskTeam: 'I’ll ask the team to get back to you about it.',
   connecting: 'One moment, I’m connecting you with a colleague.',
   tryingStaff: 'One moment while I try the team.',

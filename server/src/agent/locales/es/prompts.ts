@@ -43,6 +43,7 @@ export const prompts: Locale['prompts'] = {
   confirmPhone: 'Anoté el {phone}. ¿Es correcto?',
 
   offerBooking: '¿Quiere agendar una cita para eso?',
+  askIfServiceVisit: 'Solo para confirmar, ¿quiere agendar una cita de servicio para eso?',
   offerSecondBooking: '¿Quiere una segunda cita además de esa?',
   canBookService: 'Le puedo dar una cita de {service}, y anoto los detalles para su asesor.',
   askService: '¿Qué necesita su vehículo?',
@@ -86,6 +87,7 @@ export const prompts: Locale['prompts'] = {
 
   existingAppointment: 'Tiene una cita de {service} {slot}.',
   askMoveInstead: '¿Prefiere cambiar esa cita?',
+  askAddToAppointment: '¿Lo agrego a la cita que tiene {slots}?',
   noAppointment: 'No veo ninguna cita próxima con este número.',
   askWhichAppointment: '¿A cuál cita se refiere: {slots}?',
   readBackReschedule: 'Le confirmo: su cita de {service} quedaría {slot}.',
@@ -105,7 +107,7 @@ export const prompts: Locale['prompts'] = {
   repairStatusUnknown: 'No tengo información actualizada sobre su vehículo.',
 
   cannotQuote: 'Yo no puedo dar precios.',
-  cannotAnswer: 'No tengo esa información.',
+  cannotAnswer: 'Con eso no le puedo ayudar yo.',
   willAskTeam: 'Le pediré al equipo que se comunique con usted al respecto.',
   connecting: 'Un momento, le comunico con alguien del equipo.',
   tryingStaff: 'Un momento, voy a ver quién le puede atender.',

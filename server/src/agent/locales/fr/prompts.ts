@@ -46,6 +46,7 @@ export const prompts: Locale['prompts'] = {
   confirmPhone: 'J’ai noté le {phone}. C’est bien ça ?',
 
   offerBooking: 'Voulez-vous prendre rendez-vous pour cela ?',
+  askIfServiceVisit: 'Pour être sûr, souhaitez-vous un rendez-vous à l’atelier pour cela ?',
   offerSecondBooking: 'Voulez-vous un deuxième rendez-vous en plus ?',
   canBookService: 'Planifions votre {service}, et je note les détails pour votre conseiller.',
   askService: 'De quoi votre véhicule a-t-il besoin ?',
@@ -90,6 +91,7 @@ export const prompts: Locale['prompts'] = {
 
   existingAppointment: 'Vous avez rendez-vous pour votre {service} {slot}.',
   askMoveInstead: 'Voulez-vous plutôt déplacer celui-là ?',
+  askAddToAppointment: 'Voulez-vous que je l’ajoute au rendez-vous prévu {slots} ?',
   noAppointment: 'Je ne vois aucun rendez-vous à venir pour ce numéro.',
   askWhichAppointment: 'De quel rendez-vous s’agit-il : {slots} ?',
   readBackReschedule: 'Je récapitule : votre {service} aurait lieu {slot}.',
@@ -109,7 +111,7 @@ export const prompts: Locale['prompts'] = {
   repairStatusUnknown: 'Je n’ai pas d’information à jour sur votre véhicule.',
 
   cannotQuote: 'Je ne peux pas donner de prix moi-même.',
-  cannotAnswer: 'Je n’ai pas cette information.',
+  cannotAnswer: 'Je ne peux pas m’en occuper moi-même.',
   willAskTeam: 'Je vais demander à l’équipe de vous recontacter à ce sujet.',
   connecting: 'Un instant, je vous passe un membre de l’équipe.',
   tryingStaff: 'Un instant, j’essaie de joindre l’équipe.',

@@ -48,6 +48,7 @@ export const dates: DatePhrases = {
   ],
   weeks: [
     matchAny('(the )?(?<weekAfterNext>week after next)'),
+    matchAny('(?<workweek>week ?days?|during the week)'),
     matchAny('(this |the |(?<nextWeek>next) )?(?<weekend>weekends?)'),
     matchAny(`(${WEEK_PART} )?(this|(?<nextWeek>next|the following|the coming)) week`),
     matchAny(`${WEEK_PART} (in )?the week`),
@@ -91,6 +92,7 @@ export const times: TimePhrases = {
       '(late|later) (in the )?afternoon',
       '(late in|end of) the day',
       'night',
+      '(?<!at the )latest(?= you| available| on)|as late as',
     ),
     morning: matchAny('mornings?', 'before lunch'),
     afternoon: matchAny('afternoons?', 'after lunch'),
@@ -118,7 +120,7 @@ export const schedule: SchedulePhrases = {
     `(starting( from)?|no (earlier|sooner) than|(get|am) (off|out)( of)?( work)? at)${FILLER}`,
   ),
   untilPrefix: matchEnd(
-    `(until|till|til|through|thru|no later than|(?<!(come|stop|swing|drop|it) )by)${FILLER}`,
+    `(until|till|til|through|thru|no later than|(?<!(come|stop|swing|drop|it) )by(?! (on|at|in|for) ))${FILLER}`,
   ),
   negationPrefix: matchEnd(
     `(not|except|other than|instead of|rather than|besides|(anything|any day|any ?time) but)${FILLER}`,
@@ -143,7 +145,7 @@ export const schedule: SchedulePhrases = {
   ),
   earlier: matchAny('earlier|sooner|too (late|far)|before that'),
   later: matchAny(
-    '(?<!(you|ya|call|back) )later|too (early|soon)|after that|(other|more) (times|options|slots)|what else',
+    '(?<!(you|ya|call|back) )later|too (early|soon)|after that|(other|more) (times|options|slots)|what else|all you (have|got)|(nothing|anything) else',
   ),
   otherDay: matchAny(
     '(another|different|other|next|following) (day|days|date|week)',

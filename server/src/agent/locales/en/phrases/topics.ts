@@ -1,4 +1,4 @@
-import { matchAny } from '../../../interpreter/patterns.ts';
+import { matchAny, matchEnd } from '../../../interpreter/patterns.ts';
 import type { TopicPhrases } from '../../../interpreter/phrasebook.ts';
 
 export const topics: TopicPhrases = {
@@ -34,17 +34,21 @@ export const topics: TopicPhrases = {
     bodywork: matchAny('body ?(work|shop)|dents?|bumper|fender|scratch(es|ed)?(?! that)'),
     inspection: matchAny('inspections?|inspect|inspected|smog|emissions?|safety check|check ?up'),
     maintenance: matchAny(
-      '((scheduled|regular|routine) )?maintenance|tune ?up|(mile|k|regular|routine|annual|scheduled) service|spark ?plugs|fluids',
+      '((scheduled|regular|routine) )?maintenance|tune ?up|(mile|k|regular|routine|annual|yearly|scheduled|general|basic|full|normal|usual) service|spark ?plugs|fluids|wrench|thousand miles?|service (light|reminder|is due)',
     ),
   },
   questions: {
-    shuttle: matchAny('(courtesy )?shuttles?|a (ride|lift)|rides|(drive|take|drop) me|pick me up'),
-    loaner: matchAny('loaners?|rentals?|(courtesy|loan|replacement) (cars?|vehicles?)|borrow|lend|rent'),
+    shuttle: matchAny(
+      '(courtesy )?shuttles?|a (ride|lift)|rides|(drive|take|drop) me|pick me up|(way to|do i) get (home|to work)',
+    ),
+    loaner: matchAny(
+      'loaners?|rentals?|(courtesy|loan|replacement) (cars?|vehicles?)|borrow|lend|rent|(car|something) to (use|drive)',
+    ),
     dropOff: matchAny(
       '(key|night|early bird) drop|drop ?box|(drop|leave) .*(overnight|after hours|night before|before you open|after you close|keys?)|after hours drop',
     ),
     location: matchAny(
-      '(?<!(my|email) )address|located|location|directions|where (are you|you are|is (the|your) (dealership|shop|store))|(get|find) (there|to you|you$)',
+      '(?<!(my|email) )address|located|location|directions|where (are you|you are|is (the|your) (dealership|shop|store))|how ... (get|find) (there|to you|you$)',
     ),
     waitingArea: matchAny(
       'waiting (room|area)|lounge|(can i|to) wait (there|for|while|at)|can i wait|coffee',
@@ -69,7 +73,10 @@ export const topics: TopicPhrases = {
     'broken|broke|cracked|damaged|dead|died|dies|stuck|flat|worn|loose|nail|blowing (hot|warm|cold)',
     // A caller who names a part is reporting something about it.
     'engine|motor|steering|axle|bearing|airbags?|doors?|window|sunroof|mirror|trunk|horn|seat|seat ?belt|gauge|sensor',
-    'dashboard|lights|signal|radio|camera|pump|belt|hose|starter|thermostat|fluid|liquid',
+    'dashboard|dash|lights?|signal|radio|camera|pump|belt|hose|starter|thermostat|fluid|liquid|puddle',
+    'screen|display|infotainment|bluetooth|navigation|speakers?|cruise control|hood|tailgate|hatch|ignition|pedal|speedometer',
+    'warning|indicator|alarm|error|keeps [a-z]+ing',
     '(?<!(no|not a) )(problems?|issues?|trouble)|wrong with|(look|looked) at',
   ),
+  pastServicePrefix: matchEnd('(had|did|since|after|changed|replaced|fixed)( (an?|the|my|last))+'),
 };

@@ -32,6 +32,7 @@ export const vocabulary: Vocabulary = {
   rewrites: compileRewrites({
     'uh huh|mm+ hmm+|mhm+|yea|yeah|yeap|yep|yup|yah': 'yes',
     '^(uh uh|nuh uh)$|nope|nah|naw|nay': 'no',
+    '^no (, )?yes(?! (, )?no)': 'yes',
     '(, )?(um+|uh+|erm?|h?mm+|ah+)( ,)?': '',
     "can'?t|cannot": 'can not',
     "won'?t": 'will not',
@@ -39,7 +40,8 @@ export const vocabulary: Vocabulary = {
     "(do|does|did|is|are|was|were|has|have|would|could|should)n'?t": '$1 not',
     "i'?m": 'i am',
     "(it|that|what|there|where|when|how|who)'?s": '$1 is',
-    "(name|car|truck|number|today|tomorrow|[a-z]+day)'s": '$1 is',
+    "(name|car|truck|number|today|tomorrow|[a-z]+day|morning|afternoon|nothing)'s": '$1 is',
+    "([0-9:]+|two|three|four|five|seven|eight|nine|ten|eleven|noon|thirty)'s": '$1 is',
     "let'?s": 'let us',
     "(i|it|that)'?ll": '$1 will',
     "(i|that)'?d": '$1 would',
@@ -51,6 +53,7 @@ export const vocabulary: Vocabulary = {
     gotta: 'have to',
     dunno: 'do not know',
     'ok|okey|^o k': 'okay',
+    '(?<=(yes|no|thanks|you|it) )(, )?(sir|ma.?am|man|boss|dear)$': '',
     'all right|alrighty': 'alright',
     'pls|plz': 'please',
     'appt|appointments|apointment': 'appointment',
@@ -79,11 +82,13 @@ export const vocabulary: Vocabulary = {
   ),
   numericRewrites: compileRewrites({
     '([0-9]+) (st|nd|rd|th)': '#$1',
-    '(?<=[0-9] (, )?((oh|o) )*|double )(oh|o)|(?<=an? )(oh|o)(?= [1-9] )': '0',
+    '(?<=[0-9] (, )?((oh|o) )*|double )(oh|o)|(?<=^|an? )(oh|o)(?= [1-9] [a-z])': '0',
     'double ([0-9])': '$1 $1',
     'triple ([0-9])': '$1 $1 $1',
     '([1-9]) hundred( and)? ([1-9][0-9])': '$1$3',
     '([1-9][0-9]?) hundred': '$1 00',
+    // A pickup's series is no time of day.
+    '(?<=(ram|silverado|sierra) )(?<series>[123]5) 00': '$<series>00',
     '([1-9]) thousand': '$1 000',
     'plus(?= [0-9])': '+',
     'half(?= past)': '30',
@@ -94,6 +99,7 @@ export const vocabulary: Vocabulary = {
     '(12 )?noon|12 midday': '12 pm',
     '(between|(?<!(move|change|switch|reschedule|push) .*)from) ([0-9:]+( [0-5][0-9])?( [ap]m| oclock)?) (and|to)(?= [0-9])':
       'after $3 until',
+    'at ([0-9:]+( [0-5][0-9])?) (, )?(so|and) ... (before|after) (then|that)': '$5 $1',
     'between ([a-z]+day|now|the #[0-9]+) and': '$1 until',
     '^([1-46-9]|1[12]) to(?= [0-9])': 'after $1 until',
     '(at )?([0-9:]+( [0-5][0-9])?( [ap]m| oclock)?|[a-z]+day) (or (later|after)(?=$| ,)|onwards?)':
@@ -132,17 +138,18 @@ export const identity: IdentityPhrases = {
   weakNameIntroduction: matchAny(
     'this is',
     '(?<=^|(hi|hello|hey) (, )?)i am',
+    '(?<=(hi|hello|hey) (, )?)it is',
     'you are speaking (with|to)',
     '(my|the|s) name( as)?',
     '(it is|appointment) for',
     'under',
-    'put (me )?(down|in)( as)?',
+    'put (me |it |the contact )?(down|in)( as)?( the contact)?',
   ),
   nameAnswerPrefix: matchAny(
     '(it|that) (is|will be|would be)',
     'i am',
     '^is',
-    'call me',
+    'call me|myself',
     'put',
     'let us (do|say)',
     'just',
@@ -157,4 +164,7 @@ export const identity: IdentityPhrases = {
   ambiguousNames: new Set(['will']),
   vehiclePrefix: matchEnd('(my|our|his|her|the|an?|s)( (new|old|other))?'),
   distanceSuffix: matchStart('miles', 'kilometers', 'km'),
+  shortYearPrefix: matchEnd('_+ year'),
+  olderVehicle: matchAny('the (old|older|oldest)'),
+  newerVehicle: matchAny('the (new|newer|newest)'),
 };

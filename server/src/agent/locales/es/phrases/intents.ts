@@ -1,10 +1,13 @@
 import { matchAny, matchEnd } from '../../../interpreter/patterns.ts';
 import type { AnswerPhrases, IntentPhrases } from '../../../interpreter/phrasebook.ts';
 
-const APPOINTMENT = '(cita|turno|reserva|reservacion)';
+const APPOINTMENT = '(cita|turno|reserva|reservacion|appointment)';
 const STAFF =
   '(persona|humano|agente|representante|operadora?|recepcionista|asesora?|gerente|encargad[oa]|mecanico)';
 const MACHINE = '(robot|bot|maquina|computadora|grabacion|inteligencia artificial)';
+/** An incident that is over calls for a repair and not for emergency services. */
+const NOT_IN_PAST =
+  '(?!( [^ ,]+){0,4} (pasad[oa]|ayer|anoche|antier|el otro dia|hace( [^ ]+)? (dias|semanas?|mes|meses|anos?|tiempo)))';
 const CHANGE = '(otr[oa]|cambiar (el|la|de)|^el|^la|^)';
 
 export const intents: IntentPhrases = {
@@ -18,7 +21,6 @@ export const intents: IntentPhrases = {
     ),
     reschedule: matchAny(
       '^(muevala|cambiela)$',
-
       '(reprogram|reagend|aplaz)[a-z]+|posponer(la)?',
       `(cambiar|mover|pasar|adelantar|atrasar|modificar)( (el dia|la hora|la fecha) de)? (mi|la|una|el) ${APPOINTMENT}`,
       `${APPOINTMENT} .*(cambiarla|moverla|pasarla)`,
@@ -27,11 +29,13 @@ export const intents: IntentPhrases = {
     impliedReschedule: matchAny(
       '(cambiar|mover|pasar)la|la (puedo|puede|podemos) (cambiar|mover|pasar)',
       'no (puedo|podre|voy a poder) (ir|llegar|asistir)',
+      'me (surgio|salio) (algo|un)|se me (complico|presento)',
     ),
     duration: matchAny('cuanto (tiempo|(se )?(tardan?|demoran?|dura))'),
     cancel: matchAny(
       '(cancel|anul)(ar|arla|a|e|ela|ala|en|acion)',
-      `ya no (necesito|quiero) (la|mi) ${APPOINTMENT}`,
+      `(ya no (voy a )?(necesit|quier|ocup)(o|ar)|elimin(ar|e|a)|quit(ar|e)) (la|mi) ${APPOINTMENT}`,
+      'ya no (l[oa] )?voy a (llevar|traer|ir)',
     ),
     abort: matchAny(
       'olvid[ea]lo|dej[ea]lo( asi)?|(llamo|llamare|marco) (luego|despues|mas tarde)|(luego|despues) (llamo|marco)|empezar de nuevo',
@@ -47,6 +51,7 @@ export const intents: IntentPhrases = {
       'tambien|ademas|de paso|aprovechando|agreg[a-z]+|anad[a-z]+',
       '^(si (, )?)?y',
     ),
+    correction: matchAny('^no|mejor|mas bien|en (vez|lugar|realidad)|perdon|olvid[a-z]+|quise decir'),
     hours: matchAny(
       '(su|sus|el|que|los) horarios?(?! (tienen? )?disponibles?)|^horarios?|horas de atencion',
       'abren|cierran|abre el taller|(estan?|estaran) (abiert|cerrad)os?|hasta que hora|(trabajan|atienden) (el|los|hoy|manana)',
@@ -56,6 +61,8 @@ export const intents: IntentPhrases = {
       'ya (terminaron|acabaron|quedo|esta mi carro)|como (va|esta|sigue) (mi|el|la) (carro|reparacion)',
       '(estado|estatus|noticias|avance) de (mi|la) (carro|reparacion|orden)',
       'puedo (pasar a |ir a )?(recoger|buscar|retirar)(l[oa])?|puedo pasar por (mi|el) carro',
+      'que (pasa|paso|ha pasado) con (mi|el|la) carro|(les )?deje (mi|el|la) carro|(llego|llegaron) (la|las|el|los) (piezas?|partes?|refaccion(es)?|repuestos?)',
+      'cuando me (l[oa] )?(entregan|dan|van a entregar)|ya (l[oa] )?(revisaron|arreglaron|checaron)',
     ),
     appointmentQuery: matchAny(
       `(cuando|que hora|que dia) (es|era|tengo) (mi|la) ${APPOINTMENT}`,
@@ -67,17 +74,26 @@ export const intents: IntentPhrases = {
       'con quien hablo|quien (eres|habla)',
     ),
     person: matchAny(
-      '(hablar|comunicarme|platicar) con|(pas[ea]me|comuniqueme|comunicame|(me )?(pasa|pasar|pasarme|comunica|comunicar)) (con|a un|al)|transfier[a-z]+',
+      '(hablar|comunicarme|platicar) con|se encuentra (el|la) senor[a-z]*|(pas[ea]me|comuniqueme|comunicame|(me )?(pasa|pasar|pasarme|comunica|comunicar)) (con|a un|al)|transfier[a-z]+',
       `(quiero|necesito|quisiera|con)( a)? (una?|el|la|al|mi) ${STAFF}|persona (real|de verdad)|^(una? )?${STAFF}`,
       '(servicio|atencion) al cliente|hay alguien|departamento de (partes|refacciones|repuestos)',
       `no quiero hablar con una? ${MACHINE}`,
     ),
     message: matchAny(
-      '(voy|llegare|voy a llegar)( un poco)? (tarde|retrasad[oa])|me llamaron|llamada perdida',
-      '(deje|olvide) (mi|mis) (llaves|cartera|telefono|bolsa|lentes)|queja|quejarme|reclamo',
-
       '(dejar|dejarle|tomar) (un )?(mensaje|recado)',
       'me (llamen?|marquen?|devuelvan? la llamada|regresen? la llamada)|(pueden?|podrian?) llamarme|me pueden? llamar',
+      'me llamaron|llamada perdida|queja|quejarme|reclamo',
+    ),
+    notice: matchAny(
+      '(voy|llegare|llego|voy a llegar) ... (tarde|retrasad[oa])(?<!(la|mas) tarde)',
+      'dig[a]le|digales|avisele|avis(ar|arle|arles) que',
+      '(deje|olvide|se me (quedo|quedaron|olvido|olvidaron)) (mi|mis|el|la|los|las) (llaves|cartera|telefono|celular|bolsa|lentes)',
+      '(estoy|muy) (molest|enojad|inconforme|decepcionad)[oa]?|(rayaron|danaron|golpearon|rompieron)|mal servicio',
+      'me cobraron|reembolso|recibo|copia de',
+      '(mis|las) placas|el titulo|los papeles|(cambiar|actualizar) mi (direccion|telefono|numero|correo)',
+      'en existencia|numero de parte',
+      '(dejen de|no me) (mandar|manden|enviar|envien|llamar)(me)?',
+      'autoriz(ar|o)|aprobar|lista de espera|(manden|mandar|envien|enviar) la factura',
     ),
     sales: matchAny(
       '(comprar|arrendar|vender|busco|buscando|interesa|interesad[oa] en) (una?|mi|otr[oa]) carro',
@@ -92,15 +108,27 @@ export const intents: IntentPhrases = {
       '(^|, )(que|como)(?! tal| le)',
     ),
     serviceOffer: matchAny('(^|, |si |ustedes )(hacen|ofrecen|venden|arreglan|reparan|instalan)'),
+    advice: matchAny(
+      'que (tipo|clase|medida|marca) de|que aceite|cada cuanto|es (seguro|normal|peligroso)|lo cubre|algun recall',
+    ),
     danger: matchAny(
-      'es una emergencia|^emergencia$',
-
-      'fuego|incendi[a-z]+|en llamas|se esta quemando|(sale|saliendo|echa|echando)( mucho)? humo',
-      '(accidente|choque|chocaron|chocamos|choco|volco)(?!( [^ ,]+){0,3} (pasad[oa]|hace [^ ]+ (dias|semanas?|mes|meses)))',
-      'sin frenos|no (tengo|tiene) frenos|no frena(?! bien)|no puedo frenar|frenos no (funcionan|responden|sirven)(?! (muy )?bien)',
-      '(fallaron|fueron|no (me )?(funcionan|responden|sirven)) los frenos|frenos fallaron',
-      '(huele|olor)( mucho)? a gasolina|(fuga de|tirando) gasolina|herid[oa]s?|lesionad[oa]s?|sangrando|ambulancia',
-      '(varad|tirad|parad|atrapad)[oa]s? ... (autopista|carretera|freeway|vias)',
+      'es una emergencia|^emergencia$|auxilio|socorro|ambulancia',
+      'fuego|(?<!(riesgo|peligro) de )incendi[a-z]+|en llamas|salen llamas|lumbre|se (me )?esta quemando|(sale|saliendo|echa|echando|llen[a-z]+ de)( mucho)? humo',
+      `((?<!por )accidente|accidentamos|choque|chocar|chocaron|chocamos|choco|(volc|volte|estrell|atropell)(o|e|amos|ar|aron)|(me|nos) (acaban de pegar|pegaron))${NOT_IN_PAST}`,
+      `((sali|salio|salimos) (de la carretera|del camino)|en (una|la) (zanja|cuneta))${NOT_IN_PAST}`,
+      'sin frenos|no (tengo|tiene) frenos|no frena(?! bien)|no puedo (frenar|parar)|no se detiene|piso el freno y (nada|no)|frenos no (funcionan|responden|sirven|agarran)(?! (muy )?bien)',
+      '(fallaron|fueron|no (me )?(funcionan|responden|sirven|agarran)) los frenos|frenos fallaron',
+      'acelera sol[oa]|se (me )?(pego|atoro|trabo) el (acelerador|volante)|perdi el control|se (me |le )?(salio|zafo) (la|una) (llantas|rueda)',
+      '(huele|olor)( mucho| fuerte)? a gasolina|(fuga de|tirando) gasolina',
+      'herid[oa]s?|lesionad[oa]s?|lastimad[oa]s?|sangrando|inconsciente|se desmayo|no (respira|puede respirar|puedo respirar)',
+      '(bebe|nin[oa]s?|hij[oa]s?|perr[oa]) ... ((encerrad|atrapad)[oa]s?|se quedo a?dentro)',
+      `((varad|tirad|parad|atrapad)[oa]s?|se (me )?(apago|paro|descompuso))( [^ ,]+){0,6} (autopista|carretera|freeway|vias|medio de la calle)${NOT_IN_PAST}`,
+    ),
+    hazard: matchAny(
+      'humo|chispas|a quemado|explot[a-z]+|revento',
+      '(estoy|estamos) (en|a un lado de|a la orilla de) (la|el) (autopista|carretera|freeway|acotamiento)|varad[oa]s?',
+      'sangre|maread[oa]|miedo|policia|peligro|dios mio',
+      'duele|dolor|me peg(o|aron)|sac(o|aron) (del camino|de la carretera)|inund[a-z]+|ayud(eme|enme)',
     ),
     repeat: matchAny(
       'repetir(lo|me)?|repit[ae](lo|me|melo)?',
@@ -114,10 +142,14 @@ export const intents: IntentPhrases = {
     greeting: matchAny(
       'hola|alo|buen dia|buenos dias|buenas( tardes| noches)?|como esta(?=$| ,| usted)',
       '(muchas |muchisimas |mil )?gracias|muy amable|agradezco',
+      '(el )?departamento de servicio|^servicio( por favor)?$|me (escucha|oye)',
     ),
+    nativeGreeting: matchAny('hola|buen dia|buenos dias|buenas'),
+    wrongNumber: matchAny('numero equivocado|me equivoque de numero|marque mal'),
     goodbye: matchAny(
-      'adios|chao|chau|bye|hasta (luego|pronto|entonces)|nos vemos|que (tenga|le vaya) [a-z ]+',
+      'adios|chao|chau|bye|hasta (luego|pronto|entonces)|(gracias|todo) (, )?hasta (el [a-z]+|manana)|nos vemos|que (tenga|pase) (una? )?(buen|bonit|lind|feliz|excelente)[a-z ]+|que le vaya [a-z ]+',
       '(es|seria|era|sera) todo(?! correcto)|nada mas(?=$| ,| gracias)|no necesito nada mas',
+      '(llamo|llamare|marco) (luego|despues|mas tarde)|(luego|despues) (llamo|marco)',
     ),
   },
   negationPrefix: matchEnd(
@@ -139,9 +171,9 @@ export const answers: AnswerPhrases = {
   dismissal: matchAny('asi (esta|estoy|estamos) bien|con eso'),
   approval: matchAny(
     '^(cancel[ea]la|muevala|cambiela)',
-
     'correcto|exacto|exactamente|cierto|asi es|eso es|confirm(o|ado|ada|ela)|acepto|adelante|listo|hecho|^va$|^por favor$',
     'bien|bueno|perfect[oa]|excelente|genial|estupendo|me (sirve|funciona|conviene|parece|gusta|queda)|(agend|reserv|apart)[ea]l[ao]|hagalo',
+    '(es[ea]|el|la) (mism[oa]|mer[oa])',
   ),
   negativeIdiom: matchAny('como no|por que no|no hay (problema|inconveniente)|sin problema|no esta mal'),
   no: matchAny(
@@ -149,8 +181,9 @@ export const answers: AnswerPhrases = {
   ),
   negation: matchAny('ni|nada|nadie|ocupad[oa]|lamentablemente'),
   hedge: matchAny(
-    'no (lo )?se(?=$| ,| si| que| cual| cuando| todavia| bien| la)|no (estoy|sabria)( muy| tan)? (segur[oa]|decir[a-z]*)|ni idea|no (me acuerdo|recuerdo)',
+    'no (lo )?se(?=$| ,| si| que| cual| cuando| todavia| bien| la| dej[ea]me| tengo| voy| mire| es que| senor[a-z]*)|no (estoy|sabria)( muy| tan)? (segur[oa]|decir[a-z]*)|ni idea|no (me acuerdo|recuerdo)',
     'tal ?vez|quizas?|a lo mejor|puede (ser|que)|depende|posiblemente|probablemente|(tengo|tendria) que (ver|revisar|checar|preguntar|pensar)[a-z]*',
+    '(ahorita|luego|despues|manana|yo) (le |les |te )?(confirmo|aviso|digo)|(lo voy a|voy a|dej[ea]me) (pensar|consultar|preguntar)[a-z]*',
   ),
   condition: matchAny(
     'pero|aunque|solo si|siempre (que|y cuando)|a menos que|excepto|mejor|antes de|cambi(e|ar)',

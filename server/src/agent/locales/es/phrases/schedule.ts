@@ -39,6 +39,7 @@ export const dates: DatePhrases = {
     [matchAny('hoy( mismo)?'), 0],
   ],
   weeks: [
+    matchAny('(?<workweek>entre semana|dias? de semana)'),
     matchAny('(este |(?<nextWeek>otro) |proximo )?(?<weekend>fin(es)? de semana)'),
     matchAny(`(${WEEK_PART} (la )?)?(esta semana|(?<nextWeek>${NEXT_WEEK}))`),
     matchAny(`${WEEK_PART} (la )?semana`),
@@ -83,9 +84,9 @@ const FILLER = '( (el|la|los|a|en|por|para|este|como|eso de))*';
 
 export const schedule: SchedulePhrases = {
   ignored: matchAny(
-    `(${WEEKDAY}|fin de semana) pasado(?! manana)|todas las (mananas|tardes|noches)|ayer (por|en) la [a-z]+`,
+    `(${WEEKDAY}|fin de semana) pasado(?! manana)|todas las (mananas|tardes|noches)|buen fin de semana|buena noche|ayer (por|en) la [a-z]+`,
     `(empezo|comenzo|prendio|encendio|note|deje|arranco|ruido|falla|suena|rechinan)( (?!y|puedo|quiero)[a-z]+){0,3}? (desde )?${RECENT_DAY}`,
-    '(arranca|arrancar|prende|rechina|ruido) (por|en) las? (mananas?|noches?)',
+    '(arrancar?|prender?|encender|enciende|rechina|ruido) (por|en) las? (mananas?|noches?)',
   ),
   existingAppointment: matchAny(
     `((mi|la) cita del?|tengo (una )?cita)( (el|la|las|a|para|por|de|hoy|manana|tarde|${WEEKDAY}|[0-9:]+))+?(?=$| ,| y | pero| (para|al|a) (el|la proxima|manana|${WEEKDAY}))`,

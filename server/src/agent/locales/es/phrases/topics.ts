@@ -1,4 +1,4 @@
-import { matchAny } from '../../../interpreter/patterns.ts';
+import { matchAny, matchEnd } from '../../../interpreter/patterns.ts';
 import type { TopicPhrases } from '../../../interpreter/phrasebook.ts';
 
 export const topics: TopicPhrases = {
@@ -10,14 +10,14 @@ export const topics: TopicPhrases = {
     ),
     lights: matchAny('(luz|luces) de frenos?|faros?|focos?|bombill[ao]s?|direccionales|calaveras?|luces'),
     transmission: matchAny('(aceite de (la )?)?transmision|caja de (cambios|velocidades)|embrague|clutch'),
-    oil: matchAny('aceite y filtro|(filtro de )?aceite'),
+    oil: matchAny('aceite y filtro|(filtro de )?aceite|oil change'),
     tireRotation: matchAny('(rotacion|rotar|roten|rotarle)( (de|las))*( llantas| ruedas)?'),
     alignment: matchAny(
       '(alineacion|alineamiento|alinear|alineen)( (de|las))*( llantas| ruedas)?',
-      '(jala|va|tira|desvia|carga) ... (izquierda|derecha|lado)',
+      '(jala|jalando|va|tira|desvia|carga) ... (izquierda|derecha|lado)',
     ),
     tires: matchAny('llantas|ponchad[a-z]+|poncho|pinchazo|balanceo'),
-    brakes: matchAny('frenos?|frenar|frena|balatas|pastillas|discos'),
+    brakes: matchAny('frenos?|frenar|frena|brekas|brecas|balatas|pastillas|discos'),
     keys: matchAny('((pila|bateria) de la )?llaves?|control remoto'),
     battery: matchAny('baterias?|pila|acumulador|alternador'),
     filter: matchAny('filtros?( de (aire|cabina))?'),
@@ -34,7 +34,7 @@ export const topics: TopicPhrases = {
     bodywork: matchAny('carroceria|hojalateria|abolladuras?|rayon(es)?|defensa|parachoques'),
     inspection: matchAny('inspeccion(ar)?|revision|verificacion|emisiones|chequeo'),
     maintenance: matchAny(
-      'mantenimiento( programado)?|afinacion|bujias|servicio de (los|las) ... (millas|kilometros)',
+      'mantenimiento( programado)?|afinacion|le toca (el|su) servicio|servicio (general|de rutina|regular|completo)|tune ?up|bujias|servicio de (los|las) ... (millas|kilometros)',
     ),
   },
   questions: {
@@ -64,6 +64,10 @@ export const topics: TopicPhrases = {
     'se (me )?(esta )?(apaga|apago|apagando|calienta|calentando|sobrecalienta|prendio|encendio|descompuso|descargo|poncho|rompio)',
     '(rot|descompuest|danad|quebrad|ponchad|pinchad|gastad|fundid|muert|prendid|encendid|estrellad|descargad)[oa]s?',
     'motor|volante|puertas?|ventanas?|vidrio|espejo|cajuela|claxon|bocina|asiento|cinturon|sensor|tablero|bomba|banda|manguera|liquido',
+    'luz|lucecita|testigo|alarma|pantalla|radio|camara|cofre|pedal|marcha|charco',
     '(?<!(no hay|sin) )problemas?|averia|algo (raro|mal)|clavo',
+  ),
+  pastServicePrefix: matchEnd(
+    '(hicieron|cambiaron|arreglaron|desde|despues del?)( (el|la|los|las|un|cambio de))+',
   ),
 };

@@ -109,4 +109,7 @@ export const identity: IdentityPhrases = {
   ambiguousNames: new Set(),
   vehiclePrefix: matchEnd('mi|el|la|una?|del|al|nuestr[oa]'),
   distanceSuffix: matchStart('millas', 'kilometros', 'km'),
+  shortYearPrefix: matchEnd('_+ (del|modelo|(del )?ano)'),
+  olderVehicle: matchAny('(el|la) (mas )?(viej|viejit|antigu)[oa]'),
+  newerVehicle: matchAny('(el|la) (mas )?(nuev[oa]|reciente)'),
 };

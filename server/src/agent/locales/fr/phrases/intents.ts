@@ -4,6 +4,9 @@ import type { AnswerPhrases, IntentPhrases } from '../../../interpreter/phrasebo
 const STAFF =
   '(personne|humain|agent|conseill(er|ere)|representante?|receptionniste|prepose|responsable|gerante?|directeur|mecanicien)';
 const MACHINE = '(robot|bot|machine|ordinateur|repondeur|ia|intelligence artificielle)';
+/** An incident that is over calls for a repair and not for emergency services. */
+const NOT_IN_PAST =
+  '(?!( [^ ,]+){0,4} (dernier|derniere|passee?|hier|l autre jour|il y a [^ ]+ (jours|semaines?|mois|ans?)))';
 const CHANGE = '(autre|mauvaise?|changer (le|la|l|de|d)|^le|^la|^l|^)';
 
 export const intents: IntentPhrases = {
@@ -17,7 +20,6 @@ export const intents: IntentPhrases = {
     ),
     reschedule: matchAny(
       '^deplacez le$',
-
       'reprogrammer|replanifier',
       '(deplacer|changer|reporter|decaler|modifier|repousser|avancer|remettre)( (l heure|la date|le jour) de)? (mon|le|un|notre) rendezvous',
       'rendezvous .*le (deplacer|changer|reporter|decaler|repousser)',
@@ -26,6 +28,7 @@ export const intents: IntentPhrases = {
     impliedReschedule: matchAny(
       'le (deplacer|changer|reporter|decaler|repousser)',
       '(peux|pourrai) (pas|plus) (venir|etre la)',
+      'un (empechement|imprevu|contretemps)',
     ),
     duration: matchAny('combien de temps|c est long'),
     cancel: matchAny('annul(er|ez|e|ation)|decommander|canceller', 'plus besoin (du|de mon) rendezvous'),
@@ -42,6 +45,7 @@ export const intents: IntentPhrases = {
       'aussi|egalement|en plus|en meme temps|tant qu a|(r?ajout|profit)[a-z]+',
       '^(oui (, )?)?et',
     ),
+    correction: matchAny('^non|plutot|en fait|finalement|au lieu|pardon|oublie[z]?|voulais dire'),
     hours: matchAny(
       '(vos|les|quels) horaires|^horaires|vos heures|heures d ouverture',
       'ouvrez|fermez|(etes|vous|c est|garage est|serez) (ouverts?|fermes?)|jusqu a quelle heure',
@@ -50,7 +54,10 @@ export const intents: IntentPhrases = {
       '(est|sera)( t)?( elle| il)? (prete?|terminee?|finie?|reparee?)',
       'ou en (est|sont|etes)|avez (vous )?(fini|termine)',
       '(etat|statut|nouvelles|avancement) (de (ma|mon|la)|des) (voiture|reparations?|travaux)',
-      '(peux|puis|pourrai)( je)?( venir| passer)?( la| le)? (recuperer|chercher|reprendre)',
+      '(peux|puis|pourrai)( je)?( venir| passer)?(( la| le)? (recuperer|chercher|reprendre)| la prendre)',
+      'j ai (depose|laisse) (ma|mon) voiture|vous ai (depose|laisse)|se passe avec (ma|mon) voiture',
+      'pieces? (est|sont)( elles?)? arrivees?|recu (la|les) pieces?|avez (vous )?trouve',
+      'eu le temps de (regarder|voir)',
     ),
     appointmentQuery: matchAny(
       '(quand|quelle heure|quel jour) ... mon rendezvous',
@@ -69,11 +76,20 @@ export const intents: IntentPhrases = {
       `veux pas parler a une? ${MACHINE}`,
     ),
     message: matchAny(
-      'en retard|vous m avez appelee?|appel manque|retourne votre appel',
-      '(laisse|oublie) (mon|mes) (cles|portefeuille|telephone|sac|lunettes)|plainte|me plaindre|reclamation',
-
       '(laisser|prendre|transmettre) un message',
       'me rappel(er|le|iez)|rappelez moi|etre rappelee?',
+      'vous m avez appelee?|appel manque|retourne votre appel|plainte|me plaindre|reclamation',
+    ),
+    notice: matchAny(
+      '(serai|etre|suis|arriver|arriverai) ... (en|de) retard|(aurai|avoir) ... retard',
+      'dites (lui|leur|a)|prevenir que|prevenez',
+      '(laisse|oublie) (mon|mes|ma) (cles|portefeuille|telephone|cellulaire|sac|lunettes)',
+      'pas (du tout )?(contente?|satisfaite?)|mecontente?|inadmissible|inacceptable|avez (raye|abime|casse|endommage)',
+      '(facture|debite|preleve)e? (deux fois|en double|en trop)|rembourse[a-z]*|(mon|un|le) recu|copie de',
+      '(mes|les) plaques|carte grise|(changer|mettre a jour) mon (adresse|numero|courriel)',
+      'en stock|numero de piece',
+      '(arretez|cessez) de m (envoyer|appeler|ecrire)',
+      'autoriser?|mon accord|liste d attente|envoyer la facture',
     ),
     sales: matchAny(
       '(acheter|vendre|echanger|cherche|interessee? par) (une?|ma|mon)( nouvelle| nouveau| autre)? voiture',
@@ -90,15 +106,28 @@ export const intents: IntentPhrases = {
     serviceOffer: matchAny(
       '(faites|offrez|vendez|reparez|installez) vous|vous (faites|offrez|vendez|reparez|installez)',
     ),
+    advice: matchAny(
+      'quel(le)? (type|sorte|taille|marque|huile)|quelle frequence|(c est|est ce) (dangereux|normal|couvert)|des rappels',
+    ),
     danger: matchAny(
-      'c est une urgence|^urgence$',
-
-      '(en|pris|prend|au|le) feu(?! (rouge|arriere|avant|stop))|incendie|flammes|fumee (qui )?(sort|sous)|(moteur|capot|voiture|ca) fume',
-      '(accident|collision|percute|accrochage|tonneau)(?!( [^ ,]+){0,3} (dernier|derniere|passee?|il y a [^ ]+ (jours|semaines?|mois)))',
-      '(plus|pas) de freins?|sans freins?|freine plus|(peux|arrive) (plus|pas) (a )?freiner',
+      'c est une urgence|^urgence$|au secours|a l aide(?! d)|ambulance',
+      '(en|pris|prend|prendre) feu|^au feu$|y a (le|du) feu|(?<!risque d )incendie|flammes|(moteur|voiture) brule(?! de)',
+      'fumee( [a-z]+)? (qui )?(sort|sous|partout)|(moteur|capot|voiture|ca) fume|pleine? de fumee',
+      `((?<!par )accident|(?<!(anti|de) )collision|percute[a-z]*|accrochage|tonneaux?|rentree? dedans|rentrer dedans|(frappe|heurte|renverse)r? (un|une|quelqu))${NOT_IN_PAST}`,
+      `(dans (le|un) fosse|(sortie?s? de( la)?|quitte la) route)${NOT_IN_PAST}`,
+      '(plus|pas) de freins?|sans freins?|pedale( [^ ,]+){0,5} (au plancher|dans le vide)|freine plus|(peux|arrive) (plus|pas) (a )?(freiner|m arreter)',
       'freins? (ont |a |viennent de )?(lache|lacher|lachent)|freins (ne )?(fonctionnent|marchent|repondent) (plus|pas)(?! (tres )?bien)',
-      '(sent l|odeur d|fuite d) essence|blessee?s?|saigne|ambulance',
-      '(panne|bloquee?|coincee?|arretee?) ... (autoroute|voie ferree)',
+      'accelere toute? seule?|accelerateur (est )?(bloque|coince)|perdu (le controle|une roue)',
+      '(sent( tres)?( fort)? l|odeur d|fuite d) essence|monoxyde',
+      'blessee?s?|saigne|inconsciente?|evanouie?|respire (plus|pas)',
+      '(bebe|enfants?|fils|fille|chien) ... (enferme|embarre|coince)e?s?',
+      `(panne|bloquee?|coincee?|arretee?)( [^ ,]+){0,6} (autoroute|voie ferree|peripherique|milieu de la route)${NOT_IN_PAST}`,
+    ),
+    hazard: matchAny(
+      'fumee|etincelles|le brule|explos[a-z]+|eclate',
+      '(suis|sommes|on est) (sur l autoroute|sur l accotement|au bord de la route|sur la bande)',
+      'sang|etourdie?|peur|police|danger|mon dieu',
+      '(ai|a) (tres )?mal (au|a la|aux)|douleur|inond[a-z]+|sur le toit|aidez moi',
     ),
     repeat: matchAny(
       'repete[rz]?|redire|encore une fois',
@@ -109,10 +138,17 @@ export const intents: IntentPhrases = {
     wait: matchAny(
       'une? (petite? )?(instant|moment|seconde|minute)|attendez|attends|ne quittez pas|laissez moi (voir|verifier|regarder|reflechir)|je (regarde|verifie)',
     ),
-    greeting: matchAny('bonjour|bonsoir|salut|allo|bon matin', 'merci( beaucoup| bien)?|je vous remercie'),
+    greeting: matchAny(
+      'bonjour|bonsoir|salut|allo|bon matin',
+      'merci( beaucoup| bien)?|je vous remercie',
+      'vous m entendez',
+    ),
+    nativeGreeting: matchAny('bonjour|bonsoir'),
+    wrongNumber: matchAny('(mauvais|faux|(trompee?|erreur) de) numero'),
     goodbye: matchAny(
-      'au revoir|bye|a bientot|a la prochaine|bonne (fin de )?(journee|soiree|nuit)',
+      'au revoir|bye|a bientot|a la prochaine|(^|, |merci |tout |alors )a (demain|(lun|mar|mercre|jeu|vendre|same)di)|bonne (fin de )?(journee|soiree|nuit)',
       '(c est|ce sera|ca sera|c etait) tout(?! a fait| bon)|rien d autre',
+      'je (vais )?rappell?er(ai)?|je rappelle plus tard',
     ),
   },
   negationPrefix: matchEnd(
@@ -133,9 +169,9 @@ export const answers: AnswerPhrases = {
   dismissal: matchAny('ca (ira|va aller)|c est (bon|beau)'),
   approval: matchAny(
     '^(annulez|deplacez) le',
-
     'exact|exactement|correct|c est (ca|cela)|voila|je confirme|confirme[z]?|allez y|vas y|allons y|avec plaisir|^svp$',
     'parfait|parfaitement|bien|bon|super|excellent|genial|impeccable|nickel|c est beau|ca (marche|va|ira|fonctionne|roule)|me (va|convient)|convient|m arrange|je (le |la )?prends|reservez',
+    '(celle|celui) la',
   ),
   negativeIdiom: matchAny('(pas de|aucun|sans) (probleme|souci)s?|pourquoi pas|pas mal|mais oui'),
   no: matchAny(
@@ -147,6 +183,7 @@ export const answers: AnswerPhrases = {
   hedge: matchAny(
     'sais (pas|plus)|chais pas|pas (trop |tres |vraiment )?(sure?|certaine?)|aucune idee|souviens (pas|plus)',
     'peut etre|ca depend|possiblement|probablement|j hesite|(dois|faut que je|vais) (voir|verifier?|demander?|reflechir)',
+    '(vous )?(redis|tiens au courant|reviens)|y (reflechir|penser)|en parler? a',
   ),
   condition: matchAny(
     'mais|sauf|seulement si|a condition|par contre|plutot|cependant|d abord|change[rz]|si(?! vous)',

@@ -37,6 +37,7 @@ export const dates: DatePhrases = {
     [matchAny('aujourdhui'), 0],
   ],
   weeks: [
+    matchAny('(?<workweek>en semaine|jours? de semaine)'),
     matchAny('(?<weekend>week ?end|(cette|la) fin de semaine)( (?<nextWeek>prochaine?))?'),
     matchAny(
       `(${WEEK_PART} (la )?)?(cette semaine|(?<nextWeek>semaine (prochaine|suivante|qui vient|d apres)))`,
@@ -82,7 +83,7 @@ const FILLER = '( (le|la|l|les|a|au|en|de|d|du|pour|ce|vers))*';
 
 export const schedule: SchedulePhrases = {
   ignored: matchAny(
-    `bon (matin|apresmidi|week ?end)|${WEEKDAY} (dernier|passe)|(tous les|chaque|hier) (matins?|soirs?)|depuis ${RECENT_DAY}`,
+    `bon (matin|apresmidi|week ?end)|bonne (soiree|fin de (journee|semaine))|${WEEKDAY} (dernier|passe)|(tous les|chaque|hier) (matins?|soirs?)|depuis ${RECENT_DAY}`,
     `(commence|allume|remarque|depose|laisse|pas demarre)e?( (?!et|je)[a-z]+){0,3}? ${RECENT_DAY}`,
     '(demarre (pas|mal)|demarrer|grince|bruit) le (matin|soir)',
   ),

@@ -1,4 +1,4 @@
-import { matchAny } from '../../../interpreter/patterns.ts';
+import { matchAny, matchEnd } from '../../../interpreter/patterns.ts';
 import type { TopicPhrases } from '../../../interpreter/phrasebook.ts';
 
 export const topics: TopicPhrases = {
@@ -59,6 +59,10 @@ export const topics: TopicPhrases = {
     '(demarre|marche|fonctionne|allume|ouvre|ferme|refroidit|charge|accelere)(nt)? (pas|plus|mal)|(mal a|veut (pas|plus)) demarrer',
     '(cass|bris|crev|us|fissur|grill|brul|allum|coinc|degonfl|decharg)ee?s?|morte|a plat|panne',
     'moteur|volant|portieres?|vitres?|retroviseur|coffre|klaxon|siege|ceinture|capteur|pompe|courroie|demarreur|roulement|liquide',
+    'lumiere|alarme|alerte|ecran|radio|camera|capot|pedale|tableau de bord|flaque',
     '(?<!(pas de|aucun|sans) )(problemes?|soucis?)|bizarre|anormal|clou',
+  ),
+  pastServicePrefix: matchEnd(
+    '(fait|change|remplace|depuis|apres)( (faire|changer|la|le|les|l|ma|mon|mes|une?|changement d))+',
   ),
 };

@@ -122,4 +122,7 @@ export const identity: IdentityPhrases = {
   ambiguousNames: new Set(),
   vehiclePrefix: matchEnd('ma|mon|la|le|l|une|1|notre'),
   distanceSuffix: matchStart('kilometres', 'km', 'milles'),
+  shortYearPrefix: matchEnd('_+ (de|annee)'),
+  olderVehicle: matchAny('(le|la|l) (plus )?(vieux|vieille|ancien|ancienne)'),
+  newerVehicle: matchAny('(le|la) (plus )?(recente?|neuve|nouvelle|nouveau)'),
 };
