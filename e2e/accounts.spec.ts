@@ -7,14 +7,11 @@ import { promisify } from 'node:util';
 import { extractAppLink } from '../dev/fakes/links';
 import type { InboxPage, StaffMember } from '../src/api/generated';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import type { Simulator } from './support/simulator';
 
 const CUSTOMER_PHONE = '+13125550117';
 const NEW_PASSWORD = 'a long password';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function runCli(args: string[]) {
   const { stdout } = await promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/cli.ts', ...args], {
@@ -39,13 +36,13 @@ async function acceptInvite(page: Page, link: string, name: string) {
   await page.goto(`/#${link}`);
   await page.getByLabel('Your name').fill(name);
   await page.getByLabel('Choose a password').fill(NEW_PASSWORD);
-  await pressButton(page, 'Join the team');
+  await getButton(page, 'Join the team').click();
   await expect(page.getByText('No conversations yet')).toBeVisible();
 }
 
 async function openProfile(page: Page) {
   await page.getByRole('tab', { name: 'Account' }).click();
-  await pressButton(page, /^Profile/);
+  await getButton(page, /^Profile/).click();
 }
 
 test('a new dealership goes from the CLI through set-up to an advisor’s first reply', async ({
@@ -69,34 +66,34 @@ test('a new dealership goes from the CLI through set-up to an advisor’s first 
   });
 
   await test.step('the manager completes the checklist', async () => {
-    await pressButton(page, 'Set business hours');
+    await getButton(page, 'Set business hours').click();
     await page.getByRole('switch', { name: 'Sunday' }).click();
-    await pressButton(page, 'Save');
+    await getButton(page, 'Save').click();
 
-    await pressButton(page, 'Add your services');
-    await pressButton(page, 'New service');
+    await getButton(page, 'Add your services').click();
+    await getButton(page, 'New service').click();
     await page.getByLabel('Name', { exact: true }).fill('Detailing');
-    await pressButton(page, 'Add');
-    await pressButton(page, 'Save');
+    await getButton(page, 'Add').click();
+    await getButton(page, 'Save').click();
 
-    await pressButton(page, 'Try the AI');
+    await getButton(page, 'Try the AI').click();
     await page.getByLabel('Type what a caller says').fill('When are you open?');
-    await pressButton(page, 'Send');
+    await getButton(page, 'Send').click();
     await expect(page.getByLabel('Type what a caller says')).toBeEmpty();
-    await pressButton(page, 'Back');
+    await getButton(page, 'Back').click();
 
-    await pressButton(page, 'Invite your team');
-    await pressButton(page, 'Invite a teammate');
+    await getButton(page, 'Invite your team').click();
+    await getButton(page, 'Invite a teammate').click();
     await page.getByLabel('Their work email').fill(advisorEmail);
-    await pressButton(page, 'Send invite');
+    await getButton(page, 'Send invite').click();
     await expect(page.getByRole('button', { name: advisorEmail })).toBeVisible();
-    await pressButton(page, 'Back');
+    await getButton(page, 'Back').click();
     await expect(page.getByText('4 of 4')).toBeVisible();
   });
 
   await test.step('the advisor joins on the same phone', async () => {
     await openProfile(page);
-    await pressButton(page, 'Sign out');
+    await getButton(page, 'Sign out').click();
     await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
     await expect(page.getByLabel('Work email')).toBeVisible();
     await acceptInvite(page, await receiveEmailedLink(simulator, advisorEmail), 'Jordan Lee');
@@ -108,7 +105,7 @@ test('a new dealership goes from the CLI through set-up to an advisor’s first 
     });
     await page.getByRole('button', { name: '(312) 555-0117, Text' }).click();
     await page.getByRole('textbox').fill('We do. When suits you?');
-    await pressButton(page, 'Send');
+    await getButton(page, 'Send').click();
 
     await expect
       .poll(() => simulator.listDeliveries(CUSTOMER_PHONE, dealershipNumber))
@@ -125,15 +122,15 @@ test('an emailed link lets a user replace a forgotten password', async ({
   const { email } = dealership.advisor;
   await page.goto('/');
   await page.getByLabel('Work email').fill(email);
-  await pressButton(page, 'Email me a sign-in link');
+  await getButton(page, 'Email me a sign-in link').click();
   await expect(page.getByText('Check your email')).toBeVisible();
 
   await page.goto(`/#${await receiveEmailedLink(simulator, email)}`);
   await openProfile(page);
-  await pressButton(page, 'Change password');
+  await getButton(page, 'Change password').click();
   await expect(page.getByLabel('Current password')).toBeHidden();
   await page.getByLabel('New password').fill(NEW_PASSWORD);
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await expect(page.getByText('Password changed')).toBeVisible();
   await expect(await request.post('/api/auth/login', { data: { email, password: NEW_PASSWORD } })).toBeOK();
@@ -157,10 +154,10 @@ test('a locked app opens a conversation link from a cold start only after the pa
 
   await page.goto('about:blank');
   await page.goto(`/#lanebell://conversations/${items[0]?.id}`);
-  await pressButton(page, 'Use password');
+  await getButton(page, 'Use password').click();
   await expect(page.getByRole('tab')).toHaveCount(0);
   await page.getByLabel('Password', { exact: true }).fill(dealership.manager.password);
-  await pressButton(page, 'Unlock');
+  await getButton(page, 'Unlock').click();
 
   await expect(page.getByRole('button', { name: 'Call back' })).toBeVisible();
 });
@@ -177,7 +174,7 @@ test('a role change and a removal take effect in a running app', async ({
   await page.getByRole('tab', { name: 'Account' }).click();
 
   await requestAsManager('PATCH', advisorPath, { role: 'manager' });
-  await pressButton(page, /^Staff/);
+  await getButton(page, /^Staff/).click();
   await expect(page.getByText('Team · 2')).toBeVisible();
 
   await requestAsManager('PATCH', advisorPath, { role: 'advisor' });

@@ -1,6 +1,6 @@
 import type { Credentials, SignInResult, TokenPair } from './generated';
 import { zSignInResult, zTokenPair } from './generated/zod.gen';
-import { zNoContent, type HttpClient } from './httpClient';
+import { NoContentSchema, type HttpClient } from './httpClient';
 
 export function signInWithPassword(http: HttpClient, credentials: Credentials): Promise<SignInResult> {
   return http.post('/auth/login', zSignInResult, credentials);
@@ -11,5 +11,5 @@ export function refreshTokens(http: HttpClient, refreshToken: string): Promise<T
 }
 
 export function revokeRefreshToken(http: HttpClient, refreshToken: string): Promise<void> {
-  return http.post('/auth/logout', zNoContent, { refreshToken });
+  return http.post('/auth/logout', NoContentSchema, { refreshToken });
 }

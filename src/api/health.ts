@@ -1,7 +1,7 @@
-import { zNoContent, type HttpClient } from './httpClient';
+import { NoContentSchema, type HttpClient } from './httpClient';
 
 export function checkServerHealth(http: HttpClient): Promise<boolean> {
-  return http.get('/health', zNoContent).then(
+  return http.get('/health', NoContentSchema).then(
     () => true,
     () => false,
   );

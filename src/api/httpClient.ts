@@ -8,7 +8,7 @@ import type { TokenManager } from './tokenManager';
 const REQUEST_TIMEOUT_MS = 20_000;
 
 /** The response schema of a route that answers 204. */
-export const zNoContent = z.unknown().transform((): void => undefined);
+export const NoContentSchema = z.unknown().transform((): void => undefined);
 
 export interface RawResponse {
   status: number;
@@ -93,7 +93,7 @@ export function createHttpClient(platform: PlatformServices, session?: SessionOp
     post: (url, schema, data) => request({ method: 'POST', url, data }, schema),
     put: (url, schema, data) => request({ method: 'PUT', url, data }, schema),
     patch: (url, schema, data) => request({ method: 'PATCH', url, data }, schema),
-    delete: (url, params) => request({ method: 'DELETE', url, params }, zNoContent),
+    delete: (url, params) => request({ method: 'DELETE', url, params }, NoContentSchema),
     send,
   };
 }

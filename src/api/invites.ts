@@ -3,10 +3,10 @@ import type { Invite, InviteAcceptance, InviteInput, InvitePreview, SignInResult
 import { zInvite, zInvitePreview, zSignInResult } from './generated/zod.gen';
 import type { HttpClient } from './httpClient';
 
-export const zInvites = z.array(zInvite);
+export const InvitesSchema = z.array(zInvite);
 
 export async function listInvites(http: HttpClient): Promise<Invite[]> {
-  const { items } = await http.get('/invites', z.object({ items: zInvites }));
+  const { items } = await http.get('/invites', z.object({ items: InvitesSchema }));
   return items;
 }
 

@@ -3,7 +3,7 @@ import type { TransferResponse } from '../platform/media';
 import { parseJson } from '../utils/json';
 import type { MediaFile } from './generated';
 import { zMediaFile } from './generated/zod.gen';
-import { zNoContent, type HttpClient, type RawResponse } from './httpClient';
+import { NoContentSchema, type HttpClient, type RawResponse } from './httpClient';
 
 const MAX_FILE_NAME_LENGTH = 80;
 
@@ -38,7 +38,7 @@ export async function downloadMedia(
   const url = serverUrl + file.url;
   await http.send(
     (headers) => mediaTransfer.downloadFile({ url, headers }, cacheName).then(parseResponse),
-    zNoContent,
+    NoContentSchema,
   );
   const uri = await mediaTransfer.findCachedFile(cacheName);
   if (!uri) throw new Error(`${file.url} is missing from the media cache after its download`);

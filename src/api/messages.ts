@@ -1,6 +1,6 @@
 import type { ListMessagesData, Message, MessageInput } from './generated';
 import { zMessage, zMessagePage } from './generated/zod.gen';
-import { zNoContent, type HttpClient } from './httpClient';
+import { NoContentSchema, type HttpClient } from './httpClient';
 
 /** Returns a page, oldest message first. Without a position in `query`, it is the newest page. */
 export async function listMessages(
@@ -21,5 +21,5 @@ export function retryDelivery(http: HttpClient, { conversationId, id }: Message)
 }
 
 export function announceTyping(http: HttpClient, conversationId: string): Promise<void> {
-  return http.post(`/conversations/${conversationId}/typing`, zNoContent);
+  return http.post(`/conversations/${conversationId}/typing`, NoContentSchema);
 }

@@ -3,10 +3,10 @@ import type { SavedReply, SavedReplyInput, SavedReplyUpdate } from './generated'
 import { zSavedReply } from './generated/zod.gen';
 import type { HttpClient } from './httpClient';
 
-export const zSavedReplies = z.array(zSavedReply);
+export const SavedRepliesSchema = z.array(zSavedReply);
 
 export async function listSavedReplies(http: HttpClient): Promise<SavedReply[]> {
-  const { items } = await http.get('/saved-replies', z.object({ items: zSavedReplies }));
+  const { items } = await http.get('/saved-replies', z.object({ items: SavedRepliesSchema }));
   return items;
 }
 

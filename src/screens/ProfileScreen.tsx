@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppearanceItem, LanguageItem } from '../components/account/preferenceItems';
-import { zProfileForm } from '../components/account/profileFormSchema';
+import { ProfileFormSchema } from '../components/account/profileFormSchema';
 import { SignOutButton } from '../components/account/SignOutButton';
 import { AppLockItem } from '../components/lock/AppLockItem';
 import { EditorLayout } from '../components/settings/EditorLayout';
@@ -29,7 +29,7 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>): React
   const updateProfile = useSessionStore('profile', (state) => state.updateProfile);
   const showToast = useToast();
   const form = useForm({
-    resolver: zodResolver(zProfileForm, LENGTH_MESSAGES),
+    resolver: zodResolver(ProfileFormSchema, LENGTH_MESSAGES),
     defaultValues: { name: profile.name, mobile: formatPhoneNumber(profile.mobile ?? '') },
   });
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);

@@ -8,7 +8,7 @@ import type { Credentials } from '../api/generated';
 import { zCredentials } from '../api/generated/zod.gen';
 import { hasErrorStatus, isClientError } from '../api/requestError';
 import { EmailField, PasswordField } from '../components/signIn/credentialFields';
-import { zEmailAddress } from '../components/signIn/credentialValidation';
+import { EmailAddressSchema } from '../components/signIn/credentialValidation';
 import { SignInLayout } from '../components/signIn/SignInLayout';
 import { useLinkRequest } from '../components/signIn/useLinkRequest';
 import { Banner, Button, FieldError } from '../components/ui';
@@ -18,13 +18,16 @@ import { useSubmit } from '../hooks/useSubmit';
 import type { RootScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 
-const zSignInForm = zCredentials.extend({ email: zEmailAddress });
+const SignInFormSchema = zCredentials.extend({ email: EmailAddressSchema });
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('signIn');
   const { publicHttp, completeSignIn, hasSessionExpired } = useSessionManager();
   const { remainingSec, startCountdown } = useCountdown();
-  const form = useForm({ resolver: zodResolver(zSignInForm), defaultValues: { email: '', password: '' } });
+  const form = useForm({
+    resolver: zodResolver(SignInFormSchema),
+    defaultValues: { email: '', password: '' },
+  });
   const signIn = useSubmit(
     async (credentials: Credentials) => completeSignIn(await signInWithPassword(publicHttp, credentials)),
     handleError,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listInvites, zInvites } from '../api/invites';
+import { listInvites, InvitesSchema } from '../api/invites';
 import { OfflineBanner } from '../components/common/OfflineBanner';
 import { InviteItem } from '../components/staff/InviteItem';
 import { InviteSheet } from '../components/staff/InviteSheet';
@@ -25,7 +25,7 @@ export function StaffScreen(): ReactElement {
   const invites = useServerData(listInvites, {
     // Accepting an invite creates a staff member.
     reloadOn: (event) => event.type === 'staff.updated',
-    cache: { key: 'invites', schema: zInvites },
+    cache: { key: 'invites', schema: InvitesSchema },
   });
   const reloadInvites = (): void => void invites.reload();
 

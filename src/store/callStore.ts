@@ -37,7 +37,7 @@ export function selectOwnCall(state: CallState, userId: string): Call | undefine
 }
 
 /** A phone that is on a call does not ring. Neither does an offline one, which would never be told to stop. */
-export function selectRingingCall(state: CallState, userId: string, isOffline = false): Call | undefined {
+export function selectRingingCall(state: CallState, userId: string, isOffline: boolean): Call | undefined {
   if (isOffline || selectOwnCall(state, userId)) return undefined;
   return selectActiveCalls(state).find((call) => call.ringingUserIds.includes(userId));
 }

@@ -31,7 +31,7 @@ interface ConversationState extends SyncedState {
 const CACHED_RECENT_COUNT = 200;
 const CACHED_OPENED_COUNT = 50;
 
-const zSnapshot = z.object({ conversations: z.array(zConversation), openedIds: z.array(z.string()) });
+const SnapshotSchema = z.object({ conversations: z.array(zConversation), openedIds: z.array(z.string()) });
 
 /** The server's inbox order: by last activity, then by id, both descending. */
 export function compareByActivity(first: Conversation, second: Conversation): number {
@@ -41,7 +41,7 @@ export function compareByActivity(first: Conversation, second: Conversation): nu
   return firstKey > secondKey ? -1 : 1;
 }
 
-function selectSnapshot({ conversationsById, openedIds }: ConversationState): z.infer<typeof zSnapshot> {
+function selectSnapshot({ conversationsById, openedIds }: ConversationState): z.infer<typeof SnapshotSchema> {
   const conversations = Object.values(conversationsById)
     .sort(compareByActivity)
     .filter(({ id }, index) => index < CACHED_RECENT_COUNT || openedIds.includes(id));
@@ -57,7 +57,7 @@ export function createConversationStore({
   cache,
   getStores,
 }: StoreContext): StoreApi<ConversationState> {
-  const snapshot = cache.read('conversations', zSnapshot);
+  const snapshot = cache.read('conversations', SnapshotSchema);
 
   const store = createStore<ConversationState>((set, get) => {
     function upsertConversations(conversations: Conversation[]): void {

@@ -7,9 +7,9 @@ import type { StoreContext, SyncedState } from './storeContext';
 
 const MAX_CUSTOMER_COUNT = 50;
 
-const zCustomerDetails = zCustomer.extend({ repairOrders: z.array(zRepairOrder) });
+const CustomerDetailsSchema = zCustomer.extend({ repairOrders: z.array(zRepairOrder) });
 
-export type CustomerDetails = z.infer<typeof zCustomerDetails>;
+export type CustomerDetails = z.infer<typeof CustomerDetailsSchema>;
 
 interface CustomerState extends SyncedState {
   /** The customers loaded last, most recent first. */
@@ -20,7 +20,7 @@ interface CustomerState extends SyncedState {
 
 export function createCustomerStore({ http, cache }: StoreContext): StoreApi<CustomerState> {
   const store = createStore<CustomerState>((set, get) => ({
-    customers: cache.read('customers', z.array(zCustomerDetails)) ?? [],
+    customers: cache.read('customers', z.array(CustomerDetailsSchema)) ?? [],
     async loadCustomer(customerId) {
       try {
         const [customer, repairOrders] = await Promise.all([

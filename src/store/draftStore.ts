@@ -3,14 +3,14 @@ import { createStore, type StoreApi } from 'zustand';
 import type { StoreContext } from './storeContext';
 
 // A note has its own text, so that switching modes can never turn it into a reply to the customer.
-const zDraft = z.object({
+const DraftSchema = z.object({
   replyBody: z.string(),
   photoUris: z.array(z.string()),
   noteBody: z.string(),
   isNote: z.boolean(),
 });
 
-type Draft = z.infer<typeof zDraft>;
+type Draft = z.infer<typeof DraftSchema>;
 
 interface DraftState {
   draftsByConversationId: Record<string, Draft>;
@@ -33,7 +33,7 @@ export function selectNonEmptyDrafts({ draftsByConversationId }: DraftState): Re
 
 export function createDraftStore({ unsentStorage }: StoreContext): StoreApi<DraftState> {
   const store = createStore<DraftState>((set, get) => ({
-    draftsByConversationId: unsentStorage.read('drafts', z.record(z.string(), zDraft)) ?? {},
+    draftsByConversationId: unsentStorage.read('drafts', z.record(z.string(), DraftSchema)) ?? {},
     updateDraft(conversationId, changes) {
       const draft = { ...selectDraft(get(), conversationId), ...changes };
       set({ draftsByConversationId: { ...get().draftsByConversationId, [conversationId]: draft } });

@@ -33,7 +33,7 @@ interface MessageState extends SyncedState {
 
 const CACHED_TIMELINE_COUNT = 30;
 
-const zSnapshot = z.array(z.object({ conversationId: z.string(), messages: z.array(zMessage) }));
+const SnapshotSchema = z.array(z.object({ conversationId: z.string(), messages: z.array(zMessage) }));
 
 function indexTimelines(timelines: Timeline[]): Map<string, Timeline> {
   return new Map(timelines.map((timeline) => [getTimelineKey(timeline), timeline]));
@@ -94,7 +94,7 @@ export function createMessageStore({
     platform.mediaTransfer.clearCache().catch(ignoreError);
   }
 
-  function createSnapshot(): z.infer<typeof zSnapshot> {
+  function createSnapshot(): z.infer<typeof SnapshotSchema> {
     const { conversationsById } = getStores().conversations.getState();
     return getTimelines()
       .filter(
@@ -109,7 +109,7 @@ export function createMessageStore({
   }
 
   const store: StoreApi<MessageState> = createStore<MessageState>((_set, get) => ({
-    timelinesByKey: indexTimelines(cache.read('messages', zSnapshot) ?? []),
+    timelinesByKey: indexTimelines(cache.read('messages', SnapshotSchema) ?? []),
     openTimeline: (target) => fetchPage(target, { around: target.messageId }, restartFromPage),
     refreshTimeline: (target) =>
       target.messageId ? get().fetchNewerMessages(target) : fetchPage(target, {}, mergeNewestPage),

@@ -5,7 +5,7 @@ import type { Message } from '../api/generated';
 import { ignoreError } from '../utils/ignoreError';
 import type { StoreContext } from './storeContext';
 
-const zOutboxMessage = z.object({
+const OutboxMessageSchema = z.object({
   /** Reused on every attempt, so that the server stores and delivers the message once. */
   clientMessageId: z.string(),
   conversationId: z.string(),
@@ -21,7 +21,7 @@ const zOutboxMessage = z.object({
   errorMessage: z.string().nullable(),
 });
 
-export type OutboxMessage = z.infer<typeof zOutboxMessage>;
+export type OutboxMessage = z.infer<typeof OutboxMessageSchema>;
 
 interface OutboxState {
   /** Oldest first. */
@@ -39,7 +39,7 @@ interface OutboxState {
 
 /** Holds unsent messages across restarts. sync/outboxSender.ts sends them. */
 export function createOutboxStore({ unsentStorage, platform }: StoreContext): StoreApi<OutboxState> {
-  const storedMessages = unsentStorage.read('outbox', z.array(zOutboxMessage)) ?? [];
+  const storedMessages = unsentStorage.read('outbox', z.array(OutboxMessageSchema)) ?? [];
 
   return createStore<OutboxState>((set, get) => {
     async function saveMessages(messages: OutboxMessage[]): Promise<void> {

@@ -1,7 +1,8 @@
-import type { Alert, MessagePreview } from '../api/generated';
+import type { Alert } from '../api/generated';
 import { i18n } from '../i18n';
 import type { NotificationContent } from '../platform/notifications';
 import { formatTime, formatWeekdayDate } from '../utils/dates';
+import { formatPreview } from '../utils/messagePreview';
 import { formatConversationTitle } from '../utils/names';
 
 interface Options {
@@ -11,14 +12,8 @@ interface Options {
   isLocked: boolean;
 }
 
-function describeMessage({ snippet, isMissedCall, mediaCount }: MessagePreview): string {
-  if (isMissedCall) return i18n.t('inbox:preview.missedCall');
-  const text = snippet.replace(/\s+/g, ' ').trim();
-  return text === '' && mediaCount > 0 ? i18n.t('inbox:preview.attachments', { count: mediaCount }) : text;
-}
-
 function describeAlert({ appointment, conversation }: Alert, timeZone: string | undefined): string {
-  if (!appointment) return conversation.lastMessage ? describeMessage(conversation.lastMessage) : '';
+  if (!appointment) return conversation.lastMessage ? formatPreview(conversation.lastMessage) : '';
   const { serviceName, start } = appointment;
   return `${serviceName} · ${formatWeekdayDate(start, timeZone)}, ${formatTime(start, timeZone)}`;
 }

@@ -7,16 +7,16 @@ import { createFakeApi } from '../support/fakeApi';
 import { renderScreen } from '../support/render';
 import { flushPromises } from '../support/testSession';
 
-const zGreeting = z.string();
+const GreetingSchema = z.string();
 
 function getGreeting(http: HttpClient) {
-  return http.get('/greeting', zGreeting);
+  return http.get('/greeting', GreetingSchema);
 }
 
 function GreetingScreen() {
   const { data } = useServerData(getGreeting, {
     reloadOn: (event) => event.type === 'savedReplies.updated',
-    cache: { key: 'greeting', schema: zGreeting },
+    cache: { key: 'greeting', schema: GreetingSchema },
   });
   return <Text>{data}</Text>;
 }

@@ -6,8 +6,6 @@ import { renderApp } from '../support/renderApp';
 import { startTestSession } from '../support/testSession';
 import { appendMessage } from '../support/timelineRecords';
 
-jest.useFakeTimers();
-
 const conversation = buildConversation();
 
 async function launchFromNotification() {

@@ -9,8 +9,6 @@ import { appendMessage } from '../support/timelineRecords';
 
 const CONFIRM_ROUTE = 'POST /me/password/confirm';
 
-jest.useFakeTimers();
-
 /** A cold start with the lock on, whose automatic biometric prompt fails. */
 async function renderLockedApp(call: Partial<Call> = {}) {
   const fixture = createCallFixture(call);
@@ -34,6 +32,16 @@ it('hides the app after a cold start', async () => {
 
   expect(screen.getByText('Lanebell is locked')).toBeOnTheScreen();
   expect(screen.queryByText('Marcus Bell')).toBeNull();
+});
+
+it('does not repeat a cancelled prompt that had sent the app to the background', async () => {
+  const { platform } = await renderLockedApp();
+  jest.mocked(platform.biometrics.authenticate).mockClear();
+
+  await act(async () => platform.setForeground(false));
+  await act(async () => platform.setForeground(true));
+
+  expect(platform.biometrics.authenticate).not.toHaveBeenCalled();
 });
 
 it('unlocks with the password', async () => {

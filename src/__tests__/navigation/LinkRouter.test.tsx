@@ -12,8 +12,6 @@ const INVITE_URL = 'lanebell://invite?token=invite-token';
 const REDEEM_ROUTE = 'POST /auth/link/redeem';
 const conversation = buildConversation();
 
-jest.useFakeTimers();
-
 function createLinkApi() {
   const api = createFakeApi({ conversations: [conversation] });
   const signIn = () => ({ ...api.tokens, user: api.records.profile });

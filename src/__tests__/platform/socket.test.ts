@@ -1,4 +1,5 @@
-import { openSocket } from '../../platform/native/socket';
+// Not imported: tests are type-checked with the DOM's WebSocket, which takes no headers.
+const { openSocket } = jest.requireActual('../../platform/native/socket');
 
 it('closes a socket that opens after it was closed during the handshake', () => {
   const nativeSocket = { close: jest.fn(), onopen() {} };

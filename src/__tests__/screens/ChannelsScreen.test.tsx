@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ChannelOverview } from '../../api/generated';
 import { ChannelsScreen } from '../../screens/ChannelsScreen';
 import { createFakeApi, FakeApiError } from '../support/fakeApi';
+import { pressControl } from '../support/pressControl';
 import { renderScreen } from '../support/render';
 
 const CONNECTED = { status: 'connected', lastReceivedAt: null } as const;
@@ -35,14 +36,10 @@ function createChannelsApi() {
   return api;
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function addWebsite(address: string) {
-  await pressButton('Add a website');
+  await pressControl('Add a website');
   fireEvent.changeText(await screen.findByLabelText('Website address'), address);
-  await pressButton('Add');
+  await pressControl('Add');
 }
 
 it.each([
@@ -64,7 +61,7 @@ it.each([
 ])('"%s" copies its value', async (buttonName, expectedText) => {
   const { platform } = await renderScreen(ChannelsScreen, { api: createChannelsApi() });
 
-  await pressButton(buttonName);
+  await pressControl(buttonName);
 
   expect(platform.clipboard.copyText).toHaveBeenCalledWith(expectedText);
 });
@@ -91,9 +88,9 @@ it('keeps a refused address in its field, with the cause', async () => {
 it('adds a removed website again on Undo', async () => {
   const api = createChannelsApi();
   await renderScreen(ChannelsScreen, { api });
-  await pressButton('Remove www.lakeside.example');
+  await pressControl('Remove www.lakeside.example');
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   await waitFor(() =>
     expect(api.getRequests('POST /channels/chat-origins')).toMatchObject([
@@ -116,7 +113,7 @@ it('saves the date order of imported files as soon as it is chosen', async () =>
   api.setHandler('PUT /dealership', ({ body }) => body);
   await renderScreen(ChannelsScreen, { api });
 
-  await pressButton('Dates in imported files, Automatic');
+  await pressControl('Dates in imported files, Automatic');
   fireEvent.press(await screen.findByRole('radio', { name: /^Day first/ }));
 
   await waitFor(() =>

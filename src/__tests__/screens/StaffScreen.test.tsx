@@ -13,8 +13,6 @@ const invite = {
   expiresAt: '2020-01-15T12:00:00.000Z',
 };
 
-jest.useFakeTimers();
-
 function renderStaffScreen() {
   const api = createFakeApi({ staffMembers: [advisor] });
   api.setHandler('GET /invites', () => ({ items: [invite] }));

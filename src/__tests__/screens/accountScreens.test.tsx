@@ -12,8 +12,6 @@ import { renderSignedInApp } from '../support/renderApp';
 import { createTestPlatform } from '../support/testPlatform';
 import { flushPromises } from '../support/testSession';
 
-jest.useFakeTimers();
-
 describe('Profile', () => {
   it.each([
     ['312 555 0142', '+13125550142'],

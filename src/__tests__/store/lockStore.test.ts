@@ -1,7 +1,5 @@
 import { startTestSession } from '../support/testSession';
 
-jest.useFakeTimers();
-
 async function startSessionWithLock() {
   const testSession = await startTestSession();
   const { platform, stores } = testSession;

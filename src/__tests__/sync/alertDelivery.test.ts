@@ -12,8 +12,6 @@ const BOOKING = {
   appointment: { ...buildAppointment({}), serviceName: 'Oil change', start: toStart('09:00') },
 } as const;
 
-jest.useFakeTimers();
-
 describe('registration', () => {
   it('uses the same push token for each account on a phone', async () => {
     const { api, platform, sessionManager } = await startTestSession();

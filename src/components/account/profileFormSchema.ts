@@ -5,7 +5,7 @@ import { normalizePhoneNumber } from '../../utils/phoneNumbers';
 import { trimBefore } from '../settings/formValidation';
 
 /** An empty mobile number becomes null, which removes it. */
-export const zProfileForm = z.object({
+export const ProfileFormSchema = z.object({
   name: trimBefore(zProfileChanges.shape.name.unwrap()),
   mobile: z
     .string()

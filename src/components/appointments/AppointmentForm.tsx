@@ -20,7 +20,7 @@ import {
 } from '../ui';
 import { AiBookingBanner } from './AiBookingBanner';
 import { AppointmentFormError } from './AppointmentFormError';
-import { MAX_NOTES_LENGTH, zAppointmentForm, type AppointmentFormValues } from './appointmentFormSchema';
+import { MAX_NOTES_LENGTH, AppointmentFormSchema, type AppointmentFormValues } from './appointmentFormSchema';
 import { ContactCustomerButton } from './ContactCustomerButton';
 import { CustomerField } from './CustomerField';
 import { DateField } from './DateField';
@@ -43,7 +43,7 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
   const isOffline = useIsOffline();
   const updateAppointment = useSessionStore('appointments', (state) => state.updateAppointment);
   const form = useForm({
-    resolver: zodResolver(zAppointmentForm),
+    resolver: zodResolver(AppointmentFormSchema),
     defaultValues: baseValues,
     values: baseValues,
     resetOptions: { keepDirtyValues: true },

@@ -9,7 +9,7 @@ import { findBookableDate } from './bookableDates';
 export const MAX_NOTES_LENGTH = zAppointmentInput.shape.notes.unwrap().maxLength ?? Infinity;
 
 /** `customerId` and `start` are empty until chosen. */
-export const zAppointmentForm = z.object({
+export const AppointmentFormSchema = z.object({
   customerId: z.string().min(1, { error: () => i18n.t('appointments:validation.customer') }),
   vehicleId: z.string().nullable(),
   serviceTypeId: z.string(),
@@ -21,7 +21,7 @@ export const zAppointmentForm = z.object({
   }),
 });
 
-export type AppointmentFormValues = z.infer<typeof zAppointmentForm>;
+export type AppointmentFormValues = z.infer<typeof AppointmentFormSchema>;
 
 export interface AppointmentFieldProps {
   form: UseFormReturn<AppointmentFormValues>;

@@ -12,7 +12,7 @@ import { getLanguageName } from '../../utils/languages';
 import { pickDirtyValues } from '../../utils/pickDirtyValues';
 import { Chip, ChipGroup, FieldError, FormField, Sheet, Text } from '../ui';
 import { ContactFields } from './ContactFields';
-import { getCustomerFormValues, zCustomerForm } from './customerFormSchema';
+import { getCustomerFormValues, CustomerFormSchema } from './customerFormSchema';
 
 interface Props {
   /** Without `id`, the initial values of a new customer. */
@@ -30,7 +30,7 @@ export function CustomerFormSheet({ customer, onSaved, onClose }: Props): ReactE
   const { http } = useSession();
   const { aiLanguages } = useDealership();
   const form = useForm({
-    resolver: zodResolver(zCustomerForm),
+    resolver: zodResolver(CustomerFormSchema),
     defaultValues: getCustomerFormValues(customer),
   });
   const {

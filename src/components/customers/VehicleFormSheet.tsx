@@ -11,7 +11,7 @@ import { spacing } from '../../theme';
 import { pickDirtyValues } from '../../utils/pickDirtyValues';
 import { DestructiveButton } from '../common/DestructiveButton';
 import { FieldError, FormField, Sheet } from '../ui';
-import { getVehicleFormValues, zVehicleForm } from './vehicleFormSchema';
+import { getVehicleFormValues, VehicleFormSchema } from './vehicleFormSchema';
 
 interface Props {
   customerId: string;
@@ -26,7 +26,7 @@ export function VehicleFormSheet({ customerId, vehicle, onSaved, onClose }: Prop
   const { t } = useTranslation(['customers', 'common']);
   const { http } = useSession();
   const form = useForm({
-    resolver: zodResolver(zVehicleForm),
+    resolver: zodResolver(VehicleFormSchema),
     defaultValues: getVehicleFormValues(vehicle),
   });
   const {

@@ -4,7 +4,7 @@ import { zCustomerInput } from '../../api/generated/zod.gen';
 import { i18n } from '../../i18n';
 import { formatPhoneNumber, normalizePhoneNumber } from '../../utils/phoneNumbers';
 
-const zPhoneText = z
+const PhoneTextSchema = z
   .string()
   .trim()
   .refine((text) => text === '' || normalizePhoneNumber(text), {
@@ -12,7 +12,7 @@ const zPhoneText = z
   })
   .overwrite((text) => normalizePhoneNumber(text) ?? text);
 
-const zEmailText = z
+const EmailTextSchema = z
   .string()
   .trim()
   .refine((text) => text === '' || z.email().safeParse(text).success, {
@@ -24,20 +24,20 @@ function createContactListSchema(zText: z.ZodString): z.ZodType<string[], { text
   return z.array(z.object({ text: zText })).transform((rows) => rows.map((row) => row.text).filter(Boolean));
 }
 
-export const zCustomerForm = z.object({
+export const CustomerFormSchema = z.object({
   name: z
     .string()
     .trim()
     .refine((name) => zCustomerInput.shape.name.safeParse(name).success, {
       error: () => i18n.t('customers:validation.name'),
     }),
-  phones: createContactListSchema(zPhoneText),
-  emails: createContactListSchema(zEmailText),
+  phones: createContactListSchema(PhoneTextSchema),
+  emails: createContactListSchema(EmailTextSchema),
   preferredLanguage: z.string().nullable(),
 });
 
-export type CustomerFormValues = z.input<typeof zCustomerForm>;
-export type CustomerFormOutput = z.output<typeof zCustomerForm>;
+export type CustomerFormValues = z.input<typeof CustomerFormSchema>;
+export type CustomerFormOutput = z.output<typeof CustomerFormSchema>;
 
 export function getCustomerFormValues({
   name,

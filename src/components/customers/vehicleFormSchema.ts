@@ -30,7 +30,7 @@ function checkApiRule(field: 'year' | 'make' | 'model' | 'mileage'): z.core.$Zod
   });
 }
 
-export const zVehicleForm = z
+export const VehicleFormSchema = z
   .object({
     vin: z
       .string()
@@ -54,7 +54,7 @@ export const zVehicleForm = z
     error: () => i18n.t('customers:errors.vehicle_empty'),
   });
 
-export function getVehicleFormValues(vehicle: Vehicle | undefined): z.input<typeof zVehicleForm> {
+export function getVehicleFormValues(vehicle: Vehicle | undefined): z.input<typeof VehicleFormSchema> {
   return {
     vin: vehicle?.vin ?? '',
     year: vehicle?.year?.toString() ?? '',

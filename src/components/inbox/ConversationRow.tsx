@@ -4,12 +4,13 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import type { Conversation, SearchMatch } from '../../api/generated';
 import { useSession, useSessionStore } from '../../hooks/useSession';
 import { sizes, spacing, type ColorName } from '../../theme';
+import { formatPreview } from '../../utils/messagePreview';
 import { formatConversationTitle, getFirstName } from '../../utils/names';
 import { Avatar, CountBadge, PressableScale, Tag, Text } from '../ui';
 import { CHANNEL_BADGES } from './channelBadges';
 import { HighlightedText } from './HighlightedText';
 import { MatchLine } from './MatchLine';
-import { formatActivityTime, formatPreview, getRowTags } from './rowContent';
+import { formatActivityTime, getRowTags } from './rowContent';
 import { useUnsentTags } from './useUnsentTags';
 
 interface Props extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {

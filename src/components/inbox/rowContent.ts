@@ -1,4 +1,4 @@
-import type { Conversation, MessagePreview, SearchField, SearchMatch } from '../../api/generated';
+import type { Conversation, SearchField, SearchMatch } from '../../api/generated';
 import { i18n } from '../../i18n';
 import type { Tone } from '../../theme';
 import { formatDate, formatMonthDay, formatTime, getDayOffset, toDayjs } from '../../utils/dates';
@@ -34,23 +34,6 @@ export function formatActivityTime(instant: string): string {
   if (ageDays === 1) return i18n.t('formats:yesterday');
   if (ageDays <= MAX_WEEKDAY_AGE_DAYS) return toDayjs(instant).format('ddd');
   return ageDays <= MAX_MONTH_DAY_AGE_DAYS ? formatMonthDay(instant) : formatDate(instant);
-}
-
-/** `staffName` names the message's author when that is a staff member. */
-export function formatPreview(message: MessagePreview, staffName: string | undefined): string {
-  const snippet = message.snippet.replace(/\s+/g, ' ').trim();
-  if (message.isMissedCall) return i18n.t('inbox:preview.missedCall');
-  if (message.kind === 'call') return snippet || i18n.t(`inbox:preview.call.${message.direction}`);
-
-  const text = snippet || i18n.t('inbox:preview.attachments', { count: message.mediaCount });
-  const prefix = getPreviewPrefix(message, staffName);
-  return prefix ? `${prefix}: ${text}` : text;
-}
-
-function getPreviewPrefix(message: MessagePreview, staffName: string | undefined): string | undefined {
-  if (message.hasFailed) return i18n.t('inbox:preview.failed');
-  if (message.kind === 'note') return i18n.t('inbox:fields.note');
-  return message.authorType === 'ai' ? i18n.t('inbox:preview.ai') : staffName;
 }
 
 /** A search result names its matched field in place of the customer's booking and repair order. */

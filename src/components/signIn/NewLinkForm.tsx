@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, FieldError, FormField } from '../ui';
 import { EmailField } from './credentialFields';
-import { CREDENTIAL_MESSAGES, zEmailAddress } from './credentialValidation';
+import { CREDENTIAL_MESSAGES, EmailAddressSchema } from './credentialValidation';
 import { useLinkRequest } from './useLinkRequest';
 
-const resolver = zodResolver(z.object({ email: zEmailAddress }), CREDENTIAL_MESSAGES);
+const resolver = zodResolver(z.object({ email: EmailAddressSchema }), CREDENTIAL_MESSAGES);
 
 export function NewLinkForm(): ReactElement {
   const { t } = useTranslation('signIn');

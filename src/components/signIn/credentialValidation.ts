@@ -5,7 +5,7 @@ import { LENGTH_MESSAGES } from '../settings/formValidation';
 
 export const MIN_PASSWORD_LENGTH = zPasswordChange.shape.newPassword.minLength;
 
-export const zEmailAddress = z.string().trim().pipe(z.email());
+export const EmailAddressSchema = z.string().trim().pipe(z.email());
 
 /** Parse options that translate the rules for email addresses, passwords and text length. */
 export const CREDENTIAL_MESSAGES = {

@@ -8,7 +8,7 @@ import { hasErrorCode } from '../../api/requestError';
 import { useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { EmailField } from '../signIn/credentialFields';
-import { zEmailAddress } from '../signIn/credentialValidation';
+import { EmailAddressSchema } from '../signIn/credentialValidation';
 import { Button, FieldError, FormField, Sheet, useToast } from '../ui';
 import { RolePicker } from './RolePicker';
 
@@ -17,14 +17,14 @@ interface Props {
   onClose: () => void;
 }
 
-const zInviteForm = zInviteInput.extend({ email: zEmailAddress });
+const InviteFormSchema = zInviteInput.extend({ email: EmailAddressSchema });
 
 export function InviteSheet({ onSent, onClose }: Props): ReactElement {
   const { t } = useTranslation(['account', 'signIn']);
   const { http } = useSession();
   const showToast = useToast();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(zInviteForm, { error: () => t('invites.invalidEmail') }),
+    resolver: zodResolver(InviteFormSchema, { error: () => t('invites.invalidEmail') }),
     defaultValues: { email: '', role: 'advisor' as const },
   });
   const { field: roleField } = useController({ control, name: 'role' });

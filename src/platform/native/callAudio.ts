@@ -11,6 +11,7 @@ import { ignoreError } from '../../utils/ignoreError';
 import type { CallAudio } from '../callAudio';
 import { openWebRtcConnection, PEER_CONFIGURATION } from '../webRtcConnection';
 import { startForegroundTask } from './foregroundService';
+import { ANDROID_DEFAULTS, escapeNotificationText } from './notificationOptions';
 
 const INCOMING_CALL_ID = 'incoming-call';
 /** The longest that a call rings. */
@@ -68,12 +69,11 @@ async function displayIncomingCall(callerName: string): Promise<void> {
   await notifee.displayNotification({
     id: INCOMING_CALL_ID,
     title: i18n.t('calls:entry.incoming'),
-    body: callerName,
+    body: escapeNotificationText(callerName),
     android: {
+      ...ANDROID_DEFAULTS,
       channelId,
       category: AndroidCategory.CALL,
-      smallIcon: 'ic_notification',
-      pressAction: { id: 'default' },
     },
   });
 }

@@ -2,6 +2,7 @@ import notifee, { AndroidImportance, type AndroidForegroundServiceType } from '@
 import { Platform } from 'react-native';
 import { i18n } from '../../i18n';
 import { ignoreError } from '../../utils/ignoreError';
+import { ANDROID_DEFAULTS } from './notificationOptions';
 
 interface ForegroundTask {
   /** Shown in the service's notification. */
@@ -49,12 +50,11 @@ async function updateService(): Promise<void> {
     id: NOTIFICATION_ID,
     title: tasks.at(-1)?.title,
     android: {
+      ...ANDROID_DEFAULTS,
       channelId,
       asForegroundService: true,
       foregroundServiceTypes: tasks.map((task) => task.serviceType),
       ongoing: true,
-      smallIcon: 'ic_notification',
-      pressAction: { id: 'default' },
     },
   });
 }

@@ -14,8 +14,9 @@ import { createBufferedEmitter } from '../../utils/bufferedEmitter';
 import { ignoreError } from '../../utils/ignoreError';
 import type { NotificationCenter, NotificationContent, NotificationTarget } from '../notifications';
 import { startForegroundTask } from './foregroundService';
+import { ANDROID_DEFAULTS, escapeNotificationText } from './notificationOptions';
 
-const zNotificationTarget = z.object({ userId: z.string(), conversationId: z.string() });
+const NotificationTargetSchema = z.object({ userId: z.string(), conversationId: z.string() });
 
 /** Android fixes the sound per channel, so silent alerts need a channel of their own. */
 function getChannel(isSilent: boolean): AndroidChannel {
@@ -26,11 +27,6 @@ function getChannel(isSilent: boolean): AndroidChannel {
   return { id: 'alerts', name, importance: AndroidImportance.HIGH, sound: 'default' };
 }
 
-/** On Android, notifee renders the title and the body as HTML. */
-function escapeText(text: string): string {
-  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
-}
-
 async function displayNotification(
   target: NotificationTarget,
   { title, body, isSilent }: NotificationContent,
@@ -39,15 +35,14 @@ async function displayNotification(
   await notifee.createChannel(channel);
   await notifee.displayNotification({
     id: target.conversationId,
-    title: escapeText(title),
-    body: escapeText(body),
+    title: escapeNotificationText(title),
+    body: escapeNotificationText(body),
     data: { ...target },
     android: {
+      ...ANDROID_DEFAULTS,
       channelId: channel.id,
       category: AndroidCategory.MESSAGE,
-      smallIcon: 'ic_notification',
       showTimestamp: true,
-      pressAction: { id: 'default' },
     },
     ios: isSilent ? { interruptionLevel: 'passive' } : { sound: 'default' },
   });
@@ -60,7 +55,7 @@ export function createNotificationCenter(): NotificationCenter {
 
   function emitPress(notification: Notification | undefined): void {
     // The notifications of calls and of the foreground service have no target.
-    const target = zNotificationTarget.safeParse(notification?.data).data;
+    const target = NotificationTargetSchema.safeParse(notification?.data).data;
     if (target) presses.emit(target);
   }
 

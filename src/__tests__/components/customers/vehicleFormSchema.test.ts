@@ -1,7 +1,7 @@
-import { getVehicleFormValues, zVehicleForm } from '../../../components/customers/vehicleFormSchema';
+import { getVehicleFormValues, VehicleFormSchema } from '../../../components/customers/vehicleFormSchema';
 
 function parseForm(values: object) {
-  return zVehicleForm.safeParse({ ...getVehicleFormValues(undefined), make: 'Honda', ...values });
+  return VehicleFormSchema.safeParse({ ...getVehicleFormValues(undefined), make: 'Honda', ...values });
 }
 
 it.each(['38410', '38,410', '38.410', ' 38 410 mi', '38,410 miles'])('reads the mileage "%s"', (mileage) => {
