@@ -41,6 +41,11 @@ body,
   overflow-anchor: none;
 }
 
+/* On a phone, text shrinks in a row only if its style says so. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+}
+
 /* Fields draw their own focus state, as they do on a phone. */
 input,
 textarea {

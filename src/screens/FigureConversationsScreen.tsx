@@ -18,8 +18,10 @@ import {
   SkeletonList,
 } from '../components/ui';
 import { useServerData } from '../hooks/useServerData';
+import { useSessionStore } from '../hooks/useSession';
 import type { RootScreenProps } from '../navigation/types';
 import { formatPeriod } from '../utils/dates';
+import { getFirstName } from '../utils/names';
 
 /** The conversations behind one figure of Insights. */
 export function FigureConversationsScreen({
@@ -27,6 +29,9 @@ export function FigureConversationsScreen({
   route: { params: query },
 }: RootScreenProps<'FigureConversations'>): ReactElement {
   const { t } = useTranslation(['insights', 'inbox']);
+  const staffMember = useSessionStore('staff', (state) =>
+    state.staffMembers.find(({ id }) => id === query.staffId),
+  );
   const pageCountRef = useRef(1);
   const {
     data: page,
@@ -78,7 +83,15 @@ export function FigureConversationsScreen({
 
   return (
     <ScreenLayout
-      header={<ScreenHeader title={t(`figures.${query.figure}`)} />}
+      header={
+        <ScreenHeader
+          title={
+            staffMember
+              ? t('list.repliesBy', { name: getFirstName(staffMember.name) })
+              : t(`figures.${query.figure}`)
+          }
+        />
+      }
       refreshControl={<PullToRefresh onRefresh={reload} />}
     >
       {page && <OfflineBanner message={t('offline')} />}

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Appointment } from '../../api/generated';
 import { AppointmentFormScreen } from '../../screens/AppointmentFormScreen';
@@ -44,6 +45,16 @@ describe('a new appointment', () => {
     expect(api.getRequests('POST /appointments')).toMatchObject([
       { body: { customerId: CUSTOMER.id, vehicleId: VEHICLE.id, start: toStart('10:00') } },
     ]);
+  });
+
+  it('starts with the only vehicle of a customer who is already loaded', async () => {
+    const { navigationRef } = await renderNewAppointment();
+
+    await act(async () =>
+      navigationRef.dispatch(StackActions.replace('Current', { customerId: CUSTOMER.id })),
+    );
+
+    expect(screen.getByRole('button', { name: /Accord, Vehicle$/ })).toBeOnTheScreen();
   });
 
   it.each([

@@ -27,5 +27,5 @@ export function SignOutButton({ variant }: { variant: 'plain' | 'dangerSecondary
     if (isConfirmed) await signOut();
   }, useErrorToast());
 
-  return <Button variant={variant} label={t('signOut.label')} onPress={submit} />;
+  return <Button variant={variant} icon="logout" label={t('signOut.label')} onPress={submit} />;
 }

@@ -45,7 +45,8 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
   const form = useForm({
     resolver: zodResolver(AppointmentFormSchema),
     defaultValues: baseValues,
-    values: baseValues,
+    // `values` resets the form on mount, which would drop a new appointment's preselected vehicle.
+    values: appointment && baseValues,
     resetOptions: { keepDirtyValues: true },
   });
   const fieldProps = { form, appointment };

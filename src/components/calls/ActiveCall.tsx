@@ -84,8 +84,8 @@ export function ActiveCall({ call, caption }: Props): ReactElement {
           />
         </>
       }
+      notice={call.status === 'ringingStaff' && <CallCard icon="dialpad" message={t('pressOneHint')} />}
     >
-      {call.status === 'ringingStaff' && <CallCard icon="dialpad" message={t('pressOneHint')} />}
       <MicrophoneSheet {...appAudio.microphoneSheet} />
     </CallScreenLayout>
   );

@@ -24,7 +24,9 @@ interface Props {
   controls?: ReactNode;
   /** A button above the controls. */
   secondaryAction?: ReactNode;
-  /** Shown above the vehicle. */
+  /** A `CallCard` above the vehicle. */
+  notice?: ReactNode;
+  /** Sheets. */
   children?: ReactNode;
 }
 
@@ -40,6 +42,7 @@ export function CallScreenLayout({
   isClosing = false,
   controls,
   secondaryAction,
+  notice,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation('calls');
@@ -48,6 +51,7 @@ export function CallScreenLayout({
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const hasRoomForPortrait = !isCompact || !(notice || errorMessage || isOffline);
   const { conversation, name, title } = useCaller(call);
   const openConversation = useOpenConversation(call);
 
@@ -89,11 +93,13 @@ export function CallScreenLayout({
         <Text variant="small" color="textOnSolidMuted" align="center">
           {caption}
         </Text>
-        <CallerPortrait
-          name={name}
-          size={isCompact ? 96 : 172}
-          isPulsing={call.status !== 'connected' && call.status !== 'ended'}
-        />
+        {hasRoomForPortrait && (
+          <CallerPortrait
+            name={name}
+            size={isCompact ? 96 : 172}
+            isPulsing={call.status !== 'connected' && call.status !== 'ended'}
+          />
+        )}
         <View style={styles.identity}>
           <Text
             role="heading"
@@ -111,7 +117,7 @@ export function CallScreenLayout({
         <View style={styles.cards}>
           {!!errorMessage && <CallCard isAlert icon="alert-circle-outline" message={errorMessage} />}
           {!errorMessage && isOffline && <CallCard isAlert icon="cloud-off-outline" message={t('offline')} />}
-          {children}
+          {notice}
           {conversation && (
             <VehicleContextCard customer={conversation.customer} showsTotal={call.answeredAt !== null} />
           )}
@@ -119,6 +125,7 @@ export function CallScreenLayout({
       </ScrollView>
       {secondaryAction}
       <View style={styles.controls}>{controls}</View>
+      {children}
     </Gradient>
   );
 }

@@ -46,8 +46,8 @@ export function FailedCall({ call, caption, failure }: Props): ReactElement {
           )}
         </>
       }
+      notice={<CallCard isAlert icon="phone-alert" message={t(`failures.${failure}`)} />}
     >
-      <CallCard isAlert icon="phone-alert" message={t(`failures.${failure}`)} />
       <MicrophoneSheet {...takeover.microphoneSheet} />
     </CallScreenLayout>
   );

@@ -32,6 +32,7 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
   );
   const updateConversation = useSessionStore('conversations', (state) => state.updateConversation);
   const [openSheet, setOpenSheet] = useState<'assign' | 'customer' | null>(null);
+  const title = formatConversationTitle(conversation);
   const isClosed = status === 'closed';
 
   const assignment = useSubmit(
@@ -42,7 +43,7 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
     await updateConversation(id, { status: newStatus });
     const previousState = { status, needsAttention: conversation.needsAttention };
     showToast({
-      message: t(isClosed ? 'header.reopened' : 'header.closed'),
+      message: t(`inbox:actions.${isClosed ? 'reopen' : 'close'}.done`, { name: title }),
       action: {
         label: t('common:undo'),
         onPress: () => void updateConversation(id, previousState).catch(showError),
@@ -67,7 +68,7 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
         {width >= MIN_WIDTH_WITH_AVATAR && <Avatar name={conversation.customer.name} size={38} />}
         <View style={styles.titles}>
           <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {formatConversationTitle(conversation)}
+            {title}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {[t(`channels.${channel}`), t(`inbox:statuses.${status}`), getAssigneeLabel()]

@@ -9,7 +9,17 @@ import { toDayjs } from '../../utils/dates';
 import { getLanguageName } from '../../utils/languages';
 import { formatCustomerName } from '../../utils/names';
 import { formatPhoneNumber } from '../../utils/phoneNumbers';
-import { Avatar, Icon, IconButton, IconTile, ListCard, ListItem, Text, type IconName } from '../ui';
+import {
+  Avatar,
+  Icon,
+  IconButton,
+  IconTile,
+  ListCard,
+  ListItem,
+  Text,
+  TextButton,
+  type IconName,
+} from '../ui';
 import { CustomerFormSheet } from './CustomerFormSheet';
 import { EmptySectionCard } from './EmptySectionCard';
 
@@ -41,9 +51,18 @@ export function ContactSection({ customer, onChange }: CustomerSectionProps): Re
           <Text role="heading" variant="title">
             {formatCustomerName({ name, phone: phones[0], email: emails[0] })}
           </Text>
-          <Text variant="small" color="textMuted">
-            {facts.filter(Boolean).join(' · ')}
-          </Text>
+          {name ? (
+            <Text variant="small" color="textMuted">
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+          ) : (
+            <TextButton
+              label={t('contact.addName')}
+              isDisabled={isOffline}
+              onPress={() => setIsEditing(true)}
+              style={styles.addName}
+            />
+          )}
         </View>
         <IconButton
           icon="pencil-outline"
@@ -81,7 +100,8 @@ function ContactItem({ text, icon, tone }: { text: string; icon: IconName; tone:
   return (
     <ListItem
       leading={<IconTile icon={icon} tone={tone} size={CONTACT_TILE_SIZE} />}
-      title={text}
+      // The zero-width space wraps a long email address before its domain.
+      title={text.replace('@', '\u200B@')}
       aria-label={`${t('copy')} ${text}`}
       trailing={<Icon name="content-copy" size={16} />}
       hasChevron={false}
@@ -93,4 +113,5 @@ function ContactItem({ text, icon, tone }: { text: string; icon: IconName; tone:
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
+  addName: { alignSelf: 'flex-start' },
 });

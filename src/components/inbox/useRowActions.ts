@@ -3,6 +3,7 @@ import type { Conversation } from '../../api/generated';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useSession } from '../../hooks/useSession';
 import type { Tone } from '../../theme';
+import { formatConversationTitle } from '../../utils/names';
 import { useToast, type IconName } from '../ui';
 
 export interface RowAction {
@@ -39,7 +40,10 @@ export function useRowActions(conversation: Conversation): {
   ): RowAction {
     const undoAction = { label: t('common:undo'), onPress: () => void revertChange().catch(showError) };
     const showConfirmation = (): void =>
-      showToast({ message: t(`actions.${name}.done`), action: undoAction });
+      showToast({
+        message: t(`actions.${name}.done`, { name: formatConversationTitle(conversation) }),
+        action: undoAction,
+      });
     return {
       ...ACTION_STYLES[name],
       label: t(`actions.${name}.label`),
