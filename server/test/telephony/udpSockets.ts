@@ -18,8 +18,11 @@ export async function findFreeUdpPort() {
   return port;
 }
 
+/** Includes the sockets of the RTP thread. */
 export function countUdpSockets() {
-  return process.getActiveResourcesInfo().filter((type) => type === 'UDPWrap').length;
+  const report = process.report.getReport();
+  return [report, ...report.workers].flatMap(({ libuv }) => libuv).filter(({ type }) => type === 'udp')
+    .length;
 }
 
 export const LOOPBACK_MEDIA_SETTINGS = {

@@ -1,10 +1,7 @@
-import type { Socket } from 'node:dgram';
 import type { Logger } from 'pino';
 import { Core } from 'sip.js';
 import type { MediaSettings } from '../media/mediaSettings.ts';
-import { RtpCallLeg, type SentPacket } from '../media/rtpCallLeg.ts';
-import { parseRtpPacket, serializeRtpPacket } from './rtpPackets.ts';
-import type { RtpPortPool } from './rtpPortPool.ts';
+import { ThreadedRtpLeg } from './rtpThread/threadedRtpLeg.ts';
 import { LocalDescription, parseRemoteMedia, type RemoteMedia } from './sdp.ts';
 import { SessionTimer } from './sessionTimer.ts';
 import type { SipEndpoint } from './sipEndpoint.ts';
@@ -14,22 +11,20 @@ const DIALOG_LOST_STATUS_CODES = [408, 481];
 
 export interface SipLegOptions {
   endpoint: SipEndpoint;
-  portPool: RtpPortPool;
   media: MediaSettings;
   logger: Logger;
   /** The leg has ended and its last transaction has been answered or has timed out. */
   onSignalingEnd: () => void;
 }
 
-/** What incoming and outgoing SIP calls share: the RTP socket and the requests within an established dialog. */
-export abstract class SipCallLeg extends RtpCallLeg {
+/** What incoming and outgoing SIP calls share: the RTP stream and the requests within an established dialog. */
+export abstract class SipCallLeg extends ThreadedRtpLeg {
   protected readonly options: SipLegOptions;
   protected readonly sessionTimer = new SessionTimer({
     onRefreshDue: (headers) => this.#refreshSession(headers),
     onExpired: () => this.endLeg('failed'),
   });
   #session: Core.Session | undefined;
-  #socket: Socket | undefined;
   #localDescription: LocalDescription | undefined;
   #remoteMedia: RemoteMedia | null = null;
 
@@ -43,19 +38,13 @@ export abstract class SipCallLeg extends RtpCallLeg {
 
   /** Binds the RTP socket, and ends the leg if that fails. */
   protected async openMedia(): Promise<void> {
-    const { portPool, media, logger } = this.options;
-    const socket = await portPool.openSocket().catch((error: unknown) => {
+    const { media, logger } = this.options;
+    try {
+      this.#localDescription = new LocalDescription(media.publicAddress, await this.openStream(media));
+    } catch (error) {
       logger.error({ err: error }, 'Opening an RTP socket failed');
-    });
-    if (!socket || this.state === 'ended') {
-      socket?.close();
       this.endLeg('failed');
-      return;
     }
-    socket.on('error', (error) => logger.debug({ err: error }, 'RTP socket failed'));
-    socket.on('message', (datagram, { address }) => this.#receiveDatagram(datagram, address));
-    this.#socket = socket;
-    this.#localDescription = new LocalDescription(media.publicAddress, socket.address().port);
   }
 
   /** Applies the SDP of `message`. Returns false, and changes nothing, if it has no usable audio. */
@@ -63,7 +52,7 @@ export abstract class SipCallLeg extends RtpCallLeg {
     const remoteMedia = parseRemoteMedia(message.body);
     if (!remoteMedia) return false;
     this.#remoteMedia = remoteMedia;
-    this.setMediaFormat(remoteMedia);
+    this.setRemoteMedia(remoteMedia);
     return true;
   }
 
@@ -95,15 +84,9 @@ export abstract class SipCallLeg extends RtpCallLeg {
     this.markAnswered();
   }
 
-  protected sendPacket(packet: SentPacket): void {
-    const remote = this.#remoteMedia;
-    if (remote?.isReceiving) this.#socket?.send(serializeRtpPacket(packet), remote.port, remote.address);
-  }
-
   protected releaseResources(): void {
     this.sessionTimer.stop();
-    this.#socket?.close();
-    this.#socket = undefined;
+    this.closeStream();
 
     const session = this.#session;
     if (!session) {
@@ -121,12 +104,6 @@ export abstract class SipCallLeg extends RtpCallLeg {
     } else {
       this.#sendBye(session);
     }
-  }
-
-  #receiveDatagram(datagram: Buffer, address: string): void {
-    if (address !== this.#remoteMedia?.address) return;
-    const packet = parseRtpPacket(datagram);
-    if (packet) this.receivePacket(packet);
   }
 
   #sendBye(session: Core.Session): void {

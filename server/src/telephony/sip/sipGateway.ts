@@ -7,7 +7,7 @@ import type { DialRequest, IncomingCallHandler, TelephonyGateway } from '../tele
 import { parseCallParties } from './callParties.ts';
 import { findInviteRejection, IncomingSipLeg } from './incomingSipLeg.ts';
 import { OutgoingSipLeg } from './outgoingSipLeg.ts';
-import { RtpPortPool } from './rtpPortPool.ts';
+import { startRtpThread } from './rtpThread/rtpThread.ts';
 import type { SipLegOptions } from './sipCallLeg.ts';
 import { SipEndpoint } from './sipEndpoint.ts';
 import type { SipSettings } from './sipSettings.ts';
@@ -26,7 +26,6 @@ export class SipGateway implements TelephonyGateway {
   readonly #logger: Logger;
   readonly #trunkAddresses: TrunkAddresses;
   readonly #transport: SipTransport;
-  readonly #portPool: RtpPortPool;
   readonly #legs = new Set<CallLeg>();
   readonly #legEvents = new EventEmitter<{ idle: [] }>();
   #endpoint: SipEndpoint | undefined;
@@ -36,7 +35,6 @@ export class SipGateway implements TelephonyGateway {
     this.#settings = settings;
     this.#logger = logger;
     this.#trunkAddresses = new TrunkAddresses(settings);
-    this.#portPool = new RtpPortPool(settings.media);
     const options: SipTransportOptions = {
       settings,
       logger,
@@ -48,6 +46,7 @@ export class SipGateway implements TelephonyGateway {
   }
 
   async start(onIncomingCall: IncomingCallHandler): Promise<void> {
+    startRtpThread();
     this.#endpoint = new SipEndpoint({
       settings: this.#settings,
       transport: this.#transport,
@@ -106,7 +105,6 @@ export class SipGateway implements TelephonyGateway {
     const { media } = this.#settings;
     return {
       endpoint: this.#endpoint,
-      portPool: this.#portPool,
       media,
       logger: this.#logger,
       onSignalingEnd,
