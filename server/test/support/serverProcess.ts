@@ -10,6 +10,7 @@ import { systemClock } from '../../src/utils/clock.ts';
 import { createTestEnvironment } from './testEnvironment.ts';
 
 export const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
+const LOADER_ARGUMENTS = ['--import', 'tsx', '--import', './dev/registerWorkerLoader.js'];
 const PINO_ERROR_LEVEL = 50;
 
 /** An entry point runs from its source, or from the compiled copy that RELEASE_DIRECTORY names. */
@@ -17,7 +18,7 @@ function locateEntryPoint(name: 'main' | 'cli') {
   const releaseDirectory = process.env.RELEASE_DIRECTORY;
   return releaseDirectory
     ? { cwd: releaseDirectory, nodeArguments: [`dist/${name}.js`] }
-    : { cwd: SERVER_DIRECTORY, nodeArguments: ['--import', 'tsx', `src/${name}.ts`] };
+    : { cwd: SERVER_DIRECTORY, nodeArguments: [...LOADER_ARGUMENTS, `src/${name}.ts`] };
 }
 
 export function runCli(cliArguments: string[], variables: Record<string, string>) {

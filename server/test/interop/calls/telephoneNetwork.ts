@@ -25,7 +25,11 @@ async function startTrunkRelay(serverPort, phones) {
 }
 
 /** Starts the production entry with a SIP trunk on the loopback address, and one dealership. */
-export async function startTelephoneNetwork({ settings = {}, variables = {} } = {}) {
+export async function startTelephoneNetwork({
+  settings = {},
+  variables = {},
+  createDealership = createTestDealership,
+} = {}) {
   const phones = [];
   const sipPort = await findFreeUdpPort();
   const relay = await startTrunkRelay(sipPort, phones);
@@ -38,7 +42,7 @@ export async function startTelephoneNetwork({ settings = {}, variables = {} } = 
     ...variables,
   });
   onTestFinished(() => server.stop());
-  const dealership = await createTestDealership(server, settings);
+  const dealership = await createDealership(server, settings);
   const getResource = async (path) => (await dealership.manager.api.get(path).expect(200)).body;
 
   async function addPhone(options) {
