@@ -29,7 +29,7 @@ export abstract class SipCallLeg extends ThreadedRtpLeg {
   #remoteMedia: RemoteMedia | null = null;
 
   constructor(options: SipLegOptions) {
-    super(options.media.inactivityTimeoutMs);
+    super();
     this.options = options;
   }
 

@@ -112,3 +112,40 @@ it('releases the RTP port when the call ends', async () => {
 
   await expect.poll(countUdpSockets, POLL_OPTIONS).toBe(socketCountInCall - 1);
 });
+
+it('counts audio as queued until the RTP thread has sent it', async () => {
+  const { connectCall } = await startUdpTrunk();
+  const { leg } = await connectCall();
+
+  leg.playAudio(new Int16Array(5 * FRAME.length));
+
+  expect(leg.queuedPlaybackMs).toBe(100);
+  expect(await leg.waitForPlayback()).toBe(true);
+});
+
+it('sends all of its audio before a hang-up that waited for playback', async () => {
+  const { connectCall, receivedPackets } = await startUdpTrunk();
+  const { leg } = await connectCall();
+  const countSentFrames = () =>
+    receivedPackets.filter(({ payload }) => payload.equals(PCMU.encode(FRAME))).length;
+
+  for (let index = 0; index < 10; index++) leg.playAudio(FRAME);
+  await leg.waitForPlayback();
+  leg.hangUp();
+
+  await expect.poll(countSentFrames, POLL_OPTIONS).toBe(10);
+});
+
+it('sends new audio in place of audio that was cleared', async () => {
+  const { connectCall, receivedPackets } = await startUdpTrunk();
+  const { leg } = await connectCall();
+  const tenMinutesOfSilence = new Int16Array(30_000 * FRAME.length);
+  leg.playAudio(tenMinutesOfSilence);
+
+  leg.clearPlayback();
+  leg.playAudio(FRAME);
+
+  await expect
+    .poll(() => receivedPackets.map(({ payload }) => payload), POLL_OPTIONS)
+    .toContainEqual(Buffer.from(PCMU.encode(FRAME)));
+});
