@@ -22,6 +22,13 @@ async function updateCustomer(customerId, changes) {
   });
 }
 
+/** Adds more conversations than a search tests before it reads the index. */
+async function insertNewerConversations(dealership, customerId) {
+  await server.db.execute(sql`
+    insert into conversations (dealership_id, customer_id, channel, message_count, last_activity_at)
+    select ${dealership.id}, ${customerId}, 'email', 1, '2100-01-01' from generate_series(1, 1001)`);
+}
+
 /** Creates Marcus Bell's conversation, vehicle and repair order, and one unrelated conversation. */
 async function createSearchFixture() {
   const dealership = await createTestDealership(server);
@@ -56,6 +63,8 @@ describe('GET /conversations?query', () => {
   it.each([
     ['marc', { field: 'name', excerpt: 'Marcus Bell', highlights: [{ start: 0, end: 4 }] }],
     ['markus', { field: 'similarName', highlights: [{ start: 0, end: 6 }] }],
+    ['mracus b', { field: 'similarName' }],
+    ['marcus bwll', { field: 'similarName' }],
     ['0117', { field: 'phone', excerpt: '(312) 555-0117' }],
     ['M.Bell77@example.com', { field: 'email', excerpt: 'm.bell77@example.com' }],
     ['4352', { field: 'vin', excerpt: '1HGCM82633A004352', detail: '2022 Accord' }],
@@ -117,6 +126,13 @@ describe('GET /conversations?query', () => {
     expect(await searchInbox('marcus')).toEqual([]);
   });
 
+  it('requires a single letter to match as well as the longer words', async () => {
+    const { dealership, customerId, searchInbox } = await createSearchFixture();
+    await insertNewerConversations(dealership, customerId);
+
+    expect(await searchInbox('rotors z')).toEqual([]);
+  });
+
   it('combines with the filters', async () => {
     const { searchInbox } = await createSearchFixture();
 
@@ -141,11 +157,23 @@ describe('GET /conversations?query', () => {
 
   it('finds a match behind more than 1,000 newer conversations', async () => {
     const { dealership, customerId, conversationId, searchInbox } = await createSearchFixture();
-    await server.db.execute(sql`
-      insert into conversations (dealership_id, customer_id, channel, message_count, last_activity_at)
-      select ${dealership.id}, ${customerId}, 'email', 1, '2028-01-01' from generate_series(1, 1001)`);
+    await insertNewerConversations(dealership, customerId);
 
     expect(await searchInbox('rotors')).toMatchObject([{ id: conversationId }]);
+  });
+
+  it.each([3, 12])('lists %i recent matches and then an older one, each once', async (recentCount) => {
+    const { dealership, customerId, conversationId, searchInbox } = await createSearchFixture();
+    await insertNewerConversations(dealership, customerId);
+    await server.db.execute(sql`
+      insert into conversation_search (conversation_id, dealership_id, terms)
+      select id, dealership_id, 'rotors' from conversations
+      where customer_id = ${customerId} and channel = 'email' order by id desc limit ${recentCount}`);
+
+    const items = await searchInbox('rotors');
+
+    expect(items).toHaveLength(recentCount + 1);
+    expect(items.at(-1).id).toBe(conversationId);
   });
 
   it('keeps the newest text searchable when a conversation outgrows a tsvector', async () => {

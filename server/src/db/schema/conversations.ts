@@ -59,6 +59,10 @@ export const conversations = pgTable(
       .on(table.dealershipId, table.lastActivityAt, table.id)
       .where(sql`${table.needsAttention}`),
     index('conversations_status').on(table.dealershipId, table.status, table.lastActivityAt, table.id),
+    index('conversations_channel').on(table.dealershipId, table.channel, table.lastActivityAt, table.id),
+    index('conversations_ai_handled')
+      .on(table.dealershipId, table.channel, table.lastActivityAt, table.id)
+      .where(sql`${table.aiHandled}`),
     index('conversations_assignee').on(table.assigneeId, table.lastActivityAt, table.id),
     index('conversations_awaiting_reply')
       .on(table.dealershipId)

@@ -23,10 +23,7 @@ export const conversationSearch = pgTable(
   ],
 );
 
-/**
- * The terms of a customer's name, phones and emails, for pickers. The rows are small enough to scan,
- * and without a GIN index an import of many customers stays fast.
- */
+/** The terms of a customer's name, phones and emails, for pickers. */
 export const customerSearch = pgTable(
   'customer_search',
   {
@@ -36,5 +33,10 @@ export const customerSearch = pgTable(
     ...tenantColumns,
     terms: tsvector().notNull(),
   },
-  (table) => [index('customer_search_dealership').on(table.dealershipId)],
+  (table) => [
+    // The pending list lets an import merge its terms in bulk. A limit of 256 kB keeps each merge short.
+    index('customer_search_terms')
+      .using('gin', table.dealershipId, table.terms)
+      .with({ gin_pending_list_limit: 256 }),
+  ],
 );

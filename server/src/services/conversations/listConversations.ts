@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { conversations, unreadCounts } from '../../db/schema/conversations.ts';
 import { IdSchema, InstantSchema, type Page } from '../../schemas/common.ts';
@@ -6,8 +6,9 @@ import type { InboxCounts, InboxItem, InboxQuery } from '../../schemas/inbox.ts'
 import type { Actor, ServiceContext } from '../context.ts';
 import { decodeCursor, encodeCursor } from '../cursors.ts';
 import { loadSearchMatches } from '../search/loadSearchMatches.ts';
-import { searchConversations, selectNewestConversations } from '../search/searchConversations.ts';
+import { searchConversations } from '../search/searchConversations.ts';
 import { parseSearchQuery } from '../search/searchQuery.ts';
+import { isOlderThan, selectNewestConversations } from './inboxOrder.ts';
 import { loadConversations, personalizeConversation } from './loadConversations.ts';
 
 const CursorSchema = z.object({ lastActivityAt: InstantSchema, id: IdSchema });
@@ -64,7 +65,6 @@ function buildInboxFilter(actor: Actor, request: InboxQuery): SQL | undefined {
     request.mine ? eq(conversations.assigneeId, actor.userId) : undefined,
     request.attention ? eq(conversations.needsAttention, true) : undefined,
     request.ai ? eq(conversations.aiHandled, true) : undefined,
-    cursor &&
-      sql`(${conversations.lastActivityAt}, ${conversations.id}) < (${cursor.lastActivityAt}, ${cursor.id})`,
+    cursor && isOlderThan({ id: cursor.id, lastActivityAt: new Date(cursor.lastActivityAt) }),
   );
 }

@@ -1,9 +1,8 @@
 import type { SearchMatch, TextRange } from '../../schemas/search.ts';
 import { createExcerpt } from './excerpt.ts';
 import { tokenizeSearchableText, type SearchableText } from './searchableText.ts';
-import type { QueryClause } from './searchQuery.ts';
+import type { QueryClause, QueryTerm } from './searchQuery.ts';
 import { normalizeText, type Token } from './tokenizer.ts';
-import { isTypoTerm } from './typoTerms.ts';
 
 /** Normalization changes lengths, so the source is extended until it covers `prefix` and its accents. */
 function getPrefixRange({ source, start }: Token, prefix: string): TextRange {
@@ -13,16 +12,20 @@ function getPrefixRange({ source, start }: Token, prefix: string): TextRange {
   return { start, end: start + length };
 }
 
-function findMatchingPrefixes(tokens: Token[], { alternatives }: QueryClause): string[] | undefined {
-  return alternatives.find((prefixes) =>
-    prefixes.every((prefix) => tokens.some(({ term }) => term.startsWith(prefix))),
+function matchesTerm(token: Token, { term, isPrefix }: QueryTerm): boolean {
+  return isPrefix ? token.term.startsWith(term) : token.term === term;
+}
+
+function findMatchingTerms(tokens: Token[], { alternatives }: QueryClause): QueryTerm[] | undefined {
+  return alternatives.find((queryTerms) =>
+    queryTerms.every((queryTerm) => tokens.some((token) => matchesTerm(token, queryTerm))),
   );
 }
 
 /** Returns the clauses that none of `texts` matches. */
 export function findUnmatchedClauses(texts: SearchableText[], clauses: QueryClause[]): QueryClause[] {
   const tokens = texts.flatMap(tokenizeSearchableText);
-  return clauses.filter((clause) => !findMatchingPrefixes(tokens, clause));
+  return clauses.filter((clause) => !findMatchingTerms(tokens, clause));
 }
 
 function findClauseRanges(text: string, tokens: Token[], clause: QueryClause): TextRange[] {
@@ -30,8 +33,10 @@ function findClauseRanges(text: string, tokens: Token[], clause: QueryClause): T
     const start = text.indexOf(clause.phrase);
     return [{ start, end: start + clause.phrase.length }];
   }
-  return (findMatchingPrefixes(tokens, clause) ?? []).flatMap((prefix) =>
-    tokens.filter(({ term }) => term.startsWith(prefix)).map((token) => getPrefixRange(token, prefix)),
+  return (findMatchingTerms(tokens, clause) ?? []).flatMap((queryTerm) =>
+    tokens
+      .filter((token) => matchesTerm(token, queryTerm))
+      .map((token) => getPrefixRange(token, queryTerm.term)),
   );
 }
 
@@ -52,11 +57,11 @@ function describeMatch(
 }
 
 /** A cheap precondition of a match, which spares most texts of a long conversation from being tokenized. */
-function containsAnyPrefix({ text }: SearchableText, clauses: QueryClause[]): boolean {
+function containsAnyTerm({ text }: SearchableText, clauses: QueryClause[]): boolean {
   const normalizedText = normalizeText(text);
   return clauses
     .flatMap(({ alternatives }) => alternatives.flat())
-    .some((prefix) => normalizedText.includes(prefix) || text.includes(prefix) || isTypoTerm(prefix));
+    .some(({ term }) => normalizedText.includes(term) || text.includes(term));
 }
 
 /** Describes the first of `texts` that matches the most clauses, or returns null if none matches any. */
@@ -65,7 +70,8 @@ export function findBestMatch(texts: SearchableText[], clauses: QueryClause[]): 
   let minUnmatchedCount = clauses.length;
 
   for (const text of texts) {
-    if (!containsAnyPrefix(text, clauses)) continue;
+    // A name also matches by typo terms, which its text does not contain.
+    if (text.field !== 'name' && !containsAnyTerm(text, clauses)) continue;
     const unmatchedCount = findUnmatchedClauses([text], clauses).length;
     if (unmatchedCount < minUnmatchedCount) {
       bestText = text;

@@ -26,9 +26,11 @@ export async function loadSearchMatches(
 /** A result always shows the customer's name, so the words that the name does not explain come first. */
 function selectMatch(texts: SearchableText[], clauses: QueryClause[]): SearchMatch | null {
   const names = texts.filter(({ field }) => field === 'name');
-  const exactMatch =
-    findBestMatch(texts, findUnmatchedClauses(names, clauses)) ?? findBestMatch(names, clauses);
-  if (exactMatch) return exactMatch;
+  const otherClauses = findUnmatchedClauses(names, clauses);
+  if (otherClauses.length === 0) return findBestMatch(names, clauses);
+
+  const otherMatch = findBestMatch(texts, otherClauses);
+  if (otherMatch) return otherMatch;
 
   const similarName = findBestMatch(names, allowNameTypos(clauses));
   return similarName && { ...similarName, field: 'similarName' };

@@ -2,7 +2,15 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.ts';
 import { conversations } from '../../db/schema/conversations.ts';
 import { conversationSearch } from '../../db/schema/search.ts';
-import { allowNameTypos, matchesClauses, type QueryClause } from './searchQuery.ts';
+import {
+  INBOX_ORDER,
+  isOlderThan,
+  POSITION_COLUMNS,
+  selectNewestConversations,
+  type InboxPosition,
+} from '../conversations/inboxOrder.ts';
+import type { QueryClause } from './searchQuery.ts';
+import { matchesClauses, matchesSimilarName } from './termConditions.ts';
 
 interface SearchScope {
   dealershipId: string;
@@ -11,67 +19,56 @@ interface SearchScope {
   limit: number;
 }
 
-interface InboxPosition {
-  id: string;
-  lastActivityAt: Date;
-}
-
 const RECENT_CONVERSATION_COUNT = 1000;
-const POSITION_COLUMNS = { id: conversations.id, lastActivityAt: conversations.lastActivityAt };
-const INBOX_ORDER = [desc(conversations.lastActivityAt), desc(conversations.id)];
+/** From this many matches among the recent conversations, testing more of them is faster than the index. */
+const MIN_FREQUENT_MATCH_COUNT = 10;
 
-/**
- * Returns the newest conversations that match `clauses`, or if there are none, those of similar names.
- *
- * A common word fills the page from the recent conversations, and a rare one has few index entries. One
- * statement for both would leave the choice to the planner, which misjudges words that never occur together.
- */
+/** Returns the newest conversations that match `clauses`, or if there are none, those of similar names. */
 export async function searchConversations(
   db: Queryable,
   scope: SearchScope,
   clauses: QueryClause[],
 ): Promise<InboxPosition[]> {
-  const recentMatches = await scanRecentConversations(db, scope, clauses);
-  if (recentMatches.length === scope.limit) return recentMatches;
-
-  // With a narrow filter, the index would return every conversation that has a common word, to no purpose.
-  if (!(await hasOlderConversations(db, scope))) {
-    return recentMatches.length > 0
-      ? recentMatches
-      : scanRecentConversations(db, scope, allowNameTypos(clauses));
-  }
-
-  const matches = await scanTermIndex(db, scope, clauses);
-  return matches.length > 0 ? matches : scanTermIndex(db, scope, allowNameTypos(clauses));
+  const matches = await findNewestMatches(db, scope, matchesClauses(conversationSearch.terms, clauses));
+  if (matches.length > 0) return matches;
+  return scanTermIndex(db, scope, matchesSimilarName(conversationSearch.terms, clauses));
 }
 
-export async function selectNewestConversations(
+/**
+ * A common word fills the page from the recent conversations, and a rare one has few index entries. One
+ * statement for both would leave the choice to the planner, which misjudges words that never occur together.
+ */
+async function findNewestMatches(
   db: Queryable,
-  { filter, limit }: SearchScope,
+  scope: SearchScope,
+  termCondition: SQL,
 ): Promise<InboxPosition[]> {
-  return db
-    .select(POSITION_COLUMNS)
-    .from(conversations)
-    .where(filter)
-    .orderBy(...INBOX_ORDER)
-    .limit(limit);
+  const recentMatches = await scanRecentConversations(db, scope, termCondition);
+  if (recentMatches.length === scope.limit) return recentMatches;
+
+  const oldestMatch = recentMatches.at(-1);
+  const remainingScope = {
+    ...scope,
+    filter: and(scope.filter, oldestMatch && isOlderThan(oldestMatch)),
+    limit: scope.limit - recentMatches.length,
+  };
+  if (recentMatches.length >= MIN_FREQUENT_MATCH_COUNT) {
+    return [...recentMatches, ...(await findNewestMatches(db, remainingScope, termCondition))];
+  }
+  // With a narrow filter, the index would return every conversation that has a common word, to no purpose.
+  if (!(await hasOlderConversations(db, scope))) return recentMatches;
+  return [...recentMatches, ...(await scanTermIndex(db, remainingScope, termCondition))];
 }
 
 async function hasOlderConversations(db: Queryable, { filter }: SearchScope): Promise<boolean> {
-  const rows = await db
-    .select(POSITION_COLUMNS)
-    .from(conversations)
-    .where(filter)
-    .orderBy(...INBOX_ORDER)
-    .offset(RECENT_CONVERSATION_COUNT)
-    .limit(1);
+  const rows = await selectNewestConversations(db, { filter, offset: RECENT_CONVERSATION_COUNT, limit: 1 });
   return rows.length > 0;
 }
 
 async function scanRecentConversations(
   db: Queryable,
   { filter, limit }: SearchScope,
-  clauses: QueryClause[],
+  termCondition: SQL,
 ): Promise<InboxPosition[]> {
   const recent = db
     .select(POSITION_COLUMNS)
@@ -81,15 +78,15 @@ async function scanRecentConversations(
     .limit(RECENT_CONVERSATION_COUNT)
     .as('recent');
   // A scalar subquery cannot be planned as a join, so the scan stops as soon as the page is full.
-  const terms = db
-    .select({ terms: conversationSearch.terms })
+  const isMatching = db
+    .select({ isMatching: termCondition })
     .from(conversationSearch)
     .where(eq(conversationSearch.conversationId, recent.id));
 
   return db
     .select()
     .from(recent)
-    .where(matchesClauses(terms, clauses))
+    .where(sql`${isMatching}`)
     .orderBy(desc(recent.lastActivityAt), desc(recent.id))
     .limit(limit);
 }
@@ -97,19 +94,14 @@ async function scanRecentConversations(
 async function scanTermIndex(
   db: Queryable,
   { dealershipId, filter, limit }: SearchScope,
-  clauses: QueryClause[],
+  termCondition: SQL,
 ): Promise<InboxPosition[]> {
   const matchingIds = db
     .select({ id: conversationSearch.conversationId })
     .from(conversationSearch)
-    .where(
-      and(
-        eq(conversationSearch.dealershipId, dealershipId),
-        matchesClauses(conversationSearch.terms, clauses),
-      ),
-    );
+    .where(and(eq(conversationSearch.dealershipId, dealershipId), termCondition));
 
   // array() runs the index scan first, instead of probing once per conversation in activity order.
   const isMatching = sql`${conversations.id} = any(array${matchingIds})`;
-  return selectNewestConversations(db, { dealershipId, filter: and(isMatching, filter), limit });
+  return selectNewestConversations(db, { filter: and(isMatching, filter), limit });
 }

@@ -1,5 +1,5 @@
-import { and, desc, eq, gt, isNull } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit';
+import { and, desc, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { unionBy, uniqBy } from 'es-toolkit';
 import type { Queryable } from '../../db/database.ts';
 import { conversations } from '../../db/schema/conversations.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -7,7 +7,8 @@ import { customerSearch } from '../../db/schema/search.ts';
 import type { Page } from '../../schemas/common.ts';
 import type { CustomerSearchResult } from '../../schemas/search.ts';
 import type { Actor, ServiceContext } from '../context.ts';
-import { allowNameTypos, matchesClauses, parseSearchQuery, type QueryClause } from './searchQuery.ts';
+import { parseSearchQuery } from './searchQuery.ts';
+import { matchesClauses, matchesSimilarName } from './termConditions.ts';
 
 const MAX_RESULT_COUNT = 30;
 /** Bounds the rows that a broad query, such as one letter, joins and sorts. */
@@ -26,10 +27,14 @@ export async function searchCustomers(
   queryText: string | undefined,
 ): Promise<Page<CustomerSearchResult>> {
   const clauses = queryText ? parseSearchQuery(queryText) : undefined;
-  const matches = await findCustomers(db, dealershipId, clauses);
+  const matches = await findCustomers(
+    db,
+    dealershipId,
+    clauses && matchesClauses(customerSearch.terms, clauses),
+  );
   const items =
     clauses && matches.length === 0
-      ? await findCustomers(db, dealershipId, allowNameTypos(clauses))
+      ? await findCustomers(db, dealershipId, matchesSimilarName(customerSearch.terms, clauses))
       : matches;
   return { items, nextCursor: null };
 }
@@ -38,19 +43,20 @@ export async function searchCustomers(
 async function findCustomers(
   db: Queryable,
   dealershipId: string,
-  clauses?: QueryClause[],
+  termCondition?: SQL,
 ): Promise<CustomerSearchResult[]> {
-  const groups = await Promise.all([
-    findRecentCustomers(db, dealershipId, clauses),
-    findCustomersInNameOrder(db, dealershipId, clauses),
-  ]);
-  return uniqBy(groups.flat(), ({ id }) => id).slice(0, MAX_RESULT_COUNT);
+  const recentCustomers = uniqBy(await findRecentCustomers(db, dealershipId, termCondition), ({ id }) => id);
+  const otherCustomers =
+    recentCustomers.length < MAX_RESULT_COUNT
+      ? await findCustomersInNameOrder(db, dealershipId, termCondition)
+      : [];
+  return unionBy(recentCustomers, otherCustomers, ({ id }) => id).slice(0, MAX_RESULT_COUNT);
 }
 
 async function findRecentCustomers(
   db: Queryable,
   dealershipId: string,
-  clauses?: QueryClause[],
+  termCondition?: SQL,
 ): Promise<CustomerSearchResult[]> {
   const recent = db
     .select({ customerId: conversations.customerId, lastActivityAt: conversations.lastActivityAt })
@@ -65,24 +71,19 @@ async function findRecentCustomers(
     .from(recent)
     .innerJoin(customers, eq(customers.id, recent.customerId))
     .innerJoin(customerSearch, eq(customerSearch.customerId, recent.customerId))
-    .where(and(isNull(customers.anonymizedAt), clauses && matchesClauses(customerSearch.terms, clauses)))
+    .where(and(isNull(customers.anonymizedAt), termCondition))
     .orderBy(desc(recent.lastActivityAt));
 }
 
 async function findCustomersInNameOrder(
   db: Queryable,
   dealershipId: string,
-  clauses?: QueryClause[],
+  termCondition?: SQL,
 ): Promise<CustomerSearchResult[]> {
   const candidates = db
     .select({ customerId: customerSearch.customerId })
     .from(customerSearch)
-    .where(
-      and(
-        eq(customerSearch.dealershipId, dealershipId),
-        clauses && matchesClauses(customerSearch.terms, clauses),
-      ),
-    )
+    .where(and(eq(customerSearch.dealershipId, dealershipId), termCondition))
     .limit(MAX_CANDIDATE_COUNT)
     .as('candidates');
 

@@ -1,9 +1,10 @@
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
+import { upsertRows } from '../../db/bulkQueries.ts';
 import type { Transaction } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import { conversations } from '../../db/schema/conversations.ts';
-import { customers } from '../../db/schema/customers.ts';
+import { customers, type CustomerRow } from '../../db/schema/customers.ts';
 import { conversationSearch, customerSearch } from '../../db/schema/search.ts';
 import { getContactTexts, loadRecordTexts, loadTimelineTexts } from './loadSearchableTexts.ts';
 import { tokenizeSearchableText, type SearchableText } from './searchableText.ts';
@@ -13,7 +14,8 @@ const BATCH_SIZE = 1000;
 const MAX_WRITE_BYTES = 300_000;
 /** A larger row is rebuilt, so that the next append cannot reach the 1 MB limit of a tsvector. */
 const MAX_ROW_BYTES = 600_000;
-const REPLACE_TERMS = { terms: sql`excluded.terms` };
+
+type CustomerTerms = typeof customerSearch.$inferInsert;
 
 /** Makes a conversation searchable by `text`, which is a stored message or transcript turn. */
 export async function indexConversationText(
@@ -75,10 +77,7 @@ async function rebuildConversationTerms(tx: Transaction, conversationIds: string
     dealershipId,
     terms: buildTsvector([...texts, ...(timelineTextsById[conversationId] ?? [])]),
   }));
-  await tx
-    .insert(conversationSearch)
-    .values(rows)
-    .onConflictDoUpdate({ target: conversationSearch.conversationId, set: REPLACE_TERMS });
+  await upsertRows(tx, conversationSearch, rows);
 }
 
 async function rebuildCustomerTerms(tx: Transaction, customerIds: string[]): Promise<void> {
@@ -87,15 +86,19 @@ async function rebuildCustomerTerms(tx: Transaction, customerIds: string[]): Pro
     .from(customers)
     .where(inArray(customers.id, customerIds))
     .orderBy(customers.id);
-  const rows = customerRows.map((customer) => ({
-    customerId: customer.id,
-    dealershipId: customer.dealershipId,
-    terms: buildTsvector(getContactTexts(customer)),
-  }));
-  await tx
-    .insert(customerSearch)
-    .values(rows)
-    .onConflictDoUpdate({ target: customerSearch.customerId, set: REPLACE_TERMS });
+  await storeCustomerTerms(tx, customerRows.map(buildCustomerTerms));
+}
+
+export function buildCustomerTerms(
+  customer: Pick<CustomerRow, 'id' | 'dealershipId' | 'name' | 'phones' | 'emails'>,
+): CustomerTerms {
+  const terms = buildTsvector(getContactTexts(customer));
+  return { customerId: customer.id, dealershipId: customer.dealershipId, terms };
+}
+
+/** Indexes a customer completely only while they have no conversation. Otherwise call `reindexCustomers`. */
+export async function storeCustomerTerms(tx: Transaction, rows: CustomerTerms[]): Promise<void> {
+  await upsertRows(tx, customerSearch, rows);
 }
 
 /** Returns a tsvector literal of the distinct terms of `texts`, in order, up to MAX_WRITE_BYTES. */

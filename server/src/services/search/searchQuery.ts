@@ -1,4 +1,3 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import {
   COMPOUND_PATTERN,
@@ -9,12 +8,20 @@ import {
   WORD_PATTERN,
   type Token,
 } from './tokenizer.ts';
-import { getQueryTypoTerms, isTypoTerm } from './typoTerms.ts';
+import { getQueryTypoTerms } from './typoTerms.ts';
 
-/** One word of a query. It matches a text that has a term for every prefix of any one alternative. */
+export interface QueryTerm {
+  term: string;
+  /** Whether a longer term that starts with `term` matches too. */
+  isPrefix: boolean;
+}
+
+/** One word of a query. It matches a text that has every term of any one alternative. */
 export interface QueryClause {
-  alternatives: string[][];
-  /** The typed text, when the prefixes are its character pairs. Highlighted in place of scattered pairs. */
+  /** Normalized, like a term. */
+  word: string;
+  alternatives: QueryTerm[][];
+  /** The typed text, when the terms are its character pairs. Highlighted in place of scattered pairs. */
   phrase?: string;
 }
 
@@ -24,26 +31,50 @@ const MAX_CLAUSE_COUNT = 16;
 const PHONE_QUERY_PATTERN = /^(?!(?:19|20)\d\d\s)[+(\s]*\d[\d\s().\p{Pd}]{0,24}$/u;
 /** "+1" or "1-", or a 1 or 0 before a nearly complete number. Numbers are indexed without it. */
 const DIALING_PREFIX_PATTERN = /^(?:\+1|1(?=\D)|[01](?=(?:\D*\d){7}))(?=\D*\d)/;
+/** The "+1" of a complete number, which may follow a name. */
+const COUNTRY_CODE_PATTERN = /(?<=\s)\+1(?=(?:[\s().-]*\d){10})/g;
+/** The label of a number, as in "RO 10442", "RO10442" and "VIN: 4352". Only the number is indexed. */
+const NUMBER_LABEL_PATTERN = /(?<!\S)(?:(?:ro|vin)[\s#:-]+(?=[a-z]*\d)|ro(?=\d{4,}(?!\S)))/gi;
+
+function createPrefixTerm(term: string): QueryTerm {
+  return { term, isPrefix: true };
+}
 
 function parsePhoneNumber(text: string): QueryClause {
-  const spellings = uniq([text, text.replace(DIALING_PREFIX_PATTERN, '')]);
-  return { alternatives: spellings.map((spelling) => [spelling.replace(/\D/g, '')]) };
+  const digits = text.replace(/\D/g, '');
+  const nationalDigits = text.replace(DIALING_PREFIX_PATTERN, '').replace(/\D/g, '');
+  return {
+    word: digits,
+    alternatives: uniq([digits, nationalDigits]).map((term) => [createPrefixTerm(term)]),
+  };
 }
 
-/** "CR-V" matches "CRV" as one word, and "CR V" as two. */
+/** "CR-V" matches "CRV" as one word, and "CR V" as two. Punctuation ends a word, so "credit voucher" is no match. */
 function parseCompound({ term, source }: Token): QueryClause {
-  const words = uniq(findTokens(source, WORD_PATTERN).map((word) => word.term));
-  return { alternatives: words.length > 1 ? [[term], words] : [[term]] };
+  const joinedTerms = [createPrefixTerm(term)];
+  const separateTerms = findTokens(source, WORD_PATTERN).map((word, index, words) => ({
+    term: word.term,
+    isPrefix: index === words.length - 1,
+  }));
+  return {
+    word: term,
+    alternatives: separateTerms.length > 1 ? [joinedTerms, separateTerms] : [joinedTerms],
+  };
 }
 
-function parseUnspacedRun({ source }: Token): QueryClause {
-  return { alternatives: [findBigrams(source).map(({ term }) => term)], phrase: source };
+function parseUnspacedRun({ term, source }: Token): QueryClause {
+  const bigrams = findBigrams(source).map((bigram) => createPrefixTerm(bigram.term));
+  return { word: term, alternatives: [bigrams], phrase: source };
 }
 
 /** Returns the clauses that must all match. No character of `queryText` acts as an operator. */
 export function parseSearchQuery(queryText: string): QueryClause[] {
-  // A number copied from a phone's contacts is wrapped in invisible direction marks.
-  const text = queryText.replace(/\p{Bidi_Control}/gu, '').trim();
+  const text = queryText
+    // A number copied from a phone's contacts is wrapped in invisible direction marks.
+    .replace(/\p{Bidi_Control}/gu, '')
+    .replace(COUNTRY_CODE_PATTERN, '')
+    .replace(NUMBER_LABEL_PATTERN, '')
+    .trim();
   if (PHONE_QUERY_PATTERN.test(text)) return [parsePhoneNumber(text)];
 
   const wordClauses = [
@@ -51,29 +82,16 @@ export function parseSearchQuery(queryText: string): QueryClause[] {
     ...findTokens(text, UNSPACED_RUN_PATTERN).map(parseUnspacedRun),
   ];
   const symbolClauses = uniq(text.match(SYMBOL_PATTERN) ?? []).map((symbol) => ({
-    alternatives: [[symbol]],
+    word: symbol,
+    alternatives: [[createPrefixTerm(symbol)]],
   }));
   return (wordClauses.length > 0 ? wordClauses : symbolClauses).slice(0, MAX_CLAUSE_COUNT);
 }
 
 /** Lets each clause also match a customer's name within one edit. */
 export function allowNameTypos(clauses: QueryClause[]): QueryClause[] {
-  return clauses.map(({ alternatives }) => {
-    const [word = ''] = alternatives.flat();
-    return { alternatives: [...alternatives, ...getQueryTypoTerms(word).map((term) => [term])] };
+  return clauses.map((clause) => {
+    const typoAlternatives = getQueryTypoTerms(clause.word).map((term) => [{ term, isPrefix: false }]);
+    return { ...clause, alternatives: [...clause.alternatives, ...typoAlternatives] };
   });
-}
-
-/** A typo term is always complete, and an exact index lookup is much cheaper than a prefix scan. */
-function formatAlternative(prefixes: string[]): string {
-  return prefixes.map((prefix) => (isTypoTerm(prefix) ? `'${prefix}'` : `'${prefix}':*`)).join(' & ');
-}
-
-/** The SQL condition that the tsvector `terms` matches every clause. Nothing matches an empty query. */
-export function matchesClauses(terms: SQLWrapper, clauses: QueryClause[]): SQL {
-  if (clauses.length === 0) return sql`false`;
-  const tsquery = clauses
-    .map(({ alternatives }) => `(${alternatives.map(formatAlternative).join(' | ')})`)
-    .join(' & ');
-  return sql`${terms} @@ ${tsquery}::tsquery`;
 }

@@ -21,6 +21,7 @@ export const WORD_PATTERN = new RegExp(WORD, 'gv');
 export const COMPOUND_PATTERN = new RegExp(String.raw`${WORD}(?:[\p{P}+]${WORD})*`, 'gv');
 export const SYMBOL_PATTERN = /[\p{S}%&#*]/gu;
 export const UNSPACED_RUN_PATTERN = new RegExp(`${UNSPACED_SCRIPTS}+`, 'gv');
+const BIGRAM_PATTERN = new RegExp(`${UNSPACED_SCRIPTS}(?=(${UNSPACED_SCRIPTS})?)`, 'gv');
 const PHONE_NUMBER_PATTERN = /\d(?:[ ().-]{0,2}\d){6,14}/g;
 /** A short compound with at least four digits, such as a VIN or a repair order number. */
 const IDENTIFIER_PATTERN = /^(?=.{5,20}$)(?:\D*\d){4}/;
@@ -45,26 +46,20 @@ export function findTokens(text: string, pattern: RegExp): Token[] {
   return tokens.filter(({ term }) => term !== '');
 }
 
-/** Returns a token of up to `characterCount` characters from each character of `token` onward. */
-function getSubstrings({ source, start }: Token, characterCount: number): Token[] {
-  const characters = Array.from(source);
-  return Array.from(source.matchAll(/./gu), (match, index) =>
-    createToken(characters.slice(index, index + characterCount).join(''), start + match.index),
-  );
-}
-
 /** Scripts without spaces have no word boundaries, so they are indexed as overlapping character pairs. */
 export function findBigrams(text: string): Token[] {
-  return findTokens(text, UNSPACED_RUN_PATTERN)
-    .flatMap((run) => getSubstrings(run, 2))
-    .filter(({ term }) => term !== '');
+  const tokens = Array.from(text.matchAll(BIGRAM_PATTERN), ({ 0: character, 1: nextCharacter = '', index }) =>
+    createToken(character + nextCharacter, index),
+  );
+  return tokens.filter(({ term }) => term !== '');
 }
 
 /** Queries match term prefixes, so indexing the suffixes makes any part of an identifier searchable. */
-function getSuffixes(identifier: Token): Token[] {
-  return getSubstrings(identifier, Infinity).filter(
-    ({ term, source }) => term.length >= MIN_SUFFIX_LENGTH && /^[\p{L}\p{N}]/u.test(source),
+function getSuffixes({ source, start }: Token): Token[] {
+  const tokens = Array.from(source.matchAll(/[\p{L}\p{N}]/gu), ({ index }) =>
+    createToken(source.slice(index), start + index),
   );
+  return tokens.filter(({ term }) => term.length >= MIN_SUFFIX_LENGTH);
 }
 
 /** Returns every token under which `fullText` can be found. No term contains a quote or a backslash. */

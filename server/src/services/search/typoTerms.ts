@@ -12,8 +12,9 @@ function formatTerm(letters: string[]): string {
   return DELIMITER + letters.join('') + DELIMITER;
 }
 
-export function isTypoTerm(term: string): boolean {
-  return term.startsWith(DELIMITER);
+/** The term that is indexed only for a name that is spelled as `word`. */
+export function getExactNameTerm(word: string): string {
+  return formatTerm([word]);
 }
 
 export function getIndexedTypoTerms(nameWord: string): string[] {

@@ -68,6 +68,21 @@ describe('findBestMatch', () => {
     expect(highlightMatch(text, query)).toBe(expected);
   });
 
+  it.each(['RO 10442', 'ro#10442', 'RO10442', 'RO: R10442'])('ignores the label in %s', (query) => {
+    expect(matchesWithTypos('repairOrder', 'R10442', query)).toBe(true);
+  });
+
+  it('matches a number with a country code after a name', () => {
+    expect(matchesWithTypos('message', 'Marcus, (312) 555-0117', 'marcus +13125550117')).toBe(true);
+  });
+
+  it.each([
+    ['credit voucher', 'CR-V'],
+    ['for 150 dollars', 'F-150'],
+  ])('does not treat the words before a hyphen as prefixes: %s by %s', (text, query) => {
+    expect(matchesWithTypos('message', text, query)).toBe(false);
+  });
+
   it('starts the excerpt of a long text shortly before the match', () => {
     const text = 'Hello,\n\nthe insurer told me that my claim number is 4352-118, thanks';
 
