@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { compact, intersection, orderBy, pick, uniq, uniqBy } from 'es-toolkit';
+import { setImmediate } from 'node:timers/promises';
+import { compact, difference, intersection, orderBy, pick, uniq, uniqBy } from 'es-toolkit';
+import { equalsAny, upsertRows } from '../../db/bulkQueries.ts';
 import type { Transaction } from '../../db/database.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { repairOrders } from '../../db/schema/repairOrders.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
 import { publishCustomerConversations } from '../conversations/conversationRecords.ts';
 import { appendEvents } from '../events/eventLog.ts';
-import { reindexCustomers } from '../search/searchIndex.ts';
-import { equalsAny, upsertRows } from './bulkQueries.ts';
+import { buildCustomerTerms, reindexCustomers, storeCustomerTerms } from '../search/searchIndex.ts';
 import { attachRepairOrders } from './customerRepairOrders.ts';
 import { loadOwnedVehicles, lockCandidateCustomers } from './matching/loadOwners.ts';
 import { OwnerMatcher } from './matching/ownerMatcher.ts';
@@ -30,13 +31,13 @@ async function storeOwners(
   { dealershipId, importedAt }: ImportColumns,
 ): Promise<void> {
   const customerRows = [...matcher.changedCustomers].map((customer) => ({
-    ...pick(customer, ['id', 'name', 'phones', 'emails']),
     dealershipId,
     updatedAt: importedAt,
+    ...pick(customer, ['id', 'name', 'phones', 'emails']),
   }));
   const vehicleRows = [...matcher.changedVehicles].map((vehicle) => ({
-    ...pick(vehicle, ['id', 'customerId', 'vin', 'year', 'make', 'model', 'mileage']),
     dealershipId,
+    ...pick(vehicle, ['id', 'customerId', 'vin', 'year', 'make', 'model', 'mileage']),
   }));
   await upsertRows(tx, customers, customerRows);
   await upsertRows(tx, vehicles, vehicleRows);
@@ -67,7 +68,15 @@ async function storeOrders(
     return { id: stored?.id ?? randomUUID(), customerId, vehicleId, ...content, ...importColumns };
   });
   await storeOwners(tx, matcher, importColumns);
-  await upsertRows(tx, repairOrders, orderRows);
+  const newCustomers = difference([...matcher.changedCustomers], candidates);
+  // Tokenizing takes about as long as storing the orders, so it runs while PostgreSQL executes that statement.
+  const [, newCustomerTerms] = await Promise.all([
+    upsertRows(tx, repairOrders, orderRows),
+    setImmediate().then(() =>
+      newCustomers.map((customer) => buildCustomerTerms({ dealershipId, ...customer })),
+    ),
+  ]);
+  await storeCustomerTerms(tx, newCustomerTerms);
   // When a batch adds two owners of one VIN, orders that were waiting for it go to the later one.
   const latestVehicles = orderBy([...matcher.changedVehicles], ['lastOrderDate'], ['desc']);
   await attachRepairOrders(tx, ...uniqBy(latestVehicles, ({ vin }) => vin));
@@ -81,7 +90,7 @@ async function storeOrders(
     await appendEvents(tx, dealershipId, 'customer.updated', existingCustomerIds);
   }
   await publishCustomerConversations(tx, dealershipId, existingCustomerIds);
-  await reindexCustomers(tx, customerIds);
+  await reindexCustomers(tx, existingCustomerIds);
 }
 
 /** Writes one batch of an import. The caller holds `lockRepairOrders`. */

@@ -1,10 +1,10 @@
 import { and, desc, eq, isNull, or, sql } from 'drizzle-orm';
+import { equalsAny } from '../../db/bulkQueries.ts';
 import type { Queryable, Transaction } from '../../db/database.ts';
 import { acquireAdvisoryLock } from '../../db/queries.ts';
 import { deletedRepairOrders, repairOrders } from '../../db/schema/repairOrders.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
 import type { RepairOrder } from '../../schemas/repairOrders.ts';
-import { equalsAny } from './bulkQueries.ts';
 import { isReadyStatus } from './sourceStatus.ts';
 
 /** Returns a customer's whole history, newest first. */

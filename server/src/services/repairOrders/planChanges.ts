@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
+import { equalsAny } from '../../db/bulkQueries.ts';
 import type { Queryable } from '../../db/database.ts';
 import { deletedRepairOrders, type RepairOrderRow, repairOrders } from '../../db/schema/repairOrders.ts';
-import { equalsAny } from './bulkQueries.ts';
 import { getNumberKey, type ImportedOrder, namesCustomer } from './importedOrder.ts';
 
 type OrderContent = Omit<ImportedOrder, 'rowNumber' | 'customer' | 'vehicle'> &

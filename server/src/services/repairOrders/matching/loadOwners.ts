@@ -1,12 +1,12 @@
 import { and, eq, isNull, max, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { compact, uniq } from 'es-toolkit';
+import { equalsAny } from '../../../db/bulkQueries.ts';
 import type { Transaction } from '../../../db/database.ts';
 import { type CustomerRow, customers } from '../../../db/schema/customers.ts';
 import { repairOrders } from '../../../db/schema/repairOrders.ts';
 import { vehicles } from '../../../db/schema/vehicles.ts';
 import { buildCustomerPriority } from '../../customers/matchCustomer.ts';
-import { equalsAny } from '../bulkQueries.ts';
 import type { ImportedOrder } from '../importedOrder.ts';
 import type { OwnedVehicle } from './ownerMatcher.ts';
 

@@ -1,9 +1,8 @@
 import { type CustomerDetails, getNameKey, type VehicleDetails } from '../importedOrder.ts';
 
 export function hasSameName(customer: CustomerDetails, other: CustomerDetails): boolean {
-  return (
-    customer.name !== null && other.name !== null && getNameKey(customer.name) === getNameKey(other.name)
-  );
+  if (customer.name === null || other.name === null) return false;
+  return customer.name === other.name || getNameKey(customer.name) === getNameKey(other.name);
 }
 
 /**

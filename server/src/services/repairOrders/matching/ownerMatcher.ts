@@ -100,7 +100,7 @@ export class OwnerMatcher {
     const storedVehicle =
       ownedVehicles.find(({ vin }) => vin !== null && vin === details.vin) ??
       ownedVehicles.find((owned) => isSameVehicle(owned, details));
-    const vehicle = storedVehicle ?? { ...details, id: randomUUID(), customerId, lastOrderDate: null };
+    const vehicle = storedVehicle ?? { id: randomUUID(), customerId, lastOrderDate: null, ...details };
 
     const completed = {
       vin: vehicle.vin ?? details.vin,

@@ -1,4 +1,4 @@
-import { capitalize } from 'es-toolkit';
+import { capitalize, memoize } from 'es-toolkit';
 import { EmailInputSchema } from '../../../schemas/common.ts';
 import { normalizePhoneNumber } from '../../../utils/phoneNumbers.ts';
 import { getNameKey, type ImportedOrder } from '../importedOrder.ts';
@@ -57,9 +57,10 @@ export function parseVehicleName(text: string): string {
 
 /** Removes phones and emails that would merge unrelated customers: `excludedContacts`, and those that many names share. */
 export function removeSharedContacts(orders: ImportedOrder[], excludedContacts: string[]): void {
+  const getCachedNameKey = memoize(getNameKey);
   const namesByContact = new Map<string, string[]>();
   for (const { customer } of orders) {
-    const nameKey = getNameKey(customer.name ?? '');
+    const nameKey = getCachedNameKey(customer.name ?? '');
     for (const contact of [...customer.phones, ...customer.emails]) {
       const nameKeys = namesByContact.get(contact) ?? [];
       if (nameKeys.length <= MAX_NAMES_PER_CONTACT && !nameKeys.includes(nameKey))

@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit';
-import { IMPORT_FIELDS } from '../../../schemas/repairOrders.ts';
+import { IMPORT_FIELDS, type ImportField } from '../../../schemas/repairOrders.ts';
 import { getNumberKey } from '../importedOrder.ts';
 import type { ColumnIndexes } from './columns.ts';
 import { type Cells, cleanCell, type LineDraft, MAX_LINE_COUNT, type OrderDraft } from './orderDraft.ts';
@@ -19,12 +19,18 @@ export class DraftCollector {
   private readonly draftsByNumberKey = new Map<string, OrderDraft>();
   /** Most values repeat from row to row, so sharing one string for each halves the memory of a large file. */
   private readonly getCleanText = memoize(cleanCell);
+  /** The file's fields that describe an order and not one of its lines. */
+  private readonly orderFields: ImportField[];
   private previousDraft: OrderDraft | undefined;
 
   constructor(
     private readonly headerCells: string[],
     private readonly columns: ColumnIndexes,
-  ) {}
+  ) {
+    this.orderFields = IMPORT_FIELDS.filter(
+      (field) => columns[field] !== undefined && field !== 'description' && field !== 'amount',
+    );
+  }
 
   addRow(rowNumber: number, row: string[]): void {
     const cells = this.readOrderCells(row);
@@ -33,7 +39,7 @@ export class DraftCollector {
     const draft = this.findDraft(cells) ?? this.addDraft(rowNumber, cells);
     const defect = this.findDefect(row, cells, draft);
     if (defect) draft.defect ??= { row: rowNumber, message: defect };
-    for (const field of IMPORT_FIELDS) {
+    for (const field of this.orderFields) {
       if (cells[field]) draft.cells[field] ??= cells[field];
     }
     if (draft.lines.length <= MAX_LINE_COUNT)
@@ -47,9 +53,8 @@ export class DraftCollector {
 
   private readOrderCells(row: string[]): Cells {
     const cells: Cells = {};
-    for (const field of IMPORT_FIELDS) {
-      const text =
-        field === 'description' || field === 'amount' ? '' : this.getCleanText(this.getCell(row, field));
+    for (const field of this.orderFields) {
+      const text = this.getCleanText(this.getCell(row, field));
       if (text) cells[field] = text;
     }
     return cells;

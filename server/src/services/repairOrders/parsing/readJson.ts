@@ -1,8 +1,12 @@
+import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { getNumberKey } from '../importedOrder.ts';
 import { ImportFileError } from './errors.ts';
 import { cleanCell, type DraftFile, type OrderDraft } from './orderDraft.ts';
 import { MAX_ROW_COUNT } from './readTable.ts';
+
+/** Records validated between two turns of the event loop. */
+const RECORD_BATCH_SIZE = 200;
 
 const CellSchema = z
   .union([z.string(), z.number()], 'Expected text or a number')
@@ -45,7 +49,7 @@ function createDraft(record: unknown, index: number): OrderDraft {
   const { lines, totalCents, ...cells } = result.data;
   return {
     rowNumber,
-    cells: { ...cells, total: totalCents ?? undefined },
+    cells: { total: totalCents ?? undefined, ...cells },
     lines: (lines ?? []).map(({ description = '', amountCents }) => ({
       rowNumber,
       description,
@@ -66,17 +70,27 @@ function rejectRepeatedNumbers(drafts: OrderDraft[]): void {
   }
 }
 
-/** Reads one record or an array of records. */
-export function readJson(content: Buffer): DraftFile {
-  let records: unknown[];
+function parseRecords(content: Buffer): unknown[] {
   try {
-    records = [JSON.parse(new TextDecoder().decode(content))].flat();
+    return [JSON.parse(new TextDecoder().decode(content))].flat();
   } catch {
     throw new ImportFileError('The file is not valid JSON. It must hold one record or an array of records.');
   }
+}
+
+/** Reads one record or an array of records. */
+export async function readJson(content: Buffer): Promise<DraftFile> {
+  const records = parseRecords(content);
   if (records.length > MAX_ROW_COUNT)
     throw new ImportFileError(`The file has more than ${MAX_ROW_COUNT} records.`);
-  const drafts = records.map(createDraft);
+
+  const drafts: OrderDraft[] = [];
+  while (records.length > 0) {
+    // Removing each batch lets its records be collected while the drafts accumulate.
+    for (const record of records.splice(0, RECORD_BATCH_SIZE))
+      drafts.push(createDraft(record, drafts.length));
+    await setImmediate();
+  }
   rejectRepeatedNumbers(drafts);
   return { drafts, tracksStatus: true, warnings: [] };
 }
