@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import type { Call } from '../src/api/generated';
 import { CLOSED_NOW, OPEN_NOW } from './support/businessHours';
 import { expect, test } from './support/fixtures';

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import type { Call } from '../../api/generated';
 import { CALLBACK, createCallFixture, RINGING_CALL } from '../support/callFactories';
 import { createUuid } from '../support/factories';
 import { FakeApiError } from '../support/fakeApi';
