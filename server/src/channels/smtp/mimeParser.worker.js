@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { compile } from 'html-to-text';
 import { simpleParser } from 'mailparser';
 
