@@ -17,7 +17,9 @@ async function pickDateOrTime(buttonName: RegExp, value: string) {
 
 async function submitSheet() {
   // The section's own Add button precedes the sheet's.
-  fireEvent.press(screen.getAllByRole('button', { name: 'Add' })[1]);
+  const [, sheetButton] = screen.getAllByRole('button', { name: 'Add' });
+  if (!sheetButton) throw new Error('No sheet with an "Add" button is open');
+  fireEvent.press(sheetButton);
   await act(flushPromises);
 }
 

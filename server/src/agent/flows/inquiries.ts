@@ -91,7 +91,7 @@ export function tellDuration(dialogue: Dialogue, utterance: string): void {
 
 /** No phrase list covers every emergency, so a hint of one gets the advice once, and the call goes on. */
 export function giveSafetyAdvice(dialogue: Dialogue): void {
-  if (!dialogue.state.hasGivenSafetyAdvice) dialogue.say('emergency');
+  if (!dialogue.state.hasGivenSafetyAdvice) dialogue.say('safetyAdvice');
   dialogue.state.hasGivenSafetyAdvice = true;
 }
 

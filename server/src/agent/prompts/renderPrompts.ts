@@ -22,7 +22,7 @@ interface RenderOptions {
 
 const PLACEHOLDER = /\{(\w+)\}/g;
 const FIXED_PLACEHOLDERS = new Set(['{dealership}', '{digit}', '{language}', '{service}']);
-const UNINTERRUPTIBLE_PROMPTS = new Set<PromptKey>(['disclosure', 'emergency']);
+const UNINTERRUPTIBLE_PROMPTS = new Set<PromptKey>(['disclosure', 'emergency', 'safetyAdvice']);
 
 /** Whether the prompt's text is the same on every call to a dealership. */
 export function isFixedPrompt(prompt: Prompt): boolean {

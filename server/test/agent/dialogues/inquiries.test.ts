@@ -233,7 +233,7 @@ describe('danger', () => {
 
     const { text } = await call.sendTurns('There is a burning smell from the dashboard');
 
-    expect(text).toMatch(/^If anyone is hurt or in danger.*Is it for your 2022 Honda Accord\?$/);
+    expect(text).toMatch(/^If this is an emergency.*Is it for your 2022 Honda Accord\?$/);
   });
 
   it('outranks an earlier reason for attention', async () => {

@@ -28,6 +28,7 @@ export const prompts = {
   emergency: 'If anyone is hurt or in danger, please hang up and call emergency services now.',
   emergencyNumber: 'The number is 9 1 1.',
   emergencyFlagged: 'Please don’t drive the vehicle. I’ve marked this call as urgent for our team.',
+  safetyAdvice: 'If this is an emergency, please hang up and call emergency services.',
   askIfSafe: 'If you’re safe, what else can I do for you?',
   unsupportedLanguage: 'I’m sorry, I can’t speak that language, but you can leave a message in it.',
 

@@ -1,5 +1,6 @@
 import type { Phrasebook } from '../../interpreter/phrasebook.ts';
-import { answers, intents } from './phrases/intents.ts';
+import { answers } from './phrases/answers.ts';
+import { intents } from './phrases/intents.ts';
 import { dates, schedule, times } from './phrases/schedule.ts';
 import { topics } from './phrases/topics.ts';
 import { identity, vocabulary } from './phrases/vocabulary.ts';

@@ -29,6 +29,7 @@ export const prompts: Locale['prompts'] = {
   emergency: 'Si alguien está herido o en peligro, cuelgue y llame ahora a los servicios de emergencia.',
   emergencyNumber: 'El número es el 9 1 1.',
   emergencyFlagged: 'Por favor, no maneje el vehículo. Marqué esta llamada como urgente para nuestro equipo.',
+  safetyAdvice: 'Si es una emergencia, cuelgue y llame a los servicios de emergencia.',
   askIfSafe: 'Si está a salvo, ¿en qué más le puedo ayudar?',
   unsupportedLanguage: 'Lo siento, no hablo ese idioma, pero puede usarlo para dejar un mensaje.',
 

@@ -31,6 +31,7 @@ export const prompts: Locale['prompts'] = {
   emergency: 'Si quelqu’un est blessé ou en danger, raccrochez et appelez les services d’urgence maintenant.',
   emergencyNumber: 'Le numéro est le 9 1 1.',
   emergencyFlagged: 'Ne conduisez pas le véhicule. J’ai signalé cet appel comme urgent à notre équipe.',
+  safetyAdvice: 'En cas d’urgence, raccrochez et appelez les services d’urgence.',
   askIfSafe: 'Si vous êtes en sécurité, que puis-je faire d’autre pour vous ?',
   unsupportedLanguage:
     'Je suis désolé, je ne parle pas cette langue, mais vous pouvez l’utiliser pour laisser un message.',

@@ -1,5 +1,5 @@
 import { matchAny, matchEnd } from '../../../interpreter/patterns.ts';
-import type { AnswerPhrases, IntentPhrases } from '../../../interpreter/phrasebook.ts';
+import type { IntentPhrases } from '../../../interpreter/phrasebook.ts';
 
 const VEHICLE = '(car|truck|vehicle|van|suv)';
 const APPOINTMENT = '(appointment|booking|reservation|visit)';
@@ -78,11 +78,11 @@ export const intents: IntentPhrases = {
     ),
     repairStatus: matchAny(
       `(is|if|whether|when will) (my|our|the|[a-z]+ s) ... (be |is )?(ready|finished|good to go)`,
-      `(is|if|whether|when will) (my|our|the) (${VEHICLE}|[a-z]+) (be |is )?(done|fixed)`,
+      `(is|if|whether|when will) (my|our|the) (${VEHICLE}|[a-z]+) ((be|is|has|been) )*(done|fixed)`,
       '(is it|it is|will it be) (ready|done|finished)(?=$| ,| yet| for| to)',
       `(status|update|progress|news) (of|on|about|with) (my|our|the)|(repair|${VEHICLE}|order) status|^status`,
       `(check|checking)( in| up)? on (my|our|the) (${VEHICLE}|repair)`,
-      `(can i|when to|when i can)( come)?( and| by)* (pick (it|my [a-z]+) up|pick up (my|the|our))|come (and )?get (it|my|the)`,
+      `(can i|when to|when i can|okay to)( come)?( and| by)* (pick (it|my [a-z]+) up|pick up (my|the|our))|come (and )?get (it|my|the)`,
       `how is (my|the) ${VEHICLE}|(done|finished) (with|working on) (my|the) ${VEHICLE}`,
       `(going on|happening|the (word|story|deal|latest)) (with|on) (my|our) ${VEHICLE}`,
       '(did|have) (you|they)( guys)? (finish|finished|fix|fixed|figured? out|find|found|(get|had) a chance)',
@@ -96,7 +96,7 @@ export const intents: IntentPhrases = {
       `(when|what time|what day) (is |was )?(my|our) ... ${APPOINTMENT}`,
       `(confirm|confirming|verify|verifying|check(ing)?( on)?) (my|our) ... ${APPOINTMENT}`,
       `(do i|if i|whether i) (still )?have an? ${APPOINTMENT}`,
-      '(when|what time) am i (booked|scheduled|supposed to|coming)',
+      '(when|what time) (am i|i am) (booked|scheduled|supposed to|coming)',
       `about my ${APPOINTMENT}$|(forgot|remember|know) (what time|when) (it is|i am)`,
       '(am i|are we) still (on|booked|scheduled|good)',
     ),
@@ -164,11 +164,11 @@ export const intents: IntentPhrases = {
       `(on|caught|catching|a) fire(?! (risk|hazard|recall|extinguisher))|flames|(${VEHICLE}|engine|hood) is burning(?! (oil|through|a lot|too))`,
       '(is|started|keeps) smoking|smoke (is )?(coming|pouring|billowing|everywhere|from|under)|(filling|filled|full) (up )?(with|of) (smoke|water|fumes)',
       `((an|car|bad) accident|(a|car) crash|(i|we|he|she|they|${VEHICLE}|just|someone|somebody) crashed|crashed (into|my|the)|a wreck|wrecked|a collision(?! (warning|alert|sensor|center|shop))|rear ended|t boned|side ?swiped|rolled over|flipped (over|the|my))${NOT_IN_PAST}`,
-      `((hit|struck|clipped|(ran|slammed|smashed|plowed|swerved|slid) into) (me|us)|(got|been) hit(?! with)|pile ?up|upside down|on (its|it is) (side|roof)|hit and run|(hit|ran over) (an?|the) (deer|moose|tree|pole|wall|guard ?rail|median|pedestrian|cyclist|person|child|kid)|(hit|ran over) (someone|somebody))${NOT_IN_PAST}`,
+      `((hit|struck|clipped|(ran|slammed|smashed|plowed|swerved|slid) into) (me|us)|(got|been) hit(?! with)|pile ?up|upside down|on (its|it is) (side|roof)|hit and run|(hit|ran over) (an?|the) (deer|moose|tree|pole|wall|guard ?rail|median|pedestrian|cyclist|person|child|kid)|(hit|(ran|backed) over) (someone|somebody)|spun out)${NOT_IN_PAST}`,
       `((slid|ran|went|spun|skidded|drove) off the road|(in|into) (a|the) ditch|air ?bags? (just )?(went off|deployed))${NOT_IN_PAST}`,
-      '(?<!(parking|emergency|hand) )brakes? (have |has |just |completely |are |is |totally )*(failed|failing|gone|went out|gave out|stopped working|quit|(do |does |will |did )?not (work|working|respond|responding)(?! (very |that |as |so )?(well|good|right|properly)))',
+      '(?<!(parking|emergency|hand) )brakes? (have |has |just |completely |are |is |totally )*(failed|failing|gone|went out|gave out|stopped working|quit|(do |does |will |did )?not (work|respond|catch|grab|hold|engag)(e|ing)?(?! (very |that |as |so )?(well|good|right|properly)))',
       '(have|got|with) no (brakes|steering)|^no brakes$|lost (my |the |all )?(brakes|steering|control)|brake failure|pedal ... to the floor',
-      `${VEHICLE} (will|does|can) not (stop|slow down)(?! [a-z]+ing)|i can not (stop|steer|brake|slow down)(?=$| ,| the ${VEHICLE})`,
+      `${VEHICLE} (will|does|can) not (stop|slow down)(?! [a-z]+ing)|i can not (stop|steer|brake|slow)( down)?(?=$| ,| it( down)?$| the ${VEHICLE})`,
       'steering( wheel)? (just |is |has )?(locked|froze|seized) ... (driving|highway|road)|wheel (just )?(came|fell|flew) off',
       '(gas pedal|accelerator|throttle) (is |got )?(stuck|jammed)|accelerat(es|ed|ing) (by itself|on its own|on it is own)',
       '(smell|smells|smelling|leaking|pouring)( like| of)? (gas|gasoline|fuel)|(gas|gasoline|fuel) (is )?(leak|leaking|smell|pouring)|fumes|carbon monoxide',
@@ -182,6 +182,7 @@ export const intents: IntentPhrases = {
       '(am|are|stopped|stuck|sitting) (on|at) (the )?(highway|freeway|interstate|expressway|shoulder|side of the road|i [0-9]+)|stranded|pulled over',
       'blood|dizzy|scared|police|danger|dangerous|oh (my )?god|^help help|can not (see|breathe|get out)(?=$| ,| i| the road| anything)|out of control',
       'hurts?|hurting|pain|injur[a-z]+|hit (my|our)|flood(ed|ing)?|sinking|rising water|oncoming|wrong way',
+      'fender bender|other driver|(is|are) (still )?inside',
     ),
     repeat: matchAny(
       '(what (time|day)|when) (was|is) that',
@@ -221,55 +222,5 @@ export const intents: IntentPhrases = {
   languageCue: matchEnd(
     '(speak|speaks|speaking|talk|in|into|use|using|prefer|know|understand)( (any|some|only))?',
     '(switch|switching|change|changing|set|language) ... to',
-  ),
-};
-
-export const answers: AnswerPhrases = {
-  yes: matchAny(
-    'that is (correct|right|true|fine|perfect)|that works|i agree|^agreed',
-    'yes|(?<!make )sure|(?<!(i am|we are) )(okay|alright)|absolutely|definitely|certainly|of course|affirmative|indeed|you bet|^ya',
-  ),
-  acknowledgement: matchAny('(?<!(is|be|am|sounds|seems) )(okay|alright)|^right|i see|^got it'),
-  dismissal: matchAny('that (is|was|will be) it|i am (good|fine|okay|alright)|we are (good|done)'),
-  approval: matchAny(
-    '^(please )?(cancel|move) it',
-    '(sound|seem|look|appear)s?( [a-z]+)? (good|great|fine|perfect|right|correct|true|wonderful)|sounds like a plan',
-    'correct|right(?! now| away| after| before| , about)|exactly|true|accurate|confirm|confirmed|accept',
-    // "I am good" declines, and "I am good with that" accepts.
-    '(?<!(i am|we are) )(good|fine)|(good|fine|okay) with',
-    'great|perfect|perfectly|excellent|wonderful|awesome|fantastic|cool|lovely|nice|super|ideal|deal',
-    'works|(will|would|should|could|can) work|suits|will do|(can|will) (do|take|make) (that|it)',
-    'go ahead|go for it|please do|(^|, |us |please |just )do (it|that)|book (it|that|me)|lock it in|sign me up|put me down',
-    'that is (it|the option)|you got it|(think|guess|believe|suppose) so|^please$|(like|love) that',
-    '^please and',
-    '^(it|that) is$|(i|we) will be there',
-  ),
-  negativeIdiom: matchAny(
-    'no (problem|worries|doubt|changes?)|not a problem|(do not see )?why not|not (bad|wrong|false)|can not wait|(do|would) not mind',
-  ),
-  no: matchAny(
-    'no(?! (later|earlier|sooner) than)|negative|wrong|incorrect|inaccurate|untrue|false|disagree|neither|none|never',
-    'not (really|quite|exactly|now|yet|that|at all)|(absolutely|definitely|certainly|course|rather|afraid) not|i will pass',
-    'not ((be|going to|sound|seem|look|really|so|very|that|a|the) )*(work|suit|right|correct|true|good|great|okay|fine|ideal|possible)',
-    'do not (think|believe) (so|that)|do not (book|do|cancel|move)|can not (do|make)',
-    'too (early|late|soon|far)|terrible|awful|impossible|is bad|hold off|(keep|leave) (it|my appointment)',
-  ),
-  negation: matchAny('not|nothing|nobody|hardly|unable|unavailable|busy|unfortunately'),
-  hedge: matchAny(
-    'not( [a-z0-9]+){0,3} (sure|certain|positive|confident)|unsure|uncertain|undecided',
-    '(do|would) not( really| even)? (know|remember)|no( [a-z]+)? (idea|clue)|not a clue|who knows',
-    'maybe|perhaps|possibly|probably|depends|(might|may|could) be|might|think about it',
-    'can not (decide|tell|say|remember|make up my mind)|(have|need) to (check|ask|see|think|look|talk|find out)',
-    'get back to you|let you know|check with|run (it|that) by|sleep on it',
-    '^(okay|alright) (, )?so|am on the phone',
-  ),
-  condition: matchAny(
-    'but|however|although|though|unless|except|instead|only if|as long as|before (you|we|that)|(?<!(to|will|can) )wait|change|if(?! you (could|would|can))',
-  ),
-  questionStart: matchAny(
-    '(?<!(is|that) )(what|where|when|which|who|why|how)',
-    '(?<!(that|it|this) )(is|are|does|would|will) (it|that|this|there|you|they)',
-    '(can|could|may|should) (i|you|we)|do (you|they|i)',
-    'will (i|my)|does (my|the)',
   ),
 };

@@ -1,5 +1,5 @@
 import { matchAny, matchEnd } from '../../../interpreter/patterns.ts';
-import type { AnswerPhrases, IntentPhrases } from '../../../interpreter/phrasebook.ts';
+import type { IntentPhrases } from '../../../interpreter/phrasebook.ts';
 
 const APPOINTMENT = '(cita|turno|reserva|reservacion|appointment)';
 const STAFF =
@@ -24,7 +24,7 @@ export const intents: IntentPhrases = {
       '(reprogram|reagend|aplaz)[a-z]+|posponer(la)?',
       `(cambiar|mover|pasar|adelantar|atrasar|modificar)( (el dia|la hora|la fecha) de)? (mi|la|una|el) ${APPOINTMENT}`,
       `${APPOINTMENT} .*(cambiarla|moverla|pasarla)`,
-      `no (puedo|podre|voy a poder) ... (a|para) (mi|la) ${APPOINTMENT}`,
+      `no (puedo|podre|alcanzo|voy a) ... (a|para) (mi|la) ${APPOINTMENT}`,
     ),
     impliedReschedule: matchAny(
       '(cambiar|mover|pasar)la|la (puedo|puede|podemos) (cambiar|mover|pasar)',
@@ -58,7 +58,7 @@ export const intents: IntentPhrases = {
     ),
     repairStatus: matchAny(
       '(esta|estara|quedo|va a estar|este) (list[oa]|terminad[oa]|arreglad[oa])',
-      'ya (terminaron|acabaron|quedo|esta mi carro)|como (va|esta|sigue) (mi|el|la) (carro|reparacion)',
+      'ya (terminaron|acabaron|quedo|esta mi carro)|como (va|esta|sigue) (lo de )?(mi|el|la) (carro|reparacion)',
       '(estado|estatus|noticias|avance) de (mi|la) (carro|reparacion|orden)',
       'puedo (pasar a |ir a )?(recoger|buscar|retirar)(l[oa])?|puedo pasar por (mi|el) carro',
       'que (pasa|paso|ha pasado) con (mi|el|la) carro|(les )?deje (mi|el|la) carro|(llego|llegaron) (la|las|el|los) (piezas?|partes?|refaccion(es)?|repuestos?)',
@@ -159,34 +159,4 @@ export const intents: IntentPhrases = {
     'en|habla|hablas|hablan|hablo|hablar|hable|prefiero|entiendo|(cambiar|cambie|cambia|pasar) al?',
     'hablo (bien|mucho)',
   ),
-};
-
-export const answers: AnswerPhrases = {
-  // Without its accent, "sí" is also "if", which starts a clause with a verb.
-  yes: matchAny(
-    '(?<!(saber|ver|solo|pero|y) )si(?! (hay|tienen?|es posible|se puede|puede|pudiera|fuera))',
-    'claro|okay|vale|dale|sale|por supuesto|desde luego|de acuerdo|andale|orale|afirmativo',
-  ),
-  acknowledgement: matchAny('okay|vale|bueno|ya veo|entiendo'),
-  dismissal: matchAny('asi (esta|estoy|estamos) bien|con eso'),
-  approval: matchAny(
-    '^(cancel[ea]la|muevala|cambiela)',
-    'correcto|exacto|exactamente|cierto|asi es|eso es|confirm(o|ado|ada|ela)|acepto|adelante|listo|hecho|^va$|^por favor$',
-    'bien|bueno|perfect[oa]|excelente|genial|estupendo|me (sirve|funciona|conviene|parece|gusta|queda)|(agend|reserv|apart)[ea]l[ao]|hagalo',
-    '(es[ea]|el|la) (mism[oa]|mer[oa])',
-  ),
-  negativeIdiom: matchAny('como no|por que no|no hay (problema|inconveniente)|sin problema|no esta mal'),
-  no: matchAny(
-    'no|negativo|incorrecto|equivocad[oa]|ningun[oa]|nunca|tampoco|para nada|imposible|(esta|queda|viene) mal|(muy|demasiado) (tarde|temprano)',
-  ),
-  negation: matchAny('ni|nada|nadie|ocupad[oa]|lamentablemente'),
-  hedge: matchAny(
-    'no (lo )?se(?=$| ,| si| que| cual| cuando| todavia| bien| la| dej[ea]me| tengo| voy| mire| es que| senor[a-z]*)|no (estoy|sabria)( muy| tan)? (segur[oa]|decir[a-z]*)|ni idea|no (me acuerdo|recuerdo)',
-    'tal ?vez|quizas?|a lo mejor|puede (ser|que)|depende|posiblemente|probablemente|(tengo|tendria) que (ver|revisar|checar|preguntar|pensar)[a-z]*',
-    '(ahorita|luego|despues|manana|yo) (le |les |te )?(confirmo|aviso|digo)|(lo voy a|voy a|dej[ea]me) (pensar|consultar|preguntar)[a-z]*',
-  ),
-  condition: matchAny(
-    'pero|aunque|solo si|siempre (que|y cuando)|a menos que|excepto|mejor|antes de|cambi(e|ar)',
-  ),
-  questionStart: matchAny('cuanto|cuando|donde|cual|quien|a que|(^|, )que(?! bien| bueno)|tienen|hay'),
 };

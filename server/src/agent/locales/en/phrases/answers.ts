@@ -1,0 +1,52 @@
+import { matchAny } from '../../../interpreter/patterns.ts';
+import type { AnswerPhrases } from '../../../interpreter/phrasebook.ts';
+
+export const answers: AnswerPhrases = {
+  yes: matchAny(
+    'that is (correct|right|true|fine|perfect)|that works|i agree|^agreed',
+    'yes|(?<!make )sure|(?<!(i am|we are) )(okay|alright)|absolutely|definitely|certainly|of course|affirmative|indeed|you bet|^ya',
+  ),
+  acknowledgement: matchAny('(?<!(is|be|am|sounds|seems) )(okay|alright)|^right|i see|^got it'),
+  dismissal: matchAny('that (is|was|will be) it|i am (good|fine|okay|alright)|we are (good|done)'),
+  approval: matchAny(
+    '^(please )?(cancel|move) it',
+    '(sound|seem|look|appear)s?( [a-z]+)? (good|great|fine|perfect|right|correct|true|wonderful)|sounds like a plan',
+    'correct|right(?! now| away| after| before| , about)|exactly|true|accurate|confirm|confirmed|accept',
+    // "I am good" declines, and "I am good with that" accepts.
+    '(?<!(i am|we are) )(good|fine)|(good|fine|okay) with',
+    'great|perfect|perfectly|excellent|wonderful|awesome|fantastic|cool|lovely|nice|super|ideal|deal',
+    'works|(will|would|should|could|can) work|suits|will do|(can|will) (do|take|make) (that|it)',
+    'go ahead|go for it|please do|(^|, |us |please |just )do (it|that)|book (it|that|me)|lock it in|sign me up|put me down',
+    'that is (it|the option)|you got it|(think|guess|believe|suppose) so|^please$|(like|love) that',
+    '^please and',
+    '^(it|that) is$|(i|we) will be there',
+  ),
+  negativeIdiom: matchAny(
+    'no (problem|worries|doubt|changes?)|not a problem|(do not see )?why not|not (bad|wrong|false)|can not wait|(do|would) not mind',
+  ),
+  no: matchAny(
+    'no(?! (later|earlier|sooner) than)|negative|wrong|incorrect|inaccurate|untrue|false|disagree|neither|none|never',
+    'not (really|quite|exactly|now|yet|that|at all)|(absolutely|definitely|certainly|course|rather|afraid) not|i will pass',
+    'not ((be|going to|sound|seem|look|really|so|very|that|a|the) )*(work|suit|right|correct|true|good|great|okay|fine|ideal|possible)',
+    'do not (think|believe) (so|that)|do not (book|do|cancel|move)|can not (do|make)',
+    'too (early|late|soon|far)|terrible|awful|impossible|is bad|hold off|(keep|leave) (it|my appointment)',
+  ),
+  negation: matchAny('not|nothing|nobody|hardly|unable|unavailable|busy|unfortunately'),
+  hedge: matchAny(
+    'not( [a-z0-9]+){0,3} (sure|certain|positive|confident)|unsure|uncertain|undecided',
+    '(do|would) not( really| even)? (know|remember)|no( [a-z]+)? (idea|clue)|not a clue|who knows',
+    'maybe|perhaps|possibly|probably|depends|(might|may|could) be|might|think about it',
+    'can not (decide|tell|say|remember|make up my mind)|(have|need) to (check|ask|see|think|look|talk|find out)',
+    'get back to you|let you know|check with|run (it|that) by|sleep on it',
+    '^(okay|alright) (, )?so|am on the phone',
+  ),
+  condition: matchAny(
+    'but|however|although|though|unless|except|instead|only if|as long as|before (you|we|that)|(?<!(to|will|can) )wait|change|if(?! you (could|would|can))',
+  ),
+  questionStart: matchAny(
+    '(?<!(is|that) )(what|where|when|which|who|why|how)',
+    '(?<!(that|it|this) )(is|are|does|would|will) (it|that|this|there|you|they)',
+    '(can|could|may|should) (i|you|we)|do (you|they|i)',
+    'will (i|my)|does (my|the)',
+  ),
+};

@@ -1,0 +1,34 @@
+import { matchAny } from '../../../interpreter/patterns.ts';
+import type { AnswerPhrases } from '../../../interpreter/phrasebook.ts';
+
+export const answers: AnswerPhrases = {
+  yes: matchAny(
+    'oui|okay|daccord|bien sur|absolument|tout a fait|certainement|volontiers|entendu|effectivement|affirmatif',
+  ),
+  acknowledgement: matchAny('okay|daccord|^bon|je vois'),
+  dismissal: matchAny('ca (ira|va aller)|c est (bon|beau)'),
+  approval: matchAny(
+    '^(annulez|deplacez) le',
+    'exact|exactement|correct|c est (ca|cela)|voila|je confirme|confirme[z]?|allez y|vas y|allons y|avec plaisir|^svp$',
+    'parfait|parfaitement|bien|bon|super|excellent|genial|impeccable|nickel|c est beau|ca (marche|va|ira|fonctionne|roule)|me (va|convient)|convient|m arrange|je (le |la )?prends|reservez',
+    '(celle|celui) la',
+  ),
+  negativeIdiom: matchAny('(pas de|aucun|sans) (probleme|souci)s?|pourquoi pas|pas mal|mais oui'),
+  no: matchAny(
+    'non|negatif|faux|incorrect|aucune?|jamais|impossible|erreur|ni l un|trop (tot|tard|loin)',
+    'pas (du tout|vraiment|question|ca|bon|bien|possible|correct|exact|exactement|daccord|maintenant|encore|tout a fait)',
+    '(absolument|certainement|surtout|va|convient|marche|arrange|peux|pense|crois|prefere) pas',
+  ),
+  negation: matchAny('pas|ne|n|rien|occupee?|malheureusement'),
+  hedge: matchAny(
+    'sais (pas|plus)|chais pas|pas (trop |tres |vraiment )?(sure?|certaine?)|aucune idee|souviens (pas|plus)',
+    'peut etre|ca depend|possiblement|probablement|j hesite|(dois|faut que je|vais) (voir|verifier?|demander?|reflechir)',
+    '(vous )?(redis|tiens au courant|reviens)|y (reflechir|penser)|en parler? a',
+  ),
+  condition: matchAny(
+    'mais|sauf|seulement si|a condition|par contre|plutot|cependant|d abord|change[rz]|si(?! vous)',
+  ),
+  questionStart: matchAny(
+    'est ce qu(e)?|combien|quand|comment|quel(le)?s?|(avez|pouvez|pourriez) vous|puis je',
+  ),
+};
