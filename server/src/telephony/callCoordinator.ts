@@ -20,103 +20,103 @@ interface CallCoordinatorOptions extends Omit<CallDependencies, 'trunk'> {
 
 /** Starts and owns the live calls of this process. */
 export class CallCoordinator {
-  readonly #options: CallCoordinatorOptions;
-  readonly #context: ServiceContext;
-  readonly #liveCalls = new Map<string, LiveCall>();
-  readonly #routingTasks = new Set<Promise<void>>();
-  #recoveryTimer: NodeJS.Timeout | undefined;
-  #isStopping = false;
+  private readonly options: CallCoordinatorOptions;
+  private readonly context: ServiceContext;
+  private readonly liveCallsById = new Map<string, LiveCall>();
+  private readonly routingTasks = new Set<Promise<void>>();
+  private recoveryTimer: NodeJS.Timeout | undefined;
+  private isStopping = false;
 
   constructor(options: CallCoordinatorOptions) {
-    this.#options = options;
-    this.#context = options.context;
+    this.options = options;
+    this.context = options.context;
   }
 
   get liveCalls(): ReadonlyMap<string, LiveCall> {
-    return this.#liveCalls;
+    return this.liveCallsById;
   }
 
   /** Null when no SIP trunk is configured. */
   getTrunkStatus(): GatewayStatus | null {
-    return this.#options.gateways?.trunk.getStatus() ?? null;
+    return this.options.gateways?.trunk.getStatus() ?? null;
   }
 
   getGateways(): CallGateways {
-    if (!this.#options.gateways) throw new ValidationError('calls_not_connected', 'Calls are not connected.');
-    return this.#options.gateways;
+    if (!this.options.gateways) throw new ValidationError('calls_not_connected', 'Calls are not connected.');
+    return this.options.gateways;
   }
 
   async start(): Promise<void> {
-    if (!this.#options.gateways) return;
-    const { clock } = this.#context;
+    if (!this.options.gateways) return;
+    const { clock } = this.context;
     const startedAt = clock.now();
-    await this.#options.gateways.trunk.start((call) => this.#receiveCall(call));
-    await this.#recoverCalls(startedAt);
-    this.#recoveryTimer = setInterval(() => {
+    await this.options.gateways.trunk.start((call) => this.receiveCall(call));
+    await this.recoverCalls(startedAt);
+    this.recoveryTimer = setInterval(() => {
       // A newer record may belong to a call that is about to become live.
-      void this.#recoverCalls(addMilliseconds(clock.now(), -RECOVERY_INTERVAL_MS));
+      void this.recoverCalls(addMilliseconds(clock.now(), -RECOVERY_INTERVAL_MS));
     }, RECOVERY_INTERVAL_MS);
   }
 
   /** Hangs up every call, and resolves when their records are closed and flagged. */
   async stop(): Promise<void> {
-    this.#isStopping = true;
-    clearInterval(this.#recoveryTimer);
-    await Promise.all(this.#routingTasks);
-    const liveCalls = [...this.#liveCalls.values()];
+    this.isStopping = true;
+    clearInterval(this.recoveryTimer);
+    await Promise.all(this.routingTasks);
+    const liveCalls = [...this.liveCallsById.values()];
     for (const call of liveCalls) call.interrupt();
     await Promise.all(liveCalls.map((call) => call.runToCompletion()));
-    await this.#options.gateways?.trunk.stop();
+    await this.options.gateways?.trunk.stop();
   }
 
   /** Returns the id of the call. */
   async startCallback(actor: Actor, conversationId: string): Promise<string> {
-    const dependencies = this.#getDependencies();
-    const callback = await createCallback(this.#context, actor, conversationId);
-    if (callback.isNew) this.#runCall(new CallbackCall(dependencies, callback, actor.userId));
+    const dependencies = this.getDependencies();
+    const callback = await createCallback(this.context, actor, conversationId);
+    if (callback.isNew) this.runCall(new CallbackCall(dependencies, callback, actor.userId));
     return callback.id;
   }
 
-  #receiveCall(call: IncomingCall): void {
-    if (this.#isStopping) {
+  private receiveCall(call: IncomingCall): void {
+    if (this.isStopping) {
       call.leg.hangUp();
       return;
     }
-    const task = this.#routeCall(call)
+    const task = this.routeCall(call)
       .catch((error: unknown) => {
         // Rejecting the call lets the carrier use its failover route.
-        this.#context.logger.error({ err: error }, 'Routing an incoming call failed');
+        this.context.logger.error({ err: error }, 'Routing an incoming call failed');
         call.leg.hangUp();
       })
-      .finally(() => this.#routingTasks.delete(task));
-    this.#routingTasks.add(task);
+      .finally(() => this.routingTasks.delete(task));
+    this.routingTasks.add(task);
   }
 
-  async #routeCall({ leg, ...parties }: IncomingCall): Promise<void> {
-    const route = await findCallRoute(this.#context, parties);
+  private async routeCall({ leg, ...parties }: IncomingCall): Promise<void> {
+    const route = await findCallRoute(this.context, parties);
     if (!route) {
-      this.#context.logger.warn('Rejected a call to a number that belongs to no dealership');
+      this.context.logger.warn('Rejected a call to a number that belongs to no dealership');
       leg.hangUp();
       return;
     }
-    const conversation = await createIncomingCall(this.#context, leg.id, route);
-    this.#runCall(new InboundCall(this.#getDependencies(), { ...route, leg, conversation }));
+    const conversation = await createIncomingCall(this.context, leg.id, route);
+    this.runCall(new InboundCall(this.getDependencies(), { ...route, leg, conversation }));
   }
 
-  #runCall(call: LiveCall): void {
-    this.#liveCalls.set(call.id, call);
-    void call.runToCompletion().then(() => this.#liveCalls.delete(call.id));
+  private runCall(call: LiveCall): void {
+    this.liveCallsById.set(call.id, call);
+    void call.runToCompletion().then(() => this.liveCallsById.delete(call.id));
   }
 
-  #getDependencies(): CallDependencies {
-    return { ...this.#options, trunk: this.getGateways().trunk };
+  private getDependencies(): CallDependencies {
+    return { ...this.options, trunk: this.getGateways().trunk };
   }
 
-  async #recoverCalls(startedUntil: Date): Promise<void> {
+  private async recoverCalls(startedUntil: Date): Promise<void> {
     try {
-      await closeInterruptedCalls(this.#context, startedUntil, (callId) => this.#liveCalls.has(callId));
+      await closeInterruptedCalls(this.context, startedUntil, (callId) => this.liveCallsById.has(callId));
     } catch (error) {
-      this.#context.logger.error({ err: error }, 'Closing interrupted calls failed');
+      this.context.logger.error({ err: error }, 'Closing interrupted calls failed');
     }
   }
 }

@@ -11,7 +11,7 @@ import { insertCustomer } from '../customers/matchCustomer.ts';
 import { findDealershipByNumber } from '../dealerships/getDealership.ts';
 import { appendCustomerMessage } from '../messages/appendCustomerMessage.ts';
 import { insertCall, lockCallConversation, updateCall } from './callRecords.ts';
-import { isDestinationAllowed } from './destinationPolicy.ts';
+import { isDestinationAllowed, isUnassignableNumber } from './destinationPolicy.ts';
 
 export interface CallRoute {
   dealership: DealershipRow;
@@ -35,7 +35,13 @@ export async function findCallRoute(
   const { deskNumber } = dealership;
   const hasPassedDesk = [callerNumber, ...dialedNumbers].includes(deskNumber);
   const canRingDesk = deskNumber !== null && !hasPassedDesk && isDestinationAllowed(context, deskNumber);
-  return { dealership, callerNumber, deskNumber: canRingDesk ? deskNumber : null };
+  const hasCustomerNumber =
+    callerNumber !== null && (await isCustomerNumber(context.db, dealership.id, callerNumber));
+  return {
+    dealership,
+    callerNumber: hasCustomerNumber ? callerNumber : null,
+    deskNumber: canRingDesk ? deskNumber : null,
+  };
 }
 
 /** Adds the call to the caller's timeline, and returns that conversation. */
@@ -96,6 +102,19 @@ export async function markAnsweredByStaff(
     await updateCall(tx, callId, { status: 'connected', handledBy: 'staff', answeredAt });
     await updateConversation(tx, conversation, { attentionSince: null });
   });
+}
+
+/**
+ * False for a placeholder such as 000-000-0000, which would merge strangers into one customer, and for a
+ * staff mobile, which the inbox would show to every colleague when its owner returns a missed callback.
+ */
+async function isCustomerNumber(db: Queryable, dealershipId: string, callerNumber: string): Promise<boolean> {
+  if (isUnassignableNumber(callerNumber)) return false;
+  const staffCount = await db.$count(
+    staffUsers,
+    and(eq(staffUsers.dealershipId, dealershipId), staffUsers.active, eq(staffUsers.mobile, callerNumber)),
+  );
+  return staffCount === 0;
 }
 
 /** A withheld caller ID matches nobody. */

@@ -10,47 +10,48 @@ const MAX_BACKLOG_MS = 100;
 export class CallBridge {
   /** While true, the customer does not hear the staff leg. */
   isMuted = false;
-  #staffLeg: CallLeg | undefined;
-  #customerLeg: CallLeg | undefined;
-  #stopRingback: (() => void) | undefined;
+  private currentStaffLeg: CallLeg | undefined;
+  private customerLeg: CallLeg | undefined;
+  private stopRingback: (() => void) | undefined;
 
   get staffLeg(): CallLeg | undefined {
-    return this.#staffLeg;
+    return this.currentStaffLeg;
   }
 
   /** Hangs up the previous staff leg without ending the call. */
   setStaffLeg(leg: CallLeg): void {
-    const previousLeg = this.#staffLeg;
-    this.#staffLeg = leg;
+    const previousLeg = this.currentStaffLeg;
+    this.currentStaffLeg = leg;
     previousLeg?.hangUp();
 
     leg.on('audio', (frame) => {
-      if (!this.isMuted) forwardFrame(frame, this.#customerLeg);
+      if (!this.isMuted) forwardFrame(frame, this.customerLeg);
     });
     leg.once('ended', () => {
-      if (this.#staffLeg === leg) this.hangUp();
+      if (this.currentStaffLeg === leg) this.hangUp();
     });
-    this.#updateRingback();
+    this.updateRingback();
   }
 
   setCustomerLeg(leg: CallLeg): void {
-    this.#customerLeg = leg;
-    leg.on('audio', (frame) => forwardFrame(frame, this.#staffLeg));
-    leg.once('answered', () => this.#updateRingback());
+    this.customerLeg = leg;
+    leg.on('audio', (frame) => forwardFrame(frame, this.currentStaffLeg));
+    leg.once('answered', () => this.updateRingback());
     leg.once('ended', () => this.hangUp());
-    this.#updateRingback();
+    this.updateRingback();
   }
 
   hangUp(): void {
-    this.#staffLeg?.hangUp();
-    this.#customerLeg?.hangUp();
-    this.#updateRingback();
+    this.currentStaffLeg?.hangUp();
+    this.customerLeg?.hangUp();
+    this.updateRingback();
   }
 
-  #updateRingback(): void {
-    this.#stopRingback?.();
-    const isCustomerRinging = this.#customerLeg?.state === 'ringing';
-    this.#stopRingback = isCustomerRinging && this.#staffLeg ? startRingback(this.#staffLeg) : undefined;
+  private updateRingback(): void {
+    this.stopRingback?.();
+    const isCustomerRinging = this.customerLeg?.state === 'ringing';
+    this.stopRingback =
+      isCustomerRinging && this.currentStaffLeg ? startRingback(this.currentStaffLeg) : undefined;
   }
 }
 

@@ -22,28 +22,28 @@ const END_REASONS_BY_UNANSWERED_LEG: Record<CallLegEndReason, CallEndReason> = {
 
 /** Rings the staff mobile, then dials the customer. Both see the dealership's number as the caller ID. */
 export class CallbackCall extends LiveCall {
-  readonly #callback: Callback;
+  private readonly callback: Callback;
 
   constructor(dependencies: CallDependencies, callback: Callback, staffId: string) {
     super(dependencies, callback.id);
-    this.#callback = callback;
+    this.callback = callback;
     this.staffId = staffId;
   }
 
   protected async runCallFlow(): Promise<CallEndReason> {
-    const mobileLeg = this.#dial(this.#callback.staffMobile, STAFF_RING_TIMEOUT_MS);
+    const mobileLeg = this.dial(this.callback.staffMobile, STAFF_RING_TIMEOUT_MS);
     this.bridge.setStaffLeg(mobileLeg);
-    const isConfirmed = (await mobileLeg.waitForAnswer()) && (await this.#waitForKeyPress(mobileLeg));
+    const isConfirmed = (await mobileLeg.waitForAnswer()) && (await this.waitForKeyPress(mobileLeg));
     // Moving the call into the app shows that a person is there, as the key press does.
     const isInApp = this.bridge.staffLeg !== mobileLeg;
 
     if (this.hasEnded) return 'cancelled';
-    if (isConfirmed || isInApp) return this.#connectCustomer();
+    if (isConfirmed || isInApp) return this.connectCustomer();
     return mobileLeg.endReason === 'failed' ? 'failed' : 'staffNoAnswer';
   }
 
-  async #connectCustomer(): Promise<CallEndReason> {
-    const customerLeg = this.#dial(this.#callback.customerNumber, CUSTOMER_RING_TIMEOUT_MS);
+  private async connectCustomer(): Promise<CallEndReason> {
+    const customerLeg = this.dial(this.callback.customerNumber, CUSTOMER_RING_TIMEOUT_MS);
     this.bridge.setCustomerLeg(customerLeg);
     this.enqueueWrite((context) => markCustomerDialed(context, this.id));
     if (!(await customerLeg.waitForAnswer()))
@@ -53,14 +53,14 @@ export class CallbackCall extends LiveCall {
     return this.waitForBridgeEnd(customerLeg);
   }
 
-  #dial(to: string, timeoutMs: number): CallLeg {
-    const callerId = this.#callback.dealership.dealershipNumber;
+  private dial(to: string, timeoutMs: number): CallLeg {
+    const callerId = this.callback.dealership.dealershipNumber;
     return this.addLeg(this.dependencies.trunk.dial({ to, callerId, timeoutMs }));
   }
 
   /** A voicemail system answers but presses no key, so its personal greeting never reaches the customer. */
-  async #waitForKeyPress(leg: CallLeg): Promise<boolean> {
-    const { language } = this.#callback.dealership;
+  private async waitForKeyPress(leg: CallLeg): Promise<boolean> {
+    const { language } = this.callback.dealership;
     const playPrompt = (): void =>
       void playAnnouncement(this.dependencies, leg, { key: 'confirmCallback', language });
     const promptTimer = setInterval(playPrompt, PROMPT_INTERVAL_MS);

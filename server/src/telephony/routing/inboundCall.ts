@@ -14,7 +14,7 @@ import type { AiCall } from '../aiCallRunner.ts';
 import type { CallLeg, IncomingCallLeg } from '../callLeg.ts';
 import { startRingback } from '../media/tones.ts';
 import { playAnnouncement } from './announcements.ts';
-import { LiveCall, type CallDependencies } from './liveCall.ts';
+import { isLegDropped, LiveCall, type CallDependencies } from './liveCall.ts';
 import { RingGroup, type StaffAnswer } from './ringGroup.ts';
 
 const MISSED_CALL_TIMEOUT_MS = 60_000;
@@ -25,114 +25,133 @@ interface InboundCallDetails extends CallRoute {
   conversation: ConversationRow;
 }
 
+interface RingRequest extends Pick<CallRoute, 'deskNumber'> {
+  userIds: string[];
+  timeoutMs: number;
+}
+
 /** Routes a customer's call to staff, to the AI, or from one to the other. */
 export class InboundCall extends LiveCall {
-  readonly #details: InboundCallDetails;
-  #ringGroup: RingGroup | undefined;
+  private readonly details: InboundCallDetails;
+  private ringGroup: RingGroup | undefined;
   /** Set while the AI is talking with the caller. */
-  #aiCall: AiCall | undefined;
+  private aiCall: AiCall | undefined;
   /** The leg of whoever answered or took over, until it is bridged. */
-  #joiningLeg: CallLeg | undefined;
-  #answeredAt: Date | undefined;
+  private joiningLeg: CallLeg | undefined;
+  private answeredAt: Date | undefined;
 
   constructor(dependencies: CallDependencies, details: InboundCallDetails) {
     super(dependencies, details.leg.id);
-    this.#details = details;
-    this.addLeg(details.leg).once('ended', () => this.#joiningLeg?.hangUp());
+    this.details = details;
+    this.addLeg(details.leg).once('ended', () => this.joiningLeg?.hangUp());
   }
 
   answer(staffAnswer: StaffAnswer): void {
-    this.#getRingGroup().stopRinging(staffAnswer);
+    this.getRingGroup().stopRinging(staffAnswer);
   }
 
   decline(userId: string): void {
-    if (!this.#ringGroup?.isRinging) return;
-    this.#ringGroup.removeUser(userId);
-    this.saveState({ ringingUserIds: this.#ringGroup.userIds });
+    if (!this.ringGroup?.isRinging) return;
+    this.ringGroup.removeUser(userId);
+    this.saveState({ ringingUserIds: this.ringGroup.userIds });
   }
 
   sendToAi(): void {
-    if (!this.#details.dealership.aiEnabled) throw new ValidationError('ai_disabled', 'AI answering is off.');
-    this.#getRingGroup().stopRinging('sentToAi');
+    if (!this.details.dealership.aiEnabled) throw new ValidationError('ai_disabled', 'AI answering is off.');
+    this.getRingGroup().stopRinging('sentToAi');
   }
 
   /** The AI keeps talking until the app's audio has connected. */
   takeOver(staffAnswer: StaffAnswer): void {
-    if (this.#ringGroup?.isRinging) {
+    if (this.ringGroup?.isRinging) {
       this.answer(staffAnswer);
       return;
     }
-    if (!this.#aiCall || this.#joiningLeg) throw new CallConflictError('call_taken');
-    void this.#joinStaff(staffAnswer).then((hasJoined) =>
-      hasJoined ? this.#aiCall?.handOver() : this.#returnToAi(),
+    if (!this.aiCall || this.joiningLeg) throw new CallConflictError('call_taken');
+    void this.joinStaff(staffAnswer).then((hasJoined) =>
+      hasJoined ? this.aiCall?.handOver() : this.returnToAi(),
     );
   }
 
   override moveToApp(appLeg: CallLeg): void {
-    if (this.#joiningLeg) throw new CallConflictError('already_in_call');
+    if (this.joiningLeg) throw new CallConflictError('already_in_call');
     super.moveToApp(appLeg);
   }
 
-  /** Before the legs are bridged, the staff member only withdraws and the caller stays on the line. */
+  /** Before the legs are bridged, only the staff leg ends, and the call flow decides what the caller hears. */
   override async hangUpStaffLeg(): Promise<void> {
-    if (this.#joiningLeg) this.#joiningLeg.hangUp();
+    if (this.joiningLeg) this.joiningLeg.hangUp();
     else await super.hangUpStaffLeg();
   }
 
   protected async runCallFlow(): Promise<CallEndReason> {
-    const { leg, dealership } = this.#details;
-    const ringOutcome = dealership.aiEnabled && !this.#isOpen() ? 'afterHours' : await this.#ringStaff();
+    const { leg, dealership } = this.details;
+    const ringOutcome = dealership.aiEnabled && !this.isOpen() ? 'afterHours' : await this.ringStaff();
     if (!(await leg.answer())) return leg.endReason === 'remote_hangup' ? 'abandoned' : 'failed';
 
     const isForAi = ringOutcome !== 'answered' && dealership.aiEnabled;
-    if (isForAi) await this.#runAiCall(ringOutcome);
-    if (this.#joiningLeg && (await this.#joiningLeg.waitForAnswer()))
-      return this.#bridgeToStaff(this.#joiningLeg);
-    if (isForAi && leg.state === 'ended') return this.#joiningLeg ? 'dropped' : 'completed';
+    if (isForAi) await this.runAiCall(ringOutcome);
+    if (this.joiningLeg && (await this.joiningLeg.waitForAnswer()))
+      return this.bridgeToStaff(this.joiningLeg);
+    if (isForAi && leg.state === 'ended')
+      return this.joiningLeg || isLegDropped(leg) ? 'dropped' : 'completed';
 
     await playAnnouncement(this.dependencies, leg, { key: 'nobodyAvailable', language: dealership.language });
     return isForAi ? 'dropped' : 'missed';
   }
 
   /** Resolves "answered" once a staff leg has joined, or else with the reason for the AI to answer. */
-  async #ringStaff(): Promise<AiReason | 'answered'> {
+  private async ringStaff(timeoutMs = this.getRingTimeoutMs()): Promise<AiReason | 'answered'> {
     const { db, clock } = this.dependencies.context;
-    const { leg, dealership } = this.#details;
-    const { aiEnabled } = dealership;
-    const timeoutMs = aiEnabled ? dealership.overflowRingSec * 1000 : MISSED_CALL_TIMEOUT_MS;
+    const { leg, dealership } = this.details;
     const [userIds, deskNumber] = await Promise.all([
       listStaffIdsToRing(db, dealership.id),
-      this.#reserveDeskCall(),
+      this.reserveDeskCall(),
     ]);
     // A takeover that is already under way makes ringing unnecessary.
-    if (await this.#joiningLeg?.waitForAnswer()) return 'answered';
+    if (await this.joiningLeg?.waitForAnswer()) return 'answered';
     if (leg.state === 'ended') return 'overflow';
 
+    const deadlineMs = clock.now().getTime() + timeoutMs;
+    const result = await this.startRingGroup({ userIds, deskNumber, timeoutMs }).result;
+    if (typeof result === 'string') {
+      this.saveState({ status: 'connecting', ...NOT_RINGING });
+      return result;
+    }
+    if (await this.joinStaff(result)) return 'answered';
+
+    // With the AI off, a colleague can still take a call whose first answer failed to connect.
+    const remainingMs = deadlineMs - clock.now().getTime();
+    return !dealership.aiEnabled && remainingMs > 0 ? this.ringStaff(remainingMs) : 'overflow';
+  }
+
+  private getRingTimeoutMs(): number {
+    const { aiEnabled, overflowRingSec } = this.details.dealership;
+    return aiEnabled ? overflowRingSec * 1000 : MISSED_CALL_TIMEOUT_MS;
+  }
+
+  private startRingGroup({ userIds, deskNumber, timeoutMs }: RingRequest): RingGroup {
+    const { context, trunk } = this.dependencies;
+    const { leg, dealership } = this.details;
+    const { aiEnabled } = dealership;
     const dialOptions = { callerId: dealership.dealershipNumber, timeoutMs };
-    const deskLeg = deskNumber
-      ? this.addLeg(this.dependencies.trunk.dial({ to: deskNumber, ...dialOptions }))
-      : null;
-    this.#ringGroup = new RingGroup({
+    const deskLeg = deskNumber ? this.addLeg(trunk.dial({ to: deskNumber, ...dialOptions })) : null;
+    this.ringGroup = new RingGroup({
       callerLeg: leg,
       userIds,
       deskLeg,
       timeoutMs,
       canOverflowEarly: aiEnabled,
     });
-    const aiAnswersAt = aiEnabled ? addMilliseconds(clock.now(), timeoutMs) : null;
-    if (this.#ringGroup.isRinging)
-      this.saveState({ status: 'ringing', ringingUserIds: userIds, aiAnswersAt });
-
-    const result = await this.#ringGroup.result;
-    if (typeof result !== 'string') return (await this.#joinStaff(result)) ? 'answered' : 'overflow';
-    this.saveState({ status: 'connecting', ...NOT_RINGING });
-    return result;
+    const aiAnswersAt = aiEnabled ? addMilliseconds(context.clock.now(), timeoutMs) : null;
+    if (this.ringGroup.isRinging) this.saveState({ status: 'ringing', ringingUserIds: userIds, aiAnswersAt });
+    return this.ringGroup;
   }
 
   /** Counts a call to the desk phone against its quota. Returns null when the desk phone does not ring. */
-  async #reserveDeskCall(): Promise<string | null> {
+  private async reserveDeskCall(): Promise<string | null> {
     const { context } = this.dependencies;
-    const { dealership, deskNumber } = this.#details;
+    const { dealership, deskNumber } = this.details;
     if (!deskNumber) return null;
     try {
       await consumeOutboundQuota(context, { dealershipId: dealership.id, to: deskNumber, kind: 'deskCall' });
@@ -144,60 +163,60 @@ export class InboundCall extends LiveCall {
   }
 
   /** Reserves the call for `staffId`, and resolves true once that leg's audio has connected. */
-  async #joinStaff({ leg, staffId }: StaffAnswer): Promise<boolean> {
-    this.#joiningLeg = this.addLeg(leg);
+  private async joinStaff({ leg, staffId }: StaffAnswer): Promise<boolean> {
+    this.joiningLeg = this.addLeg(leg);
     this.staffId = staffId;
     this.saveState({ status: 'connecting', staffId, staffLeg: staffId ? 'app' : 'desk', ...NOT_RINGING });
     if (await leg.waitForAnswer()) return true;
 
-    this.#joiningLeg = undefined;
+    this.joiningLeg = undefined;
     this.staffId = null;
     this.bridge.isMuted = false;
     this.saveState({ staffId: null, staffLeg: null, isMuted: false });
     return false;
   }
 
-  async #runAiCall(aiReason: AiReason): Promise<void> {
-    const { leg, callerNumber, conversation } = this.#details;
+  private async runAiCall(aiReason: AiReason): Promise<void> {
+    const { leg, callerNumber, conversation } = this.details;
     const { id: conversationId, dealershipId, customerId } = conversation;
-    this.#answeredAt = this.dependencies.context.clock.now();
-    this.saveState({ status: 'withAi', handledBy: 'ai', aiReason, answeredAt: this.#answeredAt });
+    this.answeredAt = this.dependencies.context.clock.now();
+    this.saveState({ status: 'withAi', handledBy: 'ai', aiReason, answeredAt: this.answeredAt });
 
-    this.#aiCall = this.dependencies.startAiCall({
+    this.aiCall = this.dependencies.startAiCall({
       leg,
       call: { id: this.id, dealershipId, conversationId, customerId, callerNumber },
-      ringStaff: this.#isOpen() ? () => this.#ringStaffForAi() : undefined,
+      ringStaff: this.isOpen() ? () => this.ringStaffForAi() : undefined,
     });
-    await this.#aiCall.finished;
-    this.#aiCall = undefined;
+    await this.aiCall.finished;
+    this.aiCall = undefined;
   }
 
-  async #ringStaffForAi(): Promise<boolean> {
-    const stopRingback = startRingback(this.#details.leg);
-    const isAnswered = (await this.#ringStaff().finally(stopRingback)) === 'answered';
-    if (!isAnswered) this.#returnToAi();
+  private async ringStaffForAi(): Promise<boolean> {
+    const stopRingback = startRingback(this.details.leg);
+    const isAnswered = (await this.ringStaff().finally(stopRingback)) === 'answered';
+    if (!isAnswered) this.returnToAi();
     return isAnswered;
   }
 
-  #returnToAi(): void {
-    if (!this.#ringGroup?.isRinging) this.saveState({ status: 'withAi' });
+  private returnToAi(): void {
+    if (!this.ringGroup?.isRinging) this.saveState({ status: 'withAi' });
   }
 
-  #bridgeToStaff(staffLeg: CallLeg): Promise<CallEndReason> {
-    const answeredAt = this.#answeredAt ?? this.dependencies.context.clock.now();
-    this.#joiningLeg = undefined;
+  private bridgeToStaff(staffLeg: CallLeg): Promise<CallEndReason> {
+    const answeredAt = this.answeredAt ?? this.dependencies.context.clock.now();
+    this.joiningLeg = undefined;
     this.bridge.setStaffLeg(staffLeg);
-    this.bridge.setCustomerLeg(this.#details.leg);
+    this.bridge.setCustomerLeg(this.details.leg);
     this.enqueueWrite((context) => markAnsweredByStaff(context, this.id, answeredAt));
-    return this.waitForBridgeEnd(this.#details.leg);
+    return this.waitForBridgeEnd(this.details.leg);
   }
 
-  #getRingGroup(): RingGroup {
-    if (!this.#ringGroup?.isRinging) throw new CallConflictError('call_taken');
-    return this.#ringGroup;
+  private getRingGroup(): RingGroup {
+    if (!this.ringGroup?.isRinging) throw new CallConflictError('call_taken');
+    return this.ringGroup;
   }
 
-  #isOpen(): boolean {
-    return isOpenAt(this.#details.dealership, this.dependencies.context.clock.now());
+  private isOpen(): boolean {
+    return isOpenAt(this.details.dealership, this.dependencies.context.clock.now());
   }
 }

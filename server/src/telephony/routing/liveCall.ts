@@ -15,6 +15,11 @@ export interface CallDependencies {
   startAiCall: StartAiCall;
 }
 
+/** True when `leg` ended although neither side hung up. */
+export function isLegDropped(leg: CallLeg | undefined): boolean {
+  return leg?.endReason === 'media_timeout' || leg?.endReason === 'failed';
+}
+
 /** A call in progress: its legs, the controls of its staff member, and the writes to its record. */
 export abstract class LiveCall {
   readonly id: string;
@@ -23,11 +28,11 @@ export abstract class LiveCall {
   hasEnded = false;
   protected readonly dependencies: CallDependencies;
   protected readonly bridge = new CallBridge();
-  readonly #legs = new Set<CallLeg>();
-  #connectingAppLeg: CallLeg | undefined;
-  #isInterrupted = false;
-  #lastWrite = Promise.resolve();
-  #completion: Promise<void> | undefined;
+  private readonly legs = new Set<CallLeg>();
+  private connectingAppLeg: CallLeg | undefined;
+  private isInterrupted = false;
+  private lastWrite = Promise.resolve();
+  private completion: Promise<void> | undefined;
 
   constructor(dependencies: CallDependencies, id: string) {
     this.dependencies = dependencies;
@@ -36,12 +41,12 @@ export abstract class LiveCall {
 
   /** Starts the call, once. Resolves when every leg is released and the record is closed; never rejects. */
   runToCompletion(): Promise<void> {
-    return (this.#completion ??= this.#runAndRelease());
+    return (this.completion ??= this.runAndRelease());
   }
 
   /** Resolves when the record reflects every change made so far. */
   waitForWrites(): Promise<void> {
-    return this.#lastWrite;
+    return this.lastWrite;
   }
 
   setMuted(isMuted: boolean): void {
@@ -51,11 +56,11 @@ export abstract class LiveCall {
 
   /** The current staff leg stays up until `appLeg` has connected, so a failed move does not drop the call. */
   moveToApp(appLeg: CallLeg): void {
-    this.#connectingAppLeg?.hangUp();
-    this.#connectingAppLeg = this.addLeg(appLeg);
+    this.connectingAppLeg?.hangUp();
+    this.connectingAppLeg = this.addLeg(appLeg);
     void appLeg.waitForAnswer().then((isConnected) => {
       if (!isConnected) return;
-      this.#connectingAppLeg = undefined;
+      this.connectingAppLeg = undefined;
       this.saveState({ staffLeg: 'app' });
       this.bridge.setStaffLeg(appLeg);
     });
@@ -63,14 +68,14 @@ export abstract class LiveCall {
 
   /** The staff member pressed End. Resolves when the record shows the result. */
   async hangUpStaffLeg(): Promise<void> {
-    this.#hangUpLegs();
+    this.hangUpLegs();
     await this.runToCompletion();
   }
 
   /** Ends the call because the server is stopping. */
   interrupt(): void {
-    this.#isInterrupted = true;
-    this.#hangUpLegs();
+    this.isInterrupted = true;
+    this.hangUpLegs();
   }
 
   /** Takes the call from its first ring to the point where it is over. */
@@ -78,8 +83,8 @@ export abstract class LiveCall {
 
   /** Ties `leg` to this call, which hangs it up at the end. */
   protected addLeg(leg: CallLeg): CallLeg {
-    this.#legs.add(leg);
-    leg.once('ended', () => this.#legs.delete(leg));
+    this.legs.add(leg);
+    leg.once('ended', () => this.legs.delete(leg));
     if (this.hasEnded) leg.hangUp();
     return leg;
   }
@@ -91,7 +96,7 @@ export abstract class LiveCall {
   /** Writes run in order and in the background, so a slow or failing database does not disturb the audio. */
   protected enqueueWrite(write: (context: ServiceContext) => Promise<void>): void {
     const { context } = this.dependencies;
-    this.#lastWrite = this.#lastWrite
+    this.lastWrite = this.lastWrite
       .then(() => write(context))
       .catch((error: unknown) =>
         context.logger.error({ err: error, callId: this.id }, 'Writing a call record failed'),
@@ -99,25 +104,23 @@ export abstract class LiveCall {
   }
 
   protected async waitForBridgeEnd(customerLeg: CallLeg): Promise<CallEndReason> {
-    const legEndReasons = [await customerLeg.waitForEnd(), this.bridge.staffLeg?.endReason];
-    return legEndReasons.some((reason) => reason === 'media_timeout' || reason === 'failed')
-      ? 'dropped'
-      : 'completed';
+    await customerLeg.waitForEnd();
+    return [customerLeg, this.bridge.staffLeg].some(isLegDropped) ? 'dropped' : 'completed';
   }
 
-  async #runAndRelease(): Promise<void> {
+  private async runAndRelease(): Promise<void> {
     const flowEndReason = await this.runCallFlow().catch((error: unknown): CallEndReason => {
       this.dependencies.context.logger.error({ err: error, callId: this.id }, 'Call flow failed');
       return 'failed';
     });
-    const endReason = this.#isInterrupted ? 'interrupted' : flowEndReason;
-    this.#hangUpLegs();
+    const endReason = this.isInterrupted ? 'interrupted' : flowEndReason;
+    this.hangUpLegs();
     this.enqueueWrite((context) => endCall(context, this.id, endReason));
-    await this.#lastWrite;
+    await this.lastWrite;
   }
 
-  #hangUpLegs(): void {
+  private hangUpLegs(): void {
     this.hasEnded = true;
-    for (const leg of this.#legs) leg.hangUp();
+    for (const leg of this.legs) leg.hangUp();
   }
 }

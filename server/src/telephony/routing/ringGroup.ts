@@ -23,41 +23,41 @@ export class RingGroup {
   /** The staff members who have not declined. */
   userIds: string[];
   isRinging = true;
-  readonly #options: RingGroupOptions;
-  readonly #timer: NodeJS.Timeout;
-  #resolveResult: ((result: RingResult) => void) | undefined;
+  private readonly options: RingGroupOptions;
+  private readonly timer: NodeJS.Timeout;
+  private resolveResult: ((result: RingResult) => void) | undefined;
 
   constructor(options: RingGroupOptions) {
     const { callerLeg, deskLeg } = options;
-    this.#options = options;
+    this.options = options;
     this.userIds = options.userIds;
-    this.result = new Promise((resolve) => (this.#resolveResult = resolve));
-    this.#timer = setTimeout(() => this.stopRinging('overflow'), options.timeoutMs);
+    this.result = new Promise((resolve) => (this.resolveResult = resolve));
+    this.timer = setTimeout(() => this.stopRinging('overflow'), options.timeoutMs);
 
     void callerLeg.waitForEnd().then(() => this.stopRinging('overflow'));
     void deskLeg?.waitForAnswer().then((isAnswered) => {
       if (isAnswered) this.stopRinging({ leg: deskLeg, staffId: null });
-      else this.#overflowIfEmpty();
+      else this.overflowIfEmpty();
     });
-    this.#overflowIfEmpty();
+    this.overflowIfEmpty();
   }
 
   removeUser(userId: string): void {
     this.userIds = this.userIds.filter((id) => id !== userId);
-    this.#overflowIfEmpty();
+    this.overflowIfEmpty();
   }
 
   stopRinging(result: RingResult): void {
     if (!this.isRinging) return;
     this.isRinging = false;
-    clearTimeout(this.#timer);
-    const { deskLeg } = this.#options;
+    clearTimeout(this.timer);
+    const { deskLeg } = this.options;
     if (typeof result === 'string' || result.leg !== deskLeg) deskLeg?.hangUp();
-    this.#resolveResult?.(result);
+    this.resolveResult?.(result);
   }
 
-  #overflowIfEmpty(): void {
-    const { canOverflowEarly, deskLeg } = this.#options;
+  private overflowIfEmpty(): void {
+    const { canOverflowEarly, deskLeg } = this.options;
     if (canOverflowEarly && this.userIds.length === 0 && deskLeg?.state !== 'ringing')
       this.stopRinging('overflow');
   }

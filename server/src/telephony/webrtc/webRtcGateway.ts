@@ -8,23 +8,23 @@ const CONNECT_TIMEOUT_MS = 10_000;
 
 /** Terminates the app's WebRTC audio as PCMU, the trunk's own sample rate, so nothing is resampled. */
 export class WebRtcGateway implements AppAudioGateway {
-  readonly #settings: MediaSettings;
-  readonly #logger: Logger;
+  private readonly settings: MediaSettings;
+  private readonly logger: Logger;
 
   constructor(settings: MediaSettings, logger: Logger) {
-    this.#settings = settings;
-    this.#logger = logger;
+    this.settings = settings;
+    this.logger = logger;
   }
 
   async acceptOffer(sdpOffer: string): Promise<AppAudioConnection | null> {
     // werift binds a port for every media section.
     if (sdpOffer.match(/^m=\w*/gm)?.join() !== 'm=audio') return null;
 
-    const leg = new WebRtcLeg(this.#settings, this.#logger);
+    const leg = new WebRtcLeg(this.settings, this.logger);
     try {
       return { leg, sdpAnswer: await leg.createAnswer(sdpOffer) };
     } catch (error) {
-      this.#logger.warn({ err: error }, 'WebRTC negotiation failed');
+      this.logger.warn({ err: error }, 'WebRTC negotiation failed');
       leg.hangUp();
       return null;
     }
@@ -32,15 +32,15 @@ export class WebRtcGateway implements AppAudioGateway {
 }
 
 class WebRtcLeg extends RtpCallLeg {
-  readonly #connection: RTCPeerConnection;
-  readonly #sender: RTCRtpSender;
-  readonly #logError: (error: unknown) => void;
-  readonly #connectTimer = setTimeout(() => this.endLeg('failed'), CONNECT_TIMEOUT_MS);
+  private readonly connection: RTCPeerConnection;
+  private readonly sender: RTCRtpSender;
+  private readonly logError: (error: unknown) => void;
+  private readonly connectTimer = setTimeout(() => this.endLeg('failed'), CONNECT_TIMEOUT_MS);
 
   constructor(settings: MediaSettings, logger: Logger) {
     super(settings.inactivityTimeoutMs);
-    this.#logError = (error) => logger.debug({ err: error }, 'WebRTC transport failed');
-    this.#connection = new RTCPeerConnection({
+    this.logError = (error) => logger.debug({ err: error }, 'WebRTC transport failed');
+    this.connection = new RTCPeerConnection({
       // Without iceLite, werift queries a public STUN server even when iceServers is empty.
       iceLite: true,
       iceServers: [],
@@ -52,15 +52,15 @@ class WebRtcLeg extends RtpCallLeg {
       icePortRange: settings.portRange,
       codecs: { audio: [usePCMU()], video: [] },
     });
-    this.#sender = this.#connection.addTransceiver('audio', { direction: 'sendrecv' }).sender;
-    this.#connection.onTrack.subscribe((track) => {
+    this.sender = this.connection.addTransceiver('audio', { direction: 'sendrecv' }).sender;
+    this.connection.onTrack.subscribe((track) => {
       track.onReceiveRtp.subscribe(({ header: { payloadType, timestamp }, payload }) => {
         this.receivePacket({ payloadType, timestamp, payload });
       });
     });
-    this.#connection.connectionStateChange.subscribe((state) => {
+    this.connection.connectionStateChange.subscribe((state) => {
       if (state === 'connected') {
-        clearTimeout(this.#connectTimer);
+        clearTimeout(this.connectTimer);
         this.markAnswered();
       } else if (state === 'closed' || state === 'failed') {
         this.endLeg(state === 'closed' ? 'remote_hangup' : 'failed');
@@ -72,10 +72,10 @@ class WebRtcLeg extends RtpCallLeg {
     // An ICE-lite agent learns the peer's address from its connectivity checks. Left in the offer, a
     // ".local" candidate would make werift send mDNS queries.
     const sdp = sdpOffer.replace(/^a=(candidate:|end-of-candidates).*\r?\n?/gm, '');
-    await this.#connection.setRemoteDescription({ type: 'offer', sdp });
-    await this.#connection.setLocalDescription(await this.#connection.createAnswer());
+    await this.connection.setRemoteDescription({ type: 'offer', sdp });
+    await this.connection.setLocalDescription(await this.connection.createAnswer());
 
-    const sdpAnswer = this.#connection.localDescription?.sdp;
+    const sdpAnswer = this.connection.localDescription?.sdp;
     if (!sdpAnswer?.includes('a=candidate:'))
       throw new Error('No port of the WebRTC port range could be bound');
     return sdpAnswer;
@@ -83,11 +83,11 @@ class WebRtcLeg extends RtpCallLeg {
 
   protected sendPacket({ payload, ...header }: SentPacket): void {
     const packet = new RtpPacket(new RtpHeader(header), Buffer.from(payload));
-    this.#sender.sendRtp(packet).catch(this.#logError);
+    this.sender.sendRtp(packet).catch(this.logError);
   }
 
   protected releaseResources(): void {
-    clearTimeout(this.#connectTimer);
-    this.#connection.close().catch(this.#logError);
+    clearTimeout(this.connectTimer);
+    this.connection.close().catch(this.logError);
   }
 }

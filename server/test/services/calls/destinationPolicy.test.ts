@@ -21,6 +21,8 @@ it.each([
   ['Mexico', '+525512345678'],
   ['a satellite phone', '+881612345678'],
   ['an emergency number', '911'],
+  ['an emergency number in the position of the area code', '+19115550117'],
+  ['the international prefix in the position of the area code', '+10116834002'],
 ])('refuses %s', (_, number) => {
   expect(isDestinationAllowed(context, number)).toBe(false);
 });

@@ -1,9 +1,15 @@
 import { describe, expect, it } from 'vitest';
+import { consumeOutboundQuota } from '../../../src/services/calls/destinationPolicy.ts';
 import { CUSTOMER_PHONE } from '../../support/conversations.ts';
 import { APP_OFFER, isAudioForwarded, STAFF_MOBILE, startCallTestServer } from './testCalls.ts';
 
-const { trunk, appAudio, fireTimeout, prepareCallback, startCallback, connectCallback } =
+const { server, trunk, appAudio, fireTimeout, prepareCallback, startCallback, connectCallback } =
   await startCallTestServer();
+
+async function consumeCallbackQuota(dealership, callCount) {
+  const contact = { dealershipId: dealership.id, to: CUSTOMER_PHONE, kind: 'call' };
+  for (let index = 0; index < callCount; index++) await consumeOutboundQuota(server.context, contact);
+}
 
 describe('placing a callback', () => {
   it("rings the staff mobile, then the customer, both from the dealership's number", async () => {
@@ -108,13 +114,22 @@ describe('placing a callback', () => {
     expect(trunk.dialedCalls).toEqual([]);
   });
 
-  it('refuses the 21st request for one number within an hour', async () => {
-    const { postCallback } = await prepareCallback();
-    await Promise.all(Array.from({ length: 20 }, () => postCallback().expect(201)));
+  it('refuses the 21st callback to one number within an hour', async () => {
+    const { dealership, postCallback } = await prepareCallback();
+    await consumeCallbackQuota(dealership, 20);
 
     const response = await postCallback();
 
     expect(response.status).toBe(429);
+  });
+
+  it('uses no quota for a repeated request', async () => {
+    const { dealership, postCallback } = await startCallback();
+    await consumeCallbackQuota(dealership, 19);
+
+    const response = await postCallback();
+
+    expect(response.status).toBe(201);
   });
 });
 

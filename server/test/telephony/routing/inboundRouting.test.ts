@@ -3,9 +3,10 @@ import { findCallRoute } from '../../../src/services/calls/incomingCalls.ts';
 import { CUSTOMER_PHONE } from '../../support/conversations.ts';
 import { createTestDealership } from '../../support/dealerships.ts';
 import { subscribeToEvents } from '../../support/eventSocket.ts';
-import { DESK_NUMBER, startCallTestServer } from './testCalls.ts';
+import { DESK_NUMBER, STAFF_MOBILE, startCallTestServer } from './testCalls.ts';
 
-const { server, trunk, fireTimeout, receiveCall, startRingingCall } = await startCallTestServer();
+const { server, trunk, fireTimeout, receiveCall, startRingingCall, startAiCall } =
+  await startCallTestServer();
 
 describe('with the AI on', () => {
   it.each([
@@ -108,6 +109,35 @@ it('gives each caller with a withheld number a new customer', async () => {
   const [first, second] = await Promise.all(handles.map((handle) => handle.getConversation()));
   expect(first).toMatchObject({ phone: null, customer: { phone: null } });
   expect(first.customerId).not.toBe(second.customerId);
+});
+
+it('takes a call from a staff mobile as withheld, so that colleagues do not see the number', async () => {
+  const dealership = await createTestDealership(server);
+  await dealership.advisor.api.patch('/me').send({ mobile: STAFF_MOBILE }).expect(200);
+
+  const { waitForStatus, getConversation } = receiveCall(dealership, STAFF_MOBILE);
+  await waitForStatus('ringing');
+
+  expect(await getConversation()).toMatchObject({ phone: null, customer: { phone: null } });
+});
+
+it.each(['+10000000000', '+19999999999'])(
+  'takes the placeholder caller ID %s as withheld',
+  async (callerNumber) => {
+    const { dealershipNumber } = await createTestDealership(server);
+
+    const route = await findCallRoute(server.context, { callerNumber, dialedNumbers: [dealershipNumber] });
+
+    expect(route.callerNumber).toBeNull();
+  },
+);
+
+it("records an AI call as dropped when the caller's audio disappears", async () => {
+  const { leg, waitForStatus } = await startAiCall();
+
+  leg.endRemotely('media_timeout');
+
+  expect(await waitForStatus('ended')).toMatchObject({ endReason: 'dropped' });
 });
 
 it('rejects a call to a number that no dealership has', async () => {

@@ -82,6 +82,16 @@ describe('answering in the app', () => {
     expect(await waitForStatus('withAi')).toMatchObject({ staffId: null });
   });
 
+  it('rings again when the audio fails to connect and the AI is off', async () => {
+    appAudio.connectsImmediately = false;
+    const { advisor, manager, path, waitForStatus } = await startRingingCall({ aiEnabled: false });
+    await advisor.api.post(`${path}/answer`).send(APP_OFFER).expect(200);
+
+    appAudio.legs[0].endRemotely('failed');
+
+    expect((await waitForStatus('ringing')).ringingUserIds).toContain(manager.id);
+  });
+
   it('ends and flags the call when the app disappears', async () => {
     const { leg, appLeg, waitForStatus, getConversation } = await answerInApp();
 
@@ -100,12 +110,18 @@ describe('answering in the app', () => {
     expect(await waitForStatus('ringing')).toMatchObject({ ringingUserIds: [manager.id] });
   });
 
-  it("refuses to end a colleague's call", async () => {
-    const { manager, path, leg } = await answerInApp();
+  it("refuses every control of a colleague's call", async () => {
+    const { manager, path } = await answerInApp();
 
-    await manager.api.post(`${path}/end`).expect(403);
+    const responses = await Promise.all([
+      manager.api.post(`${path}/end`),
+      manager.api.put(`${path}/mute`).send({ isMuted: true }),
+      manager.api.post(`${path}/app-audio`).send(APP_OFFER),
+      manager.api.post(`${path}/take-over`).send(APP_OFFER),
+      manager.api.post(`${path}/send-to-ai`),
+    ]);
 
-    expect(leg.state).toBe('answered');
+    expect(responses.map((response) => response.status)).toEqual([403, 403, 403, 409, 409]);
   });
 
   it("does not find another dealership's call", async () => {

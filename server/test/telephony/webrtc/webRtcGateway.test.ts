@@ -33,6 +33,13 @@ it('selects PCMU', async () => {
   expect(sdpAnswer.match(/^a=rtpmap:.*/gm)).toEqual([expect.stringContaining('PCMU/8000')]);
 });
 
+it('gives simultaneous offers different ports', async () => {
+  const connections = await Promise.all([acceptOffer(), acceptOffer(), acceptOffer()]);
+
+  const ports = connections.map(({ sdpAnswer }) => / (\d+) typ host/.exec(sdpAnswer)[1]);
+  expect(new Set(ports).size).toBe(3);
+});
+
 it.each([
   ['is not SDP', 'hello'],
   ['has no PCMU', APP_SDP_OFFER.replace(' 111 0', ' 111').replace('a=rtpmap:0 PCMU/8000\r\n', '')],
