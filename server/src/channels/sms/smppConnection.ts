@@ -12,10 +12,11 @@ interface SmppConnectionOptions {
 export interface SmppConnection {
   /** Resolves with the cause once the socket has closed. */
   readonly closed: Promise<string>;
+  /** Aborts once the socket has closed. */
+  readonly closeSignal: AbortSignal;
   /** Resolves with the response, whatever its status. Rejects when the connection closes first. */
   sendRequest(command: string, parameters?: object): Promise<Pdu>;
   sendResponse(request: Pdu, commandStatus: number): void;
-  isOpen(): boolean;
   close(cause: string): void;
 }
 
@@ -23,6 +24,7 @@ export interface SmppConnection {
 export function openSmppConnection(options: SmppConnectionOptions): SmppConnection {
   const session = smpp.connect({ url: options.url, noDelay: true });
   const pendingRequests = new Set<() => void>();
+  const closeController = new AbortController();
   let closeCause: string | undefined;
 
   function close(cause: string): void {
@@ -65,11 +67,12 @@ export function openSmppConnection(options: SmppConnectionOptions): SmppConnecti
   const closed = new Promise<string>((resolve) => {
     session.on('close', () => {
       closeCause ??= 'SMPP peer closed the connection';
+      closeController.abort(new Error(closeCause));
       clearInterval(enquireLinkInterval);
       for (const settleRequest of pendingRequests) settleRequest();
       resolve(closeCause);
     });
   });
 
-  return { closed, sendRequest, sendResponse, isOpen: () => closeCause === undefined, close };
+  return { closed, closeSignal: closeController.signal, sendRequest, sendResponse, close };
 }

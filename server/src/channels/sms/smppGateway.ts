@@ -159,10 +159,10 @@ export class SmppGateway implements SmsGateway {
 
   private async handleDelivery(connection: SmppConnection, pdu: Pdu, handlers: SmsHandlers): Promise<void> {
     // The carrier redelivers a PDU that can no longer be acknowledged.
-    if (!connection.isOpen()) return;
+    if (connection.closeSignal.aborted) return;
     try {
       const sms = decodeInboundSms(pdu);
-      if (sms) await handlers.onSms(sms);
+      if (sms) await handlers.onSms(sms, connection.closeSignal);
       const receipt = decodeReceipt(pdu, this.config.hasDecimalReceiptIds);
       if (receipt) await handlers.onReceipt(receipt);
 

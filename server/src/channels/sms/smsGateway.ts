@@ -29,7 +29,8 @@ export interface InboundSms {
 
 /** The gateway acknowledges to the carrier only after a handler resolves. A rejection requests redelivery. */
 export interface SmsHandlers {
-  onSms(sms: InboundSms): Promise<void>;
+  /** `closeSignal` aborts when `sms` can no longer be acknowledged, so that the carrier will redeliver it. */
+  onSms(sms: InboundSms, closeSignal?: AbortSignal): Promise<void>;
   /** Runs when the carrier is known to have the acknowledgement of a one-segment SMS. */
   onSmsConfirmed(sms: InboundSms): Promise<void>;
   onReceipt(receipt: DeliveryReceipt): Promise<void>;

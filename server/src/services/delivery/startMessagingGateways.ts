@@ -12,7 +12,7 @@ export async function startMessagingGateways(context: ServiceContext): Promise<v
   const onReceipt = (receipt: DeliveryReceipt): Promise<void> => receiveReceipt(context, receipt);
 
   await sms?.start({
-    onSms: (message) => receiveSms(context, message),
+    onSms: (message, closeSignal) => receiveSms(context, message, closeSignal),
     onSmsConfirmed: (message) => confirmSms(context, message),
     onReceipt,
   });

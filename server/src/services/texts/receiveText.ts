@@ -12,7 +12,11 @@ import { storeUnlessRedelivered } from './unconfirmedTexts.ts';
 
 const CONFIRMATION_DELAY_MS = 1000;
 
-export async function receiveSms(context: ServiceContext, sms: InboundSms): Promise<void> {
+export async function receiveSms(
+  context: ServiceContext,
+  sms: InboundSms,
+  closeSignal?: AbortSignal,
+): Promise<void> {
   const { from: sender, to, body, segment } = sms;
   const dealershipId = await findRecipientDealershipId(context, to);
   if (!dealershipId) return;
@@ -21,10 +25,10 @@ export async function receiveSms(context: ServiceContext, sms: InboundSms): Prom
     await context.db.transaction((tx) =>
       storeSegment(context, tx, { dealershipId, sender, body, ...segment }),
     );
-  } else if (!(await storeUnlessRedelivered(context, dealershipId, sms))) {
+  } else if (!(await storeUnlessRedelivered(context, dealershipId, sms, closeSignal))) {
     // Another process may be about to confirm the first copy, which makes this one a genuine repeat.
     await sleep(CONFIRMATION_DELAY_MS);
-    await storeUnlessRedelivered(context, dealershipId, sms);
+    await storeUnlessRedelivered(context, dealershipId, sms, closeSignal);
   }
 }
 

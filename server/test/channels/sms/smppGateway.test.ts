@@ -171,7 +171,7 @@ describe('receiving', () => {
     const status = await smsc.deliverPdu(TEXT_PARAMETERS);
 
     expect(status).toBe(smpp.ESME_ROK);
-    expect(handlers.onSms).toHaveBeenCalledExactlyOnceWith(INBOUND_SMS);
+    expect(handlers.onSms).toHaveBeenCalledExactlyOnceWith(INBOUND_SMS, expect.any(AbortSignal));
   });
 
   it('confirms a text once the carrier has answered a request that follows its acknowledgement', async () => {
@@ -192,6 +192,17 @@ describe('receiving', () => {
 
     await waitUntil(() => smsc.bindRequests.length === 2);
     expect(handlers.onSmsConfirmed).not.toHaveBeenCalled();
+  });
+
+  it("aborts the handler's signal when the connection drops", async () => {
+    await bindGateway();
+    await smsc.deliverPdu(TEXT_PARAMETERS);
+    const [, closeSignal] = handlers.onSms.mock.lastCall;
+
+    smsc.dropConnections();
+
+    await waitUntil(() => smsc.bindRequests.length === 2);
+    expect(closeSignal.aborted).toBe(true);
   });
 
   it('requests redelivery when the handler fails', async () => {
@@ -221,7 +232,7 @@ describe('receiving', () => {
 
     await smsc.deliverPdu({ ...TEXT_PARAMETERS, short_message: '', data_coding: 8, message_payload: body });
 
-    expect(handlers.onSms).toHaveBeenCalledWith({ ...INBOUND_SMS, body });
+    expect(handlers.onSms).toHaveBeenCalledWith({ ...INBOUND_SMS, body }, expect.any(AbortSignal));
   });
 
   it.each([
@@ -238,7 +249,10 @@ describe('receiving', () => {
     await smsc.deliverPdu({ ...TEXT_PARAMETERS, ...parameters });
 
     const segment = { reference, segmentCount: 3, sequenceNumber: 2 };
-    expect(handlers.onSms).toHaveBeenCalledWith({ ...INBOUND_SMS, body: 'part', segment });
+    expect(handlers.onSms).toHaveBeenCalledWith(
+      { ...INBOUND_SMS, body: 'part', segment },
+      expect.any(AbortSignal),
+    );
   });
 
   it('acknowledges a binary message without passing it on', async () => {

@@ -53,12 +53,9 @@ describe('receiving an SMS', () => {
 });
 
 describe('receiving the same SMS again', () => {
-  function receiveUnconfirmedText(body) {
-    return receiveSms(server.context, {
-      from: CUSTOMER_PHONE,
-      to: fixture.dealership.dealershipNumber,
-      body,
-    });
+  function receiveUnconfirmedText(body, closeSignal) {
+    const sms = { from: CUSTOMER_PHONE, to: fixture.dealership.dealershipNumber, body };
+    return receiveSms(server.context, sms, closeSignal);
   }
 
   async function listInboundBodies() {
@@ -70,6 +67,14 @@ describe('receiving the same SMS again', () => {
     await receiveUnconfirmedText('Go ahead');
 
     await fixture.receiveText('Go ahead');
+
+    expect(await listInboundBodies()).toEqual(['Go ahead']);
+  });
+
+  it('stores it once when the redelivery overtakes a first copy whose connection closed', async () => {
+    await fixture.receiveText('Go ahead');
+
+    await expect(receiveUnconfirmedText('Go ahead', AbortSignal.abort())).rejects.toThrow();
 
     expect(await listInboundBodies()).toEqual(['Go ahead']);
   });
