@@ -1,5 +1,4 @@
 import {
-  findMatch,
   maskSpan,
   matchAny,
   matchEnd,
