@@ -83,7 +83,7 @@ export function defineRoute<
     const input = { context, actor, params, query, body, file, request, response } as Parameters<
       typeof definition.handler
     >[0];
-    const result = await definition.handler(input);
+    const result = await Promise.resolve(definition.handler(input));
 
     if (definition.response) response.json(definition.response.parse(result));
     else if (!definition.responseContentType) response.end();
