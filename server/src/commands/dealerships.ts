@@ -75,7 +75,7 @@ async function inviteManager(
     throw new ValidationError('email_in_use', `${email} already has a Lanebell account.`);
   }
 
-  const invite = await issueInvite(context, tx, dealershipId, { email, role: 'manager' });
+  const invite = await issueInvite(context, tx, dealershipId, { email, role: 'manager', inviterId: null });
   if (!context.gateways.email)
     return `SMTP_URL is not set, so send ${email} this invite yourself:\n${invite.link}`;
 

@@ -42,6 +42,16 @@ describe('invites', () => {
     expect((await acceptInvite(invite.token)).body.error.code).toBe('invite_expired');
   });
 
+  it('stop working once their sender is removed', async () => {
+    const { manager, advisor } = await createTestDealership(server);
+    const { token } = await sendInvite(manager);
+    await manager.api.patch(`/staff/${advisor.id}`).send({ role: 'manager' });
+
+    await advisor.api.delete(`/staff/${manager.id}`);
+
+    expect((await acceptInvite(token)).body.error.code).toBe('invite_expired');
+  });
+
   it('survive a password that is too short', async () => {
     const { token } = await sendInvite((await createTestDealership(server)).manager);
     await acceptInvite(token, 'short').expect(422);

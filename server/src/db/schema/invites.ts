@@ -1,7 +1,7 @@
-import { pgTable, text, timestamp, uniqueIndex } from 'drizzle-orm/pg-core';
+import { pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { INSTANT, recordColumns } from '../columns.ts';
 import { tenantColumns } from './dealerships.ts';
-import { staffRole } from './staff.ts';
+import { staffRole, staffUsers } from './staff.ts';
 
 /** Accepting or revoking an invite deletes its row. */
 export const invites = pgTable(
@@ -11,6 +11,8 @@ export const invites = pgTable(
     ...tenantColumns,
     email: text().notNull(),
     role: staffRole().notNull(),
+    /** Null when the operator's command issued the invite. */
+    inviterId: uuid().references(() => staffUsers.id),
     tokenHash: text().notNull().unique('invites_token_unique'),
     expiresAt: timestamp(INSTANT).notNull(),
   },

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import type { Transaction } from '../../db/database.ts';
 import { conversations } from '../../db/schema/conversations.ts';
+import { invites } from '../../db/schema/invites.ts';
 import { sessions } from '../../db/schema/sessions.ts';
 import { staffUsers, type StaffUserRow } from '../../db/schema/staff.ts';
 import { NotFoundError, ValidationError } from '../../errors.ts';
@@ -50,11 +51,19 @@ async function updateStaffUser(
   if (!user) throw new NotFoundError('Staff member');
 
   const updatedUser = { ...user, ...changes };
-  if (![updatedUser, ...colleagues].some(({ active, role }) => active && role === 'manager')) {
+  if (![updatedUser, ...colleagues].some(isActiveManager)) {
     throw new ValidationError('last_manager', 'Make someone else a manager first.');
   }
 
   await tx.update(staffUsers).set(changes).where(eq(staffUsers.id, userId));
+  if (!isActiveManager(updatedUser)) {
+    // A former manager could otherwise return through an invite that they sent to themselves.
+    await tx.delete(invites).where(eq(invites.inviterId, userId));
+  }
   await appendEvent(tx, dealershipId, 'staff.updated', userId);
   return updatedUser;
+}
+
+function isActiveManager(user: StaffUserRow): boolean {
+  return user.active && user.role === 'manager';
 }
