@@ -4,7 +4,7 @@ import { sampleScene, scene } from './support/scene';
 
 const CALLER_PHONE = '+13125550172';
 const MANAGER_MOBILE = '+13125550163';
-const MARCUS_PHONE = '+13125550117';
+const HANNAH_PHONE = '+13125550156';
 const CALL_TIMER = /^\d\d:\d\d$/;
 
 sampleScene('callback', async ({ app, dealership, simulator }) => {
@@ -19,21 +19,21 @@ sampleScene('callback', async ({ app, dealership, simulator }) => {
   }
 
   await app.open(dealership.manager);
-  await app.captureAfter('callback-ringing', 'Marcus Bell', 'Call back');
+  await app.captureAfter('callback-ringing', 'Hannah Lindqvist', 'Call back');
   await answerMobile();
-  await simulator.endCall(await getLatestCallId(MARCUS_PHONE));
+  await simulator.endCall(await getLatestCallId(HANNAH_PHONE));
   await app.waitForText('Retry');
   await app.capture('callback-failed');
   await app.press('Retry');
   await answerMobile();
-  await simulator.sendTurn(await getLatestCallId(MARCUS_PHONE), { text: 'Hello?' });
+  await simulator.sendTurn(await getLatestCallId(HANNAH_PHONE), { text: 'Hello?' });
   await app.waitForText(CALL_TIMER);
   await app.capture('in-progress');
   await app.captureAfter('minimized', 'Minimize');
   await app.press(/^Return to the call/);
   await app.setOffline(true);
   await app.capture('in-progress-offline');
-  await simulator.endCall(await getLatestCallId(MARCUS_PHONE));
+  await simulator.endCall(await getLatestCallId(HANNAH_PHONE));
 });
 
 sampleScene('callback without a mobile number', async ({ app, dealership }) => {

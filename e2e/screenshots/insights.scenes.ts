@@ -16,7 +16,9 @@ sampleScene('figures', async ({ app, dealership }) => {
   await app.capture('team');
 });
 
-scene('empty', async ({ app, dealership }) => {
+scene('empty', async ({ app, dealership, page }) => {
   await app.open(dealership.advisor);
   await app.captureAfter('empty', 'Insights');
+  await page.route('/api/insights?*', (route) => route.fulfill({ status: 500 }));
+  await app.captureAfter('refresh-error', 'Inbox', 'Insights');
 });

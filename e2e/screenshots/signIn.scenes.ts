@@ -48,3 +48,15 @@ scene('unlock', async ({ app, dealership, page }) => {
   await app.capture('locked');
   await app.captureAfter('locked-password', 'Use password');
 });
+
+scene('session', async ({ app, dealership, page }) => {
+  await app.load();
+  await app.fill('Work email', dealership.advisor.email);
+  await app.fill('Password', dealership.advisor.password);
+  await app.captureLoadStates('session', '/dealership', () => app.press('Sign in'));
+  await app.waitForText('No conversations yet');
+  await page.route('/api/**', (route) => route.fulfill({ status: 401 }));
+  await page.reload();
+  await app.waitForText('You were signed out.');
+  await app.capture('session-expired');
+});

@@ -8,6 +8,8 @@ import { useDealership, useSessionStore } from './useSession';
 export interface AppointmentsQuery {
   /** The cached matches until the first response. Undefined while there are none. */
   appointments: Appointment[] | undefined;
+  /** False while `appointments` come from the cache alone, which may be incomplete. */
+  isLoaded: boolean;
   error: unknown;
   isLoading: boolean;
   reload: () => Promise<void>;
@@ -24,5 +26,12 @@ export function useAppointments(filter: AppointmentFilter): AppointmentsQuery {
     () => filterAppointments(storedAppointments, filter, timezone),
     [storedAppointments, filter, timezone],
   );
-  return { appointments: data || matches.length > 0 ? matches : undefined, error, isLoading, reload };
+  const isLoaded = data !== undefined;
+  return {
+    appointments: isLoaded || matches.length > 0 ? matches : undefined,
+    isLoaded,
+    error,
+    isLoading,
+    reload,
+  };
 }

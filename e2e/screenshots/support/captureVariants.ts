@@ -24,15 +24,15 @@ const TABLET = { width: 820, height: 1180 };
 /** Scenes find controls by their English names, so every capture ends in this variant. */
 const DEFAULT_VARIANT: Variant = { viewport: PHONE, colorScheme: 'light', language: 'en' };
 
-/** Ordered so that each variant differs from the previous one in one setting. */
+/** The tablet comes last, because content that fits its height loses its scroll position. */
 const VARIANTS: Record<string, Variant> = {
   '390-light': DEFAULT_VARIANT,
-  '820-light': { viewport: TABLET, colorScheme: 'light', language: 'en' },
-  '820-dark': { viewport: TABLET, colorScheme: 'dark', language: 'en' },
-  '390-dark': { viewport: PHONE, colorScheme: 'dark', language: 'en' },
-  '320-dark': { viewport: SMALL_PHONE, colorScheme: 'dark', language: 'en' },
-  '320-light': { viewport: SMALL_PHONE, colorScheme: 'light', language: 'en' },
   '320-spanish': { viewport: SMALL_PHONE, colorScheme: 'light', language: 'es' },
+  '320-light': { viewport: SMALL_PHONE, colorScheme: 'light', language: 'en' },
+  '320-dark': { viewport: SMALL_PHONE, colorScheme: 'dark', language: 'en' },
+  '390-dark': { viewport: PHONE, colorScheme: 'dark', language: 'en' },
+  '820-dark': { viewport: TABLET, colorScheme: 'dark', language: 'en' },
+  '820-light': { viewport: TABLET, colorScheme: 'light', language: 'en' },
 };
 
 /** Resolves once the DOM has not changed for several frames in a row. */

@@ -3,6 +3,7 @@ import type { Appointment } from '../../api/generated';
 import { AiBookingsScreen } from '../../screens/AiBookingsScreen';
 import { AppointmentsScreen } from '../../screens/AppointmentsScreen';
 import { buildAppointment, createCustomerApi, fixCurrentTime, toStart } from '../support/customerRecords';
+import { FakeApiError } from '../support/fakeApi';
 import { pressControl } from '../support/pressControl';
 import { renderScreen } from '../support/render';
 
@@ -32,6 +33,19 @@ it.each([
 
   expect(screen.getByText(`${expectedDay} · 1 appointment`)).toBeOnTheScreen();
   expect(screen.getByText('9:00 AM')).toBeOnTheScreen();
+});
+
+it('does not call a day empty when its appointments failed to load', async () => {
+  const api = createCustomerApi();
+  api.setHandler('GET /appointments', () => {
+    throw new FakeApiError(500, 'internal');
+  });
+  const { session } = await renderScreen(AppointmentsScreen, { api });
+  act(() => session.stores.appointments.getState().upsertAppointments([aiBooking]));
+
+  await pressControl('Wednesday, Jan 13', 'radio');
+
+  expect(screen.getByText('We couldn’t load the appointments.')).toBeOnTheScreen();
 });
 
 it('starts the list at the selected day', async () => {

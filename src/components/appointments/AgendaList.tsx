@@ -41,8 +41,8 @@ export function AgendaList({ query, selectedDate, onSelectDate, onAdd }: Props):
   return (
     <AppointmentList
       key={selectedDate}
-      query={{ ...query, appointments }}
-      header={isDayEmpty && <EmptyDay date={selectedDate} onAdd={onAdd} />}
+      query={{ ...query, appointments: query.isLoaded || firstStart ? appointments : undefined }}
+      header={query.isLoaded && isDayEmpty && <EmptyDay date={selectedDate} onAdd={onAdd} />}
       footer={
         <Button
           variant="plain"
