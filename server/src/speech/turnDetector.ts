@@ -49,77 +49,76 @@ interface Recognition {
  * caller resumes, its result is discarded and the next pause transcribes the utterance from its start.
  */
 export class TurnDetector extends EventEmitter<TurnDetectorEvents> {
-  readonly #options: TurnDetectorOptions;
-  readonly #timing: TurnTiming;
-  readonly #voiceActivity = new VoiceActivityDetector();
-  #buffer = new UtteranceBuffer();
-  #recognition: Recognition | null = null;
-  #transcription: Transcription | null = null;
-  #msSinceLastTurn = Infinity;
-  #isContinuation = false;
+  private readonly options: TurnDetectorOptions;
+  private readonly timing: TurnTiming;
+  private readonly voiceActivity = new VoiceActivityDetector();
+  private buffer = new UtteranceBuffer();
+  private recognition: Recognition | null = null;
+  private transcription: Transcription | null = null;
+  private msSinceLastTurn = Infinity;
+  private isContinuation = false;
 
   constructor(options: TurnDetectorOptions) {
     super();
-    this.#options = options;
-    this.#timing = options.timing ?? DEFAULT_TURN_TIMING;
+    this.options = options;
+    this.timing = options.timing ?? DEFAULT_TURN_TIMING;
   }
 
   /** True from `speechStart` until the turn has ended. */
   get isTurnInProgress(): boolean {
-    return this.#buffer.hasSpeech;
+    return this.buffer.hasSpeech;
   }
 
   processFrame(frame: Int16Array): void {
-    const isVoice = this.#voiceActivity.detectVoice(frame) && this.#buffer.durationMs < MAX_UTTERANCE_MS;
-    const hadSpeech = this.#buffer.hasSpeech;
-    this.#buffer.appendFrame(frame, isVoice);
-    this.#msSinceLastTurn += FRAME_DURATION_MS;
-    if (!this.#buffer.hasSpeech) return;
+    const isVoice = this.voiceActivity.detectVoice(frame) && this.buffer.durationMs < MAX_UTTERANCE_MS;
+    const hadSpeech = this.buffer.hasSpeech;
+    this.buffer.appendFrame(frame, isVoice);
+    this.msSinceLastTurn += FRAME_DURATION_MS;
+    if (!this.buffer.hasSpeech) return;
 
-    if (!hadSpeech) this.#startTurn();
-    if (isVoice) this.#discardRecognition();
-    if (this.#buffer.trailingSilenceMs >= this.#timing.pauseMs)
-      this.#recognition ??= this.#startRecognition();
-    this.#endTurnAfterSilence();
+    if (!hadSpeech) this.startTurn();
+    if (isVoice) this.discardRecognition();
+    if (this.buffer.trailingSilenceMs >= this.timing.pauseMs) this.recognition ??= this.startRecognition();
+    this.endTurnAfterSilence();
   }
 
   /** Ends the turn in progress, if any, without waiting for silence. Resolves once it has been emitted. */
   async flush(): Promise<void> {
-    if (!this.#buffer.hasSpeech) return;
-    this.#recognition ??= this.#startRecognition();
-    await this.#recognition.settled;
-    if (this.#transcription) this.#endTurn(this.#transcription);
+    if (!this.buffer.hasSpeech) return;
+    this.recognition ??= this.startRecognition();
+    await this.recognition.settled;
+    if (this.transcription) this.endTurn(this.transcription);
   }
 
   /** Drops the turn in progress, if any, without emitting it. */
   reset(): void {
-    this.#discardRecognition();
-    this.#buffer = new UtteranceBuffer();
+    this.discardRecognition();
+    this.buffer = new UtteranceBuffer();
   }
 
   close(): void {
     this.reset();
-    this.#voiceActivity.close();
+    this.voiceActivity.close();
   }
 
-  #startTurn(): void {
-    this.#isContinuation = this.#msSinceLastTurn <= CONTINUATION_WINDOW_MS;
+  private startTurn(): void {
+    this.isContinuation = this.msSinceLastTurn <= CONTINUATION_WINDOW_MS;
     this.emit('speechStart');
   }
 
-  #startRecognition(): Recognition {
+  private startRecognition(): Recognition {
     const abortController = new AbortController();
-    return { abortController, settled: this.#transcribeBuffer(abortController.signal) };
+    return { abortController, settled: this.transcribeBuffer(abortController.signal) };
   }
 
-  async #transcribeBuffer(signal: AbortSignal): Promise<void> {
+  private async transcribeBuffer(signal: AbortSignal): Promise<void> {
     try {
-      const transcription = await this.#options.recognizer.transcribe(this.#buffer.getSamples(), signal);
+      const transcription = await this.options.recognizer.transcribe(this.buffer.getSamples(), signal);
       if (signal.aborted) return;
-      this.#transcription = transcription;
-      if (transcription.text && this.#options.isCompleteAnswer(transcription.text))
-        this.#endTurn(transcription);
-      else this.#endTurnAfterSilence();
+      this.transcription = transcription;
+      if (transcription.text && this.options.isCompleteAnswer(transcription.text))
+        this.endTurn(transcription);
+      else this.endTurnAfterSilence();
     } catch {
       if (signal.aborted) return;
       this.reset();
@@ -127,25 +126,25 @@ export class TurnDetector extends EventEmitter<TurnDetectorEvents> {
     }
   }
 
-  #discardRecognition(): void {
-    this.#recognition?.abortController.abort();
-    this.#recognition = null;
-    this.#transcription = null;
+  private discardRecognition(): void {
+    this.recognition?.abortController.abort();
+    this.recognition = null;
+    this.transcription = null;
   }
 
-  #endTurnAfterSilence(): void {
-    const hasSilenceElapsed = this.#buffer.trailingSilenceMs >= this.#timing.endOfTurnMs;
-    if (this.#transcription && hasSilenceElapsed) this.#endTurn(this.#transcription);
+  private endTurnAfterSilence(): void {
+    const hasSilenceElapsed = this.buffer.trailingSilenceMs >= this.timing.endOfTurnMs;
+    if (this.transcription && hasSilenceElapsed) this.endTurn(this.transcription);
   }
 
-  #endTurn(transcription: Transcription): void {
+  private endTurn(transcription: Transcription): void {
     const utterance = {
       ...transcription,
-      voiceMs: this.#buffer.voiceMs,
-      isContinuation: this.#isContinuation,
+      voiceMs: this.buffer.voiceMs,
+      isContinuation: this.isContinuation,
     };
     this.reset();
-    if (transcription.text) this.#msSinceLastTurn = 0;
+    if (transcription.text) this.msSinceLastTurn = 0;
     this.emit('utterance', utterance);
   }
 }

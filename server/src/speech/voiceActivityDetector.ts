@@ -14,28 +14,28 @@ const framePointer = fvad._malloc(SAMPLES_PER_FRAME * Int16Array.BYTES_PER_ELEME
 
 /** Classifies the frames of one audio stream as voice or not. */
 export class VoiceActivityDetector {
-  readonly #instance = fvad._fvad_new();
-  #noiseLevel = 0;
+  private readonly instance = fvad._fvad_new();
+  private noiseLevel = 0;
 
   constructor() {
-    fvad._fvad_set_mode(this.#instance, FVAD_MODE);
-    fvad._fvad_set_sample_rate(this.#instance, SAMPLE_RATE_HZ);
+    fvad._fvad_set_mode(this.instance, FVAD_MODE);
+    fvad._fvad_set_sample_rate(this.instance, SAMPLE_RATE_HZ);
   }
 
   detectVoice(frame: Int16Array): boolean {
     const level = getRmsLevel(frame);
     fvad.HEAP16.set(frame, framePointer / Int16Array.BYTES_PER_ELEMENT);
-    if (fvad._fvad_process(this.#instance, framePointer, SAMPLES_PER_FRAME) !== 1) {
-      this.#noiseLevel += (level - this.#noiseLevel) * NOISE_SMOOTHING_FACTOR;
+    if (fvad._fvad_process(this.instance, framePointer, SAMPLES_PER_FRAME) !== 1) {
+      this.noiseLevel += (level - this.noiseLevel) * NOISE_SMOOTHING_FACTOR;
       return false;
     }
     // libfvad reports voice for about 100 ms after it has ended. The level check removes that hangover.
-    return level >= Math.max(MIN_VOICE_LEVEL, this.#noiseLevel * MIN_VOICE_TO_NOISE_RATIO);
+    return level >= Math.max(MIN_VOICE_LEVEL, this.noiseLevel * MIN_VOICE_TO_NOISE_RATIO);
   }
 
   /** Frees the WebAssembly memory. Call it exactly once. */
   close(): void {
-    fvad._fvad_free(this.#instance);
+    fvad._fvad_free(this.instance);
   }
 }
 

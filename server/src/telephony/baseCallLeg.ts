@@ -14,10 +14,10 @@ import { SampleQueue } from './media/sampleQueue.ts';
 export abstract class BaseCallLeg extends EventEmitter<CallLegEvents> implements CallLeg {
   readonly id = randomUUID();
   readonly medium: CallLeg['medium'];
-  #state: CallLegState = 'ringing';
-  #endReason: CallLegEndReason | null = null;
-  readonly #playbackQueue = new SampleQueue();
-  readonly #playbackResolvers: ((hasDrained: boolean) => void)[] = [];
+  private currentState: CallLegState = 'ringing';
+  private finalEndReason: CallLegEndReason | null = null;
+  private readonly playbackQueue = new SampleQueue();
+  private readonly playbackResolvers: ((hasDrained: boolean) => void)[] = [];
 
   constructor(medium: CallLeg['medium'] = 'audio') {
     super();
@@ -25,35 +25,35 @@ export abstract class BaseCallLeg extends EventEmitter<CallLegEvents> implements
   }
 
   get state(): CallLegState {
-    return this.#state;
+    return this.currentState;
   }
 
   get endReason(): CallLegEndReason | null {
-    return this.#endReason;
+    return this.finalEndReason;
   }
 
   get queuedPlaybackMs(): number {
-    return (this.#playbackQueue.sampleCount * 1000) / SAMPLE_RATE_HZ;
+    return (this.playbackQueue.sampleCount * 1000) / SAMPLE_RATE_HZ;
   }
 
   playAudio(samples: Int16Array): void {
-    if (this.medium === 'audio' && this.#state !== 'ended') this.#playbackQueue.enqueueSamples(samples);
+    if (this.medium === 'audio' && this.currentState !== 'ended') this.playbackQueue.enqueueSamples(samples);
   }
 
   clearPlayback(): void {
-    this.#playbackQueue.clear();
-    this.#resolvePlayback(false);
+    this.playbackQueue.clear();
+    this.resolvePlayback(false);
   }
 
   waitForPlayback(): Promise<boolean> {
-    if (this.#playbackQueue.sampleCount === 0) return Promise.resolve(this.#state !== 'ended');
-    return new Promise((resolve) => this.#playbackResolvers.push(resolve));
+    if (this.playbackQueue.sampleCount === 0) return Promise.resolve(this.currentState !== 'ended');
+    return new Promise((resolve) => this.playbackResolvers.push(resolve));
   }
 
   sendText(_messages: TextMessage[]): void {}
 
   waitForAnswer(): Promise<boolean> {
-    if (this.#state !== 'ringing') return Promise.resolve(this.#state === 'answered');
+    if (this.currentState !== 'ringing') return Promise.resolve(this.currentState === 'answered');
     return new Promise((resolve) => {
       this.once('answered', () => resolve(true));
       this.once('ended', () => resolve(false));
@@ -61,7 +61,7 @@ export abstract class BaseCallLeg extends EventEmitter<CallLegEvents> implements
   }
 
   waitForEnd(): Promise<CallLegEndReason> {
-    if (this.#endReason) return Promise.resolve(this.#endReason);
+    if (this.finalEndReason) return Promise.resolve(this.finalEndReason);
     return new Promise((resolve) => this.once('ended', resolve));
   }
 
@@ -73,15 +73,15 @@ export abstract class BaseCallLeg extends EventEmitter<CallLegEvents> implements
   protected abstract releaseResources(): void;
 
   protected markAnswered(): void {
-    if (this.#state !== 'ringing') return;
-    this.#state = 'answered';
+    if (this.currentState !== 'ringing') return;
+    this.currentState = 'answered';
     this.emit('answered');
   }
 
   protected endLeg(reason: CallLegEndReason): void {
-    if (this.#state === 'ended') return;
-    this.#state = 'ended';
-    this.#endReason = reason;
+    if (this.currentState === 'ended') return;
+    this.currentState = 'ended';
+    this.finalEndReason = reason;
     this.clearPlayback();
     this.releaseResources();
     this.emit('ended', reason);
@@ -90,12 +90,12 @@ export abstract class BaseCallLeg extends EventEmitter<CallLegEvents> implements
 
   /** Removes the next frame to transmit, which is silence when nothing is queued. */
   protected dequeuePlaybackFrame(): Int16Array {
-    const frame = this.#playbackQueue.dequeueFrame();
-    if (this.#playbackQueue.sampleCount === 0) this.#resolvePlayback(true);
+    const frame = this.playbackQueue.dequeueFrame();
+    if (this.playbackQueue.sampleCount === 0) this.resolvePlayback(true);
     return frame;
   }
 
-  #resolvePlayback(hasDrained: boolean): void {
-    for (const resolve of this.#playbackResolvers.splice(0)) resolve(hasDrained);
+  private resolvePlayback(hasDrained: boolean): void {
+    for (const resolve of this.playbackResolvers.splice(0)) resolve(hasDrained);
   }
 }

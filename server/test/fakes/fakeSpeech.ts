@@ -9,15 +9,15 @@ import { createVoiceSamples } from './syntheticSpeech.ts';
  */
 export class ScriptedRecognizer implements SpeechRecognizer {
   readonly receivedUtterances: Int16Array[] = [];
-  readonly #script: (string | Transcription)[];
+  private readonly script: (string | Transcription)[];
 
   constructor(script: (string | Transcription)[]) {
-    this.#script = script;
+    this.script = script;
   }
 
   transcribe(samples: Int16Array): Promise<Transcription> {
     const index = this.receivedUtterances.push(samples) - 1;
-    const entry = this.#script[index];
+    const entry = this.script[index];
     if (entry === undefined)
       return Promise.reject(new Error(`ScriptedRecognizer has no entry at index ${index}`));
     return Promise.resolve(typeof entry === 'string' ? { text: entry } : entry);
@@ -27,15 +27,15 @@ export class ScriptedRecognizer implements SpeechRecognizer {
 /** Speaks every phrase as a buzz of `durationMs`. */
 export class FakeSynthesizer implements SpeechSynthesizer {
   readonly synthesizedPhrases: Phrase[] = [];
-  readonly #samples: Int16Array;
+  private readonly samples: Int16Array;
 
   constructor(durationMs = 200) {
-    this.#samples = createVoiceSamples(durationMs);
+    this.samples = createVoiceSamples(durationMs);
   }
 
   synthesize(phrase: Phrase): Promise<Int16Array> {
     this.synthesizedPhrases.push(phrase);
-    return Promise.resolve(this.#samples);
+    return Promise.resolve(this.samples);
   }
 }
 

@@ -68,19 +68,19 @@ export class FakeTelephonyGateway implements TelephonyGateway {
   /** The medium of the legs created from now on. */
   medium: CallLeg['medium'] = 'text';
   status: GatewayStatus = 'disconnected';
-  readonly #activeLegs = new Set<FakeCallLeg>();
-  #onIncomingCall: IncomingCallHandler | null = null;
+  private readonly activeLegs = new Set<FakeCallLeg>();
+  private onIncomingCall: IncomingCallHandler | null = null;
 
   start(onIncomingCall: IncomingCallHandler): Promise<void> {
-    this.#onIncomingCall = onIncomingCall;
+    this.onIncomingCall = onIncomingCall;
     this.status = 'connected';
     return Promise.resolve();
   }
 
   stop(): Promise<void> {
-    this.#onIncomingCall = null;
+    this.onIncomingCall = null;
     this.status = 'disconnected';
-    for (const leg of this.#activeLegs) leg.hangUp();
+    for (const leg of this.activeLegs) leg.hangUp();
     return Promise.resolve();
   }
 
@@ -89,7 +89,7 @@ export class FakeTelephonyGateway implements TelephonyGateway {
   }
 
   dial(request: DialRequest): FakeCallLeg {
-    const leg = this.#createLeg();
+    const leg = this.createLeg();
     const ringTimeout = setTimeout(() => leg.endRemotely('no_answer'), request.timeoutMs);
     void leg.waitForAnswer().then(() => clearTimeout(ringTimeout));
     this.dialedCalls.push({ ...request, leg });
@@ -98,16 +98,16 @@ export class FakeTelephonyGateway implements TelephonyGateway {
 
   /** Delivers a ringing call to the server. A null `from` is a withheld caller ID. */
   receiveCall({ from, to }: { from: string | null; to: string }): FakeCallLeg {
-    if (!this.#onIncomingCall) throw new Error('FakeTelephonyGateway.receiveCall was called before start');
-    const leg = this.#createLeg();
-    this.#onIncomingCall({ leg, callerNumber: from, dialedNumbers: [to] });
+    if (!this.onIncomingCall) throw new Error('FakeTelephonyGateway.receiveCall was called before start');
+    const leg = this.createLeg();
+    this.onIncomingCall({ leg, callerNumber: from, dialedNumbers: [to] });
     return leg;
   }
 
-  #createLeg(): FakeCallLeg {
+  private createLeg(): FakeCallLeg {
     const leg = new FakeCallLeg(this.medium);
-    this.#activeLegs.add(leg);
-    leg.once('ended', () => this.#activeLegs.delete(leg));
+    this.activeLegs.add(leg);
+    leg.once('ended', () => this.activeLegs.delete(leg));
     return leg;
   }
 }

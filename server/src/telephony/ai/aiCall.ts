@@ -1,10 +1,14 @@
+import { withTimeout } from 'es-toolkit';
 import type { AgentSessionFactory } from '../../agent/agentSession.ts';
 import type { ServiceContext } from '../../services/context.ts';
 import type { SpeechEngines } from '../../speech/speechEngines.ts';
 import type { AiCall, AiCallRequest } from '../aiCallRunner.ts';
 import { CallRecorder } from './callRecorder.ts';
-import { Dialogue, type DialogueResult } from './dialogue.ts';
+import { Dialogue, TURN_TIMEOUT_MS, type DialogueResult } from './dialogue.ts';
 import { TurnQueue } from './turnQueue.ts';
+
+/** The caller hears nothing until the AI has finished, so a stalled write continues in the background. */
+const FLUSH_TIMEOUT_MS = 10_000;
 
 interface AiCallDependencies {
   speech: SpeechEngines;
@@ -44,7 +48,10 @@ async function runDialogue(
 ): Promise<void> {
   const { id: callId, dealershipId, customerId, callerNumber } = call;
   const canTranscribe = leg.medium === 'text' || speech.recognizer !== null;
-  const session = await createSession({ callId, dealershipId, customerId, callerNumber, canTranscribe });
+  const session = await withTimeout(
+    () => createSession({ callId, dealershipId, customerId, callerNumber, canTranscribe }),
+    TURN_TIMEOUT_MS,
+  );
   const recorder = new CallRecorder(context, callId, session);
 
   let result: DialogueResult = 'ended';
@@ -52,6 +59,6 @@ async function runDialogue(
     result = await new Dialogue({ leg, ringStaff, turns, session, speech, recorder }).run();
   } finally {
     recorder.recordResult(result);
-    await recorder.flush();
+    await withTimeout(() => recorder.flush(), FLUSH_TIMEOUT_MS);
   }
 }

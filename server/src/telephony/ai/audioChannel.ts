@@ -27,122 +27,122 @@ interface OpenPrompt {
 
 /** The spoken side of an AI call: playback, barge-in, turn detection and the silence timeout. */
 export class AudioChannel {
-  readonly #options: AudioChannelOptions;
+  private readonly options: AudioChannelOptions;
   /** Null while speech is not accepted. */
-  #turnDetector: TurnDetector | null = null;
-  #prompt: OpenPrompt | null = null;
-  #hasSpokenBeforePrompt = false;
-  #isOnHold = false;
-  #silenceTimeout: NodeJS.Timeout | undefined;
+  private turnDetector: TurnDetector | null = null;
+  private prompt: OpenPrompt | null = null;
+  private hasSpokenBeforePrompt = false;
+  private isOnHold = false;
+  private silenceTimeout: NodeJS.Timeout | undefined;
 
   constructor(options: AudioChannelOptions) {
-    this.#options = options;
-    options.leg.on('audio', this.#handleAudio);
-    options.leg.on('hold', this.#handleHold);
+    this.options = options;
+    options.leg.on('audio', this.handleAudio);
+    options.leg.on('hold', this.handleHold);
   }
 
   /** Plays `replies` in full and ignores the caller's speech. */
   async playAnnouncement(replies: AgentReply[]): Promise<void> {
-    this.#stopListening();
-    await this.#createPlayback(replies).play();
+    this.stopListening();
+    await this.createPlayback(replies).play();
   }
 
   /** Starts a question. Resolves once its uninterruptible part has played; the answer goes to `onTurn`. */
   async startPrompt(replies: AgentReply[], { acceptsSpeech }: { acceptsSpeech: boolean }): Promise<void> {
-    if (acceptsSpeech) this.#startListening();
-    else this.#stopListening();
+    if (acceptsSpeech) this.startListening();
+    else this.stopListening();
 
     const interruptibleIndex = replies.findLastIndex((reply) => reply.isUninterruptible) + 1;
-    const uninterruptiblePlayback = this.#createPlayback(replies.slice(0, interruptibleIndex));
-    const playback = this.#createPlayback(replies.slice(interruptibleIndex));
+    const uninterruptiblePlayback = this.createPlayback(replies.slice(0, interruptibleIndex));
+    const playback = this.createPlayback(replies.slice(interruptibleIndex));
     await uninterruptiblePlayback.play();
 
-    this.#prompt = { playback, isPaused: true, noiseCount: 0 };
-    if (!this.#turnDetector?.isTurnInProgress) this.#resumePrompt(this.#prompt);
+    this.prompt = { playback, isPaused: true, noiseCount: 0 };
+    if (!this.turnDetector?.isTurnInProgress) this.resumePrompt(this.prompt);
   }
 
   cancelPrompt(): void {
-    if (this.#prompt) this.#pausePrompt(this.#prompt);
-    this.#prompt = null;
+    if (this.prompt) this.pausePrompt(this.prompt);
+    this.prompt = null;
   }
 
   /** Transcribes the words of a caller who hung up before the end of their turn was detected. */
   async flushSpeech(): Promise<void> {
-    await this.#turnDetector?.flush();
+    await this.turnDetector?.flush();
   }
 
   close(): void {
     this.cancelPrompt();
-    this.#stopListening();
-    this.#options.leg.off('audio', this.#handleAudio);
-    this.#options.leg.off('hold', this.#handleHold);
+    this.stopListening();
+    this.options.leg.off('audio', this.handleAudio);
+    this.options.leg.off('hold', this.handleHold);
   }
 
-  readonly #handleAudio = (frame: Int16Array): void => this.#turnDetector?.processFrame(frame);
+  private readonly handleAudio = (frame: Int16Array): void => this.turnDetector?.processFrame(frame);
 
-  readonly #handleHold = (isOnHold: boolean): void => {
-    this.#isOnHold = isOnHold;
+  private readonly handleHold = (isOnHold: boolean): void => {
+    this.isOnHold = isOnHold;
   };
 
-  #createPlayback(replies: AgentReply[]): PromptPlayback {
-    return new PromptPlayback(this.#options.leg, this.#options.speech.synthesizer, replies);
+  private createPlayback(replies: AgentReply[]): PromptPlayback {
+    return new PromptPlayback(this.options.leg, this.options.speech.synthesizer, replies);
   }
 
-  #startListening(): void {
-    const { speech, isCompleteAnswer, onTurn } = this.#options;
-    if (this.#turnDetector || !speech.recognizer) return;
-    this.#turnDetector = new TurnDetector({
+  private startListening(): void {
+    const { speech, isCompleteAnswer, onTurn } = this.options;
+    if (this.turnDetector || !speech.recognizer) return;
+    this.turnDetector = new TurnDetector({
       recognizer: speech.recognizer,
       timing: speech.turnTiming,
       isCompleteAnswer,
     })
-      .on('speechStart', () => this.#handleSpeechStart())
-      .on('utterance', (utterance) => this.#handleUtterance(utterance))
+      .on('speechStart', () => this.handleSpeechStart())
+      .on('utterance', (utterance) => this.handleUtterance(utterance))
       .on('recognitionFailed', () => onTurn({ type: 'recognizerUnavailable' }));
   }
 
-  #stopListening(): void {
-    this.#turnDetector?.close();
-    this.#turnDetector = null;
+  private stopListening(): void {
+    this.turnDetector?.close();
+    this.turnDetector = null;
   }
 
-  #handleSpeechStart(): void {
-    this.#hasSpokenBeforePrompt = this.#prompt === null;
-    if (this.#prompt && this.#prompt.noiseCount < MAX_NOISE_INTERRUPTIONS) this.#pausePrompt(this.#prompt);
+  private handleSpeechStart(): void {
+    this.hasSpokenBeforePrompt = this.prompt === null;
+    if (this.prompt && this.prompt.noiseCount < MAX_NOISE_INTERRUPTIONS) this.pausePrompt(this.prompt);
   }
 
-  #handleUtterance(utterance: Utterance): void {
+  private handleUtterance(utterance: Utterance): void {
     if (utterance.text) {
-      this.#options.onTurn({
+      this.options.onTurn({
         type: 'text',
         text: utterance.text,
-        isContinuation: utterance.isContinuation || this.#hasSpokenBeforePrompt,
+        isContinuation: utterance.isContinuation || this.hasSpokenBeforePrompt,
       });
-    } else if (this.#prompt && utterance.voiceMs > MAX_NOISE_MS) {
-      this.#options.onTurn({ type: 'unintelligible' });
-    } else if (this.#prompt?.isPaused) {
-      this.#prompt.noiseCount += 1;
-      this.#resumePrompt(this.#prompt);
+    } else if (this.prompt && utterance.voiceMs > MAX_NOISE_MS) {
+      this.options.onTurn({ type: 'unintelligible' });
+    } else if (this.prompt?.isPaused) {
+      this.prompt.noiseCount += 1;
+      this.resumePrompt(this.prompt);
     }
   }
 
-  #pausePrompt(prompt: OpenPrompt): void {
+  private pausePrompt(prompt: OpenPrompt): void {
     prompt.isPaused = true;
     prompt.playback.pause();
-    clearTimeout(this.#silenceTimeout);
+    clearTimeout(this.silenceTimeout);
   }
 
-  #resumePrompt(prompt: OpenPrompt): void {
+  private resumePrompt(prompt: OpenPrompt): void {
     prompt.isPaused = false;
     prompt.playback.play().then((hasPlayed) => {
-      if (hasPlayed) this.#startSilenceTimeout();
-    }, this.#options.onSynthesisError);
+      if (hasPlayed) this.startSilenceTimeout();
+    }, this.options.onSynthesisError);
   }
 
-  #startSilenceTimeout(): void {
-    this.#silenceTimeout = setTimeout(() => {
-      if (this.#isOnHold) this.#startSilenceTimeout();
-      else this.#options.onTurn({ type: 'silence' });
+  private startSilenceTimeout(): void {
+    this.silenceTimeout = setTimeout(() => {
+      if (this.isOnHold || this.turnDetector?.isTurnInProgress) this.startSilenceTimeout();
+      else this.options.onTurn({ type: 'silence' });
     }, SILENCE_TIMEOUT_MS);
   }
 }

@@ -8,42 +8,42 @@ const MAX_CATCH_UP_MS = 200;
  * delay the following ones. The timer runs only while there are subscribers.
  */
 export class FrameTimer {
-  readonly #subscribers = new Set<{ onFrame: () => void; onAfterFrame?: () => void }>();
-  #timeout: NodeJS.Timeout | undefined;
-  #nextDeadlineMs = 0;
+  private readonly subscribers = new Set<{ onFrame: () => void; onAfterFrame?: () => void }>();
+  private timeout: NodeJS.Timeout | undefined;
+  private nextDeadlineMs = 0;
 
   /**
    * Every `onFrame` of a tick runs before any `onAfterFrame`, so that processing received audio does not
    * delay another leg's packet. Returns the function that unsubscribes.
    */
   subscribe(onFrame: () => void, onAfterFrame?: () => void): () => void {
-    if (this.#subscribers.size === 0) {
-      this.#nextDeadlineMs = performance.now() + FRAME_DURATION_MS;
-      this.#scheduleTick();
+    if (this.subscribers.size === 0) {
+      this.nextDeadlineMs = performance.now() + FRAME_DURATION_MS;
+      this.scheduleTick();
     }
     const subscriber = { onFrame, onAfterFrame };
-    this.#subscribers.add(subscriber);
+    this.subscribers.add(subscriber);
     return () => {
-      this.#subscribers.delete(subscriber);
-      if (this.#subscribers.size === 0) clearTimeout(this.#timeout);
+      this.subscribers.delete(subscriber);
+      if (this.subscribers.size === 0) clearTimeout(this.timeout);
     };
   }
 
-  #scheduleTick(): void {
-    clearTimeout(this.#timeout);
-    const delayMs = Math.max(0, Math.ceil(this.#nextDeadlineMs - performance.now()));
-    this.#timeout = setTimeout(() => this.#runDueFrames(), delayMs);
+  private scheduleTick(): void {
+    clearTimeout(this.timeout);
+    const delayMs = Math.max(0, Math.ceil(this.nextDeadlineMs - performance.now()));
+    this.timeout = setTimeout(() => this.runDueFrames(), delayMs);
   }
 
-  #runDueFrames(): void {
+  private runDueFrames(): void {
     const nowMs = performance.now();
-    if (nowMs - this.#nextDeadlineMs > MAX_CATCH_UP_MS) this.#nextDeadlineMs = nowMs;
-    while (this.#nextDeadlineMs <= nowMs) {
-      this.#nextDeadlineMs += FRAME_DURATION_MS;
-      for (const { onFrame } of this.#subscribers) onFrame();
-      for (const { onAfterFrame } of this.#subscribers) onAfterFrame?.();
+    if (nowMs - this.nextDeadlineMs > MAX_CATCH_UP_MS) this.nextDeadlineMs = nowMs;
+    while (this.nextDeadlineMs <= nowMs) {
+      this.nextDeadlineMs += FRAME_DURATION_MS;
+      for (const { onFrame } of this.subscribers) onFrame();
+      for (const { onAfterFrame } of this.subscribers) onAfterFrame?.();
     }
-    if (this.#subscribers.size > 0) this.#scheduleTick();
+    if (this.subscribers.size > 0) this.scheduleTick();
   }
 }
 

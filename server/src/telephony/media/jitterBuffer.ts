@@ -12,43 +12,43 @@ const MAX_SILENT_AMPLITUDE = 200;
  * positioned by RTP timestamp, so a lost packet leaves silence and does not affect its neighbors.
  */
 export class JitterBuffer {
-  readonly #samples = new Int16Array(CAPACITY_SAMPLES);
-  #depth = 0;
+  private readonly samples = new Int16Array(CAPACITY_SAMPLES);
+  private depth = 0;
   /** The RTP timestamp of `#samples[0]`. */
-  #startTimestamp: number | null = null;
+  private startTimestamp: number | null = null;
 
   enqueueSamples(timestamp: number, samples: Int16Array): void {
     if (samples.length > CAPACITY_SAMPLES - PLAYOUT_DELAY_SAMPLES) return;
 
     // `| 0` gives the signed distance across the 32-bit wraparound.
-    let offset = this.#startTimestamp === null ? -1 : (timestamp - this.#startTimestamp) | 0;
-    if (offset < 0 && this.#depth > 0) return;
+    let offset = this.startTimestamp === null ? -1 : (timestamp - this.startTimestamp) | 0;
+    if (offset < 0 && this.depth > 0) return;
     if (offset < 0 || offset + samples.length > CAPACITY_SAMPLES) {
-      this.#restartPlayout(timestamp);
+      this.restartPlayout(timestamp);
       offset = PLAYOUT_DELAY_SAMPLES;
     }
-    this.#samples.set(samples, offset);
-    this.#depth = Math.max(this.#depth, offset + samples.length);
+    this.samples.set(samples, offset);
+    this.depth = Math.max(this.depth, offset + samples.length);
   }
 
   dequeueFrame(): Int16Array {
-    let frame = this.#shiftFrame();
-    while (this.#depth > MAX_STEADY_DEPTH_SAMPLES && isSilent(frame)) frame = this.#shiftFrame();
+    let frame = this.shiftFrame();
+    while (this.depth > MAX_STEADY_DEPTH_SAMPLES && isSilent(frame)) frame = this.shiftFrame();
     return frame;
   }
 
-  #restartPlayout(timestamp: number): void {
-    this.#samples.fill(0, 0, this.#depth);
-    this.#depth = 0;
-    this.#startTimestamp = timestamp - PLAYOUT_DELAY_SAMPLES;
+  private restartPlayout(timestamp: number): void {
+    this.samples.fill(0, 0, this.depth);
+    this.depth = 0;
+    this.startTimestamp = timestamp - PLAYOUT_DELAY_SAMPLES;
   }
 
-  #shiftFrame(): Int16Array {
-    const frame = this.#samples.slice(0, SAMPLES_PER_FRAME);
-    const remainingDepth = Math.max(0, this.#depth - SAMPLES_PER_FRAME);
-    this.#samples.copyWithin(0, SAMPLES_PER_FRAME, this.#depth).fill(0, remainingDepth, this.#depth);
-    this.#depth = remainingDepth;
-    if (this.#startTimestamp !== null) this.#startTimestamp += SAMPLES_PER_FRAME;
+  private shiftFrame(): Int16Array {
+    const frame = this.samples.slice(0, SAMPLES_PER_FRAME);
+    const remainingDepth = Math.max(0, this.depth - SAMPLES_PER_FRAME);
+    this.samples.copyWithin(0, SAMPLES_PER_FRAME, this.depth).fill(0, remainingDepth, this.depth);
+    this.depth = remainingDepth;
+    if (this.startTimestamp !== null) this.startTimestamp += SAMPLES_PER_FRAME;
     return frame;
   }
 }

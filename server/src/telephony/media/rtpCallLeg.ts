@@ -32,81 +32,81 @@ export interface MediaFormat {
 
 /** A leg whose audio is G.711 over RTP, paced by the shared frame timer from its answer to its end. */
 export abstract class RtpCallLeg extends BaseCallLeg {
-  readonly #inactivityTimeoutMs: number;
-  readonly #jitterBuffer = new JitterBuffer();
-  readonly #ssrc = randomInt(2 ** 32);
-  #format: MediaFormat = { codec: PCMU, dtmfPayloadType: null, isOnHold: false };
-  #sequenceNumber = randomInt(2 ** 15);
-  #timestamp = randomInt(2 ** 31);
-  #inactiveMs = 0;
-  #recentDtmfTimestamps: number[] = [];
-  #stopFrames: (() => void) | undefined;
+  private readonly inactivityTimeoutMs: number;
+  private readonly jitterBuffer = new JitterBuffer();
+  private readonly ssrc = randomInt(2 ** 32);
+  private format: MediaFormat = { codec: PCMU, dtmfPayloadType: null, isOnHold: false };
+  private sequenceNumber = randomInt(2 ** 15);
+  private timestamp = randomInt(2 ** 31);
+  private inactiveMs = 0;
+  private recentDtmfTimestamps: number[] = [];
+  private stopFrames: (() => void) | undefined;
 
   constructor(inactivityTimeoutMs: number) {
     super();
-    this.#inactivityTimeoutMs = inactivityTimeoutMs;
+    this.inactivityTimeoutMs = inactivityTimeoutMs;
   }
 
   protected abstract sendPacket(packet: SentPacket): void;
 
   protected setMediaFormat(format: MediaFormat): void {
-    const hasHoldChanged = format.isOnHold !== this.#format.isOnHold;
-    this.#format = format;
+    const hasHoldChanged = format.isOnHold !== this.format.isOnHold;
+    this.format = format;
     if (!hasHoldChanged) return;
-    this.#inactiveMs = 0;
+    this.inactiveMs = 0;
     this.emit('hold', format.isOnHold);
   }
 
   protected receivePacket({ payloadType, timestamp, payload }: ReceivedPacket): void {
-    this.#inactiveMs = 0;
+    this.inactiveMs = 0;
     // A peer may switch between the negotiated codecs without signaling.
     const codec = findCodec(payloadType);
     if (codec) {
-      this.#jitterBuffer.enqueueSamples(timestamp, codec.decode(payload));
-    } else if (payloadType === this.#format.dtmfPayloadType) {
-      this.#receiveDtmfEvent(timestamp, payload);
+      this.jitterBuffer.enqueueSamples(timestamp, codec.decode(payload));
+    } else if (payloadType === this.format.dtmfPayloadType) {
+      this.receiveDtmfEvent(timestamp, payload);
     }
   }
 
   protected override markAnswered(): void {
     if (this.state !== 'ringing') return;
-    this.#stopFrames = frameTimer.subscribe(
-      () => this.#sendFrame(),
-      () => this.#receiveFrame(),
+    this.stopFrames = frameTimer.subscribe(
+      () => this.sendFrame(),
+      () => this.receiveFrame(),
     );
     super.markAnswered();
   }
 
   protected override endLeg(reason: CallLegEndReason): void {
-    this.#stopFrames?.();
+    this.stopFrames?.();
     super.endLeg(reason);
   }
 
   /** Every packet of one key press carries the same timestamp. */
-  #receiveDtmfEvent(timestamp: number, payload: Uint8Array): void {
+  private receiveDtmfEvent(timestamp: number, payload: Uint8Array): void {
     const digit = DTMF_DIGITS[payload[0] ?? -1];
-    if (!digit || this.#recentDtmfTimestamps.includes(timestamp)) return;
-    this.#recentDtmfTimestamps = [timestamp, ...this.#recentDtmfTimestamps].slice(0, RECENT_DTMF_EVENT_COUNT);
+    if (!digit || this.recentDtmfTimestamps.includes(timestamp)) return;
+    this.recentDtmfTimestamps = [timestamp, ...this.recentDtmfTimestamps].slice(0, RECENT_DTMF_EVENT_COUNT);
     this.emit('digit', digit);
   }
 
-  #receiveFrame(): void {
-    this.emit('audio', this.#jitterBuffer.dequeueFrame());
+  private receiveFrame(): void {
+    this.emit('audio', this.jitterBuffer.dequeueFrame());
 
-    this.#inactiveMs += FRAME_DURATION_MS;
-    const timeoutMs = this.#format.isOnHold ? HOLD_TIMEOUT_MS : this.#inactivityTimeoutMs;
-    if (this.#inactiveMs > timeoutMs) this.endLeg('media_timeout');
+    this.inactiveMs += FRAME_DURATION_MS;
+    const timeoutMs = this.format.isOnHold ? HOLD_TIMEOUT_MS : this.inactivityTimeoutMs;
+    if (this.inactiveMs > timeoutMs) this.endLeg('media_timeout');
   }
 
-  #sendFrame(): void {
-    this.#sequenceNumber = (this.#sequenceNumber + 1) % 2 ** 16;
-    this.#timestamp = (this.#timestamp + SAMPLES_PER_FRAME) % 2 ** 32;
+  private sendFrame(): void {
+    this.sequenceNumber = (this.sequenceNumber + 1) % 2 ** 16;
+    this.timestamp = (this.timestamp + SAMPLES_PER_FRAME) % 2 ** 32;
     this.sendPacket({
-      payloadType: this.#format.codec.payloadType,
-      sequenceNumber: this.#sequenceNumber,
-      timestamp: this.#timestamp,
-      ssrc: this.#ssrc,
-      payload: this.#format.codec.encode(this.dequeuePlaybackFrame()),
+      payloadType: this.format.codec.payloadType,
+      sequenceNumber: this.sequenceNumber,
+      timestamp: this.timestamp,
+      ssrc: this.ssrc,
+      payload: this.format.codec.encode(this.dequeuePlaybackFrame()),
     });
   }
 }

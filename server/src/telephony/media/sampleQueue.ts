@@ -2,16 +2,16 @@ import { SAMPLES_PER_FRAME } from '../callLeg.ts';
 
 /** A FIFO queue that takes PCM chunks of any length and returns fixed-size frames. */
 export class SampleQueue {
-  #chunks: Int16Array[] = [];
-  #sampleCount = 0;
+  private chunks: Int16Array[] = [];
+  private queuedSampleCount = 0;
 
   get sampleCount(): number {
-    return this.#sampleCount;
+    return this.queuedSampleCount;
   }
 
   enqueueSamples(samples: Int16Array): void {
-    this.#chunks.push(samples);
-    this.#sampleCount += samples.length;
+    this.chunks.push(samples);
+    this.queuedSampleCount += samples.length;
   }
 
   /** Removes the next frame. Samples that the queue lacks are silence. */
@@ -19,19 +19,19 @@ export class SampleQueue {
     const frame = new Int16Array(SAMPLES_PER_FRAME);
     let offset = 0;
     while (offset < frame.length) {
-      const chunk = this.#chunks.shift();
+      const chunk = this.chunks.shift();
       if (!chunk) break;
       const copyCount = Math.min(chunk.length, frame.length - offset);
       frame.set(chunk.subarray(0, copyCount), offset);
       offset += copyCount;
-      if (copyCount < chunk.length) this.#chunks.unshift(chunk.subarray(copyCount));
+      if (copyCount < chunk.length) this.chunks.unshift(chunk.subarray(copyCount));
     }
-    this.#sampleCount -= offset;
+    this.queuedSampleCount -= offset;
     return frame;
   }
 
   clear(): void {
-    this.#chunks = [];
-    this.#sampleCount = 0;
+    this.chunks = [];
+    this.queuedSampleCount = 0;
   }
 }

@@ -45,7 +45,7 @@ export class CallbackCall extends LiveCall {
   private async connectCustomer(): Promise<CallEndReason> {
     const customerLeg = this.dial(this.callback.customerNumber, CUSTOMER_RING_TIMEOUT_MS);
     this.bridge.setCustomerLeg(customerLeg);
-    this.enqueueWrite((context) => markCustomerDialed(context, this.id));
+    this.writes.enqueue((context) => markCustomerDialed(context, this.id));
     if (!(await customerLeg.waitForAnswer()))
       return END_REASONS_BY_UNANSWERED_LEG[await customerLeg.waitForEnd()];
 

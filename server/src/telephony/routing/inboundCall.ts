@@ -207,7 +207,7 @@ export class InboundCall extends LiveCall {
     this.joiningLeg = undefined;
     this.bridge.setStaffLeg(staffLeg);
     this.bridge.setCustomerLeg(this.details.leg);
-    this.enqueueWrite((context) => markAnsweredByStaff(context, this.id, answeredAt));
+    this.writes.enqueue((context) => markAnsweredByStaff(context, this.id, answeredAt));
     return this.waitForBridgeEnd(this.details.leg);
   }
 

@@ -5,6 +5,7 @@ import type { ServiceContext } from '../../services/context.ts';
 import type { SpeechSynthesizer } from '../../speech/speechSynthesizer.ts';
 import type { StartAiCall } from '../aiCallRunner.ts';
 import type { CallLeg } from '../callLeg.ts';
+import { CallWriteQueue } from '../callWriteQueue.ts';
 import type { TelephonyGateway } from '../telephonyGateway.ts';
 import { CallBridge } from './callBridge.ts';
 
@@ -28,15 +29,16 @@ export abstract class LiveCall {
   hasEnded = false;
   protected readonly dependencies: CallDependencies;
   protected readonly bridge = new CallBridge();
+  protected readonly writes: CallWriteQueue;
   private readonly legs = new Set<CallLeg>();
   private connectingAppLeg: CallLeg | undefined;
   private isInterrupted = false;
-  private lastWrite = Promise.resolve();
   private completion: Promise<void> | undefined;
 
   constructor(dependencies: CallDependencies, id: string) {
     this.dependencies = dependencies;
     this.id = id;
+    this.writes = new CallWriteQueue(dependencies.context, id);
   }
 
   /** Starts the call, once. Resolves when every leg is released and the record is closed; never rejects. */
@@ -46,7 +48,7 @@ export abstract class LiveCall {
 
   /** Resolves when the record reflects every change made so far. */
   waitForWrites(): Promise<void> {
-    return this.lastWrite;
+    return this.writes.flush();
   }
 
   setMuted(isMuted: boolean): void {
@@ -90,17 +92,7 @@ export abstract class LiveCall {
   }
 
   protected saveState(update: CallUpdate): void {
-    if (!this.hasEnded) this.enqueueWrite((context) => updateCallState(context, this.id, update));
-  }
-
-  /** Writes run in order and in the background, so a slow or failing database does not disturb the audio. */
-  protected enqueueWrite(write: (context: ServiceContext) => Promise<void>): void {
-    const { context } = this.dependencies;
-    this.lastWrite = this.lastWrite
-      .then(() => write(context))
-      .catch((error: unknown) =>
-        context.logger.error({ err: error, callId: this.id }, 'Writing a call record failed'),
-      );
+    if (!this.hasEnded) this.writes.enqueue((context) => updateCallState(context, this.id, update));
   }
 
   protected async waitForBridgeEnd(customerLeg: CallLeg): Promise<CallEndReason> {
@@ -115,8 +107,8 @@ export abstract class LiveCall {
     });
     const endReason = this.isInterrupted ? 'interrupted' : flowEndReason;
     this.hangUpLegs();
-    this.enqueueWrite((context) => endCall(context, this.id, endReason));
-    await this.lastWrite;
+    this.writes.enqueue((context) => endCall(context, this.id, endReason));
+    await this.writes.flush();
   }
 
   private hangUpLegs(): void {

@@ -6,9 +6,11 @@ import { SipCallLeg, type SipLegOptions } from './sipCallLeg.ts';
 /** Any other failure response is reported as `failed`. */
 const END_REASONS_BY_STATUS_CODE: Record<number, CallLegEndReason> = {
   404: 'rejected',
+  408: 'no_answer',
   410: 'rejected',
   480: 'no_answer',
   486: 'busy',
+  487: 'no_answer',
   600: 'busy',
   603: 'rejected',
   604: 'rejected',
@@ -17,26 +19,27 @@ const END_REASONS_BY_STATUS_CODE: Record<number, CallLegEndReason> = {
 };
 
 export class OutgoingSipLeg extends SipCallLeg {
-  readonly #ringTimer: NodeJS.Timeout;
+  private readonly ringTimer: NodeJS.Timeout;
   /** Set while the INVITE has no final response. */
-  #pendingInvite: Core.OutgoingInviteRequest | undefined;
-  #hasProvisionalResponse = false;
+  private pendingInvite: Core.OutgoingInviteRequest | undefined;
+  private cancelledCseq: number | undefined;
+  private hasProvisionalResponse = false;
 
   constructor(options: SipLegOptions, request: DialRequest) {
     super(options);
-    this.#ringTimer = setTimeout(() => {
-      this.endLeg(this.#hasProvisionalResponse ? 'no_answer' : 'failed');
+    this.ringTimer = setTimeout(() => {
+      this.endLeg(this.hasProvisionalResponse ? 'no_answer' : 'failed');
     }, request.timeoutMs);
-    void this.#sendInvite(request);
+    void this.sendInvite(request);
   }
 
   protected abortInvite(): void {
-    clearTimeout(this.#ringTimer);
-    if (this.#hasProvisionalResponse) this.#pendingInvite?.cancel();
+    clearTimeout(this.ringTimer);
+    this.cancelInvite();
     this.options.onSignalingEnd();
   }
 
-  async #sendInvite({ to, callerId }: DialRequest): Promise<void> {
+  private async sendInvite({ to, callerId }: DialRequest): Promise<void> {
     await this.openMedia();
     if (this.state === 'ended') return;
     const { endpoint } = this.options;
@@ -57,25 +60,32 @@ export class OutgoingSipLeg extends SipCallLeg {
       headers,
       this.createSdpBody(),
     );
-    this.#pendingInvite = endpoint.core.invite(invite, {
-      onTrying: () => this.#handleProvisionalResponse(),
-      onProgress: () => this.#handleProvisionalResponse(),
-      onAccept: (response) => this.#handleSuccessResponse(response),
-      onRedirect: (response) => this.#handleFailureResponse(response),
-      onReject: (response) => this.#handleFailureResponse(response),
+    this.pendingInvite = endpoint.core.invite(invite, {
+      onTrying: () => this.handleProvisionalResponse(),
+      onProgress: () => this.handleProvisionalResponse(),
+      onAccept: (response) => this.handleSuccessResponse(response),
+      onRedirect: (response) => this.handleFailureResponse(response),
+      onReject: (response) => this.handleFailureResponse(response),
     });
   }
 
-  #handleProvisionalResponse(): void {
-    this.#hasProvisionalResponse = true;
-    // RFC 3261, section 9.1: CANCEL waits for a provisional response. This also cancels an INVITE that
-    // sip.js sent again, with credentials, after the hang-up.
-    if (this.state === 'ended') this.#pendingInvite?.cancel();
+  private handleProvisionalResponse(): void {
+    this.hasProvisionalResponse = true;
+    // A challenge that arrives after the hang-up makes sip.js send a new INVITE, which needs its own CANCEL.
+    if (this.state === 'ended') this.cancelInvite();
   }
 
-  #handleSuccessResponse(response: Core.AckableIncomingResponseWithSession): void {
-    this.#pendingInvite = undefined;
-    clearTimeout(this.#ringTimer);
+  /** sip.js delays the CANCEL until a provisional response has arrived (RFC 3261, section 9.1). */
+  private cancelInvite(): void {
+    const invite = this.pendingInvite;
+    if (!invite || invite.message.cseq === this.cancelledCseq) return;
+    this.cancelledCseq = invite.message.cseq;
+    invite.cancel();
+  }
+
+  private handleSuccessResponse(response: Core.AckableIncomingResponseWithSession): void {
+    this.pendingInvite = undefined;
+    clearTimeout(this.ringTimer);
     response.ack();
     if (this.state !== 'ringing') {
       // The answer crossed our CANCEL, or comes from a second branch of a forked call.
@@ -89,10 +99,12 @@ export class OutgoingSipLeg extends SipCallLeg {
     }
   }
 
-  #handleFailureResponse({ message: { statusCode = 0 } }: Core.IncomingResponse): void {
-    this.#pendingInvite = undefined;
+  private handleFailureResponse({ message: { statusCode = 0 } }: Core.IncomingResponse): void {
+    this.pendingInvite = undefined;
     if (this.state === 'ended') return;
     this.options.logger.info({ statusCode }, 'SIP INVITE was not accepted');
-    this.endLeg(END_REASONS_BY_STATUS_CODE[statusCode] ?? 'failed');
+    // sip.js also reports 408 when the trunk does not respond at all.
+    const isTrunkUnreachable = statusCode === 408 && !this.hasProvisionalResponse;
+    this.endLeg(isTrunkUnreachable ? 'failed' : (END_REASONS_BY_STATUS_CODE[statusCode] ?? 'failed'));
   }
 }

@@ -10,27 +10,27 @@ const SOCKET_OPTIONS: SocketOptions = {
 
 /** Binds even ports in rotation, so that late packets of an ended call do not reach the next one. */
 export class RtpPortPool {
-  readonly #settings: MediaSettings;
-  #bindAttemptCount = 0;
+  private readonly settings: MediaSettings;
+  private bindAttemptCount = 0;
 
   constructor(settings: MediaSettings) {
-    this.#settings = settings;
+    this.settings = settings;
   }
 
   /** Closing the socket returns its port to the pool. */
   async openSocket(): Promise<Socket> {
-    const [minPort, maxPort] = this.#settings.portRange;
+    const [minPort, maxPort] = this.settings.portRange;
     const firstEvenPort = minPort + (minPort % 2);
     const portCount = Math.floor((maxPort - firstEvenPort) / 2) + 1;
 
     let bindError: unknown;
     for (let attempt = 0; attempt < portCount; attempt++) {
-      const port = firstEvenPort + 2 * (this.#bindAttemptCount++ % portCount);
+      const port = firstEvenPort + 2 * (this.bindAttemptCount++ % portCount);
       const socket = createSocket(SOCKET_OPTIONS);
       try {
         // With a synchronous lookup, bind emits its result before it returns.
         const binding = once(socket, 'listening');
-        socket.bind(port, this.#settings.bindAddress);
+        socket.bind(port, this.settings.bindAddress);
         await binding;
         return socket;
       } catch (error) {

@@ -60,40 +60,40 @@ export function parseRemoteMedia(sdp: string): RemoteMedia | null {
 
 /** Writes the offers and answers of one call (RFC 3264). */
 export class LocalDescription {
-  readonly #address: string;
-  readonly #port: number;
-  readonly #sessionId = randomInt(2 ** 31);
-  #sessionVersion = 0;
-  #lastSdp = '';
+  private readonly address: string;
+  private readonly port: number;
+  private readonly sessionId = randomInt(2 ** 31);
+  private sessionVersion = 0;
+  private lastSdp = '';
 
   constructor(address: string, port: number) {
-    this.#address = address;
-    this.#port = port;
+    this.address = address;
+    this.port = port;
   }
 
   /** Offers every codec at first, and repeats the negotiated session once there is a `remote` description. */
   createOffer(remote: RemoteMedia | null): string {
-    return this.#writeSession(remote, 'sendrecv');
+    return this.writeSession(remote, 'sendrecv');
   }
 
   createAnswer(remote: RemoteMedia): string {
-    return this.#writeSession(remote, ANSWER_DIRECTIONS[remote.direction]);
+    return this.writeSession(remote, ANSWER_DIRECTIONS[remote.direction]);
   }
 
-  #writeSession(remote: RemoteMedia | null, direction: RemoteMedia['direction']): string {
-    const audio = this.#createAudioSection(remote, direction);
+  private writeSession(remote: RemoteMedia | null, direction: RemoteMedia['direction']): string {
+    const audio = this.createAudioSection(remote, direction);
     // Each remote section gets a counterpart; port 0 declines it.
     const media = remote?.sections.map(({ type, protocol, payloads }, index) =>
       index === remote.audioIndex ? audio : { type, protocol, payloads, port: 0, rtp: [], fmtp: [] },
     ) ?? [audio];
 
     // The version increments only with the content, so that a session refresh does not restart the media.
-    if (this.#serializeSession(media) !== this.#lastSdp) this.#sessionVersion += 1;
-    this.#lastSdp = this.#serializeSession(media);
-    return this.#lastSdp;
+    if (this.serializeSession(media) !== this.lastSdp) this.sessionVersion += 1;
+    this.lastSdp = this.serializeSession(media);
+    return this.lastSdp;
   }
 
-  #createAudioSection(remote: RemoteMedia | null, direction: RemoteMedia['direction']): MediaSection {
+  private createAudioSection(remote: RemoteMedia | null, direction: RemoteMedia['direction']): MediaSection {
     const codecs = remote ? [remote.codec] : SUPPORTED_CODECS;
     const dtmfPayloadType = remote ? remote.dtmfPayloadType : DEFAULT_DTMF_PAYLOAD_TYPE;
     const dtmfFormats =
@@ -101,7 +101,7 @@ export class LocalDescription {
     const formats = [...codecs, ...dtmfFormats];
     return {
       type: 'audio',
-      port: this.#port,
+      port: this.port,
       protocol: 'RTP/AVP',
       payloads: formats.map(({ payloadType }) => payloadType).join(' '),
       rtp: formats.map(({ name, payloadType }) => ({
@@ -115,19 +115,19 @@ export class LocalDescription {
     };
   }
 
-  #serializeSession(media: MediaSection[]): string {
+  private serializeSession(media: MediaSection[]): string {
     return write({
       version: 0,
       origin: {
         username: '-',
-        sessionId: this.#sessionId,
-        sessionVersion: this.#sessionVersion,
+        sessionId: this.sessionId,
+        sessionVersion: this.sessionVersion,
         netType: 'IN',
         ipVer: 4,
-        address: this.#address,
+        address: this.address,
       },
       name: '-',
-      connection: { version: 4, ip: this.#address },
+      connection: { version: 4, ip: this.address },
       timing: { start: 0, stop: 0 },
       media,
     });

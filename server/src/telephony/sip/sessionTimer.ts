@@ -10,11 +10,11 @@ interface SessionTimerHandlers {
 
 /** RFC 4028 session timers. They run only when the peer asks for them with Session-Expires. */
 export class SessionTimer {
-  readonly #handlers: SessionTimerHandlers;
-  #timers: NodeJS.Timeout[] = [];
+  private readonly handlers: SessionTimerHandlers;
+  private timers: NodeJS.Timeout[] = [];
 
   constructor(handlers: SessionTimerHandlers) {
-    this.#handlers = handlers;
+    this.handlers = handlers;
   }
 
   /** Restarts the timer for an INVITE that is being accepted. Returns the headers for its 2xx response. */
@@ -24,7 +24,7 @@ export class SessionTimer {
     );
     const { intervalSec, refresher = 'uac' } = parseSessionExpires(request);
     const isRefresher = !isPeerCapable || refresher === 'uas';
-    this.#restart(intervalSec, isRefresher);
+    this.restart(intervalSec, isRefresher);
     if (!intervalSec) return [];
 
     const sessionExpires = `Session-Expires: ${intervalSec};refresher=${isRefresher ? 'uas' : 'uac'}`;
@@ -34,25 +34,24 @@ export class SessionTimer {
   /** Restarts the timer from the 2xx response to an INVITE of ours. */
   restartFromResponse(response: Core.IncomingResponseMessage): void {
     const { intervalSec, refresher } = parseSessionExpires(response);
-    this.#restart(intervalSec, refresher !== 'uas');
+    this.restart(intervalSec, refresher !== 'uas');
   }
 
   stop(): void {
-    for (const timer of this.#timers) clearTimeout(timer);
+    for (const timer of this.timers) clearTimeout(timer);
   }
 
-  #restart(intervalSec: number, isRefresher: boolean): void {
+  private restart(intervalSec: number, isRefresher: boolean): void {
     this.stop();
     if (!intervalSec) return;
 
     const intervalMs = Math.min(intervalSec * 1000, DAY_MS);
-    const refresh = (): void =>
-      this.#handlers.onRefreshDue([`Session-Expires: ${intervalSec};refresher=uac`]);
+    const refresh = (): void => this.handlers.onRefreshDue([`Session-Expires: ${intervalSec};refresher=uac`]);
     // The second attempt covers a first one that crossed a re-INVITE from the peer.
     const refreshDelaysMs = isRefresher ? [0.5 * intervalMs, 0.6 * intervalMs] : [];
-    this.#timers = [
+    this.timers = [
       ...refreshDelaysMs.map((delayMs) => setTimeout(refresh, delayMs)),
-      setTimeout(this.#handlers.onExpired, intervalMs),
+      setTimeout(this.handlers.onExpired, intervalMs),
     ];
   }
 }

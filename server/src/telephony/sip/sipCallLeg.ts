@@ -21,12 +21,12 @@ export interface SipLegOptions {
 export abstract class SipCallLeg extends ThreadedRtpLeg {
   protected readonly options: SipLegOptions;
   protected readonly sessionTimer = new SessionTimer({
-    onRefreshDue: (headers) => this.#refreshSession(headers),
+    onRefreshDue: (headers) => this.refreshSession(headers),
     onExpired: () => this.endLeg('failed'),
   });
-  #session: Core.Session | undefined;
-  #localDescription: LocalDescription | undefined;
-  #remoteMedia: RemoteMedia | null = null;
+  private session: Core.Session | undefined;
+  private localDescription: LocalDescription | undefined;
+  private remoteMedia: RemoteMedia | null = null;
 
   constructor(options: SipLegOptions) {
     super();
@@ -40,7 +40,7 @@ export abstract class SipCallLeg extends ThreadedRtpLeg {
   protected async openMedia(): Promise<void> {
     const { media, logger } = this.options;
     try {
-      this.#localDescription = new LocalDescription(media.publicAddress, await this.openStream(media));
+      this.localDescription = new LocalDescription(media.publicAddress, await this.openStream(media));
     } catch (error) {
       logger.error({ err: error }, 'Opening an RTP socket failed');
       this.endLeg('failed');
@@ -51,23 +51,23 @@ export abstract class SipCallLeg extends ThreadedRtpLeg {
   protected applyRemoteDescription(message: Core.IncomingMessage): boolean {
     const remoteMedia = parseRemoteMedia(message.body);
     if (!remoteMedia) return false;
-    this.#remoteMedia = remoteMedia;
+    this.remoteMedia = remoteMedia;
     this.setRemoteMedia(remoteMedia);
     return true;
   }
 
   /** Answers the SDP of `invite`, or makes an offer when there is no INVITE or it has no SDP. */
   protected createSdpBody(invite?: Core.IncomingRequestMessage): Core.Body {
-    if (!this.#localDescription) throw new Error('createSdpBody was called before openMedia');
+    if (!this.localDescription) throw new Error('createSdpBody was called before openMedia');
     return Core.fromBodyLegacy(
-      invite?.body && this.#remoteMedia
-        ? this.#localDescription.createAnswer(this.#remoteMedia)
-        : this.#localDescription.createOffer(this.#remoteMedia),
+      invite?.body && this.remoteMedia
+        ? this.localDescription.createAnswer(this.remoteMedia)
+        : this.localDescription.createOffer(this.remoteMedia),
     );
   }
 
   protected establishSession(session: Core.Session): void {
-    this.#session = session;
+    this.session = session;
     // Without an onRefer handler sip.js rejects a REFER, so a peer cannot make the server dial a number.
     session.delegate = {
       onAck: ({ message }) => {
@@ -75,11 +75,11 @@ export abstract class SipCallLeg extends ThreadedRtpLeg {
       },
       onAckTimeout: () => {
         this.endLeg('failed');
-        this.#sendBye(session);
+        this.sendBye(session);
       },
-      onBye: (request) => this.#acceptBye(request),
-      onInfo: (request) => this.#acceptInfo(request),
-      onInvite: (request) => this.#acceptReinvite(request),
+      onBye: (request) => this.acceptBye(request),
+      onInfo: (request) => this.acceptInfo(request),
+      onInvite: (request) => this.acceptReinvite(request),
     };
     this.markAnswered();
   }
@@ -88,45 +88,45 @@ export abstract class SipCallLeg extends ThreadedRtpLeg {
     this.sessionTimer.stop();
     this.closeStream();
 
-    const session = this.#session;
+    const session = this.session;
     if (!session) {
       this.abortInvite();
     } else if (this.endReason === 'remote_hangup') {
       this.options.onSignalingEnd();
     } else if (session.sessionState === Core.SessionState.AckWait) {
       // RFC 3261, section 15: the callee may not send BYE before its 2xx is acknowledged or times out.
-      const sendBye = (): void => this.#sendBye(session);
+      const sendBye = (): void => this.sendBye(session);
       session.delegate = {
         onAck: sendBye,
         onAckTimeout: sendBye,
-        onBye: (request) => this.#acceptBye(request),
+        onBye: (request) => this.acceptBye(request),
       };
     } else {
-      this.#sendBye(session);
+      this.sendBye(session);
     }
   }
 
-  #sendBye(session: Core.Session): void {
+  private sendBye(session: Core.Session): void {
     const { onSignalingEnd } = this.options;
     session.bye({ onAccept: onSignalingEnd, onRedirect: onSignalingEnd, onReject: onSignalingEnd });
   }
 
-  #acceptBye(request: Core.IncomingByeRequest): void {
+  protected acceptBye(request: Core.IncomingByeRequest): void {
     request.accept();
     // The dialog is gone, so a pending ACK timeout must not send a BYE of its own.
-    if (this.#session) this.#session.delegate = { onAckTimeout: () => undefined };
+    if (this.session) this.session.delegate = { onAckTimeout: () => undefined };
     if (this.state === 'ended') this.options.onSignalingEnd();
     this.endLeg('remote_hangup');
   }
 
   /** Some trunks send key presses as application/dtmf-relay in place of RTP events. */
-  #acceptInfo(request: Core.IncomingInfoRequest): void {
+  private acceptInfo(request: Core.IncomingInfoRequest): void {
     request.accept();
     const digit = /^Signal\s*=\s*([\d*#])\s*$/im.exec(request.message.body)?.[1];
     if (digit) this.emit('digit', digit);
   }
 
-  #acceptReinvite(request: Core.IncomingInviteRequest): void {
+  private acceptReinvite(request: Core.IncomingInviteRequest): void {
     const { message } = request;
     if (message.body && !this.applyRemoteDescription(message)) {
       request.reject({ statusCode: 488 });
@@ -139,7 +139,7 @@ export abstract class SipCallLeg extends ThreadedRtpLeg {
     request.accept({ statusCode: 200, extraHeaders, body: this.createSdpBody(message) });
   }
 
-  #refreshSession(headers: string[]): void {
+  private refreshSession(headers: string[]): void {
     const delegate: Core.OutgoingInviteRequestDelegate = {
       onAccept: (response) => {
         response.ack();
@@ -153,7 +153,7 @@ export abstract class SipCallLeg extends ThreadedRtpLeg {
     };
     try {
       const extraHeaders = [this.options.endpoint.contactHeader, ...headers];
-      this.#session?.invite(delegate, { extraHeaders, body: this.createSdpBody() });
+      this.session?.invite(delegate, { extraHeaders, body: this.createSdpBody() });
     } catch (error) {
       // sip.js throws while another re-INVITE is in progress, and that one refreshes the session.
       this.options.logger.debug({ err: error }, 'Skipped a SIP session refresh');

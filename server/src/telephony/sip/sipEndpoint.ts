@@ -23,22 +23,22 @@ interface SipEndpointOptions {
 export class SipEndpoint {
   readonly core: Core.UserAgentCore;
   readonly contactHeader: string;
-  readonly #options: SipEndpointOptions;
+  private readonly options: SipEndpointOptions;
   /** Where the messages of each incoming call go, by Call-ID. Any other message goes to the trunk host. */
-  readonly #callRoutes = new Map<string, SendMessage>();
+  private readonly callRoutes = new Map<string, SendMessage>();
   /** The request that the core is processing, which it answers synchronously. */
-  #currentRequest: { callId: string; reply: SendMessage } | undefined;
+  private currentRequest: { callId: string; reply: SendMessage } | undefined;
 
   constructor(options: SipEndpointOptions) {
-    this.#options = options;
-    const configuration = this.#createConfiguration();
+    this.options = options;
+    const configuration = this.createConfiguration();
     this.contactHeader = `Contact: ${configuration.contact.toString()}`;
     this.core = new Core.UserAgentCore(configuration, { onInvite: options.onInvite });
   }
 
   /** Returns the URI of `user` at the trunk, or that of the trunk itself. */
   createTrunkUri(user = ''): Core.URI {
-    const { trunkHost, trunkPort, transport } = this.#options.settings;
+    const { trunkHost, trunkPort, transport } = this.options.settings;
     return new Core.URI(
       'sip',
       user,
@@ -49,11 +49,11 @@ export class SipEndpoint {
 
   /** Called within `onInvite`: sends the call's later messages to where its INVITE came from. */
   addCallRoute(): void {
-    if (this.#currentRequest) this.#callRoutes.set(this.#currentRequest.callId, this.#currentRequest.reply);
+    if (this.currentRequest) this.callRoutes.set(this.currentRequest.callId, this.currentRequest.reply);
   }
 
   removeCallRoute(callId: string): void {
-    this.#callRoutes.delete(callId);
+    this.callRoutes.delete(callId);
   }
 
   receiveMessage(text: string, reply: SendMessage): void {
@@ -65,39 +65,39 @@ export class SipEndpoint {
       if (!message?.from || !message.to || !parseEnvelope(text)) return;
       // A body of no type would leave sip.js with a half-constructed dialog.
       if (message.body && !message.hasHeader('Content-Type')) return;
-      if (message instanceof Core.IncomingRequestMessage) this.#receiveRequest(message, reply);
+      if (message instanceof Core.IncomingRequestMessage) this.receiveRequest(message, reply);
       else this.core.receiveIncomingResponseFromTransport(message);
     } catch (error) {
-      this.#options.logger.warn({ err: error }, 'Dropped a SIP message that could not be processed');
+      this.options.logger.warn({ err: error }, 'Dropped a SIP message that could not be processed');
     } finally {
-      this.#currentRequest = undefined;
+      this.currentRequest = undefined;
     }
   }
 
-  #receiveRequest(message: Core.IncomingRequestMessage, reply: SendMessage): void {
-    this.#currentRequest = { callId: message.callId, reply };
+  private receiveRequest(message: Core.IncomingRequestMessage, reply: SendMessage): void {
+    this.currentRequest = { callId: message.callId, reply };
     // The core answers 404 unless the Request-URI names its own user, whereas a trunk names the dialed number.
     message.ruri = this.core.configuration.contact.uri;
     this.core.receiveIncomingRequestFromTransport(message);
   }
 
-  async #sendMessage(text: string): Promise<void> {
+  private async sendMessage(text: string): Promise<void> {
     const message = decodeTelUris(text);
     const callId = parseEnvelope(message)?.callId ?? '';
     const send =
-      this.#currentRequest?.callId === callId ? this.#currentRequest.reply : this.#callRoutes.get(callId);
+      this.currentRequest?.callId === callId ? this.currentRequest.reply : this.callRoutes.get(callId);
     if (send) send(message);
-    else await this.#options.transport.sendToTrunk(message);
+    else await this.options.transport.sendToTrunk(message);
   }
 
-  #createConfiguration(): Core.UserAgentCoreConfiguration {
-    const { settings, localPort } = this.#options;
+  private createConfiguration(): Core.UserAgentCoreConfiguration {
+    const { settings, localPort } = this.options;
     const { credentials, transport, media } = settings;
     const user = credentials?.username ?? DEFAULT_USER;
     const uri = new Core.URI('sip', user, media.publicAddress, localPort, { transport });
     const coreTransport = {
       protocol: transport.toUpperCase(),
-      send: (text: string) => this.#sendMessage(text),
+      send: (text: string) => this.sendMessage(text),
     };
     // The log lines of sip.js quote headers, which hold phone numbers.
     const loggerFactory = new Core.LoggerFactory();

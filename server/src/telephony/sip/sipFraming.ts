@@ -7,36 +7,36 @@ export const MAX_SIP_MESSAGE_BYTES = 65_535;
 
 /** Splits a byte stream into SIP messages by their Content-Length (RFC 3261, section 18.3). */
 export class SipStreamFramer {
-  #buffer = Buffer.alloc(0);
+  private buffer = Buffer.alloc(0);
 
   /** Returns the messages that `chunk` completes. Throws a RangeError when one exceeds the size limit. */
   pushChunk(chunk: Buffer): string[] {
-    this.#buffer = Buffer.concat([this.#buffer, chunk]);
+    this.buffer = Buffer.concat([this.buffer, chunk]);
     const messages = [];
-    for (let message = this.#shiftMessage(); message !== null; message = this.#shiftMessage()) {
+    for (let message = this.shiftMessage(); message !== null; message = this.shiftMessage()) {
       messages.push(message);
     }
     return messages;
   }
 
-  #shiftMessage(): string | null {
+  private shiftMessage(): string | null {
     // Line breaks between messages are keep-alives.
-    const startIndex = this.#buffer.findIndex((byte) => !LINE_BREAK_BYTES.includes(byte));
-    this.#buffer = this.#buffer.subarray(startIndex === -1 ? this.#buffer.length : startIndex);
+    const startIndex = this.buffer.findIndex((byte) => !LINE_BREAK_BYTES.includes(byte));
+    this.buffer = this.buffer.subarray(startIndex === -1 ? this.buffer.length : startIndex);
 
-    const terminatorIndex = this.#buffer.indexOf(HEADER_TERMINATOR);
+    const terminatorIndex = this.buffer.indexOf(HEADER_TERMINATOR);
     if (terminatorIndex === -1) {
-      assertMessageSize(this.#buffer.length);
+      assertMessageSize(this.buffer.length);
       return null;
     }
-    const headerSection = this.#buffer.toString('utf8', 0, terminatorIndex);
+    const headerSection = this.buffer.toString('utf8', 0, terminatorIndex);
     const contentLength = /^(?:content-length|l)[ \t]*:[ \t]*(\d+)/im.exec(headerSection)?.[1] ?? 0;
     const byteCount = terminatorIndex + HEADER_TERMINATOR.length + Number(contentLength);
     assertMessageSize(byteCount);
-    if (this.#buffer.length < byteCount) return null;
+    if (this.buffer.length < byteCount) return null;
 
-    const message = this.#buffer.toString('utf8', 0, byteCount);
-    this.#buffer = this.#buffer.subarray(byteCount);
+    const message = this.buffer.toString('utf8', 0, byteCount);
+    this.buffer = this.buffer.subarray(byteCount);
     return message;
   }
 }

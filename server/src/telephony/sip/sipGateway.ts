@@ -22,101 +22,104 @@ const SHUTDOWN_TIMEOUT_MS = 2000;
 
 /** Calls over one SIP trunk. */
 export class SipGateway implements TelephonyGateway {
-  readonly #settings: SipSettings;
-  readonly #logger: Logger;
-  readonly #trunkAddresses: TrunkAddresses;
-  readonly #transport: SipTransport;
-  readonly #legs = new Set<CallLeg>();
-  readonly #legEvents = new EventEmitter<{ idle: [] }>();
-  #endpoint: SipEndpoint | undefined;
-  #monitor: TrunkMonitor | undefined;
+  private readonly settings: SipSettings;
+  private readonly logger: Logger;
+  private readonly trunkAddresses: TrunkAddresses;
+  private readonly transport: SipTransport;
+  private readonly legs = new Set<CallLeg>();
+  private readonly legEvents = new EventEmitter<{ idle: [] }>();
+  private endpoint: SipEndpoint | undefined;
+  private monitor: TrunkMonitor | undefined;
 
   constructor(settings: SipSettings, logger: Logger) {
-    this.#settings = settings;
-    this.#logger = logger;
-    this.#trunkAddresses = new TrunkAddresses(settings);
+    this.settings = settings;
+    this.logger = logger;
+    this.trunkAddresses = new TrunkAddresses(settings);
     const options: SipTransportOptions = {
       settings,
       logger,
-      trunkAddresses: this.#trunkAddresses,
-      onMessage: (message, reply) => this.#endpoint?.receiveMessage(message, reply),
-      onDisconnect: () => this.#monitor?.reportFailure(),
+      trunkAddresses: this.trunkAddresses,
+      onMessage: (message, reply) => this.endpoint?.receiveMessage(message, reply),
+      onDisconnect: () => this.monitor?.reportFailure(),
     };
-    this.#transport = settings.transport === 'tls' ? new TlsTransport(options) : new UdpTransport(options);
+    this.transport = settings.transport === 'tls' ? new TlsTransport(options) : new UdpTransport(options);
   }
 
   async start(onIncomingCall: IncomingCallHandler): Promise<void> {
     startRtpThread();
-    this.#endpoint = new SipEndpoint({
-      settings: this.#settings,
-      transport: this.#transport,
-      localPort: await this.#transport.open(),
-      logger: this.#logger,
-      onInvite: (request) => this.#receiveInvite(request, onIncomingCall),
+    this.endpoint = new SipEndpoint({
+      settings: this.settings,
+      transport: this.transport,
+      localPort: await this.transport.open(),
+      logger: this.logger,
+      onInvite: (request) => this.receiveInvite(request, onIncomingCall),
     });
-    this.#monitor = new TrunkMonitor({
-      endpoint: this.#endpoint,
-      shouldRegister: this.#settings.shouldRegister,
-      logger: this.#logger,
-      onUnreachable: () => this.#trunkAddresses.clearSelection(),
+    this.monitor = new TrunkMonitor({
+      endpoint: this.endpoint,
+      shouldRegister: this.settings.shouldRegister,
+      logger: this.logger,
+      onUnreachable: () => {
+        this.trunkAddresses.clearSelection();
+        this.transport.resetConnection?.();
+      },
     });
-    this.#monitor.start();
+    this.monitor.start();
   }
 
   async stop(): Promise<void> {
-    for (const leg of this.#legs) leg.hangUp();
-    const signalingEnd = Promise.all([this.#monitor?.stop(), this.#waitForIdle()]);
+    for (const leg of this.legs) leg.hangUp();
+    const signalingEnd = Promise.all([this.monitor?.stop(), this.waitForIdle()]);
     await Promise.race([signalingEnd, once(AbortSignal.timeout(SHUTDOWN_TIMEOUT_MS), 'abort')]);
-    this.#endpoint?.core.dispose();
-    await this.#transport.close();
+    this.endpoint?.core.dispose();
+    await this.transport.close();
   }
 
   getStatus(): GatewayStatus {
-    return this.#monitor?.status ?? 'disconnected';
+    return this.monitor?.status ?? 'disconnected';
   }
 
   dial(request: DialRequest): CallLeg {
     const leg: CallLeg = new OutgoingSipLeg(
-      this.#createLegOptions(() => this.#removeLeg(leg)),
+      this.createLegOptions(() => this.removeLeg(leg)),
       request,
     );
-    this.#legs.add(leg);
+    this.legs.add(leg);
     return leg;
   }
 
-  #receiveInvite(request: Core.IncomingInviteRequest, onIncomingCall: IncomingCallHandler): void {
+  private receiveInvite(request: Core.IncomingInviteRequest, onIncomingCall: IncomingCallHandler): void {
     const rejection = findInviteRejection(request.message);
     if (rejection) {
       request.reject(rejection);
       return;
     }
-    const options = this.#createLegOptions(() => {
+    const options = this.createLegOptions(() => {
       options.endpoint.removeCallRoute(request.message.callId);
-      this.#removeLeg(leg);
+      this.removeLeg(leg);
     });
     const leg = new IncomingSipLeg(options, request);
     options.endpoint.addCallRoute();
-    this.#legs.add(leg);
+    this.legs.add(leg);
     onIncomingCall({ leg, ...parseCallParties(request.message) });
   }
 
-  #createLegOptions(onSignalingEnd: () => void): SipLegOptions {
-    if (!this.#endpoint) throw new Error('SipGateway was used before start');
-    const { media } = this.#settings;
+  private createLegOptions(onSignalingEnd: () => void): SipLegOptions {
+    if (!this.endpoint) throw new Error('SipGateway was used before start');
+    const { media } = this.settings;
     return {
-      endpoint: this.#endpoint,
+      endpoint: this.endpoint,
       media,
-      logger: this.#logger,
+      logger: this.logger,
       onSignalingEnd,
     };
   }
 
-  #removeLeg(leg: CallLeg): void {
-    this.#legs.delete(leg);
-    if (this.#legs.size === 0) this.#legEvents.emit('idle');
+  private removeLeg(leg: CallLeg): void {
+    this.legs.delete(leg);
+    if (this.legs.size === 0) this.legEvents.emit('idle');
   }
 
-  async #waitForIdle(): Promise<void> {
-    if (this.#legs.size > 0) await once(this.#legEvents, 'idle');
+  private async waitForIdle(): Promise<void> {
+    if (this.legs.size > 0) await once(this.legEvents, 'idle');
   }
 }

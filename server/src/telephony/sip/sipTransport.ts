@@ -23,4 +23,6 @@ export interface SipTransport {
   close(): Promise<void>;
   /** Rejects when the trunk cannot be reached. */
   sendToTrunk(message: string): Promise<void>;
+  /** Closes the connection to the trunk, so that the next message opens a new one. */
+  resetConnection?(): void;
 }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo, Socket } from 'node:net';
 import { connect, createServer, type Server, type TLSSocket } from 'node:tls';
+import { noop } from 'es-toolkit';
 import { SipStreamFramer } from './sipFraming.ts';
 import type { SipTransport, SipTransportOptions } from './sipTransport.ts';
 
@@ -9,44 +10,49 @@ const KEEP_ALIVE_DELAY_MS = 30_000;
 
 /** Connects to the trunk on demand and, given a certificate, also accepts the trunk's connections. */
 export class TlsTransport implements SipTransport {
-  readonly #options: SipTransportOptions;
-  readonly #sockets = new Set<Socket>();
-  #server: Server | undefined;
-  #trunkConnection: Promise<TLSSocket> | undefined;
-  #isClosed = false;
+  private readonly options: SipTransportOptions;
+  private readonly sockets = new Set<Socket>();
+  private server: Server | undefined;
+  private trunkConnection: Promise<TLSSocket> | undefined;
+  private isClosed = false;
 
   constructor(options: SipTransportOptions) {
-    this.#options = options;
+    this.options = options;
   }
 
   async open(): Promise<number> {
-    const { settings, trunkAddresses } = this.#options;
+    const { settings, trunkAddresses } = this.options;
     if (!settings.tls.cert) return settings.port;
 
-    this.#server = createServer(settings.tls, (socket) => this.#readMessages(socket));
-    this.#server.on('connection', (socket: Socket) => {
-      this.#trackSocket(socket);
+    this.server = createServer(settings.tls, (socket) => this.readMessages(socket));
+    this.server.on('connection', (socket: Socket) => {
+      this.trackSocket(socket);
       if (!trunkAddresses.includes(socket.remoteAddress ?? '')) socket.destroy();
     });
-    await once(this.#server.listen(settings.port, settings.media.bindAddress), 'listening');
-    return (this.#server.address() as AddressInfo).port;
+    await once(this.server.listen(settings.port, settings.media.bindAddress), 'listening');
+    return (this.server.address() as AddressInfo).port;
   }
 
   async close(): Promise<void> {
-    this.#isClosed = true;
-    for (const socket of this.#sockets) socket.destroy();
-    if (this.#server) await once(this.#server.close(), 'close');
+    this.isClosed = true;
+    for (const socket of this.sockets) socket.destroy();
+    if (this.server) await once(this.server.close(), 'close');
   }
 
   async sendToTrunk(message: string): Promise<void> {
-    const address = await this.#options.trunkAddresses.getSelectedAddress();
-    if (this.#isClosed) return;
-    this.#trunkConnection ??= this.#connectToTrunk(address);
-    (await this.#trunkConnection).write(message);
+    const address = await this.options.trunkAddresses.getSelectedAddress();
+    if (this.isClosed) return;
+    this.trunkConnection ??= this.connectToTrunk(address);
+    (await this.trunkConnection).write(message);
   }
 
-  async #connectToTrunk(address: string): Promise<TLSSocket> {
-    const { trunkHost, trunkPort, tls } = this.#options.settings;
+  /** TCP takes about 15 minutes to give up on a connection that a firewall dropped without a reset. */
+  resetConnection(): void {
+    this.trunkConnection?.then((socket) => socket.destroy(), noop);
+  }
+
+  private async connectToTrunk(address: string): Promise<TLSSocket> {
+    const { trunkHost, trunkPort, tls } = this.options.settings;
     const servername = trunkHost === address ? undefined : trunkHost;
     const socket = connect({
       ...tls,
@@ -55,24 +61,24 @@ export class TlsTransport implements SipTransport {
       servername,
       timeout: CONNECT_TIMEOUT_MS,
     });
-    this.#trackSocket(socket);
+    this.trackSocket(socket);
     socket.once('timeout', () => {
       socket.destroy(new Error(`SIP TLS connection timed out after ${CONNECT_TIMEOUT_MS} ms`));
     });
-    socket.once('close', () => (this.#trunkConnection = undefined));
-    this.#readMessages(socket);
+    socket.once('close', () => (this.trunkConnection = undefined));
+    this.readMessages(socket);
 
     await once(socket, 'secureConnect');
-    return socket.setTimeout(0).once('close', this.#options.onDisconnect);
+    return socket.setTimeout(0).once('close', this.options.onDisconnect);
   }
 
-  #trackSocket(socket: Socket): void {
-    this.#sockets.add(socket);
-    socket.setKeepAlive(true, KEEP_ALIVE_DELAY_MS).once('close', () => this.#sockets.delete(socket));
+  private trackSocket(socket: Socket): void {
+    this.sockets.add(socket);
+    socket.setKeepAlive(true, KEEP_ALIVE_DELAY_MS).once('close', () => this.sockets.delete(socket));
   }
 
-  #readMessages(socket: TLSSocket): void {
-    const { logger, onMessage } = this.#options;
+  private readMessages(socket: TLSSocket): void {
+    const { logger, onMessage } = this.options;
     const framer = new SipStreamFramer();
     const logError = (error: unknown): void => logger.warn({ err: error }, 'SIP TLS connection failed');
     // A call outlives the connection that it arrived on.

@@ -18,7 +18,7 @@ interface SentMessage {
  * repeats a 2xx response to an INVITE.
  */
 export class UdpRetransmitter {
-  readonly #sentMessages = new Map<string, SentMessage>();
+  private readonly sentMessages = new Map<string, SentMessage>();
 
   sendMessage(message: string, send: SendMessage): void {
     send(message);
@@ -26,13 +26,13 @@ export class UdpRetransmitter {
     if (!envelope) return;
 
     const { method, statusCode, transactionKey } = envelope;
-    this.#deleteMessage(transactionKey);
+    this.deleteMessage(transactionKey);
     const sentMessage: SentMessage = {
       resend: () => send(message),
       isReply: statusCode !== null || method === 'ACK',
-      expiryTimer: setTimeout(() => this.#deleteMessage(transactionKey), TRANSACTION_TIMEOUT_MS),
+      expiryTimer: setTimeout(() => this.deleteMessage(transactionKey), TRANSACTION_TIMEOUT_MS),
     };
-    this.#sentMessages.set(transactionKey, sentMessage);
+    this.sentMessages.set(transactionKey, sentMessage);
 
     const isInviteFailure = method === 'INVITE' && statusCode !== null && statusCode >= 300;
     if (!sentMessage.isReply || isInviteFailure) scheduleRetransmission(sentMessage, T1);
@@ -41,7 +41,7 @@ export class UdpRetransmitter {
   /** Returns false when `message` is a retransmission, which has then been answered again. */
   acceptMessage(message: string): boolean {
     const envelope = parseEnvelope(message);
-    const sentMessage = envelope && this.#sentMessages.get(envelope.transactionKey);
+    const sentMessage = envelope && this.sentMessages.get(envelope.transactionKey);
     if (!sentMessage) return true;
 
     if (sentMessage.isReply && envelope.method !== 'ACK') {
@@ -54,14 +54,14 @@ export class UdpRetransmitter {
   }
 
   clear(): void {
-    for (const transactionKey of this.#sentMessages.keys()) this.#deleteMessage(transactionKey);
+    for (const transactionKey of this.sentMessages.keys()) this.deleteMessage(transactionKey);
   }
 
-  #deleteMessage(transactionKey: string): void {
-    const sentMessage = this.#sentMessages.get(transactionKey);
+  private deleteMessage(transactionKey: string): void {
+    const sentMessage = this.sentMessages.get(transactionKey);
     clearTimeout(sentMessage?.retransmissionTimer);
     clearTimeout(sentMessage?.expiryTimer);
-    this.#sentMessages.delete(transactionKey);
+    this.sentMessages.delete(transactionKey);
   }
 }
 

@@ -153,6 +153,21 @@ describe('silence', () => {
     expect(turns).toEqual([{ type: 'silence' }]);
   });
 
+  it('does not report silence while a caller who coughed twice is speaking', async () => {
+    const { caller, turns } = await startDialogue();
+    await caller.sendSilence(PROMPT_MS);
+    for (let count = 0; count < 2; count++) {
+      await caller.sendNoise(300);
+      await caller.sendSilence(1000);
+    }
+    await caller.sendSilence(SILENCE_TIMEOUT_MS - 1000);
+
+    await caller.sendSpeech('I need an oil change and a tire rotation');
+    await caller.sendSilence(1000);
+
+    expect(turns).toMatchObject([{ type: 'text' }]);
+  });
+
   it('does not report silence while the call is on hold', async () => {
     const { leg, caller, turns } = await startDialogue();
 

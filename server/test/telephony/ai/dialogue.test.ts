@@ -1,5 +1,6 @@
+import { TimeoutError } from 'es-toolkit';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { MAX_CALL_DURATION_MS } from '../../../src/telephony/ai/dialogue.ts';
+import { MAX_CALL_DURATION_MS, TURN_TIMEOUT_MS } from '../../../src/telephony/ai/dialogue.ts';
 import { createResponse, GREETING, PROMPT_MS, startDialogue } from './dialogueFixture.ts';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -27,6 +28,7 @@ describe('ending a call', () => {
 
   it('keeps the last words of a caller who hangs up at once', async () => {
     const { leg, caller, turns, result } = await startDialogue();
+    await caller.sendSilence(PROMPT_MS);
     await caller.sendSpeech('Please call me back');
 
     leg.endRemotely();
@@ -53,6 +55,18 @@ describe('ending a call', () => {
     await result;
 
     expect(vi.getTimerCount()).toBe(0);
+  });
+
+  it('rejects when the agent does not finish a turn', async () => {
+    const { leg, result } = await startDialogue({
+      medium: 'text',
+      responses: { text: new Promise(() => {}) },
+    });
+
+    leg.receiveText('Oil change');
+    await vi.advanceTimersByTimeAsync(TURN_TIMEOUT_MS);
+
+    expect(await result).toBeInstanceOf(TimeoutError);
   });
 
   it('rejects when a prompt cannot be synthesized', async () => {
@@ -110,6 +124,17 @@ describe('handing over', () => {
     await caller.sendSilence(PROMPT_MS);
 
     expect(await result).toBe('handedOver');
+  });
+
+  it('ignores keys pressed while staff ring', async () => {
+    const ringStaff = () => new Promise((resolve) => setTimeout(resolve, 2 * PROMPT_MS, false));
+    const { leg, caller, turns } = await startDialogue({ responses: personRequest, ringStaff });
+    await caller.sendSilence(PROMPT_MS);
+
+    leg.receiveDigit('0');
+    await caller.sendSilence(2 * PROMPT_MS);
+
+    expect(turns).toEqual([{ type: 'staffUnavailable' }]);
   });
 
   it('comes back when no staff member answers', async () => {

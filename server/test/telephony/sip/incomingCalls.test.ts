@@ -116,6 +116,24 @@ describe('call set-up', () => {
     expect(leg.endReason).toBe('remote_hangup');
   });
 
+  it('ends a ringing call that the caller ends with BYE', async () => {
+    const { trunk, sendInvite } = await startUdpTrunk();
+    const { leg, ringingResponse } = await sendInvite();
+
+    trunk.sendMessage(createDialogRequest('BYE', ringingResponse));
+    await trunk.waitForMessage('SIP/2.0 487');
+
+    expect(leg.endReason).toBe('remote_hangup');
+  });
+
+  it('accepts SDP whose media type has capitals and a parameter', async () => {
+    const { connectCall } = await startUdpTrunk();
+
+    const { leg } = await connectCall({ headers: { 'Content-Type': 'Application/SDP;charset=utf-8' } });
+
+    expect(leg.state).toBe('answered');
+  });
+
   it('rejects a ringing call that the server hangs up', async () => {
     const { trunk, sendInvite } = await startUdpTrunk();
     const { leg } = await sendInvite();

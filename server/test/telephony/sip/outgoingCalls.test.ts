@@ -35,6 +35,7 @@ it.each([
   [480, 'no_answer'],
   [603, 'rejected'],
   [302, 'failed'],
+  [408, 'failed'],
   [500, 'failed'],
 ])('reports status %i as %s', async (statusCode, expectedReason) => {
   const { gateway, trunk } = await startUdpTrunk();
@@ -43,6 +44,27 @@ it.each([
   await trunk.respondTo('INVITE', statusCode);
 
   expect(await leg.waitForEnd()).toBe(expectedReason);
+});
+
+it.each([408, 487])("reports the carrier's ring timeout, status %i, as no_answer", async (statusCode) => {
+  const { gateway, trunk } = await startUdpTrunk();
+  const leg = gateway.dial(DIAL_REQUEST);
+  const invite = await trunk.respondTo('INVITE', 180);
+
+  trunk.sendMessage(createResponse(invite, statusCode));
+
+  expect(await leg.waitForEnd()).toBe('no_answer');
+});
+
+it('cancels a call whose ringing response has no Contact', async () => {
+  const { gateway, trunk } = await startUdpTrunk();
+  const leg = gateway.dial(DIAL_REQUEST);
+  const invite = await trunk.waitForMessage('INVITE');
+  trunk.sendMessage(createResponse(invite, 180).replace(/Contact:.*\r\n/, ''));
+
+  leg.hangUp();
+
+  expect(getHeader(await trunk.waitForMessage('CANCEL'), 'Via')).toBe(getHeader(invite, 'Via'));
 });
 
 it('cancels a call that still rings at the timeout', async () => {

@@ -134,6 +134,15 @@ describe('TLS', async () => {
     expect(sockets).toHaveLength(2);
   });
 
+  it('opens a new connection after a request times out', async () => {
+    const { trunk, sockets } = await startTlsTrunk({ ca: cert });
+
+    await trunk.respondTo('REGISTER', 408);
+    await trunk.waitForMessage('REGISTER');
+
+    expect(sockets).toHaveLength(2);
+  });
+
   it('sends nothing to a trunk whose certificate is not trusted', async () => {
     const { gateway, trunk } = await startTlsTrunk({});
 

@@ -7,27 +7,27 @@ import type { StreamFormat } from './messages.ts';
 
 /** The media of one SIP call, on the RTP thread. */
 export class SocketLeg extends RtpCallLeg {
-  readonly #socket: Socket;
-  #format: StreamFormat | undefined;
-  #enqueuedMs = 0;
+  private readonly socket: Socket;
+  private remoteFormat: StreamFormat | undefined;
+  private enqueuedMs = 0;
 
   constructor(socket: Socket, inactivityTimeoutMs: number) {
     super(inactivityTimeoutMs);
-    this.#socket = socket;
+    this.socket = socket;
     // A socket that keeps failing ends the call through the inactivity timeout.
     socket.on('error', () => undefined);
     socket.on('message', (datagram, { address }) => {
-      const packet = address === this.#format?.address ? parseRtpPacket(datagram) : null;
+      const packet = address === this.remoteFormat?.address ? parseRtpPacket(datagram) : null;
       if (packet) this.receivePacket(packet);
     });
   }
 
   get playedMs(): number {
-    return this.#enqueuedMs - this.queuedPlaybackMs;
+    return this.enqueuedMs - this.queuedPlaybackMs;
   }
 
   setFormat(format: StreamFormat): void {
-    this.#format = format;
+    this.remoteFormat = format;
     this.setMediaFormat({ ...format, codec: findCodec(format.payloadType) ?? PCMU });
   }
 
@@ -36,16 +36,16 @@ export class SocketLeg extends RtpCallLeg {
   }
 
   override playAudio(samples: Int16Array): void {
-    this.#enqueuedMs += (samples.length * 1000) / SAMPLE_RATE_HZ;
+    this.enqueuedMs += (samples.length * 1000) / SAMPLE_RATE_HZ;
     super.playAudio(samples);
   }
 
   protected sendPacket(packet: SentPacket): void {
-    const remote = this.#format;
-    if (remote?.isReceiving) this.#socket.send(serializeRtpPacket(packet), remote.port, remote.address);
+    const remote = this.remoteFormat;
+    if (remote?.isReceiving) this.socket.send(serializeRtpPacket(packet), remote.port, remote.address);
   }
 
   protected releaseResources(): void {
-    this.#socket.close();
+    this.socket.close();
   }
 }

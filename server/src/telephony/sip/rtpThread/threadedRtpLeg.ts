@@ -7,34 +7,34 @@ import { sendThreadCommand, subscribeToStream } from './rtpThread.ts';
 
 /** A leg whose media runs on the RTP thread. Its own playback queue only mirrors the progress there. */
 export abstract class ThreadedRtpLeg extends BaseCallLeg {
-  #enqueuedMs = 0;
-  #isOnHold = false;
+  private enqueuedMs = 0;
+  private isOnHold = false;
   /** Set while the stream is open. */
-  #unsubscribe: (() => void) | undefined;
+  private unsubscribe: (() => void) | undefined;
   /** The commands that wait for the stream to open. */
-  readonly #pendingCommands: StreamCommand[] = [];
+  private readonly pendingCommands: StreamCommand[] = [];
 
   override playAudio(samples: Int16Array): void {
     super.playAudio(samples);
-    this.#enqueuedMs += (samples.length * 1000) / SAMPLE_RATE_HZ;
+    this.enqueuedMs += (samples.length * 1000) / SAMPLE_RATE_HZ;
     // Posting a view would copy the whole buffer behind it.
-    this.#sendCommand({ type: 'play', samples: samples.slice() });
+    this.sendCommand({ type: 'play', samples: samples.slice() });
   }
 
   override clearPlayback(): void {
     super.clearPlayback();
-    this.#sendCommand({ type: 'clear' });
+    this.sendCommand({ type: 'clear' });
   }
 
   /** Binds the RTP socket and returns its port. */
   protected async openStream(settings: MediaSettings): Promise<number> {
     const port = await new Promise<number>((resolve, reject) => {
       const unsubscribe = subscribeToStream(this.id, {
-        onFrame: (frame, playedMs) => this.#handleFrame(frame, playedMs),
+        onFrame: (frame, playedMs) => this.handleFrame(frame, playedMs),
         onEvent: (event) => {
           switch (event.type) {
             case 'opened':
-              this.#unsubscribe = unsubscribe;
+              this.unsubscribe = unsubscribe;
               return resolve(event.port);
             case 'openFailed':
               unsubscribe();
@@ -49,16 +49,16 @@ export abstract class ThreadedRtpLeg extends BaseCallLeg {
       sendThreadCommand({ type: 'open', streamId: this.id, settings });
     });
 
-    for (const command of this.#pendingCommands.splice(0)) this.#sendCommand(command);
+    for (const command of this.pendingCommands.splice(0)) this.sendCommand(command);
     if (this.state === 'ended') this.closeStream();
     return port;
   }
 
   protected closeStream(): void {
-    if (!this.#unsubscribe) return;
+    if (!this.unsubscribe) return;
     sendThreadCommand({ type: 'close', streamId: this.id });
-    this.#unsubscribe();
-    this.#unsubscribe = undefined;
+    this.unsubscribe();
+    this.unsubscribe = undefined;
   }
 
   protected setRemoteMedia({
@@ -70,25 +70,25 @@ export abstract class ThreadedRtpLeg extends BaseCallLeg {
     isOnHold,
   }: RemoteMedia): void {
     const format = { address, port, isReceiving, payloadType: codec.payloadType, dtmfPayloadType, isOnHold };
-    this.#sendCommand({ type: 'configure', format });
-    if (isOnHold === this.#isOnHold) return;
-    this.#isOnHold = isOnHold;
+    this.sendCommand({ type: 'configure', format });
+    if (isOnHold === this.isOnHold) return;
+    this.isOnHold = isOnHold;
     this.emit('hold', isOnHold);
   }
 
   protected override markAnswered(): void {
-    this.#sendCommand({ type: 'start' });
+    this.sendCommand({ type: 'start' });
     super.markAnswered();
   }
 
-  #sendCommand(command: StreamCommand): void {
+  private sendCommand(command: StreamCommand): void {
     if (this.state === 'ended') return;
-    if (this.#unsubscribe) sendThreadCommand({ ...command, streamId: this.id });
-    else this.#pendingCommands.push(command);
+    if (this.unsubscribe) sendThreadCommand({ ...command, streamId: this.id });
+    else this.pendingCommands.push(command);
   }
 
-  #handleFrame(frame: Int16Array, playedMs: number): void {
-    while (this.queuedPlaybackMs > this.#enqueuedMs - playedMs) this.dequeuePlaybackFrame();
+  private handleFrame(frame: Int16Array, playedMs: number): void {
+    while (this.queuedPlaybackMs > this.enqueuedMs - playedMs) this.dequeuePlaybackFrame();
     this.emit('audio', frame);
   }
 }
