@@ -9,6 +9,8 @@ import {
   DATE_ORDERS,
   type DateOrder,
   type ImportReport,
+  REPAIR_ORDER_STATUSES,
+  type RepairOrderStatus,
 } from '../schemas/repairOrders.ts';
 import { findDealershipByNumber } from '../services/dealerships/getDealership.ts';
 import { importRepairOrders, MAX_IMPORT_MEGABYTES } from '../services/repairOrders/importRepairOrders.ts';
@@ -23,6 +25,7 @@ interface ImportOptions {
   dealership: string;
   column?: ColumnMapping;
   dateOrder?: DateOrder;
+  defaultStatus?: RepairOrderStatus;
   dryRun?: boolean;
 }
 
@@ -66,6 +69,11 @@ export const importRepairOrdersCommand = new Command('import-repair-orders')
   .addOption(
     new Option('--date-order <order>', "used when the file's dates fit both orders").choices(DATE_ORDERS),
   )
+  .addOption(
+    new Option('--default-status <status>', 'used when the file has no status or close date column').choices(
+      REPAIR_ORDER_STATUSES,
+    ),
+  )
   .option('--dry-run', 'report what would change, and change nothing')
   .action((filePath: string, options: ImportOptions) =>
     runWithContext(async (context) => {
@@ -77,6 +85,7 @@ export const importRepairOrdersCommand = new Command('import-repair-orders')
         content: await readImportFile(filePath),
         columnMapping: options.column,
         dateOrder: options.dateOrder,
+        defaultStatus: options.defaultStatus,
         isDryRun: options.dryRun,
         onProgress: printProgress,
       });

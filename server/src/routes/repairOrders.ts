@@ -35,6 +35,7 @@ export const repairOrderRoutes = [
         ...file,
         columnMapping: body.column,
         dateOrder: body.dateOrder,
+        defaultStatus: body.defaultStatus,
       });
     },
   }),

@@ -63,6 +63,10 @@ export const ColumnPairsSchema = z
 export const ImportOptionsSchema = z.object({
   column: ColumnPairsSchema.optional().describe('Maps a field to a header, as field=Header. Repeatable'),
   dateOrder: z.enum(DATE_ORDERS).optional().describe("Used when the file's dates fit both orders"),
+  defaultStatus: z
+    .enum(REPAIR_ORDER_STATUSES)
+    .optional()
+    .describe('The status of every order in a file that has no status or close date column'),
 });
 
 const RowIssueSchema = z.object({ row: z.int32(), message: z.string() }).meta({ id: 'ImportRowIssue' });
@@ -81,6 +85,7 @@ export const ImportReportSchema = z
 
 export type RepairOrder = z.infer<typeof RepairOrderSchema>;
 export type RepairOrderLine = z.infer<typeof RepairOrderLineSchema>;
+export type RepairOrderStatus = (typeof REPAIR_ORDER_STATUSES)[number];
 export type DateOrder = (typeof DATE_ORDERS)[number];
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 export type ColumnMapping = z.infer<typeof ColumnMappingSchema>;

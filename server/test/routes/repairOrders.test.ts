@@ -46,13 +46,12 @@ describe('POST /repair-orders/imports', () => {
     });
   });
 
-  it('takes a column mapping', async () => {
+  it('takes the import options as form fields', async () => {
     const { manager } = await createTestDealership(server);
 
-    const response = await postImport(manager, `Folio,Fecha,VIN\nR1,2024-05-02,${VIN}`).field('column', [
-      'roNumber=Folio',
-      'openedAt=Fecha',
-    ]);
+    const response = await postImport(manager, `Folio,Fecha,VIN\nR1,2024-05-02,${VIN}`)
+      .field('column', ['roNumber=Folio', 'openedAt=Fecha'])
+      .field('defaultStatus', 'closed');
 
     expect(response.body.createdCount).toBe(1);
   });

@@ -2,7 +2,13 @@ import { sql } from 'drizzle-orm';
 import { compact, groupBy, partition } from 'es-toolkit';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { DealershipRow } from '../../db/schema/dealerships.ts';
-import type { ColumnMapping, DateOrder, ImportReport, RowIssue } from '../../schemas/repairOrders.ts';
+import type {
+  ColumnMapping,
+  DateOrder,
+  ImportReport,
+  RepairOrderStatus,
+  RowIssue,
+} from '../../schemas/repairOrders.ts';
 import type { ServiceContext } from '../context.ts';
 import { applyChanges, type ImportColumns } from './applyChanges.ts';
 import { lockRepairOrders } from './customerRepairOrders.ts';
@@ -27,6 +33,8 @@ interface ImportInput {
   columnMapping?: ColumnMapping;
   /** Replaces the dealership's setting. Like it, it applies only when the file's dates fit both orders. */
   dateOrder?: DateOrder;
+  /** The status of every order in a file that has no status or close date column. */
+  defaultStatus?: RepairOrderStatus;
   isDryRun?: boolean;
   onProgress?: (processedCount: number, totalCount: number) => void;
 }
@@ -119,6 +127,7 @@ export async function importRepairOrders(
   const file = await parseImportFile(input.content, {
     columnMapping: input.columnMapping ?? {},
     defaultDateOrder: input.dateOrder ?? getDefaultDateOrder(dealership),
+    defaultStatus: input.defaultStatus,
     timezone: dealership.timezone,
     excludedContacts: compact([dealership.dealershipNumber, dealership.deskNumber]),
   }).catch(async (error: unknown) => {

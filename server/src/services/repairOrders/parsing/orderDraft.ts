@@ -23,7 +23,7 @@ export interface OrderDraft {
 
 export interface DraftFile {
   drafts: OrderDraft[];
-  /** False for a history that has neither statuses nor close dates, whose orders are all closed. */
+  /** False for a table that has neither a status nor a close date column. */
   tracksStatus: boolean;
   warnings: RowIssue[];
 }

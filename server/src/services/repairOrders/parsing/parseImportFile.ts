@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { ColumnMapping, DateOrder, RowIssue } from '../../../schemas/repairOrders.ts';
+import type { ColumnMapping, DateOrder, RepairOrderStatus, RowIssue } from '../../../schemas/repairOrders.ts';
 import type { ImportedOrder } from '../importedOrder.ts';
 import { removeSharedContacts } from './contacts.ts';
 import { convertWorkbook } from './convertWorkbook.ts';
@@ -17,6 +17,7 @@ const PARSE_BATCH_SIZE = 100;
 interface FileSettings {
   columnMapping: ColumnMapping;
   defaultDateOrder: DateOrder | null;
+  defaultStatus?: RepairOrderStatus;
   timezone: string;
   /** The dealership's own numbers, which identify no customer. */
   excludedContacts: string[];
@@ -43,16 +44,25 @@ async function readDrafts(content: Buffer, columnMapping: ColumnMapping): Promis
   );
 }
 
+/** A history and a report of open orders look alike, and an order that was closed by mistake never reopens. */
+function requireDefaultStatus({ defaultStatus }: FileSettings): RepairOrderStatus {
+  if (defaultStatus) return defaultStatus;
+  throw new ImportFileError(
+    'The file has no status or close date column, so its orders could be open or closed. Map a column to status or closedAt, or import it with --default-status (defaultStatus in the API) set to open or closed.',
+  );
+}
+
 /** Reads a JSON, CSV, TSV or XLSX file. Throws an `ImportFileError` when no part of it can be trusted. */
 export async function parseImportFile(content: Buffer, settings: FileSettings): Promise<ParsedFile> {
   const { drafts, tracksStatus, warnings } = await readDrafts(content, settings.columnMapping);
   const dateOrder = decideDateOrder(drafts, settings.defaultDateOrder);
+  const fileStatus = tracksStatus ? null : requireDefaultStatus(settings);
 
   const file: ParsedFile = { orders: [], errors: [], warnings };
   while (drafts.length > 0) {
     // Removing each batch lets its drafts be collected while the orders accumulate.
     for (const draft of drafts.splice(0, PARSE_BATCH_SIZE)) {
-      const result = parseOrder(draft, { dateOrder, timezone: settings.timezone, tracksStatus });
+      const result = parseOrder(draft, { dateOrder, timezone: settings.timezone, fileStatus });
       if ('error' in result) {
         file.errors.push(result.error);
       } else {

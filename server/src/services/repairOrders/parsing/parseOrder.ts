@@ -1,6 +1,6 @@
 import { compact, sumBy, uniq, uniqBy } from 'es-toolkit';
 import { Temporal } from 'temporal-polyfill';
-import type { RepairOrderLine, RowIssue } from '../../../schemas/repairOrders.ts';
+import type { RepairOrderLine, RepairOrderStatus, RowIssue } from '../../../schemas/repairOrders.ts';
 import { VehicleInputSchema } from '../../../schemas/vehicles.ts';
 import { toInstant } from '../../dealerships/businessHours.ts';
 import type { ImportedOrder } from '../importedOrder.ts';
@@ -24,7 +24,8 @@ const MAX_DESCRIPTION_LENGTH = 4000;
 const vehicleFields = VehicleInputSchema.shape;
 
 interface ParseSettings extends DateSettings {
-  tracksStatus: boolean;
+  /** The status of every order, or null when the rows tell it. */
+  fileStatus: RepairOrderStatus | null;
 }
 
 /** Only ASCII is accepted, where `getNumberKey` and PostgreSQL agree on upper case. */
@@ -80,7 +81,7 @@ function readStatus(
   );
   const meaning = classifySourceStatus(sourceStatus);
   const isClosed =
-    meaning === 'closed' || (meaning !== 'open' && closedAt !== null) || !settings.tracksStatus;
+    meaning === 'closed' || (meaning !== 'open' && closedAt !== null) || settings.fileStatus === 'closed';
   return { status: isClosed ? 'closed' : 'open', sourceStatus, closedAt: isClosed ? closedAt : null };
 }
 
