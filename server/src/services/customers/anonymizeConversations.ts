@@ -1,4 +1,5 @@
 import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { compact, uniq } from 'es-toolkit';
 import type { Transaction } from '../../db/database.ts';
 import { calls } from '../../db/schema/calls.ts';
 import { concatenatedTexts } from '../../db/schema/concatenatedTexts.ts';
@@ -8,7 +9,13 @@ import { media, type MediaRow } from '../../db/schema/media.ts';
 import { messages } from '../../db/schema/messages.ts';
 import { chatVisitors } from '../../db/schema/webChat.ts';
 import { updateConversation } from '../conversations/conversationRecords.ts';
-import { buildIdentifierPatterns, createMask, type CustomerIdentifiers } from './identifierMask.ts';
+import { findSignatureName } from '../webChat/chatSignature.ts';
+import {
+  buildIdentifierPatterns,
+  buildNamePatterns,
+  createMask,
+  type CustomerIdentifiers,
+} from './identifierMask.ts';
 import { maskTimeline } from './maskTimeline.ts';
 
 /** Masks a deleted customer's locked conversations and disconnects them. Returns the deleted media rows. */
@@ -17,14 +24,18 @@ export async function anonymizeConversations(
   ownConversations: ConversationRow[],
   identifiers: CustomerIdentifiers,
 ): Promise<MediaRow[]> {
-  const maskText = createMask(buildIdentifierPatterns(identifiers));
+  const conversationIds = ownConversations.map(({ id }) => id);
+  const visitorNames = await listVisitorNames(tx, conversationIds);
+  const maskText = createMask([
+    ...buildIdentifierPatterns(identifiers),
+    ...visitorNames.flatMap(buildNamePatterns),
+  ]);
   for (const conversation of ownConversations) {
     await maskTimeline(tx, conversation, maskText);
     // Nobody can be answered here any more, so the conversation stops asking for attention.
     await updateConversation(tx, conversation, { phone: null, email: null, attentionSince: null });
   }
 
-  const conversationIds = ownConversations.map(({ id }) => id);
   const isOwnMessage = inArray(messages.conversationId, conversationIds);
   const messageIds = tx.select({ id: messages.id }).from(messages).where(isOwnMessage);
   await tx
@@ -42,4 +53,19 @@ export async function anonymizeConversations(
   await tx.delete(chatVisitors).where(inArray(chatVisitors.conversationId, conversationIds));
   await tx.delete(concatenatedTexts).where(inArray(concatenatedTexts.messageId, messageIds));
   return tx.delete(media).where(inArray(media.messageId, messageIds)).returning();
+}
+
+/** Lists the names typed into the chat form that differ from the customer record. */
+async function listVisitorNames(tx: Transaction, conversationIds: string[]): Promise<string[]> {
+  const chatMessages = await tx
+    .select({ body: messages.body })
+    .from(messages)
+    .where(
+      and(
+        inArray(messages.conversationId, conversationIds),
+        eq(messages.kind, 'chat'),
+        eq(messages.direction, 'in'),
+      ),
+    );
+  return uniq(compact(chatMessages.map(({ body }) => findSignatureName(body))));
 }

@@ -36,7 +36,7 @@ export function buildIdentifierPatterns(identifiers: CustomerIdentifiers): strin
     ...identifiers.vins.flatMap(buildVinPatterns),
     ...identifiers.phones.map(buildPhonePattern),
     ...identifiers.roNumbers.map(buildWordPattern),
-    ...listNameVariants(identifiers.name ?? '').map(buildWordPattern),
+    ...buildNamePatterns(identifiers.name ?? ''),
   ];
 }
 
@@ -47,10 +47,11 @@ export function createMask(patterns: string[]): TextMask {
   return (text) => text.normalize('NFD').replace(expression, MASK).normalize('NFC');
 }
 
-function listNameVariants(name: string): string[] {
+/** Matches `name` as a whole, and each of its words. */
+export function buildNamePatterns(name: string): string[] {
   const words = name.match(/[\p{L}\p{M}]{2,}/gu) ?? [];
   if (words.length === 0) return [];
-  return [name, ...words.filter((word) => !NAME_PARTICLES.has(word.toLowerCase()))];
+  return [name, ...words.filter((word) => !NAME_PARTICLES.has(word.toLowerCase()))].map(buildWordPattern);
 }
 
 /** Only Latin letters and digits continue a word, since some scripts put no spaces around a name. */

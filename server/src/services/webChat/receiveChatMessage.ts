@@ -11,6 +11,7 @@ import { appendCustomerMessage } from '../messages/appendCustomerMessage.ts';
 import { findRepeatedMessage } from '../messages/findRepeatedMessage.ts';
 import { sanitizeLine } from '../messages/sanitizeText.ts';
 import { consumeRateLimit, type RateLimit } from '../rateLimits.ts';
+import { appendSignature } from './chatSignature.ts';
 import { findOrCreateVisitorConversation, getLiveConversationId, type ChatClient } from './chatVisitors.ts';
 
 const CHATS_PER_ADDRESS: RateLimit = { name: 'chatsPerAddress', maxCount: 10, windowSec: 600 };
@@ -36,7 +37,7 @@ export async function startChat(
     const conversation = await findOrCreateVisitorConversation(tx, client, { ...input, name }, now);
     const [customer] = await tx.select().from(customers).where(eq(customers.id, conversation.customerId));
     // A matched record is never edited, so a name that differs from it signs the message instead.
-    const body = customer?.name === name ? input.message.body : `${input.message.body}\n— ${name}`;
+    const body = customer?.name === name ? input.message.body : appendSignature(input.message.body, name);
     await appendChatMessage(tx, conversation, { ...input.message, body }, now);
   });
 }

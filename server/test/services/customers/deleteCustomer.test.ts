@@ -237,3 +237,23 @@ it('is refused for an advisor', async () => {
 
   expect(response.status).toBe(403);
 });
+
+it('masks a name from the chat form that differs from the record', async () => {
+  const fixture = await createCustomerFixture();
+  await startChat(
+    server.context,
+    { dealershipId: fixture.dealership.id, tokenHash: 'token-hash', ipAddress: '127.0.0.1' },
+    {
+      name: 'Sonny Okafor',
+      phone: CUSTOMER_PHONE,
+      message: { clientMessageId: 'chat-1', body: 'Ask for Sonny' },
+    },
+  );
+
+  await fixture.deleteCustomer();
+
+  const { rows } = await server.db.execute(
+    sql`select body from messages where dealership_id = ${fixture.dealership.id}`,
+  );
+  expect(rows).toEqual([{ body: 'Ask for [removed]\n— [removed]' }]);
+});
