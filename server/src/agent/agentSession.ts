@@ -17,7 +17,7 @@ export type AgentTurn =
   | { type: 'unintelligible' }
   /** The recognizer failed; the rest of the call uses the keypad. */
   | { type: 'recognizerUnavailable' }
-  /** Nobody answered after a `ringStaff` step, or a takeover failed to connect. */
+  /** Nobody answered after a `ringStaff` step. */
   | { type: 'staffUnavailable' }
   /** A staff member is taking the call over. The replies announce it. */
   | { type: 'takeover' }

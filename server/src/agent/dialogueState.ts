@@ -73,6 +73,8 @@ const BookingTaskSchema = z.object({
 const ChangeTaskSchema = z.object({
   type: z.enum(['reschedule', 'cancel']),
   appointmentId: IdSchema.nullable(),
+  /** After "cancel both", the appointments that still need a yes or no. */
+  pendingAppointmentIds: z.array(IdSchema).optional(),
   schedule: ScheduleSchema,
 });
 

@@ -25,15 +25,19 @@ function reportMissingAppointment(dialogue: Dialogue): void {
   takeMessage(dialogue, 'messageTaken');
 }
 
+function sayAppointments(dialogue: Dialogue, appointments: CallerAppointment[]): void {
+  for (const { serviceName, slot } of appointments.slice(0, MAX_LISTED_APPOINTMENTS)) {
+    dialogue.say('existingAppointment', { service: serviceName, slot });
+  }
+}
+
 export function tellAppointments(dialogue: Dialogue): void {
   const { appointments } = dialogue.state.caller;
   if (appointments.length === 0) {
     return dialogue.state.task ? dialogue.say('noAppointment') : reportMissingAppointment(dialogue);
   }
 
-  for (const { serviceName, slot } of appointments.slice(0, MAX_LISTED_APPOINTMENTS)) {
-    dialogue.say('existingAppointment', { service: serviceName, slot });
-  }
+  sayAppointments(dialogue, appointments);
   dialogue.addSummary('appointmentChecked');
 }
 
@@ -79,6 +83,23 @@ export function selectAppointmentByService(
   if (isNewSelection) selectAppointment(dialogue, task, appointment);
 }
 
+/** Queues every appointment for cancellation. Each is read back and needs its own yes. */
+export function selectAllAppointments(dialogue: Dialogue, task: ChangeTask): void {
+  const appointmentIds = dialogue.state.caller.appointments.map(({ id }) => id);
+  if (appointmentIds.length < 2) return;
+  task.pendingAppointmentIds = appointmentIds;
+  task.appointmentId ??= appointmentIds[0] ?? null;
+}
+
+/** Continues the finished `task` with its next pending appointment. Returns false when there is none. */
+function startNextCancellation(dialogue: Dialogue, task: ChangeTask): boolean {
+  const pendingAppointmentIds = task.pendingAppointmentIds?.filter((id) => id !== task.appointmentId) ?? [];
+  const [appointmentId] = pendingAppointmentIds;
+  if (!appointmentId) return false;
+  dialogue.state.task = { ...task, appointmentId, pendingAppointmentIds };
+  return true;
+}
+
 /** The inbox shows only the start of a summary, which must not report a booking that the same call changed. */
 function removeSupersededSummary(dialogue: Dialogue, appointment: CallerAppointment): void {
   if (appointment.id === dialogue.state.appointmentId)
@@ -115,7 +136,11 @@ function askWhichAppointment(dialogue: Dialogue, task: ChangeTask): Question {
   };
 }
 
-async function cancelAppointment(dialogue: Dialogue, appointment: CallerAppointment): Promise<void> {
+async function cancelAppointment(
+  dialogue: Dialogue,
+  task: ChangeTask,
+  appointment: CallerAppointment,
+): Promise<void> {
   const { caller } = dialogue.state;
   await storeCallerLanguage(dialogue);
   await dialogue.records.cancelAppointment(appointment.id);
@@ -125,19 +150,25 @@ async function cancelAppointment(dialogue: Dialogue, appointment: CallerAppointm
   removeSupersededSummary(dialogue, appointment);
   dialogue.addSummary('cancelled', { service: appointment.serviceName, slot: appointment.slot });
   await completeAppointmentTask(dialogue, appointment);
+  if (startNextCancellation(dialogue, task) || caller.appointments.length === 0) return;
+
+  // The caller may have meant several appointments in words that were not understood.
+  dialogue.say('otherAppointmentsKept');
+  sayAppointments(dialogue, caller.appointments);
 }
 
-function confirmCancellation(dialogue: Dialogue, appointment: CallerAppointment): Question {
+function confirmCancellation(dialogue: Dialogue, task: ChangeTask, appointment: CallerAppointment): Question {
   const { serviceName: service, slot } = appointment;
   return createYesNoQuestion({
     isBinding: true,
     offeredSlots: [slot],
     prompts: [{ key: 'existingAppointment', values: { service, slot } }, { key: 'askCancel' }],
-    onConfirm: () => cancelAppointment(dialogue, appointment),
+    onConfirm: () => cancelAppointment(dialogue, task, appointment),
     onDeny: () => {
       dialogue.completeTask();
       dialogue.addSummary('appointmentKept', { service, slot });
       keepAppointment(dialogue);
+      startNextCancellation(dialogue, task);
     },
   });
 }
@@ -207,6 +238,6 @@ export async function advanceAppointmentChange(
   if (!task.appointmentId) selectAppointment(dialogue, task, appointment);
 
   return task.type === 'cancel'
-    ? confirmCancellation(dialogue, appointment)
+    ? confirmCancellation(dialogue, task, appointment)
     : advanceReschedule(dialogue, task, appointment);
 }

@@ -1,4 +1,4 @@
-import { normalizePhoneNumber } from '../../utils/phoneNumbers.ts';
+import { formatPhoneNumber, normalizePhoneNumber } from '../../utils/phoneNumbers.ts';
 import type { Dialogue } from '../dialogue.ts';
 import type { Prompt } from '../prompts/renderPrompts.ts';
 import { createYesNoQuestion, type Question } from '../question.ts';
@@ -29,7 +29,7 @@ export async function storeCallerLanguage({ state, records }: Dialogue): Promise
 }
 
 export async function canTextCaller({ state, records }: Dialogue): Promise<boolean> {
-  return state.phone !== null && (await records.canText(state.phone));
+  return state.phone !== null && (await records.canText(state.caller.customerId, state.phone));
 }
 
 /** Validates the digits entered so far. A valid number is read back next. */
@@ -65,12 +65,20 @@ export function askForName(dialogue: Dialogue): Question | null {
   return { expectedAnswer: 'name', prompts: [{ key: 'askName' }], onDeny: skipName, onSkip: skipName };
 }
 
+/** Anyone can speak any number, so one that belongs to another customer goes to staff and not on the record. */
+async function storeSpokenPhone(dialogue: Dialogue, phone: string): Promise<void> {
+  const isStored = await dialogue.records.storeCallerPhone(dialogue.state.caller.customerId, phone);
+  if (isStored) return;
+  dialogue.addSummary('phoneInUse', { text: formatPhoneNumber(phone) });
+  dialogue.flagForAttention('callbackRequested');
+}
+
 function confirmPhone(dialogue: Dialogue, phone: string): Question {
   const { state } = dialogue;
   return createYesNoQuestion({
     prompts: [{ key: 'confirmPhone', values: { phone } }],
     onConfirm: async () => {
-      await dialogue.records.updateCaller(state.caller.customerId, { phones: [phone] });
+      await storeSpokenPhone(dialogue, phone);
       state.phone = phone;
       state.phoneStep = 'complete';
       dialogue.acknowledge('thanks');

@@ -8,6 +8,7 @@ import {
   correctCancellation,
   inferAppointment,
   keepAppointment,
+  selectAllAppointments,
   selectAppointmentByService,
   tellAppointments,
 } from './appointmentChange.ts';
@@ -145,6 +146,8 @@ function applyChangeDetails(dialogue: Dialogue, task: ChangeTask, commands: Comm
   const serviceTypeId = (findCommand(commands, 'setService') ?? findCommand(commands, 'startFlow'))
     ?.serviceTypeId;
   if (serviceTypeId) selectAppointmentByService(dialogue, task, serviceTypeId);
+  if (task.type === 'cancel' && hasCommand(commands, 'selectAllAppointments'))
+    selectAllAppointments(dialogue, task);
 }
 
 /** Starts the task that `commands` ask for or imply, and gives it their details. */

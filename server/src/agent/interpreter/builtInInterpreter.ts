@@ -4,6 +4,7 @@ import { extractCommands } from './extractCommands.ts';
 import { hasIntent } from './extractors/intents.ts';
 import { detectLanguage, hasLanguageEvidence, listLikelyReadings } from './languageDetection.ts';
 import { BUILT_IN_LANGUAGES, PHRASEBOOKS } from './phrasebooks.ts';
+import { isPossibleEmergency } from './safety.ts';
 import type { Interpretation, Interpreter, InterpreterContext } from './types.ts';
 import { createUtterance } from './utterance.ts';
 
@@ -41,18 +42,22 @@ export function interpretUtterance(rawText: string, context: InterpreterContext)
     : detectShortRequestLanguage(text, context);
   // Words that another language shares with a built-in one give unreliable commands, but danger is never dropped.
   if (language && !BUILT_IN_LANGUAGES.includes(language) && !hasCommand(commands, 'reportDanger')) {
-    return { commands: [], language, isUnsure: true, mentionsHazard: false, isComplete: false };
+    return { commands: [], language, isUnsure: true, needsSafetyAdvice: false, isComplete: false };
   }
 
   // An unmatched question may be a rewording of one that the manager has answered.
   const isUnmatchedQuestion =
     commands.length === 1 && findCommand(commands, 'requestStaff')?.reason === 'question';
-  const isUnsure = isUnmatchedQuestion || (commands.length === 0 && context.expectedAnswer !== 'message');
+  const needsSafetyAdvice = isPossibleEmergency(utterance, commands, context);
+  const isUnsure =
+    needsSafetyAdvice ||
+    isUnmatchedQuestion ||
+    (commands.length === 0 && context.expectedAnswer !== 'message');
   return {
     commands,
     language,
     isUnsure,
-    mentionsHazard: hasIntent(utterance, 'hazard'),
+    needsSafetyAdvice,
     isComplete: !isHedged && isCompleteAnswer(utterance, commands, context),
   };
 }

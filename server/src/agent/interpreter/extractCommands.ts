@@ -1,4 +1,4 @@
-import { hasCommand } from '../commands.ts';
+import { findCommand, hasCommand } from '../commands.ts';
 import { extractDetails } from './details.ts';
 import { type Answer, classifyAnswer, classifyBareAnswer } from './extractors/answer.ts';
 import { findControlIntent, hasIntent } from './extractors/intents.ts';
@@ -6,6 +6,7 @@ import { findRequestedLanguage } from './extractors/languageRequest.ts';
 import { findServiceTypeId } from './extractors/service.ts';
 import { splitWords, TextScanner } from './patterns.ts';
 import { extractRequests } from './requests.ts';
+import { reportsDanger } from './safety.ts';
 import type { Command, InterpreterContext } from './types.ts';
 import { consistsOf, getContentWords, type Utterance } from './utterance.ts';
 
@@ -98,9 +99,23 @@ function getAnswer(utterance: Utterance, context: InterpreterContext, commands: 
   return context.expectedAnswer === 'slot' ? classifyAnswer(utterance) : classifyBareAnswer(utterance);
 }
 
+function selectsAllAppointments(
+  utterance: Utterance,
+  context: InterpreterContext,
+  commands: Command[],
+): boolean {
+  if (!hasIntent(utterance, 'allAppointments')) return false;
+  if (findCommand(commands, 'startFlow')?.flow === 'cancel') return true;
+  const { text, phrasebook } = utterance;
+  return (
+    context.expectedAnswer === 'slot' &&
+    consistsOf(text, [phrasebook.intents.patterns.allAppointments], phrasebook)
+  );
+}
+
 /** Turns an utterance in one language into commands. */
 export function extractCommands(utterance: Utterance, context: InterpreterContext): ExtractedCommands {
-  if (hasIntent(utterance, 'danger')) return { commands: [{ type: 'reportDanger' }], isHedged: false };
+  if (reportsDanger(utterance)) return { commands: [{ type: 'reportDanger' }], isHedged: false };
   if (context.expectedAnswer === 'message') {
     const command =
       extractMessageCommand(utterance, context) ?? extractServiceFromMessage(utterance, context);
@@ -133,6 +148,7 @@ export function extractCommands(utterance: Utterance, context: InterpreterContex
   else if (isOnlyAnswer && !isOpenPrompt && answer !== 'unsure' && hasSideQuestion(utterance)) {
     commands.push({ type: 'requestStaff', reason: 'question' });
   }
+  if (selectsAllAppointments(utterance, context, commands)) commands.push({ type: 'selectAllAppointments' });
 
   const fallbackCommand =
     commands.length === 0 && answer === null ? extractFallbackCommand(utterance, context) : null;

@@ -10,6 +10,7 @@ export interface Phrasebook {
   times: TimePhrases;
   schedule: SchedulePhrases;
   topics: TopicPhrases;
+  safety: SafetyPhrases;
   identity: IdentityPhrases;
 }
 
@@ -31,6 +32,8 @@ export type Intent =
   /** "Can I push it to eleven?" While a booking is under way, this only asks for another slot. */
   | 'impliedReschedule'
   | 'cancel'
+  /** "Both", "all of them". */
+  | 'allAppointments'
   | 'duration'
   | 'abort'
   | 'changeSchedule'
@@ -199,6 +202,37 @@ export interface TopicPhrases {
   symptom: RegExp;
   /** Precedes a service that was already done: "since the". */
   pastServicePrefix: RegExp;
+}
+
+/** One element of an emergency. safety.ts lists the combinations that amount to one. */
+export type DangerSignal =
+  /** The caller is moving, in traffic or without shelter now: "I am doing sixty", "in the tunnel". */
+  | 'exposure'
+  | 'breakdown'
+  /** The steering, the brakes or a pedal. */
+  | 'control'
+  | 'unresponsive'
+  /** The vehicle moves without the driver's input. */
+  | 'runaway'
+  | 'injury'
+  | 'bodyPart'
+  | 'fumes'
+  | 'illness'
+  /** What precedes a fire: "melting", "sparks". */
+  | 'heat'
+  | 'fireSource'
+  | 'impact';
+
+export interface SafetyPhrases {
+  signals: Record<DangerSignal, RegExp>;
+  /** Marks an incident that is over: "yesterday". */
+  pastEvent: RegExp;
+  /** A symptom that need not be about a vehicle: "a problem with my bill". */
+  complaint: RegExp;
+  /** Asks for work on a part and reports nothing about it: "replace". */
+  workRequest: RegExp;
+  /** One word of an everyday fault report: "squeaks", "radio", "lately". */
+  routineWord: RegExp;
 }
 
 export interface IdentityPhrases {

@@ -81,6 +81,8 @@ export type Command =
   | ({ type: 'setSchedule' } & SchedulePreference)
   /** `index` points into `offeredSlots`. */
   | { type: 'selectSlot'; index: number }
+  /** "Cancel both", or "both" in reply to "Which one?". */
+  | { type: 'selectAllAppointments' }
   | { type: 'selectVehicle'; vehicleId: string }
   | ({ type: 'setVehicle' } & VehicleDescription)
   | { type: 'selectCustomer'; customerId: string }
@@ -115,10 +117,10 @@ export interface Interpretation {
   commands: Command[];
   /** The utterance's language, enabled or not. Null when it cannot be told, as for "OK" or a name. */
   language: string | null;
-  /** True when nothing was understood, as for "I'm not sure", or only that some question was asked. */
+  /** True when nothing was understood, or only that some question was asked, or when danger is not ruled out. */
   isUnsure: boolean;
-  /** True when the words hint at danger without reporting it. */
-  mentionsHazard: boolean;
+  /** True when the words hint at danger, or describe a vehicle problem that is not positively routine. */
+  needsSafetyAdvice: boolean;
   /** True when the utterance answers the prompt and does not stop mid-sentence, so an early reply is safe. */
   isComplete: boolean;
 }

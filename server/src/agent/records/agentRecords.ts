@@ -26,7 +26,6 @@ export interface RepairStatus {
 
 export interface CallerChanges {
   name?: string;
-  phones?: string[];
   preferredLanguage?: string;
 }
 
@@ -34,6 +33,8 @@ export interface CallerChanges {
 export interface AgentRecords {
   loadCaller(customerId: string): Promise<Caller>;
   updateCaller(customerId: string, changes: CallerChanges): Promise<void>;
+  /** Stores a number that the caller spoke. Returns false, and stores nothing, when another customer has it. */
+  storeCallerPhone(customerId: string, phone: string): Promise<boolean>;
   /** Returns the new vehicle's id. */
   createVehicle(customerId: string, vehicle: CallerVehicle): Promise<string>;
   /** Returns future slots with free capacity, ascending. */
@@ -46,7 +47,7 @@ export interface AgentRecords {
   addAppointmentNote(appointmentId: string, note: string): Promise<void>;
   /** Returns the repairs whose status is recent enough to tell a caller. */
   findRepairStatuses(customerId: string): Promise<RepairStatus[]>;
-  /** False when the number has opted out or texting is not connected. */
-  canText(phone: string): Promise<boolean>;
+  /** False when the number is not the customer's or has opted out, or when texting is not connected. */
+  canText(customerId: string, phone: string): Promise<boolean>;
   sendText(customerId: string, body: string): Promise<void>;
 }

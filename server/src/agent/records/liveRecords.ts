@@ -5,7 +5,9 @@ import { getAppointment } from '../../services/appointments/loadAppointments.ts'
 import { findOpenSlots } from '../../services/appointments/slots.ts';
 import { SlotUnavailableError } from '../../services/appointments/validateSlot.ts';
 import type { ServiceContext } from '../../services/context.ts';
+import { getCustomerRow } from '../../services/customers/customerRecords.ts';
 import { getCustomer, updateCustomer } from '../../services/customers/customers.ts';
+import { findCustomersByContact } from '../../services/customers/matchCustomer.ts';
 import { findRepairStatuses } from '../../services/repairOrders/repairStatus.ts';
 import { findTextingError } from '../../services/texts/findTextingError.ts';
 import { sendAutomaticText } from '../../services/texts/sendAutomaticText.ts';
@@ -60,6 +62,13 @@ export function createLiveRecords(
       await updateCustomer(context, dealershipId, customerId, changes);
     },
 
+    async storeCallerPhone(customerId, phone) {
+      const owners = await findCustomersByContact(db, dealershipId, { phone });
+      if (owners.some(({ id }) => id !== customerId)) return false;
+      await updateCustomer(context, dealershipId, customerId, { phones: [phone] });
+      return true;
+    },
+
     async createVehicle(customerId, { year, make, model }) {
       const vehicle = await createVehicle(context, dealershipId, customerId, {
         year,
@@ -110,8 +119,9 @@ export function createLiveRecords(
       }));
     },
 
-    async canText(phone) {
-      return (await findTextingError(context, db, dealershipId, phone)) === null;
+    async canText(customerId, phone) {
+      const { phones } = await getCustomerRow(db, dealershipId, customerId);
+      return phones.includes(phone) && (await findTextingError(context, db, dealershipId, phone)) === null;
     },
 
     async sendText(customerId, body) {

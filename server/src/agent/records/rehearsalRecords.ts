@@ -9,6 +9,7 @@ export function createRehearsalRecords(liveRecords: AgentRecords): AgentRecords 
     loadCaller: (customerId) =>
       Promise.resolve({ customerId, name: null, preferredLanguage: null, vehicles: [], appointments: [] }),
     findRepairStatuses: () => Promise.resolve([]),
+    storeCallerPhone: () => Promise.resolve(true),
     canText: () => Promise.resolve(true),
     createVehicle: () => Promise.resolve(randomUUID()),
     bookAppointment: () => Promise.resolve(randomUUID()),

@@ -82,7 +82,7 @@ export async function handleText(
   if (isLanguageEnabled && !state.unsupportedLanguage) switchLanguage(dialogue, language);
 
   if (hasCommand(commands, 'reportDanger')) return reportDanger(dialogue, text);
-  if (interpretation.mentionsHazard) giveSafetyAdvice(dialogue);
+  if (interpretation.needsSafetyAdvice) giveSafetyAdvice(dialogue);
   if (hasCommand(commands, 'repeat')) return dialogue.repeatStatements();
   if (hasCommand(commands, 'wait') && commands.length === 1) return waitForCaller(dialogue);
   if (state.followUp?.step === 'message' && !hasCommand(commands, 'deny', 'abort', 'switchLanguage')) {

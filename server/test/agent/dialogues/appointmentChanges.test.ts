@@ -115,6 +115,36 @@ describe('cancelling', () => {
     expect(await call.listAppointments()).toMatchObject([{ status: 'booked' }, { status: 'cancelled' }]);
   });
 
+  it.each([
+    [['Cancel both', 'yes', 'yes']],
+    [['I need to cancel my appointment', 'both of them', 'yes', 'yes']],
+    [['Quiero cancelar las dos citas', 'sí', 'sí']],
+    [['Quiero cancelar mi cita', 'las dos', 'sí', 'sí']],
+    [['Je voudrais annuler mon rendez-vous', 'les deux', 'oui', 'oui']],
+  ])('cancels every appointment after %j', async (utterances) => {
+    const { call } = await startCallWithAppointments([TUESDAY_9_AM, THURSDAY_2_PM]);
+
+    await call.sendTurns(...utterances);
+
+    expect(await call.listAppointments()).toMatchObject([{ status: 'cancelled' }, { status: 'cancelled' }]);
+  });
+
+  it('asks about the second of both appointments after a no to the first', async () => {
+    const { call } = await startCallWithAppointments([TUESDAY_9_AM, THURSDAY_2_PM]);
+
+    await call.sendTurns('Cancel both', 'no', 'yes');
+
+    expect(await call.listAppointments()).toMatchObject([{ status: 'booked' }, { status: 'cancelled' }]);
+  });
+
+  it('says which appointments remain', async () => {
+    const { call } = await startCallWithAppointments([TUESDAY_9_AM, THURSDAY_2_PM]);
+
+    const { text } = await call.sendTurns('Cancel my Tuesday appointment', 'yes');
+
+    expect(text).toContain('I haven’t cancelled anything else. Your oil change appointment is on Thursday');
+  });
+
   it('finds the appointment by its service', async () => {
     const fixture = await createDialogueFixture(server);
     const customer = await fixture.addCustomer();

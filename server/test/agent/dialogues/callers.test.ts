@@ -231,6 +231,38 @@ describe('a withheld number', () => {
     expect(text).not.toContain('texting');
   });
 
+  describe('whose caller gives the number of an existing customer', () => {
+    async function bookWithExistingNumber() {
+      const fixture = await createDialogueFixture(server);
+      await fixture.addCustomer();
+      const call = await fixture.startCall({ callerNumber: null });
+      const reply = await call.sendTurns(REQUEST, '312 555 0117', 'yes', 'yes');
+      return { call, reply };
+    }
+
+    it('does not make that number shared', async () => {
+      const { call } = await bookWithExistingNumber();
+
+      expect((await call.getCaller()).phones).toEqual([]);
+    });
+
+    it('books without promising a text', async () => {
+      const { reply } = await bookWithExistingNumber();
+
+      expect(reply.text).toContain('You’re all set.');
+      expect(reply.text).not.toContain('texting');
+    });
+
+    it('passes the number to staff', async () => {
+      const { call } = await bookWithExistingNumber();
+
+      expect(call.session.getOutcome()).toMatchObject({
+        attentionReason: 'callbackRequested',
+        summary: expect.stringContaining('(312) 555-0117'),
+      });
+    });
+  });
+
   it('gives no access to the customer whose number the caller names', async () => {
     const fixture = await createDialogueFixture(server);
     await fixture.addAppointment(await fixture.addCustomer(), TUESDAY_9_AM);

@@ -51,6 +51,24 @@ describe('a request that is not recognized', () => {
   });
 });
 
+describe('a symptom in unknown words', () => {
+  const SYMPTOM = 'The engine is spewing green stuff';
+
+  it('gets the safety advice, and the booking continues', async () => {
+    const { call } = await startKnownCustomerCall(server);
+
+    expect((await call.sendTurns(SYMPTOM)).text).toMatch(/If this is an emergency.*Is it for your/);
+  });
+
+  it('gets the advice only once per call', async () => {
+    const { call } = await startKnownCustomerCall(server);
+
+    const { text } = await call.sendTurns(SYMPTOM, 'and the muffler is dangling');
+
+    expect(text).not.toContain('emergency');
+  });
+});
+
 it('passes on a question that follows a yes', async () => {
   const { call } = await startKnownCustomerCall(server);
 

@@ -6,6 +6,7 @@ describe('the reply to a read-back', () => {
     'yes',
     'OK',
     'uh huh',
+    "that's the truth",
     'sounds good',
     "okay I'm good with that",
     'no problem',

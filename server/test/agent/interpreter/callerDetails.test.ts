@@ -27,6 +27,10 @@ describe('names', () => {
     expect(getCommand('setName', text, namePrompt).name).toBe(name);
   });
 
+  it('finds a full name beside a phone number in an answer with no known introduction', () => {
+    expect(getCommand('setName', 'You can call Ann Lee at 312-555-0142', namePrompt).name).toBe('Ann Lee');
+  });
+
   it.each(['why do you need that', 'tomorrow', 'oil change', 'goodbye', 'will you repeat that'])(
     'does not take "%s" for a name',
     (text) => {

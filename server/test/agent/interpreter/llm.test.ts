@@ -8,6 +8,7 @@ import { startFakeChatServer } from '../../fakes/fakeChatServer.ts';
 import { createInterpreterContext, READ_BACK } from './interpreterContext.ts';
 
 const UNCLEAR_UTTERANCE = 'she has been coughing on the hills lately';
+const UNUSUAL_SYMPTOM = 'the engine is spewing green stuff';
 const DIAGNOSTIC_COMMAND = { type: 'setService', index: 3, hasDetails: true, isAdditional: false };
 
 async function startLlm(output: unknown, variables = {}) {
@@ -37,6 +38,21 @@ describe('the LLM interpreter', () => {
     expect(commands).toMatchObject([
       { type: 'setService', serviceTypeId: 'diagnostic', notes: UNCLEAR_UTTERANCE },
     ]);
+  });
+
+  it('can find danger in a symptom that is not routine', async () => {
+    const { interpretText } = await startLlm({ language: 'en', commands: [{ type: 'reportDanger' }] });
+
+    expect((await interpretText(UNUSUAL_SYMPTOM)).commands).toEqual([{ type: 'reportDanger' }]);
+  });
+
+  it('keeps the booking of a symptom in which it finds nothing', async () => {
+    const { interpretText } = await startLlm({ language: 'en', commands: [] });
+
+    expect((await interpretText(UNUSUAL_SYMPTOM)).commands).toContainEqual({
+      type: 'startFlow',
+      flow: 'book',
+    });
   });
 
   it('is not asked about a clear turn', async () => {

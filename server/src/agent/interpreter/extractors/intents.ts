@@ -2,12 +2,15 @@ import { TextScanner } from '../patterns.ts';
 import type { Intent } from '../phrasebook.ts';
 import type { Utterance } from '../utterance.ts';
 
-/** Tests for a phrase of `intent` that is not negated, so "I do not want to cancel" is no cancellation. */
-export function hasIntent({ text, phrasebook }: Utterance, intent: Intent): boolean {
-  const { patterns, negationPrefix } = phrasebook.intents;
+export function hasUnnegatedMatch({ text, phrasebook }: Utterance, pattern: RegExp): boolean {
   return new TextScanner(text)
-    .consume(patterns[intent])
-    .some(({ start }) => !negationPrefix.test(text.slice(0, start)));
+    .consume(pattern)
+    .some(({ start }) => !phrasebook.intents.negationPrefix.test(text.slice(0, start)));
+}
+
+/** Tests for a phrase of `intent` that is not negated, so "I do not want to cancel" is no cancellation. */
+export function hasIntent(utterance: Utterance, intent: Intent): boolean {
+  return hasUnnegatedMatch(utterance, utterance.phrasebook.intents.patterns[intent]);
 }
 
 /** Finds a request to steer the dialogue itself. */

@@ -109,14 +109,18 @@ function findNameWords(utterance: Utterance, isNameExpected: boolean): string[] 
     return [...new Set(introducedNames.map((words) => words.join(' ')))].flatMap(splitWords);
 
   const weakNames = findIntroducedNames(text, weakNameIntroduction, phrasebook);
+  const volunteeredNames = [...weakNames, ...findContactNames(utterance)].filter((words) =>
+    isVolunteeredName(words, utterance),
+  );
   const candidates = isNameExpected
     ? [
         ...weakNames,
         ...findIntroducedNames(text, nameAnswerPrefix, phrasebook),
         findCapitalizedName({ ...utterance, text }),
         bareName,
+        ...volunteeredNames,
       ]
-    : [...weakNames, ...findContactNames(utterance)].filter((words) => isVolunteeredName(words, utterance));
+    : volunteeredNames;
   return candidates.find((words) => words && !isOtherAnswer(words, phrasebook)) ?? [];
 }
 

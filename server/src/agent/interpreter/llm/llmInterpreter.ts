@@ -71,7 +71,7 @@ async function requestInterpretation(
   chatClient: ChatClient,
   utterance: string,
   context: InterpreterContext,
-): Promise<Omit<Interpretation, 'mentionsHazard'>> {
+): Promise<Omit<Interpretation, 'needsSafetyAdvice'>> {
   const output = await chatClient.complete({
     instructions: INTERPRETER_INSTRUCTIONS,
     input: buildInput(utterance, context),
@@ -107,7 +107,9 @@ export function createLlmInterpreter(chatClient: ChatClient, logger: Logger): In
           text.slice(0, MAX_UTTERANCE_LENGTH),
           context,
         );
-        return { ...llmResult, mentionsHazard: builtInResult.mentionsHazard };
+        // A symptom in which the model finds nothing, danger included, is still booked.
+        if (llmResult.isUnsure && hasCommand(builtInResult.commands, 'setService')) return builtInResult;
+        return { ...llmResult, needsSafetyAdvice: builtInResult.needsSafetyAdvice };
       } catch (error) {
         logger.warn({ err: error }, 'LLM interpretation failed');
         return builtInResult;

@@ -93,6 +93,7 @@ export const prompts = {
   askReschedule: 'Shall I move it?',
   askCancel: 'Shall I cancel it?',
   cancelled: 'Your appointment is cancelled.',
+  otherAppointmentsKept: 'I haven’t cancelled anything else.',
 
   weeklyHours: 'We’re open {weeklyHours}.',
   dayHours: 'We’re open {hours} {day}.',

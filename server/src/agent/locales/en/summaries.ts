@@ -30,6 +30,7 @@ export const summaries = {
   unrecognized: 'Said: “{text}”',
   notUnderstood: 'The AI could not understand the caller.',
   unsupportedLanguage: 'Needs help in {language}: “{text}”',
+  phoneInUse: 'Withheld their number and gave {text}, which is on another customer’s record. Not verified.',
   callerUnknown: 'Called from a shared number and could not be identified.',
   callerName: 'Gave the name {name}.',
   systemError: 'A technical problem ended the call.',

@@ -95,6 +95,7 @@ export const prompts: Locale['prompts'] = {
   askReschedule: '¿Hago el cambio?',
   askCancel: '¿La cancelo?',
   cancelled: 'Su cita quedó cancelada.',
+  otherAppointmentsKept: 'No cancelé nada más.',
 
   weeklyHours: 'Abrimos {weeklyHours}.',
   dayHours: 'Abrimos {day} {hours}.',

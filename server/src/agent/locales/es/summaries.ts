@@ -31,6 +31,8 @@ export const summaries: Locale['summaries'] = {
   unrecognized: 'Dijo: “{text}”',
   notUnderstood: 'La IA no pudo entender a quien llamó.',
   unsupportedLanguage: 'Necesita atención en {language}: “{text}”',
+  phoneInUse:
+    'Llamó con número oculto y dio el {text}, que figura en la ficha de otro cliente. Sin verificar.',
   callerUnknown: 'Llamó desde un número compartido y no se le pudo identificar.',
   callerName: 'Dio el nombre {name}.',
   systemError: 'Un problema técnico terminó la llamada.',

@@ -99,6 +99,7 @@ export const prompts: Locale['prompts'] = {
   askReschedule: 'Je fais le changement ?',
   askCancel: 'Voulez-vous que je l’annule ?',
   cancelled: 'Votre rendez-vous est annulé.',
+  otherAppointmentsKept: 'Je n’ai rien annulé d’autre.',
 
   weeklyHours: 'Nous sommes ouverts {weeklyHours}.',
   dayHours: 'Nous sommes ouverts {day} {hours}.',

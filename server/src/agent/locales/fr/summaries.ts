@@ -31,6 +31,7 @@ export const summaries: Locale['summaries'] = {
   unrecognized: 'A dit : « {text} »',
   notUnderstood: 'L’IA n’a pas compris la personne.',
   unsupportedLanguage: 'A besoin d’aide en {language} : « {text} »',
+  phoneInUse: 'Numéro masqué. A donné le {text}, qui figure au dossier d’un autre client. Non vérifié.',
   callerUnknown: 'Appel d’un numéro partagé, personne non identifiée.',
   callerName: 'A donné le nom {name}.',
   systemError: 'Un problème technique a mis fin à l’appel.',

@@ -3,7 +3,7 @@ import type { AnswerPhrases } from '../../../interpreter/phrasebook.ts';
 
 export const answers: AnswerPhrases = {
   yes: matchAny(
-    'that is (correct|right|true|fine|perfect)|that works|i agree|^agreed',
+    'that is (correct|right|true|the truth|fine|perfect)|that works|i agree|^agreed',
     'yes|(?<!make )sure|(?<!(i am|we are) )(okay|alright)|absolutely|definitely|certainly|of course|affirmative|indeed|you bet|^ya',
   ),
   acknowledgement: matchAny('(?<!(is|be|am|sounds|seems) )(okay|alright)|^right|i see|^got it'),

@@ -44,6 +44,9 @@ export const intents: IntentPhrases = {
       `(no longer need|not (need|be needing|be keeping)|delete|remove|scrap) (my|the|that) ${APPOINTMENT}`,
       'take (me|it) off the (schedule|books|calendar)',
     ),
+    allAppointments: matchAny(
+      'both|all (of )?(them|my|those|three|four)|them all|(?<=cancel )(all|everything)|^all$',
+    ),
     abort: matchAny(
       'never ?mind',
       'forget (about )?(it|that)',

@@ -33,10 +33,11 @@ export const intents: IntentPhrases = {
     ),
     duration: matchAny('cuanto (tiempo|(se )?(tardan?|demoran?|dura))'),
     cancel: matchAny(
-      '(cancel|anul)(ar|arla|a|e|ela|ala|en|acion)',
+      '(cancel|anul)(ar|arlas?|a|e|elas?|alas?|en|acion)',
       `(ya no (voy a )?(necesit|quier|ocup)(o|ar)|elimin(ar|e|a)|quit(ar|e)) (la|mi) ${APPOINTMENT}`,
       'ya no (l[oa] )?voy a (llevar|traer|ir)',
     ),
+    allAppointments: matchAny('amb[oa]s|(?<!(a|de) )l[oa]s dos|tod[oa]s|(?<=(cancelar|cancele|anular) )todo'),
     abort: matchAny(
       'olvid[ea]lo|dej[ea]lo( asi)?|(llamo|llamare|marco) (luego|despues|mas tarde)|(luego|despues) (llamo|marco)|empezar de nuevo',
     ),

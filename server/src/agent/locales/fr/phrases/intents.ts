@@ -32,6 +32,7 @@ export const intents: IntentPhrases = {
     ),
     duration: matchAny('combien de temps|c est long'),
     cancel: matchAny('annul(er|ez|e|ation)|decommander|canceller', 'plus besoin (du|de mon) rendezvous'),
+    allAppointments: matchAny('(tous )?(les|mes) deux|tous|(?<=(annuler|annulez) )tout|tout(?= annuler)'),
     abort: matchAny(
       'laisse[z]? (tomber|faire)|oublie[z]? (ca|cela)|tant pis|je (vais )?rappell?er(ai)?|je rappelle plus tard|recommencer',
     ),
