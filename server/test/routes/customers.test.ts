@@ -13,13 +13,11 @@ describe('POST /customers', () => {
   it('normalizes contacts as people type them, and drops repeats', async () => {
     const { api } = await createBookingFixture(server);
 
-    const response = await api
-      .post('/customers')
-      .send({
-        name: ' Grace Kim ',
-        phones: ['(312) 555 0188', '312.555.0188'],
-        emails: [' Grace@Example.com'],
-      });
+    const response = await api.post('/customers').send({
+      name: ' Grace Kim ',
+      phones: ['(312) 555 0188', '312.555.0188'],
+      emails: [' Grace@Example.com'],
+    });
 
     expect(response.body).toMatchObject({
       name: 'Grace Kim',
