@@ -39,14 +39,16 @@ export function ConversationScreen({ route, navigation }: RootScreenProps<'Conve
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <View style={[styles.headerBar, { paddingTop: Math.max(insets.top, spacing.sm) }]}>
-        <View style={styles.backButton}>
-          <BackButton />
+        <View style={styles.headerRow}>
+          <View style={styles.backButton}>
+            <BackButton />
+          </View>
+          {conversation && <ConversationHeader conversation={conversation} />}
         </View>
-        {conversation && <ConversationHeader conversation={conversation} />}
       </View>
       {conversation && <VehicleBar conversation={conversation} />}
-      {conversation && <ConversationNotices conversation={conversation} timeline={timeline} />}
       <View style={styles.timeline}>
+        {conversation && <ConversationNotices conversation={conversation} timeline={timeline} />}
         <Timeline
           listRef={listRef}
           conversation={conversation}
@@ -65,16 +67,17 @@ export function ConversationScreen({ route, navigation }: RootScreenProps<'Conve
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
-  headerBar: {
+  headerRow: {
     flexDirection: 'row',
     alignItems: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
     paddingEnd: spacing.xs,
-    paddingBottom: spacing.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
   },
+  headerBar: { paddingBottom: spacing.sm, borderBottomWidth: 1, borderColor: colors.border },
   backButton: { marginStart: -spacing.xxs, marginEnd: -6 },
   timeline: { flex: 1, backgroundColor: colors.background },
   composerBar: { borderTopWidth: 1, borderColor: colors.border },

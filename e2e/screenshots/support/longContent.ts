@@ -7,7 +7,7 @@ export const LONG_NAME_PHONE = '+13125550191';
 export const LONG_TEXT = 'The noise starts at about 40 mph and gets louder when I turn left. '
   .repeat(25)
   .slice(0, 1600);
-export const EMOJI_NAME = 'Zoë 🚗💨 O’Neil';
+const EMOJI_NAME = 'Zoë 🚗💨 O’Neil';
 
 /** A scene with a long dealership name, and customers with a long name, an emoji name and no name. */
 export const longContentScene = scene.extend<{ longNameCustomer: Customer }>({
