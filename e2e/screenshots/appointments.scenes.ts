@@ -2,11 +2,8 @@ import { LONG_NAME, LONG_TEXT, longContentScene } from './support/longContent';
 import { sampleScene, scene } from './support/scene';
 
 sampleScene('schedule', async ({ app, dealership }) => {
-  await app.captureLoadStates('list', '/appointments?*from=*', async () => {
-    await app.open(dealership.advisor);
-    await app.press('Appointments');
-  });
-  await app.capture('list');
+  await app.open(dealership.advisor);
+  await app.captureAfter('list', 'Appointments');
   await app.captureAfter('month', /^\w+ \d{4}$/);
   await app.captureAfter('to-confirm', /^\w+ \d{4}$/, 'To confirm');
   await app.captureAfter('form-edit', /M, Lucía Herrera/);
@@ -20,8 +17,11 @@ sampleScene('schedule', async ({ app, dealership }) => {
 });
 
 scene('empty', async ({ app, dealership }) => {
-  await app.open(dealership.advisor);
-  await app.captureAfter('empty', 'Appointments');
+  await app.captureLoadStates('list', '/appointments?*from=*', async () => {
+    await app.open(dealership.advisor);
+    await app.press('Appointments');
+  });
+  await app.capture('empty');
   await app.captureAfter('to-confirm-empty', 'To confirm');
 });
 
