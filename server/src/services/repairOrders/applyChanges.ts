@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { compact, difference, intersection, orderBy, pick, uniq, uniqBy } from 'es-toolkit';
+import { v7 as createOrderedId } from 'uuid';
 import { equalsAny, upsertRows } from '../../db/bulkQueries.ts';
 import type { Transaction } from '../../db/database.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -65,7 +65,7 @@ async function storeOrders(
     const { customerId, vehicleId } = keepsOwner
       ? stored
       : matcher.matchOrder(order, stored?.customerId ?? null);
-    return { id: stored?.id ?? randomUUID(), customerId, vehicleId, ...content, ...importColumns };
+    return { id: stored?.id ?? createOrderedId(), customerId, vehicleId, ...content, ...importColumns };
   });
   await storeOwners(tx, matcher, importColumns);
   const newCustomers = difference([...matcher.changedCustomers], candidates);

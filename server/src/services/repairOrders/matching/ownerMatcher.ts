@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { isEqual, pick, union } from 'es-toolkit';
+import { v7 as createOrderedId } from 'uuid';
 import { MAX_CONTACT_COUNT } from '../../../schemas/customers.ts';
 import { getRequiredValue } from '../../../utils/collections.ts';
 import {
@@ -59,7 +59,7 @@ export class OwnerMatcher {
     );
     const owners = ownerIds.map((id) => getRequiredValue(this.customersById, id));
     const customer = this.findCustomer(order.customer, owners) ?? {
-      id: randomUUID(),
+      id: createOrderedId(),
       name: null,
       phones: [],
       emails: [],
@@ -100,7 +100,7 @@ export class OwnerMatcher {
     const storedVehicle =
       ownedVehicles.find(({ vin }) => vin !== null && vin === details.vin) ??
       ownedVehicles.find((owned) => isSameVehicle(owned, details));
-    const vehicle = storedVehicle ?? { id: randomUUID(), customerId, lastOrderDate: null, ...details };
+    const vehicle = storedVehicle ?? { id: createOrderedId(), customerId, lastOrderDate: null, ...details };
 
     const completed = {
       vin: vehicle.vin ?? details.vin,
