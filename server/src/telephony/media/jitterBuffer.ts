@@ -14,7 +14,7 @@ const MAX_SILENT_AMPLITUDE = 200;
 export class JitterBuffer {
   private readonly samples = new Int16Array(CAPACITY_SAMPLES);
   private depth = 0;
-  /** The RTP timestamp of `#samples[0]`. */
+  /** The RTP timestamp of `samples[0]`. */
   private startTimestamp: number | null = null;
 
   enqueueSamples(timestamp: number, samples: Int16Array): void {

@@ -1,4 +1,5 @@
 // The entry of the RTP thread. It owns the sockets, jitter buffers and pacing of all SIP calls.
+import { constants, setPriority } from 'node:os';
 import { parentPort } from 'node:worker_threads';
 import { SAMPLES_PER_FRAME } from '../../callLeg.ts';
 import type { MediaSettings } from '../../media/mediaSettings.ts';
@@ -70,4 +71,14 @@ function handleCommand(command: ThreadCommand): void {
   }
 }
 
+/** On Linux this affects only this thread. It needs CAP_SYS_NICE; without it the normal priority stays. */
+function raiseThreadPriority(): void {
+  try {
+    setPriority(constants.priority.PRIORITY_HIGH);
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ERR_SYSTEM_ERROR') throw error;
+  }
+}
+
+raiseThreadPriority();
 parentPort?.on('message', handleCommand);
