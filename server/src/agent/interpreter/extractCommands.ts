@@ -8,7 +8,7 @@ import { splitWords, TextScanner } from './patterns.ts';
 import { extractRequests } from './requests.ts';
 import { reportsDanger } from './safety.ts';
 import type { Command, InterpreterContext } from './types.ts';
-import { consistsOf, getContentWords, type Utterance } from './utterance.ts';
+import { hasOnlyPhrases, getContentWords, type Utterance } from './utterance.ts';
 
 interface ExtractedCommands {
   commands: Command[];
@@ -48,7 +48,7 @@ function extractMessageCommand(utterance: Utterance, context: InterpreterContext
   const language = findRequestedLanguage(utterance, context);
   if (language) return { type: 'switchLanguage', language };
   const type = findControlIntent(utterance);
-  if (type && consistsOf(text, [phrasebook.intents.patterns[type]], phrasebook)) return { type };
+  if (type && hasOnlyPhrases(text, [phrasebook.intents.patterns[type]], phrasebook)) return { type };
   return classifyBareAnswer(utterance) === 'no' && !hasIntent(utterance, 'message') ? { type: 'deny' } : null;
 }
 
@@ -83,7 +83,7 @@ function extractFallbackCommand(utterance: Utterance, context: InterpreterContex
     intents.patterns.greeting,
     ...(isOpenPrompt ? [answers.acknowledgement, answers.approval] : []),
   ];
-  if (consistsOf(text, courtesies, phrasebook)) return { type: 'greet' };
+  if (hasOnlyPhrases(text, courtesies, phrasebook)) return { type: 'greet' };
   if (!isOpenPrompt) return null;
 
   if (schedule.existingAppointment.test(numericText)) return { type: 'askAppointment' };
@@ -109,7 +109,7 @@ function selectsAllAppointments(
   const { text, phrasebook } = utterance;
   return (
     context.expectedAnswer === 'slot' &&
-    consistsOf(text, [phrasebook.intents.patterns.allAppointments], phrasebook)
+    hasOnlyPhrases(text, [phrasebook.intents.patterns.allAppointments], phrasebook)
   );
 }
 

@@ -68,7 +68,7 @@ export function isKnownWord(word: string, { vocabulary, dates }: Phrasebook): bo
 }
 
 /** Tests whether `text` matches at least one of `patterns` and has no other content. */
-export function consistsOf(text: string, patterns: RegExp[], phrasebook: Phrasebook): boolean {
+export function hasOnlyPhrases(text: string, patterns: RegExp[], phrasebook: Phrasebook): boolean {
   const scanner = new TextScanner(text);
   return (
     scanner.consume(...patterns).length > 0 && getContentWords(scanner.remainder, phrasebook).length === 0

@@ -46,11 +46,12 @@ export class SessionTimer {
     if (!intervalSec) return;
 
     const intervalMs = Math.min(intervalSec * 1000, DAY_MS);
-    const refresh = (): void => this.handlers.onRefreshDue([`Session-Expires: ${intervalSec};refresher=uac`]);
+    const requestRefresh = (): void =>
+      this.handlers.onRefreshDue([`Session-Expires: ${intervalSec};refresher=uac`]);
     // The second attempt covers a first one that crossed a re-INVITE from the peer.
     const refreshDelaysMs = isRefresher ? [0.5 * intervalMs, 0.6 * intervalMs] : [];
     this.timers = [
-      ...refreshDelaysMs.map((delayMs) => setTimeout(refresh, delayMs)),
+      ...refreshDelaysMs.map((delayMs) => setTimeout(requestRefresh, delayMs)),
       setTimeout(this.handlers.onExpired, intervalMs),
     ];
   }

@@ -82,7 +82,7 @@ export class TlsTransport implements SipTransport {
     const framer = new SipStreamFramer();
     const logError = (error: unknown): void => logger.warn({ err: error }, 'SIP TLS connection failed');
     // A call outlives the connection that it arrived on.
-    const reply = (message: string): void => {
+    const sendReply = (message: string): void => {
       if (socket.writable) socket.write(message);
       else this.sendToTrunk(message).catch(logError);
     };
@@ -90,7 +90,7 @@ export class TlsTransport implements SipTransport {
     socket.on('error', logError);
     socket.on('data', (chunk: Buffer) => {
       try {
-        for (const message of framer.pushChunk(chunk)) onMessage(message, reply);
+        for (const message of framer.pushChunk(chunk)) onMessage(message, sendReply);
       } catch (error) {
         logError(error);
         socket.destroy();

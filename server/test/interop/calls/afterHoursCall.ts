@@ -31,12 +31,12 @@ export async function callAfterHours(networkOptions = {}) {
     prompt = await waitForReply();
   }
 
-  async function speak(utterance) {
+  async function speakUtterance(utterance) {
     await expect.poll(() => hasPromptEnded(phone), WAIT_OPTIONS).toBe(true);
     await phone.playAudio(encodeSpeech(utterance));
     await waitForReply();
   }
-  return { ...network, phone, callId, pressOfferedKey, speak };
+  return { ...network, phone, callId, pressOfferedKey, speakUtterance };
 }
 
 export function countAudibleSamples(samples) {

@@ -10,13 +10,13 @@ import { createScheduleAtHour, startTelephoneNetwork } from './telephoneNetwork.
 it('acceptance check 8: an after-hours caller books an oil change in Spanish', async () => {
   const speechServer = await startFakeSpeechServer({ spokenLanguage: 'es' });
   onTestFinished(() => speechServer.close());
-  const { phone, callId, speak, waitForStatus } = await callAfterHours({
+  const { phone, callId, speakUtterance, waitForStatus } = await callAfterHours({
     variables: { TRANSCRIPTION_URL: speechServer.transcriptionUrl },
   });
 
-  await speak('Hola, me llamo Lucía Herrera y necesito un cambio de aceite para mi Honda CR-V 2019');
-  await speak('La primera');
-  await speak('Sí, por favor');
+  await speakUtterance('Hola, me llamo Lucía Herrera y necesito un cambio de aceite para mi Honda CR-V 2019');
+  await speakUtterance('La primera');
+  await speakUtterance('Sí, por favor');
   phone.sendCommand('hangup');
 
   const call = await waitForStatus(callId, 'ended');

@@ -1,7 +1,13 @@
 import { applyRewrites, splitWords, TextScanner } from '../patterns.ts';
 import type { Phrasebook } from '../phrasebook.ts';
 import type { Command, InterpreterContext } from '../types.ts';
-import { capitalizeWords, consistsOf, normalizeName, restoreSpelling, type Utterance } from '../utterance.ts';
+import {
+  capitalizeWords,
+  hasOnlyPhrases,
+  normalizeName,
+  restoreSpelling,
+  type Utterance,
+} from '../utterance.ts';
 import { findPhoneNumber } from './phone.ts';
 import { applySpelling, isSimilarName } from './spelling.ts';
 import { isVehicleName } from './vehicle.ts';
@@ -73,7 +79,7 @@ function isOtherAnswer(words: string[], phrasebook: Phrasebook): boolean {
     ...[times.periods, topics.services, intents.patterns].flatMap((group) => Object.values<RegExp>(group)),
     topics.symptom,
   ];
-  return consistsOf(words.join(' '), patterns, phrasebook);
+  return hasOnlyPhrases(words.join(' '), patterns, phrasebook);
 }
 
 /** Finds full names that have no introduction. They are trusted only beside a phone number: "Jim Jones, 312...". */
