@@ -2,27 +2,27 @@ import { LONG_NAME, LONG_TEXT, longContentScene } from './support/longContent';
 import { sampleScene, scene } from './support/scene';
 
 sampleScene('schedule', async ({ app, dealership }) => {
-  await app.open(dealership.advisor);
-  await app.captureAfter('list', 'Appointments');
-  await app.captureAfter('month', /^\w+ \d{4}$/);
-  await app.captureAfter('to-confirm', /^\w+ \d{4}$/, 'To confirm');
-  await app.captureAfter('form-edit', /M, Lucía Herrera/);
-  await app.scrollTo('Cancel appointment');
-  await app.capture('form-edit-end');
-  await app.captureAfter('cancel', 'Cancel appointment');
-  await app.press('Keep it', 'Back', 'To confirm');
+  await app.signIn(dealership.advisor);
+  await app.captureStateAfter('list', 'Appointments');
+  await app.captureStateAfter('month', /^\w+ \d{4}$/);
+  await app.captureStateAfter('to-confirm', /^\w+ \d{4}$/, 'To confirm');
+  await app.captureStateAfter('form-edit', /M, Lucía Herrera/);
+  await app.scrollToText('Cancel appointment');
+  await app.captureState('form-edit-end');
+  await app.captureStateAfter('cancel', 'Cancel appointment');
+  await app.pressControls('Keep it', 'Back', 'To confirm');
   await app.setOffline(true);
-  await app.capture('offline');
-  await app.captureAfter('form-offline', 'New appointment');
+  await app.captureState('offline');
+  await app.captureStateAfter('form-offline', 'New appointment');
 });
 
 scene('empty', async ({ app, dealership }) => {
   await app.captureLoadStates('list', '/appointments?*from=*', async () => {
-    await app.open(dealership.advisor);
-    await app.press('Appointments');
+    await app.signIn(dealership.advisor);
+    await app.pressControls('Appointments');
   });
-  await app.capture('empty');
-  await app.captureAfter('to-confirm-empty', 'To confirm');
+  await app.captureState('empty');
+  await app.captureStateAfter('to-confirm-empty', 'To confirm');
 });
 
 longContentScene.describe('with room for one appointment', () => {
@@ -30,21 +30,21 @@ longContentScene.describe('with room for one appointment', () => {
   longContentScene.use({ dealershipFields: { slotCapacity: 1, businessHours } });
 
   longContentScene('booking', async ({ app, dealership }) => {
-    await app.open(dealership.advisor);
-    await app.press('Appointments', 'Next week');
-    await app.captureLoadStates('slots', '/appointments/slots*', () => app.press('New appointment'));
-    await app.captureAfter('form-invalid', 'Book appointment');
-    await app.captureAfter('customer-picker', 'Choose a customer');
-    await app.captureAfter('service-picker', LONG_NAME, /Service ·/);
+    await app.signIn(dealership.advisor);
+    await app.pressControls('Appointments', 'Next week');
+    await app.captureLoadStates('slots', '/appointments/slots*', () => app.pressControls('New appointment'));
+    await app.captureStateAfter('form-invalid', 'Book appointment');
+    await app.captureStateAfter('customer-picker', 'Choose a customer');
+    await app.captureStateAfter('service-picker', LONG_NAME, /Service ·/);
     await app.closeSheet();
-    await app.captureAfter('vehicle-picker', /, Vehicle$/);
+    await app.captureStateAfter('vehicle-picker', /, Vehicle$/);
     await app.closeSheet();
-    await app.captureAfter('date-picker', /, Date$/);
-    await app.press('Cancel');
-    await app.fill('Notes', LONG_TEXT.slice(0, 1000));
-    await app.captureAfter('form-long', '9:00 AM');
-    await app.captureAfter('list-long', 'Book appointment');
-    await app.press('New appointment', 'Choose a customer', /^Zoë/, '9:00 AM');
-    await app.captureAfter('slot-full', 'Book appointment');
+    await app.captureStateAfter('date-picker', /, Date$/);
+    await app.pressControls('Cancel');
+    await app.fillField('Notes', LONG_TEXT.slice(0, 1000));
+    await app.captureStateAfter('form-long', '9:00 AM');
+    await app.captureStateAfter('list-long', 'Book appointment');
+    await app.pressControls('New appointment', 'Choose a customer', /^Zoë/, '9:00 AM');
+    await app.captureStateAfter('slot-full', 'Book appointment');
   });
 });

@@ -18,33 +18,33 @@ sampleScene('callback', async ({ app, dealership, simulator }) => {
     await app.waitForText('Calling the customer…');
   }
 
-  await app.open(dealership.manager);
-  await app.captureAfter('callback-ringing', 'Hannah Lindqvist', 'Call back');
+  await app.signIn(dealership.manager);
+  await app.captureStateAfter('callback-ringing', 'Hannah Lindqvist', 'Call back');
   await answerMobile();
   await simulator.endCall(await getLatestCallId(HANNAH_PHONE));
   await app.waitForText('Retry');
-  await app.capture('callback-failed');
-  await app.press('Retry');
+  await app.captureState('callback-failed');
+  await app.pressControls('Retry');
   await answerMobile();
   await simulator.sendTurn(await getLatestCallId(HANNAH_PHONE), { text: 'Hello?' });
   await app.waitForText(CALL_TIMER);
-  await app.capture('in-progress');
-  await app.captureAfter('minimized', 'Minimize');
-  await app.press(/^Return to the call/);
+  await app.captureState('in-progress');
+  await app.captureStateAfter('minimized', 'Minimize');
+  await app.pressControls(/^Return to the call/);
   await app.setOffline(true);
-  await app.capture('in-progress-offline');
+  await app.captureState('in-progress-offline');
   await simulator.endCall(await getLatestCallId(HANNAH_PHONE));
 });
 
 sampleScene('callback without a mobile number', async ({ app, dealership }) => {
-  await app.open(dealership.advisor);
-  await app.captureAfter('mobile-number', 'Marcus Bell', 'Call back');
-  await app.captureAfter('mobile-number-invalid', 'Save and call');
+  await app.signIn(dealership.advisor);
+  await app.captureStateAfter('mobile-number', 'Marcus Bell', 'Call back');
+  await app.captureStateAfter('mobile-number-invalid', 'Save and call');
 });
 
 sampleScene('callback without the microphone', async ({ app, dealership }) => {
-  await app.open(dealership.manager, { denied: 'microphone' });
-  await app.captureAfter('microphone-denied', 'Marcus Bell', 'Call back');
+  await app.signIn(dealership.manager, { denied: 'microphone' });
+  await app.captureStateAfter('microphone-denied', 'Marcus Bell', 'Call back');
 });
 
 scene.describe('in business hours', () => {
@@ -58,36 +58,36 @@ scene.describe('in business hours', () => {
       make: 'Honda',
       model: 'Ridgeline',
     });
-    await app.open(dealership.advisor);
+    await app.signIn(dealership.advisor);
 
     const callId = await simulator.startCall(CALLER_PHONE);
     await app.waitForText('AI answers in');
-    await app.capture('incoming');
-    await app.press('Send to AI');
+    await app.captureState('incoming');
+    await app.pressControls('Send to AI');
     await app.waitForText('AI is on a call');
     await simulator.sendTurn(callId, { text: 'My brakes have started squeaking.' });
-    await app.capture('live-banner');
+    await app.captureState('live-banner');
     await simulator.sendTurn(callId, { text: 'Yes. Anything Thursday?' });
-    await app.captureAfter('live', 'AI is on a call');
+    await app.captureStateAfter('live', 'AI is on a call');
     await app.setOffline(true);
-    await app.capture('live-offline');
+    await app.captureState('live-offline');
     await app.setOffline(false);
     await simulator.endCall(callId);
     await app.waitForText('Open conversation');
-    await app.capture('live-ended');
+    await app.captureState('live-ended');
   });
 
   longContentScene('long content', async ({ app, dealership, simulator }) => {
-    await app.open(dealership.advisor);
+    await app.signIn(dealership.advisor);
     const callId = await simulator.startCall(LONG_NAME_PHONE);
     await app.waitForText('AI answers in');
-    await app.capture('incoming-long');
-    await app.press('Answer');
+    await app.captureState('incoming-long');
+    await app.pressControls('Answer');
     await app.waitForText(CALL_TIMER);
-    await app.captureAfter('in-progress-long', 'Mute');
-    await app.captureAfter('minimized-long', 'Minimize');
+    await app.captureStateAfter('in-progress-long', 'Mute');
+    await app.captureStateAfter('minimized-long', 'Minimize');
     await simulator.endCall(callId);
     await simulator.endCall(await simulator.startCall(LONG_NAME_PHONE));
-    await app.captureAfter('missed', LONG_NAME);
+    await app.captureStateAfter('missed', LONG_NAME);
   });
 });

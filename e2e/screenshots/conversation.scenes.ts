@@ -2,65 +2,65 @@ import { LONG_NAME, LONG_NAME_PHONE, LONG_TEXT, longContentScene } from './suppo
 import { sampleScene, scene } from './support/scene';
 
 sampleScene('text thread', async ({ app, dealership, page }) => {
-  await app.open(dealership.manager, { denied: 'camera' });
-  await app.captureAfter('text', 'Marcus Bell');
-  await app.captureAfter('photo', 'Photo 1 of 2');
-  await app.captureAfter('assign', 'Close', 'Assign');
+  await app.signIn(dealership.manager, { denied: 'camera' });
+  await app.captureStateAfter('text', 'Marcus Bell');
+  await app.captureStateAfter('photo', 'Photo 1 of 2');
+  await app.captureStateAfter('assign', 'Close', 'Assign');
   await app.closeSheet();
   await page.getByText('Go ahead with the rotors too').last().click({ delay: 700 });
-  await app.capture('message-menu');
+  await app.captureState('message-menu');
   await app.closeSheet();
-  await app.captureAfter('saved-replies', 'Saved replies and team note');
-  await app.captureAfter('team-note', 'Team note');
-  await app.captureAfter('photo-source', 'Close the team note', 'Add photos');
-  await app.captureAfter('camera-denied', 'Take a photo');
+  await app.captureStateAfter('saved-replies', 'Saved replies and team note');
+  await app.captureStateAfter('team-note', 'Team note');
+  await app.captureStateAfter('photo-source', 'Close the team note', 'Add photos');
+  await app.captureStateAfter('camera-denied', 'Take a photo');
 
   await page.route('/api/conversations/*/messages', (route) => route.fulfill({ status: 422 }));
-  await app.fill('Message', 'Will do.');
-  await app.press('Send');
+  await app.fillField('Message', 'Will do.');
+  await app.pressControls('Send');
   await app.waitForText('Failed — tap to retry');
   await app.setOffline(true);
-  await app.fill('Message', 'It will be ready by 3 PM.');
-  await app.captureAfter('offline', 'Send');
+  await app.fillField('Message', 'It will be ready by 3 PM.');
+  await app.captureStateAfter('offline', 'Send');
 });
 
 sampleScene('other channels', async ({ app, dealership }) => {
   await app.captureLoadStates('timeline', '/conversations/*/messages*', async () => {
-    await app.open(dealership.advisor);
-    await app.press('Lucía Herrera');
+    await app.signIn(dealership.advisor);
+    await app.pressControls('Lucía Herrera');
   });
-  await app.capture('ai-booking');
-  await app.captureAfter('ai-message', 'Back', 'Dana Whitfield');
-  await app.captureAfter('assign-as-advisor', 'Assign');
+  await app.captureState('ai-booking');
+  await app.captureStateAfter('ai-message', 'Back', 'Dana Whitfield');
+  await app.captureStateAfter('assign-as-advisor', 'Assign');
   await app.closeSheet();
-  await app.captureAfter('sales-lead', 'Back', 'Owen Park');
-  await app.captureAfter('email', 'Back', 'Email', 'Priya Nair');
-  await app.captureAfter('web-chat', 'Back', 'All', 'Chat', 'Bea', 'Add photos');
+  await app.captureStateAfter('sales-lead', 'Back', 'Owen Park');
+  await app.captureStateAfter('email', 'Back', 'Email', 'Priya Nair');
+  await app.captureStateAfter('web-chat', 'Back', 'All', 'Chat', 'Bea', 'Add photos');
 });
 
 scene('first message', async ({ app, dealership, page }) => {
-  await app.open(dealership.manager);
-  await app.press('New message');
-  await app.fill('Name, phone or email', '630 555 0199');
-  await app.captureAfter('empty', 'Text (630) 555-0199');
+  await app.signIn(dealership.manager);
+  await app.pressControls('New message');
+  await app.fillField('Name, phone or email', '630 555 0199');
+  await app.captureStateAfter('empty', 'Text (630) 555-0199');
 
   const fileChooser = page.waitForEvent('filechooser');
-  await app.press('Add photos', 'Choose from library');
+  await app.pressControls('Add photos', 'Choose from library');
   const photo = { name: 'photo.png', mimeType: 'image/png', buffer: await page.screenshot() };
   await (await fileChooser).setFiles([photo, photo, photo, photo, photo]);
   await page.getByLabel('Remove photo 5').waitFor();
-  await app.capture('draft-photos');
+  await app.captureState('draft-photos');
 });
 
 longContentScene('long content', async ({ app, dealership, simulator }) => {
-  await app.open(dealership.manager);
-  await app.captureAfter('no-name', '(312) 555-0193');
-  await app.captureAfter('emoji', 'Back', /^Zoë/);
-  await app.captureAfter('long', 'Back', LONG_NAME);
-  await app.fill('Message', `${LONG_TEXT} Thanks!`);
-  await app.capture('long-draft');
-  await app.fill('Message', '');
+  await app.signIn(dealership.manager);
+  await app.captureStateAfter('no-name', '(312) 555-0193');
+  await app.captureStateAfter('emoji', 'Back', /^Zoë/);
+  await app.captureStateAfter('long', 'Back', LONG_NAME);
+  await app.fillField('Message', `${LONG_TEXT} Thanks!`);
+  await app.captureState('long-draft');
+  await app.fillField('Message', '');
   await simulator.sendText(LONG_NAME_PHONE, 'STOP');
   await app.waitForText('They can text START');
-  await app.capture('opted-out');
+  await app.captureState('opted-out');
 });

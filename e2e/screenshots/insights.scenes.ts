@@ -1,24 +1,24 @@
 import { sampleScene, scene } from './support/scene';
 
 sampleScene('figures', async ({ app, dealership }) => {
-  await app.open(dealership.manager);
-  await app.captureLoadStates('week', '/insights?*', () => app.press('Insights'));
-  await app.capture('week');
-  await app.captureAfter('period', '7 days');
-  await app.captureAfter('today', 'Today');
-  await app.captureAfter('month', 'Today', '30 days');
-  await app.captureLoadStates('calls', '/insights/conversations*', () => app.press('Calls answered'));
-  await app.capture('calls');
-  await app.captureAfter('ai-bookings', 'Back', 'Booked by AI');
+  await app.signIn(dealership.manager);
+  await app.captureLoadStates('week', '/insights?*', () => app.pressControls('Insights'));
+  await app.captureState('week');
+  await app.captureStateAfter('period', '7 days');
+  await app.captureStateAfter('today', 'Today');
+  await app.captureStateAfter('month', 'Today', '30 days');
+  await app.captureLoadStates('calls', '/insights/conversations*', () => app.pressControls('Calls answered'));
+  await app.captureState('calls');
+  await app.captureStateAfter('ai-bookings', 'Back', 'Booked by AI');
   await app.setOffline(true);
-  await app.captureAfter('offline', 'Back');
-  await app.scrollTo('Team');
-  await app.capture('team');
+  await app.captureStateAfter('offline', 'Back');
+  await app.scrollToText('Team');
+  await app.captureState('team');
 });
 
 scene('empty', async ({ app, dealership, page }) => {
-  await app.open(dealership.advisor);
-  await app.captureAfter('empty', 'Insights');
+  await app.signIn(dealership.advisor);
+  await app.captureStateAfter('empty', 'Insights');
   await page.route('/api/insights?*', (route) => route.fulfill({ status: 500 }));
-  await app.captureAfter('refresh-error', 'Inbox', 'Insights');
+  await app.captureStateAfter('refresh-error', 'Inbox', 'Insights');
 });

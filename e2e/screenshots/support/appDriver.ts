@@ -22,15 +22,15 @@ export function createAppDriver(page: Page, areaName: string) {
       .last();
   }
 
-  async function press(...labels: (string | RegExp)[]) {
+  async function pressControls(...labels: (string | RegExp)[]) {
     for (const label of labels) await getControl(label).click();
   }
 
-  async function load({ denied = '', link = '' } = {}) {
+  async function loadPage({ denied = '', link = '' } = {}) {
     await page.goto(`/?insets=47,34&denied=${denied}#${link}`);
   }
 
-  async function capture(stateName: string) {
+  async function captureState(stateName: string) {
     await expect.poll(() => pendingRequests.size).toBe(0);
     await captureVariants(page, `${areaName}.${stateName}.png`);
   }
@@ -44,36 +44,36 @@ export function createAppDriver(page: Page, areaName: string) {
       pendingRoutes.push(route);
     });
     await openScreen();
-    await capture(`${screenName}-loading`);
+    await captureState(`${screenName}-loading`);
 
     const failRoute = (route: Route) => route.fulfill({ status: 500 });
     await page.route(urlPattern, failRoute);
     await Promise.all(pendingRoutes.map(failRoute));
     await getControl('Retry').waitFor();
-    await capture(`${screenName}-error`);
+    await captureState(`${screenName}-error`);
 
     await page.unroute(urlPattern);
-    await press('Retry');
+    await pressControls('Retry');
   }
 
   return {
-    load,
-    press,
-    capture,
+    loadPage,
+    pressControls,
+    captureState,
     captureLoadStates,
-    async open(login: Login, options?: { denied: string }) {
-      await load(options);
+    async signIn(login: Login, options?: { denied: string }) {
+      await loadPage(options);
       await signInOnPage(page, login);
     },
     /** Presses the controls in order, then captures the result. */
-    async captureAfter(stateName: string, ...labels: (string | RegExp)[]) {
-      await press(...labels);
-      await capture(stateName);
+    async captureStateAfter(stateName: string, ...labels: (string | RegExp)[]) {
+      await pressControls(...labels);
+      await captureState(stateName);
     },
-    fill: (label: string, text: string) =>
+    fillField: (label: string, text: string) =>
       page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).last().fill(text),
     closeSheet: () => getControl('Dismiss').click({ position: { x: 4, y: 4 } }),
-    scrollTo: (text: string) =>
+    scrollToText: (text: string) =>
       page
         .getByText(text, { exact: true })
         .last()
