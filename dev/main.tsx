@@ -5,6 +5,7 @@ import { App } from '../src/App';
 import { i18n } from '../src/i18n';
 import { startApp } from '../src/startApp';
 import { createFakeServices } from './fakes';
+import { installFontScaling } from './fontScale';
 import './preview.css';
 
 // The bottom sheet calls this method, which react-native-web still has under its former name.
@@ -19,10 +20,14 @@ for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
   });
 }
 
-// Lets a screenshot scene switch the language without leaving the current screen.
-Object.assign(window, { i18n });
-
 const params = new URLSearchParams(location.search);
+
+const setFontScale = installFontScaling();
+setFontScale(Number(params.get('fontScale') ?? 1));
+
+// Lets a screenshot scene switch the language and the text size without leaving the current screen.
+Object.assign(window, { i18n, setFontScale });
+
 const services = createFakeServices(params);
 const appStores = startApp(services);
 

@@ -3,9 +3,10 @@ import type { i18n } from 'i18next';
 import path from 'node:path';
 
 declare global {
+  /** Exposed by dev/main.tsx. */
   interface Window {
-    /** Exposed by dev/main.tsx. */
     i18n: i18n;
+    setFontScale: (fontScale: number) => void;
   }
 }
 
@@ -13,6 +14,8 @@ interface Variant {
   viewport: ViewportSize;
   colorScheme: 'light' | 'dark';
   language: 'en' | 'es';
+  /** The system text size. Defaults to 1. */
+  fontScale?: number;
 }
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
@@ -31,6 +34,7 @@ const VARIANTS: Record<string, Variant> = {
   '320-light': { viewport: SMALL_PHONE, colorScheme: 'light', language: 'en' },
   '320-dark': { viewport: SMALL_PHONE, colorScheme: 'dark', language: 'en' },
   '390-dark': { viewport: PHONE, colorScheme: 'dark', language: 'en' },
+  '390-large-text': { ...DEFAULT_VARIANT, fontScale: 2 },
   '820-dark': { viewport: TABLET, colorScheme: 'dark', language: 'en' },
   '820-light': { viewport: TABLET, colorScheme: 'light', language: 'en' },
 };
@@ -47,12 +51,13 @@ function waitForStableLayout(page: Page) {
   });
 }
 
-async function applyVariant(page: Page, { viewport, colorScheme, language }: Variant) {
+async function applyVariant(page: Page, { viewport, colorScheme, language, fontScale = 1 }: Variant) {
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
   await page.evaluate(async (code) => {
     if (window.i18n.language !== code) await window.i18n.changeLanguage(code);
   }, language);
+  await page.evaluate((scale) => window.setFontScale(scale), fontScale);
   await waitForStableLayout(page);
 }
 
