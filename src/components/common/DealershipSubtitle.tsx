@@ -4,12 +4,7 @@ import { useDealership } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { Text } from '../ui';
 
-const TEXT_PROPS = {
-  variant: 'small',
-  color: 'textMuted',
-  numberOfLines: 1,
-  maxFontSizeMultiplier: 1.4,
-} as const;
+const TEXT_PROPS = { variant: 'small', color: 'textMuted', numberOfLines: 1 } as const;
 
 /** "Lakeside Motors · `detail`" on one line. A long name is truncated so that `detail` stays visible. */
 export function DealershipSubtitle({ detail }: { detail: string }): ReactElement {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, spacing, toneColors, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { TextButton, type Action } from './TextButton';
+import { MessageWithAction } from './MessageWithAction';
+import type { Action } from './TextButton';
 
 interface Props {
   message: string;
@@ -21,10 +21,7 @@ export function Banner({ message, icon, tone = 'warning', action, style }: Props
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} size={18} color={foreground} />
-      <Text variant="small" weight="medium" color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextButton {...action} color="text" />}
+      <MessageWithAction message={message} color={foreground} action={action} actionColor="text" />
     </View>
   );
 }
@@ -38,5 +35,4 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radius.control,
   },
-  message: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, useContext, type ComponentType, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, useTheme } from '../../theme';
-import { MAX_FONT_SCALE } from './Text';
+import { MaxFontScaleContext } from './fontScale';
 
 export interface BaseInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -15,6 +15,7 @@ export const IsInsideSheetContext = createContext(false);
 export function BaseInput({ style, ...inputProps }: BaseInputProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const Input = useContext(IsInsideSheetContext)
     ? (BottomSheetTextInput as ComponentType<BaseInputProps>)
     : TextInput;
@@ -24,7 +25,7 @@ export function BaseInput({ style, ...inputProps }: BaseInputProps): ReactElemen
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...inputProps}
       style={[styles.input, style]}
     />

@@ -74,7 +74,7 @@ const useStyles = createThemedStyles(({ radius, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   regular: { minHeight: sizes.control, paddingHorizontal: spacing.lg, borderRadius: radius.control },
   small: { minHeight: sizes.chip, paddingHorizontal: spacing.row, borderRadius: radius.pill },

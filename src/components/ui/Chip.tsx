@@ -46,11 +46,11 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size={16} color={color} />}
+        {icon && <Icon isInline name={icon} size={16} color={color} />}
         <Text variant="footnote" weight="semibold" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
-        {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+        {trailingIcon && <Icon isInline name={trailingIcon} size={16} color={color} />}
       </View>
     </PressableScale>
   );
@@ -73,6 +73,7 @@ const useStyles = createThemedStyles(({ colors, radius, sizes, spacing }) => ({
     minWidth: sizes.touchTarget,
     minHeight: sizes.chip,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,

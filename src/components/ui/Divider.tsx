@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
+import { useIsLargeText } from './fontScale';
 
 interface Props {
-  /** Distance from the leading edge, in points. */
+  /** Distance from the leading edge, in points. Large text limits it to the row padding, as rows drop their tiles. */
   inset?: number;
 }
 
 export function Divider({ inset = 0 }: Props): ReactElement {
-  return <View style={[useStyles().divider, { marginStart: inset }]} />;
+  const marginStart = useIsLargeText() ? Math.min(inset, spacing.row) : inset;
+  return <View style={[useStyles().divider, { marginStart }]} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

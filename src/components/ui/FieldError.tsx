@@ -19,7 +19,7 @@ export function FieldError({ message, title }: Props): ReactElement | null {
   return (
     <View accessible role="alert" style={styles.row}>
       <View style={styles.icon}>
-        <Icon name="alert-circle" size={16} color="danger" />
+        <Icon isInline name="alert-circle" size={16} color="danger" />
       </View>
       <Text variant="small" color="danger" style={styles.message}>
         {!!title && <Text variant="small" weight="semibold" color="danger">{`${title} `}</Text>}

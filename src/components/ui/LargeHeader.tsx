@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from './fontScale';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
@@ -16,30 +17,26 @@ interface Props {
 /** The header of a tab's root screen. */
 export function LargeHeader({ title, subtitle, trailing, isRefreshing = false }: Props): ReactElement {
   return (
-    <View style={styles.header}>
-      <View style={styles.titles}>
-        <View style={styles.titleRow}>
-          <Text
-            role="heading"
-            variant="display"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {isRefreshing && <Spinner color="textMuted" />}
+    <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <View style={styles.titleRow}>
+            <Text role="heading" variant="display" numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
+            {isRefreshing && <Spinner color="textMuted" />}
+          </View>
+          {typeof subtitle === 'string' ? (
+            <Text variant="small" color="textMuted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
         </View>
-        {typeof subtitle === 'string' ? (
-          <Text variant="small" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {subtitle}
-          </Text>
-        ) : (
-          subtitle
-        )}
+        {trailing}
       </View>
-      {trailing}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

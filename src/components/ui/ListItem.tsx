@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { sizes, spacing, type ColorName, type Tone } from '../../theme';
+import { useIsLargeText } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { PressableScale } from './PressableScale';
@@ -41,16 +42,24 @@ export function ListItem({
   isDisabled,
   ...accessibilityProps
 }: ListItemProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {/* Large text needs the width of the decorative tile. */}
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
+      {leading}
       <View accessible={!onPress} style={styles.texts}>
         <View style={styles.titles}>
-          <Text variant="headline" weight="medium" color={titleColor} numberOfLines={2}>
+          <Text
+            variant="headline"
+            weight="medium"
+            color={titleColor}
+            numberOfLines={isLargeText ? undefined : 2}
+          >
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="footnote" color="textMuted" numberOfLines={3}>
+            <Text variant="footnote" color="textMuted" numberOfLines={isLargeText ? undefined : 3}>
               {subtitle}
             </Text>
           )}

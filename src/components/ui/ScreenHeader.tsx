@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from './fontScale';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TextButton, type Action } from './TextButton';
@@ -32,25 +33,20 @@ export function BackButton(): ReactElement {
 /** The header of a pushed screen: back button, centered title and an optional action. */
 export function ScreenHeader({ title, action, trailing }: Props): ReactElement {
   return (
-    <View style={styles.header}>
-      <View style={[styles.side, action && styles.wideSide]}>
-        <BackButton />
+    <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+      <View style={styles.header}>
+        <View style={[styles.side, action && styles.wideSide]}>
+          <BackButton />
+        </View>
+        <Text role="heading" variant="headline" align="center" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <View style={[styles.side, action && styles.wideSide, styles.trailing]}>
+          {action && <TextButton {...action} variant="headline" style={styles.action} />}
+          {trailing}
+        </View>
       </View>
-      <Text
-        role="heading"
-        variant="headline"
-        align="center"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      <View style={[styles.side, action && styles.wideSide, styles.trailing]}>
-        {action && <TextButton {...action} variant="headline" style={styles.action} />}
-        {trailing}
-      </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -74,6 +74,6 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, spacing }) => (
   },
   focused: { outlineColor: colors.primary, outlineStyle: 'solid', outlineWidth: 2 },
   icon: { width: 23, alignItems: 'center' },
-  input: { minHeight: 46, fontSize: 15 },
+  input: { minHeight: 46, paddingVertical: spacing.sm, fontSize: 15 },
   clearButton: { marginStart: -spacing.sm, marginEnd: -spacing.md },
 }));

@@ -20,7 +20,7 @@ export function Tag({ label, tone = 'neutral', icon, leading, style }: Props): R
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }, style]}>
       {leading}
-      {icon && <Icon name={icon} size={13} color={foreground} />}
+      {icon && <Icon isInline name={icon} size={13} color={foreground} />}
       <Text variant="tag" color={foreground} numberOfLines={1} style={styles.label}>
         {label}
       </Text>

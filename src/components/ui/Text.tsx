@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { fontFamilies, useTheme, type ColorName, type FontWeight, type TextVariant } from '../../theme';
+import { MaxFontScaleContext } from './fontScale';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -9,8 +10,6 @@ interface Props extends TextProps {
   weight?: FontWeight;
   align?: 'left' | 'center' | 'right';
 }
-
-export const MAX_FONT_SCALE = 2;
 
 export function Text({
   variant = 'body',
@@ -21,10 +20,11 @@ export function Text({
   ...textProps
 }: Props): ReactElement {
   const { colors, typography } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         typography[variant],

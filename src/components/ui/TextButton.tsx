@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { sizes, typography, type ColorName } from '../../theme';
 import { PressableScale } from './PressableScale';
 import { Spinner } from './Spinner';
@@ -32,7 +32,7 @@ export function TextButton({
   color = 'primary',
   style,
 }: Props): ReactElement {
-  const marginVertical = (typography[variant].lineHeight - sizes.touchTarget) / 2;
+  const paddingVertical = (sizes.touchTarget - typography[variant].lineHeight) / 2;
 
   return (
     <PressableScale
@@ -41,7 +41,7 @@ export function TextButton({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       hitSlop={{ left: 10, right: 10 }}
-      style={[styles.button, { marginVertical }, style]}
+      style={[{ paddingVertical, marginVertical: -paddingVertical }, style]}
     >
       {isLoading ? (
         <Spinner color={color} />
@@ -53,7 +53,3 @@ export function TextButton({
     </PressableScale>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-});

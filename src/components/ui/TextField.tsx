@@ -119,7 +119,7 @@ const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, typograp
   },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   inputRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  singleLineInput: { minHeight: sizes.control - 2 },
+  singleLineInput: { minHeight: sizes.control - 2, paddingVertical: spacing.md },
   multilineInput: {
     minHeight: 3 * typography.body.lineHeight + 2 * spacing.md,
     paddingVertical: spacing.md,

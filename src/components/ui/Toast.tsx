@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme';
 import { EnterTransition } from './EnterTransition';
 import { Icon } from './Icon';
-import { Text } from './Text';
-import { TextButton, type Action } from './TextButton';
+import { MessageWithAction } from './MessageWithAction';
+import type { Action } from './TextButton';
 import { useAnnouncement } from './useAnnouncement';
 
 export interface ToastOptions {
@@ -39,22 +39,13 @@ export function Toast({ message, isError = false, action, onHide }: Props): Reac
     >
       <EnterTransition style={[styles.toast, isError && styles.error]}>
         <Icon name={isError ? 'alert-circle' : 'check-circle'} size={20} color="textOnSolid" />
-        <Text
+        <MessageWithAction
           role={isError ? 'alert' : 'status'}
-          variant="small"
-          weight="medium"
+          message={message}
           color="textOnSolid"
-          style={styles.message}
-        >
-          {message}
-        </Text>
-        {action && (
-          <TextButton
-            {...action}
-            color={isError ? 'textOnSolid' : 'toastAction'}
-            onPress={handleActionPress}
-          />
-        )}
+          action={action && { ...action, onPress: handleActionPress }}
+          actionColor={isError ? 'textOnSolid' : 'toastAction'}
+        />
       </EnterTransition>
     </KeyboardStickyView>
   );
@@ -81,5 +72,4 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, spacing }) => (
     boxShadow: shadows.floating,
   },
   error: { backgroundColor: colors.dangerSolid },
-  message: { flex: 1 },
 }));
