@@ -4,6 +4,7 @@ export type { ColorName } from './palettes';
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export { toneColors, type Tone } from './themes';
 export {
+  contentColumn,
   durationsMs,
   fontFamilies,
   radius,

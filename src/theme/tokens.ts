@@ -10,7 +10,14 @@ export const sizes = {
   touchTarget: 44,
   /** Content is centered at this width on tablets. */
   maxContentWidth: 640,
+  /** Content in two columns is centered at this width. */
+  maxWideContentWidth: 1080,
+  /** The width of a list that has its selected item beside it. */
+  listPaneWidth: 380,
 } as const;
+
+/** Fills a phone's width, and is centered on a tablet. */
+export const contentColumn = { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' } as const;
 
 export const durationsMs = { press: 100, toggle: 180, fade: 240, pulse: 900 } as const;
 

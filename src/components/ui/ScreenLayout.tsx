@@ -2,8 +2,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, spacing } from '../../theme';
+import { contentColumn, createThemedStyles, spacing } from '../../theme';
 import { useBottomInset } from './useBottomInset';
+import { useIsWideLayout } from './useIsWideLayout';
 
 interface Props {
   /** A `LargeHeader` or `ScreenHeader`. It stays fixed above the content. */
@@ -15,6 +16,8 @@ interface Props {
    * virtualized list, which then applies its own margins and `useBottomInset()`.
    */
   isScrollable?: boolean;
+  /** Makes room for two columns when `useIsWideLayout()` is true. */
+  isWide?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
   children: ReactNode;
 }
@@ -26,12 +29,14 @@ export function ScreenLayout({
   header,
   footer,
   isScrollable = true,
+  isWide = false,
   refreshControl,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const columnStyle = useIsWideLayout() && isWide ? styles.wideColumn : contentColumn;
   const [footerHeight, setFooterHeight] = useState(0);
   const footerInset = Math.max(insets.bottom - spacing.md, spacing.xs);
   const safeArea = {
@@ -42,7 +47,7 @@ export function ScreenLayout({
 
   return (
     <View style={[styles.screen, safeArea]}>
-      <View style={styles.column}>{header}</View>
+      <View style={columnStyle}>{header}</View>
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_CLEARANCE}
@@ -50,12 +55,12 @@ export function ScreenLayout({
           refreshControl={refreshControl}
           contentContainerStyle={styles.scrollContainer}
         >
-          <View style={[styles.column, styles.content, { paddingBottom: footer ? spacing.lg : bottomInset }]}>
+          <View style={[columnStyle, styles.content, { paddingBottom: footer ? spacing.lg : bottomInset }]}>
             {children}
           </View>
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.column, styles.fixedContent]}>{children}</View>
+        <View style={[columnStyle, styles.fixedContent]}>{children}</View>
       )}
       {footer && (
         <KeyboardStickyView
@@ -63,7 +68,7 @@ export function ScreenLayout({
           style={[styles.footerBar, { paddingBottom: footerInset }]}
         >
           <View
-            style={[styles.column, styles.footer]}
+            style={[columnStyle, styles.footer]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
             {footer}
@@ -76,7 +81,7 @@ export function ScreenLayout({
 
 const useStyles = createThemedStyles(({ colors, sizes }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  wideColumn: { ...contentColumn, maxWidth: sizes.maxWideContentWidth },
   scrollContainer: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   fixedContent: { flex: 1 },

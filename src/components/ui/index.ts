@@ -48,4 +48,5 @@ export { useToast } from './ToastProvider';
 export { Toggle, ToggleItem } from './Toggle';
 export { useAndroidBackButton } from './useAndroidBackButton';
 export { useBottomInset } from './useBottomInset';
+export { useIsWideLayout } from './useIsWideLayout';
 export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
