@@ -28,7 +28,7 @@ export function SignedInNavigator({ pendingLink }: { pendingLink: PendingLink })
       layout={(props) => (
         <>
           <LinkRouter navigation={props.navigation} {...pendingLink} />
-          <AlertRouter navigation={props.navigation} state={props.state} />
+          <AlertRouter navigation={props.navigation} />
           <CallHost {...props} />
         </>
       )}

@@ -6,7 +6,7 @@ import { LiveCallHeader } from '../components/calls/LiveCallHeader';
 import { LiveTranscript } from '../components/calls/LiveTranscript';
 import { useScreenCall } from '../hooks/useCalls';
 import type { RootScreenProps } from '../navigation/types';
-import { createThemedStyles, spacing } from '../theme';
+import { contentColumn, createThemedStyles, spacing } from '../theme';
 
 export function LiveCallScreen({ navigation, route }: RootScreenProps<'LiveCall'>): ReactElement | null {
   const styles = useStyles();
@@ -28,12 +28,10 @@ export function LiveCallScreen({ navigation, route }: RootScreenProps<'LiveCall'
   );
 }
 
-const useStyles = createThemedStyles(({ colors, sizes }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   footer: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Call } from '../../api/generated';
 import { useCaller } from '../../hooks/useCaller';
 import { useCallDurationSec } from '../../hooks/useCalls';
-import { createThemedStyles, spacing } from '../../theme';
+import { contentColumn, createThemedStyles, spacing } from '../../theme';
 import { formatDuration } from '../../utils/dates';
 import { getLanguageName } from '../../utils/languages';
 import { Avatar, LiveIndicator, ScreenHeader, Tag, Text } from '../ui';
@@ -54,14 +54,14 @@ export function LiveCallHeader({ call }: Props): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, sizes }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   header: {
     paddingBottom: spacing.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+  column: contentColumn,
   caller: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-nati
 import type { Call } from '../../api/generated';
 import { useCaller } from '../../hooks/useCaller';
 import { useCallDurationSec } from '../../hooks/useCalls';
-import { radius, sizes, spacing } from '../../theme';
+import { contentColumn, radius, spacing } from '../../theme';
 import { formatDuration } from '../../utils/dates';
 import { Icon, Pulse, Skeleton, Text } from '../ui';
 import { TranscriptBubble } from './TranscriptBubble';
@@ -89,8 +89,8 @@ function SpeakingIndicator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'flex-end', alignItems: 'center' },
-  turns: { width: '100%', maxWidth: sizes.maxContentWidth, gap: 10, padding: spacing.row },
+  container: { flexGrow: 1, justifyContent: 'flex-end' },
+  turns: { ...contentColumn, gap: 10, padding: spacing.row },
   greetingSkeleton: { alignSelf: 'flex-end' },
   speaking: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

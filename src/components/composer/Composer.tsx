@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import type { Conversation } from '../../api/generated';
-import { sizes, spacing } from '../../theme';
+import { contentColumn, spacing } from '../../theme';
 import { Banner, FieldError, IconButton, OptionSheet } from '../ui';
 import { ComposerInput } from './ComposerInput';
 import { ComposerMenu } from './ComposerMenu';
@@ -122,9 +122,7 @@ export function Composer({ conversation, onSend }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   composer: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,

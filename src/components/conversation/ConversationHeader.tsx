@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Conversation, ConversationStatus } from '../../api/generated';
+import type { Conversation } from '../../api/generated';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useSession, useSessionStore } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -9,22 +9,21 @@ import { spacing } from '../../theme';
 import { formatConversationTitle, getFirstName } from '../../utils/names';
 import { CallBackButton } from '../calls/CallBackButton';
 import { CustomerPanel } from '../customers/CustomerPanel';
-import { Avatar, IconButton, PressableScale, Text, useToast } from '../ui';
+import { Avatar, IconButton, PressableScale, Text } from '../ui';
 import { AssignSheet } from './AssignSheet';
+import { useConversationActions } from './useConversationActions';
 
 interface Props {
   conversation: Conversation;
 }
 
 const MIN_WIDTH_WITH_AVATAR = 370;
-const MAX_FONT_SCALE = 1.3;
 
-/** The customer's name and the conversation's actions, which follow the back button. */
+/** The customer's name and the conversation's actions. */
 export function ConversationHeader({ conversation }: Props): ReactElement {
   const { t } = useTranslation(['conversation', 'inbox', 'common']);
   const { userId } = useSession();
   const { width } = useWindowDimensions();
-  const showToast = useToast();
   const showError = useErrorToast();
   const { id, channel, status, assigneeId } = conversation;
   const assignee = useSessionStore('staff', (state) =>
@@ -32,24 +31,13 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
   );
   const updateConversation = useSessionStore('conversations', (state) => state.updateConversation);
   const [openSheet, setOpenSheet] = useState<'assign' | 'customer' | null>(null);
-  const title = formatConversationTitle(conversation);
-  const isClosed = status === 'closed';
+  const { statusAction } = useConversationActions(conversation);
 
   const assignment = useSubmit(
     (newAssigneeId: string | null) => updateConversation(id, { assigneeId: newAssigneeId }),
     showError,
   );
-  const statusChange = useSubmit(async (newStatus: ConversationStatus) => {
-    await updateConversation(id, { status: newStatus });
-    const previousState = { status, needsAttention: conversation.needsAttention };
-    showToast({
-      message: t(`inbox:actions.${isClosed ? 'reopen' : 'close'}.done`, { name: title }),
-      action: {
-        label: t('common:undo'),
-        onPress: () => void updateConversation(id, previousState).catch(showError),
-      },
-    });
-  }, showError);
+  const statusChange = useSubmit(statusAction.runAction);
 
   function getAssigneeLabel(): string {
     if (assigneeId === null) return t('assign.unassigned');
@@ -67,10 +55,10 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
       >
         {width >= MIN_WIDTH_WITH_AVATAR && <Avatar name={conversation.customer.name} size={38} />}
         <View style={styles.titles}>
-          <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {title}
+          <Text role="heading" variant="headline" numberOfLines={1}>
+            {formatConversationTitle(conversation)}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
             {[t(`channels.${channel}`), t(`inbox:statuses.${status}`), getAssigneeLabel()]
               .filter(Boolean)
               .join(' · ')}
@@ -86,10 +74,10 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
           onPress={() => setOpenSheet('assign')}
         />
         <IconButton
-          icon={isClosed ? 'restore' : 'check-circle-outline'}
-          label={t(isClosed ? 'header.reopen' : 'header.close')}
+          icon={statusAction.icon}
+          label={t(status === 'closed' ? 'header.reopen' : 'header.close')}
           isLoading={statusChange.isSubmitting}
-          onPress={() => statusChange.submit(isClosed ? 'open' : 'closed')}
+          onPress={statusChange.submit}
         />
       </View>
       <CustomerPanel

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Conversation } from '../../api/generated';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { RefreshErrorBanner } from '../common/RefreshErrorBanner';
 import type { TimelineData } from '../timeline/useTimeline';
@@ -35,12 +35,5 @@ export function ConversationNotices({ conversation, timeline }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    borderRadius: 0,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+  notice: { borderRadius: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServerFrame } from '../../hooks/useServerFrame';
 import { useSession, useSessionStore } from '../../hooks/useSession';
-import { sizes, spacing } from '../../theme';
+import { contentColumn, spacing } from '../../theme';
 import { getFirstName } from '../../utils/names';
 import { TYPING_SIGNAL_INTERVAL_MS } from '../composer/useTypingSignal';
 import { Icon, Pulse, Text } from '../ui';
@@ -57,9 +57,7 @@ export function TypingIndicator({ conversationId }: Props): ReactElement | null 
 
 const styles = StyleSheet.create({
   indicator: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { View, type AccessibilityProps } from 'react-native';
 import type { Conversation, SearchMatch } from '../../api/generated';
 import { useSession, useSessionStore } from '../../hooks/useSession';
-import { sizes, spacing, type ColorName } from '../../theme';
+import { createThemedStyles, sizes, spacing, type ColorName } from '../../theme';
 import { formatPreview } from '../../utils/messagePreview';
 import { formatConversationTitle, getFirstName } from '../../utils/names';
-import { Avatar, CountBadge, PressableScale, Tag, Text } from '../ui';
+import { Avatar, CountBadge, MaxFontScaleContext, PressableScale, Tag, Text, useIsLargeText } from '../ui';
 import { CHANNEL_BADGES } from './channelBadges';
 import { HighlightedText } from './HighlightedText';
 import { MatchLine } from './MatchLine';
@@ -16,10 +16,15 @@ import { useUnsentTags } from './useUnsentTags';
 interface Props extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   conversation: Conversation;
   match: SearchMatch | null;
+  isSelected?: boolean;
   onPress: () => void;
+  onLongPress?: () => void;
 }
 
 export const ROW_TEXT_INSET = spacing.row + sizes.avatar + spacing.md;
+
+/** The time, tags and assignee stay smaller than the name and the preview. */
+const DETAIL_MAX_FONT_SCALE = 1.4;
 
 /** "You", a colleague's first name, or undefined without a `userId`. */
 function useShortStaffName(userId: string | null | undefined): string | undefined {
@@ -34,13 +39,21 @@ function getPreviewColor({ lastMessage, unreadCount }: Conversation): ColorName 
   return unreadCount > 0 ? 'text' : 'textMuted';
 }
 
-export function ConversationRow({ conversation, match, ...pressableProps }: Props): ReactElement {
+export function ConversationRow({
+  conversation,
+  match,
+  isSelected = false,
+  ...pressableProps
+}: Props): ReactElement {
   const { t } = useTranslation('inbox');
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { channel, customer, lastMessage, unreadCount } = conversation;
   const assigneeName = useShortStaffName(conversation.assigneeId);
   const authorName = useShortStaffName(lastMessage?.authorId);
   const unsentTags = useUnsentTags(conversation.id);
 
+  const maxLineCount = isLargeText ? 2 : 1;
   const isUnread = unreadCount > 0;
   const isNameMatch = match?.field === 'name' || match?.field === 'similarName';
   const title = formatConversationTitle(conversation);
@@ -59,28 +72,38 @@ export function ConversationRow({ conversation, match, ...pressableProps }: Prop
   ];
 
   const assignee = assigneeName ? (
-    <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.assignee}>
+    <Text
+      variant="caption"
+      color="textMuted"
+      numberOfLines={1}
+      maxFontSizeMultiplier={DETAIL_MAX_FONT_SCALE}
+      style={styles.assignee}
+    >
       {assigneeName}
     </Text>
   ) : null;
 
   return (
-    <PressableScale {...pressableProps} aria-label={labelParts.filter(Boolean).join(', ')} style={styles.row}>
+    <PressableScale
+      {...pressableProps}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      style={[styles.row, isSelected && styles.selected]}
+    >
       <Avatar name={customer.name} badge={CHANNEL_BADGES[channel]} />
       <View style={styles.lines}>
-        <View style={styles.line}>
+        <View style={!isLargeText && styles.line}>
           <Text
             variant="headline"
             weight={isUnread ? 'bold' : 'medium'}
-            numberOfLines={1}
-            style={styles.flexibleText}
+            numberOfLines={maxLineCount}
+            style={!isLargeText && styles.flexibleText}
           >
             {isNameMatch ? <HighlightedText match={match} variant="headline" /> : title}
           </Text>
           <Text
             variant={isUnread ? 'tag' : 'caption'}
             color={isUnread ? 'primary' : 'textMuted'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={DETAIL_MAX_FONT_SCALE}
           >
             {time}
           </Text>
@@ -92,7 +115,7 @@ export function ConversationRow({ conversation, match, ...pressableProps }: Prop
             <Text
               variant="small"
               color={getPreviewColor(conversation)}
-              numberOfLines={1}
+              numberOfLines={maxLineCount}
               style={styles.flexibleText}
             >
               {preview}
@@ -104,9 +127,11 @@ export function ConversationRow({ conversation, match, ...pressableProps }: Prop
         {tags.length > 0 && (
           <View style={[styles.line, styles.tagLine]}>
             <View style={styles.tags}>
-              {tags.map((tag) => (
-                <Tag key={tag.label} {...tag} />
-              ))}
+              <MaxFontScaleContext value={DETAIL_MAX_FONT_SCALE}>
+                {tags.map((tag) => (
+                  <Tag key={tag.label} {...tag} />
+                ))}
+              </MaxFontScaleContext>
             </View>
             {assignee}
           </View>
@@ -116,12 +141,13 @@ export function ConversationRow({ conversation, match, ...pressableProps }: Prop
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.row, paddingVertical: spacing.md },
+  selected: { backgroundColor: colors.surfaceSelected, boxShadow: `inset 3px 0 0 ${colors.primary}` },
   lines: { flex: 1, justifyContent: 'center', gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   flexibleText: { flex: 1 },
   tagLine: { marginTop: 5 },
   tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: spacing.xs },
   assignee: { maxWidth: '30%' },
-});
+}));

@@ -12,14 +12,23 @@ import { ROW_TEXT_INSET } from './ConversationRow';
 import { InboxListFooter } from './InboxListFooter';
 import { InboxListHeader } from './InboxListHeader';
 import { InboxPlaceholder } from './InboxPlaceholder';
-import { InboxRow } from './InboxRow';
+import { InboxRow, type SelectionHandlers } from './InboxRow';
 import { useGestureLock } from './useGestureLock';
+
+export interface SelectionProps extends SelectionHandlers {
+  /** The conversation that is open beside the list. */
+  selectedConversationId: string | undefined;
+}
+
+interface Props extends SelectionProps {
+  entries: InboxEntry[];
+}
 
 /** Up to this scroll offset, the list counts as being at the top. */
 const TOP_THRESHOLD = 24;
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: TOP_THRESHOLD };
 
-export function InboxList({ entries }: { entries: InboxEntry[] }): ReactElement {
+export function InboxList({ entries, selectedConversationId, ...selectionHandlers }: Props): ReactElement {
   const { refreshInbox, loadNextPage } = useSession().stores.inbox.getState();
   const bottomInset = useBottomInset();
   const currentDate = formatIsoDate(useCurrentMinute());
@@ -50,7 +59,13 @@ export function InboxList({ entries }: { entries: InboxEntry[] }): ReactElement 
         isLast={index === displayedEntries.length - 1}
         dividerInset={ROW_TEXT_INSET}
       >
-        <InboxRow {...item} currentDate={currentDate} onSwipeChange={handleSwipeChange} />
+        <InboxRow
+          {...item}
+          {...selectionHandlers}
+          isSelected={item.conversation.id === selectedConversationId}
+          currentDate={currentDate}
+          onSwipeChange={handleSwipeChange}
+        />
       </CardSegment>
     );
   }

@@ -6,19 +6,20 @@ import Swipeable, {
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { usePlatform } from '../../platform';
 import { createThemedStyles, toneColors, useTheme } from '../../theme';
-import { Icon, Text } from '../ui';
-import type { RowAction } from './useRowActions';
+import type { ConversationAction } from '../conversation/useConversationActions';
+import { BAR_MAX_FONT_SCALE, Icon, Text } from '../ui';
 
 interface Props {
   /** Revealed at the leading edge by a swipe to the right. */
-  leadingAction: RowAction;
-  trailingAction: RowAction;
+  leadingAction: ConversationAction;
+  trailingAction: ConversationAction;
+  onAction: (action: ConversationAction) => void;
   onSwipeChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
 interface PanelProps {
-  action: RowAction;
+  action: ConversationAction;
   progress: SharedValue<number>;
 }
 
@@ -29,6 +30,7 @@ const TRIGGER_DISTANCE = 72;
 export function SwipeableRow({
   leadingAction,
   trailingAction,
+  onAction,
   onSwipeChange,
   children,
 }: Props): ReactElement {
@@ -39,7 +41,7 @@ export function SwipeableRow({
   function triggerAction(direction: SwipeDirection): void {
     haptics.trigger('impact');
     swipeableRef.current?.close();
-    (direction === SwipeDirection.RIGHT ? leadingAction : trailingAction).onTrigger();
+    onAction(direction === SwipeDirection.RIGHT ? leadingAction : trailingAction);
   }
 
   return (
@@ -71,7 +73,7 @@ function ActionPanel({ action: { icon, label, tone }, progress }: PanelProps): R
   return (
     <Animated.View aria-hidden style={[styles.panel, { backgroundColor }, visibility]}>
       <Icon name={icon} color="surface" />
-      <Text variant="tag" color="surface" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="tag" color="surface" align="center" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
         {label}
       </Text>
     </Animated.View>

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import type { Message } from '../../api/generated';
-import { createThemedStyles } from '../../theme';
+import { contentColumn, createThemedStyles } from '../../theme';
 import { formatRelativeDay } from '../../utils/dates';
 import { CallEntry } from '../calls/CallEntry';
 import { Text } from '../ui';
@@ -64,8 +64,8 @@ export const TimelineRow = memo(function TimelineRow({
   );
 }, arePropsEqual);
 
-const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
-  row: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center', paddingBottom: spacing.xs },
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  row: { ...contentColumn, paddingBottom: spacing.xs },
   groupEnd: { paddingBottom: spacing.md },
   daySeparator: { paddingTop: spacing.xs, paddingBottom: 10 },
   content: { paddingHorizontal: spacing.row },

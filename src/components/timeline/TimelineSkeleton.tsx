@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radius, sizes, spacing } from '../../theme';
+import { contentColumn, radius, spacing } from '../../theme';
 import { Skeleton } from '../ui';
 
 export function TimelineSkeleton(): ReactElement {
@@ -20,9 +20,7 @@ export function TimelineSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   skeleton: {
     flex: 1,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     justifyContent: 'flex-end',
     gap: spacing.lg,
     padding: spacing.row,
