@@ -5,7 +5,7 @@ import type { Dealership } from '../api/generated';
 import { useToast, useUnsavedChangesGuard } from '../components/ui';
 import { rebaseEdit, startEdit, type SettingsEdit } from '../utils/mergeSettings';
 import { useSaveSettings } from './useSaveSettings';
-import { useDealership } from './useSession';
+import { useDealership, useSession } from './useSession';
 import { useSubmit } from './useSubmit';
 
 export interface SettingsSectionProps {
@@ -23,9 +23,16 @@ interface SettingsEditor extends SettingsSectionProps {
   save: (onSaved?: () => void) => void;
 }
 
-/** A screen's unsaved changes to the dealership. Other managers' changes merge in as they arrive. */
-export function useSettingsEditor(isValid: (draft: Dealership) => boolean): SettingsEditor {
+/**
+ * A screen's unsaved changes to the dealership. Other managers' changes merge in as they arrive.
+ * A successful save sets `setupStep` in the set-up checklist.
+ */
+export function useSettingsEditor(
+  isValid: (draft: Dealership) => boolean,
+  setupStep?: 'hasSavedHours' | 'hasSavedServices',
+): SettingsEditor {
   const { t } = useTranslation(['settings', 'common']);
+  const { stores } = useSession();
   const dealership = useDealership();
   const saveSettings = useSaveSettings();
   const showToast = useToast();
@@ -41,6 +48,7 @@ export function useSettingsEditor(isValid: (draft: Dealership) => boolean): Sett
     setHasTriedSaving(true);
     if (!isValid(edit.draft) || !(await saveSettings(edit))) return;
     setStoredEdit(null);
+    if (setupStep) stores.setup.setState({ [setupStep]: true });
     showToast({ message: t('common:saved') });
     onSaved();
   });

@@ -10,14 +10,17 @@ import { ServicesScreen } from '../screens/ServicesScreen';
 import { StaffScreen } from '../screens/StaffScreen';
 import { Stack } from './stack';
 
+/** `isSetupStep` offers to keep the default values, for an unfinished step of the set-up checklist. */
+type SetupStepParams = { isSetupStep: boolean } | undefined;
+
 export type SettingsParamList = {
   AiAnswering: undefined;
   AiQuestions: undefined;
   /** Without `questionId`, adds a question. */
   AiQuestion: { questionId?: string; initialQuestion?: string };
   Rehearsal: undefined;
-  BusinessHours: undefined;
-  Services: undefined;
+  BusinessHours: SetupStepParams;
+  Services: SetupStepParams;
   Staff: undefined;
   Channels: undefined;
   SavedReplies: undefined;

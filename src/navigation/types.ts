@@ -13,7 +13,8 @@ import type { SignInParamList } from './signInScreens';
 
 export type TabParamList = {
   Inbox: undefined;
-  Appointments: undefined;
+  /** Without `date` the schedule follows today, also when it is left open overnight. */
+  Appointments: { date?: string; isFiltered?: boolean } | undefined;
   Insights: undefined;
   Account: undefined;
 };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonalSettingsSection } from '../components/account/PersonalSettingsSection';
+import { Column, Columns } from '../components/common/Columns';
 import { DealershipSubtitle } from '../components/common/DealershipSubtitle';
 import { OfflineBanner } from '../components/common/OfflineBanner';
 import { DealershipSettingsSection } from '../components/settings/DealershipSettingsSection';
@@ -18,6 +19,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
 
   return (
     <ScreenLayout
+      isWide={isManager}
       header={
         <LargeHeader
           title={t('common:tabs.account')}
@@ -26,9 +28,17 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
       }
     >
       <OfflineBanner message={t('offline')} />
-      <StaffMemberCard staffMember={profile} onOpenProfile={() => navigation.navigate('Profile')} />
-      <PersonalSettingsSection />
-      {isManager && <DealershipSettingsSection />}
+      <Columns>
+        <Column>
+          <StaffMemberCard staffMember={profile} onOpenProfile={() => navigation.navigate('Profile')} />
+          <PersonalSettingsSection />
+        </Column>
+        {isManager && (
+          <Column>
+            <DealershipSettingsSection />
+          </Column>
+        )}
+      </Columns>
     </ScreenLayout>
   );
 }

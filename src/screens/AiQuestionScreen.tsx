@@ -6,7 +6,7 @@ import { v4 as createUuid } from 'uuid';
 import type { AiQuestion } from '../api/generated';
 import { zAiQuestionText } from '../api/generated/zod.gen';
 import { DestructiveButton } from '../components/common/DestructiveButton';
-import { aiQuestionSchema } from '../components/settings/aiQuestionSchema';
+import { AiQuestionFormSchema } from '../components/settings/aiQuestionFormSchema';
 import { EditorLayout } from '../components/settings/EditorLayout';
 import { LENGTH_MESSAGES } from '../components/settings/formValidation';
 import { FormField, Section, useUnsavedChangesGuard } from '../components/ui';
@@ -28,7 +28,7 @@ export function AiQuestionScreen({ route }: RootScreenProps<'AiQuestion'>): Reac
   const languages = [...new Set([base.language, ...base.aiLanguages, ...Object.keys(storedTranslations)])];
 
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(aiQuestionSchema, LENGTH_MESSAGES),
+    resolver: zodResolver(AiQuestionFormSchema, LENGTH_MESSAGES),
     defaultValues: {
       translations: languages.map((language) => {
         const isRequired = language === base.language;

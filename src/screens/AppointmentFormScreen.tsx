@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAppointment } from '../api/appointments';
@@ -8,7 +9,7 @@ import {
   getNewAppointmentValues,
   getStoredAppointmentValues,
 } from '../components/appointments/appointmentFormSchema';
-import { ErrorState, ScreenHeader, ScreenLayout, SkeletonList } from '../components/ui';
+import { EmptyState, ErrorState, ScreenHeader, ScreenLayout, SkeletonList } from '../components/ui';
 import { useServerData } from '../hooks/useServerData';
 import { useDealership, useSessionStore } from '../hooks/useSession';
 import type { RootScreenProps } from '../navigation/types';
@@ -36,7 +37,7 @@ function StoredAppointmentForm({ appointmentId }: { appointmentId: string }): Re
     state.appointments.find(({ id }) => id === appointmentId),
   );
   const upsertAppointments = useSessionStore('appointments', (state) => state.upsertAppointments);
-  const load = useCallback(
+  const loadAppointment = useCallback(
     async (http: HttpClient) => {
       const appointment = await getAppointment(http, appointmentId);
       upsertAppointments([appointment]);
@@ -44,11 +45,13 @@ function StoredAppointmentForm({ appointmentId }: { appointmentId: string }): Re
     },
     [appointmentId, upsertAppointments],
   );
-  const { data, error, reload } = useServerData(load, {
+  const { data, error, reload } = useServerData(loadAppointment, {
     reloadOn: (event) => event.type === 'customer.deleted',
   });
+  if (hasErrorStatus(error, 404)) return <DeletedAppointmentNotice />;
+
   // A list reload can drop the appointment from the store, which must not unmount a form with edits.
-  const appointment = hasErrorStatus(error, 404) ? undefined : (storedAppointment ?? data);
+  const appointment = storedAppointment ?? data;
 
   if (appointment) {
     return (
@@ -63,8 +66,24 @@ function StoredAppointmentForm({ appointmentId }: { appointmentId: string }): Re
       {error ? (
         <ErrorState message={t('form.loadFailed')} error={error} onRetry={() => void reload()} />
       ) : (
-        <SkeletonList />
+        <SkeletonList rowCount={5} />
       )}
+    </ScreenLayout>
+  );
+}
+
+/** An appointment is deleted only together with its customer. */
+function DeletedAppointmentNotice(): ReactElement {
+  const { t } = useTranslation(['appointments', 'common']);
+  const navigation = useNavigation();
+
+  return (
+    <ScreenLayout header={<ScreenHeader title={t('form.title')} />}>
+      <EmptyState
+        tiles={[{ icon: 'calendar-remove-outline', tone: 'neutral' }]}
+        message={t('form.deleted')}
+        action={{ label: t('common:close'), onPress: () => navigation.goBack() }}
+      />
     </ScreenLayout>
   );
 }

@@ -1,28 +1,29 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { AppointmentFilter } from '../api/appointments';
 import { AgendaList } from '../components/appointments/AgendaList';
 import { AppointmentList } from '../components/appointments/AppointmentList';
 import { ScheduleCalendar, type CalendarPeriod } from '../components/appointments/ScheduleCalendar';
 import { ScheduleHeader } from '../components/appointments/ScheduleHeader';
 import { ScheduleToolbar } from '../components/appointments/ScheduleToolbar';
-import { EmptyState, ScreenLayout } from '../components/ui';
+import { EmptyState, ScreenLayout, useIsWideLayout } from '../components/ui';
 import { useAppointments } from '../hooks/useAppointments';
 import { useCurrentMinute } from '../hooks/useCurrentMinute';
 import { useDealership } from '../hooks/useSession';
 import type { TabScreenProps } from '../navigation/types';
+import { spacing } from '../theme';
 import { getAgendaRange } from '../utils/calendarDates';
 import { formatIsoDate, toDayjs } from '../utils/dates';
 
 const UNCONFIRMED_FILTER: AppointmentFilter = { bookedBy: 'ai', status: 'booked', upcoming: 'true' };
 
-export function AppointmentsScreen({ navigation }: TabScreenProps<'Appointments'>): ReactElement {
+export function AppointmentsScreen({ navigation, route }: TabScreenProps<'Appointments'>): ReactElement {
   const today = formatIsoDate(useCurrentMinute(), useDealership().timezone);
-  // Null follows `today`, so that a tab left open overnight moves on to the new day.
-  const [pickedDate, setPickedDate] = useState<string | null>(null);
-  const [period, setPeriod] = useState<CalendarPeriod>('week');
-  const [isFiltered, setIsFiltered] = useState(false);
-  const selectedDate = pickedDate ?? today;
+  const { date: selectedDate = today, isFiltered = false } = route.params ?? {};
+  const isWideLayout = useIsWideLayout();
+  const [narrowLayoutPeriod, setNarrowLayoutPeriod] = useState<CalendarPeriod>('week');
+  const period = isWideLayout ? 'month' : narrowLayoutPeriod;
 
   const { from, to } = getAgendaRange(selectedDate);
   const agendaQuery = useAppointments(useMemo(() => ({ from, to }), [from, to]));
@@ -30,8 +31,11 @@ export function AppointmentsScreen({ navigation }: TabScreenProps<'Appointments'
   const unconfirmedCount = unconfirmedQuery.appointments?.length ?? 0;
 
   function selectDate(date: string): void {
-    setPickedDate(date === today ? null : date);
-    setIsFiltered(false);
+    navigation.setParams({ date: date === today ? undefined : date, isFiltered: false });
+  }
+
+  function toggleFilter(): void {
+    navigation.setParams({ isFiltered: !isFiltered });
   }
 
   function stepPeriod(periodOffset: number): void {
@@ -45,50 +49,55 @@ export function AppointmentsScreen({ navigation }: TabScreenProps<'Appointments'
   return (
     <ScreenLayout
       isScrollable={false}
+      isWide
       header={
         <ScheduleHeader
           selectedDate={selectedDate}
           period={period}
           isRefreshing={agendaQuery.isLoading && agendaQuery.appointments !== undefined}
-          onPeriodChange={setPeriod}
+          onPeriodChange={isWideLayout ? undefined : setNarrowLayoutPeriod}
           onAdd={openNewAppointment}
         />
       }
     >
-      <ScheduleCalendar
-        period={period}
-        selectedDate={selectedDate}
-        today={today}
-        onSelectDate={(date) => {
-          selectDate(date);
-          setPeriod('week');
-        }}
-        onSwipe={stepPeriod}
-      />
-      <ScheduleToolbar
-        unconfirmedCount={unconfirmedCount}
-        isFiltered={isFiltered}
-        period={period}
-        onToggleFilter={() => setIsFiltered(!isFiltered)}
-        onSelectToday={selectedDate === today ? undefined : () => selectDate(today)}
-        onStep={stepPeriod}
-      />
-      {isFiltered ? (
-        <AppointmentList
-          query={unconfirmedQuery}
-          hasConfirmationActions
-          header={
-            unconfirmedCount === 0 && <UnconfirmedEmptyState onClearFilter={() => setIsFiltered(false)} />
-          }
-        />
-      ) : (
-        <AgendaList
-          query={agendaQuery}
-          selectedDate={selectedDate}
-          onSelectDate={selectDate}
-          onAdd={openNewAppointment}
-        />
-      )}
+      <View style={[styles.panes, isWideLayout && styles.widePanes]}>
+        <View style={isWideLayout && styles.sidebar}>
+          <ScheduleCalendar
+            period={period}
+            selectedDate={selectedDate}
+            today={today}
+            onSelectDate={(date) => {
+              selectDate(date);
+              setNarrowLayoutPeriod('week');
+            }}
+            onSwipe={stepPeriod}
+          />
+          <ScheduleToolbar
+            unconfirmedCount={unconfirmedCount}
+            isFiltered={isFiltered}
+            period={period}
+            onToggleFilter={toggleFilter}
+            onSelectToday={selectedDate === today ? undefined : () => selectDate(today)}
+            onStep={stepPeriod}
+          />
+        </View>
+        <View style={styles.list}>
+          {isFiltered ? (
+            <AppointmentList
+              query={unconfirmedQuery}
+              hasConfirmationActions
+              header={unconfirmedCount === 0 && <UnconfirmedEmptyState onClearFilter={toggleFilter} />}
+            />
+          ) : (
+            <AgendaList
+              query={agendaQuery}
+              selectedDate={selectedDate}
+              onSelectDate={selectDate}
+              onAdd={openNewAppointment}
+            />
+          )}
+        </View>
+      </View>
     </ScreenLayout>
   );
 }
@@ -107,3 +116,11 @@ function UnconfirmedEmptyState({ onClearFilter }: { onClearFilter: () => void })
     />
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1 },
+  widePanes: { flexDirection: 'row' },
+  // The calendar and the list each have a screen margin; one is enough between them.
+  sidebar: { width: '44%', marginEnd: -spacing.lg },
+  list: { flex: 1 },
+});

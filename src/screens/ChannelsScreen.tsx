@@ -7,6 +7,7 @@ import { ConnectionsSection } from '../components/channels/ConnectionsSection';
 import { CopyCard } from '../components/channels/CopyCard';
 import { LastImportSection } from '../components/channels/LastImportSection';
 import { SpeechSection } from '../components/channels/SpeechSection';
+import { Column, Columns } from '../components/common/Columns';
 import { OfflineBanner } from '../components/common/OfflineBanner';
 import { RefreshErrorBanner } from '../components/common/RefreshErrorBanner';
 import {
@@ -48,33 +49,39 @@ export function ChannelsScreen(): ReactElement {
   }
 
   return (
-    <ScreenLayout header={header} refreshControl={<PullToRefresh onRefresh={reloadAll} />}>
+    <ScreenLayout isWide header={header} refreshControl={<PullToRefresh onRefresh={reloadAll} />}>
       <OfflineBanner message={t('offline')} />
       <RefreshErrorBanner error={overviewQuery.error} onRetry={() => void reloadAll()} />
-      <ConnectionsSection overview={overview} />
-      <SpeechSection status={speechQuery.data} isLoading={speechQuery.isLoading} />
-      <LastImportSection lastImport={overview.lastImport} />
-      {overview.inboundEmailAddress !== null && (
-        <Section title={t('forwarding.title')}>
-          <CopyCard
-            instructions={t('forwarding.instructions')}
-            value={overview.inboundEmailAddress}
-            buttonLabel={t('forwarding.copy')}
+      <Columns>
+        <Column>
+          <ConnectionsSection overview={overview} />
+          <SpeechSection status={speechQuery.data} isLoading={speechQuery.isLoading} />
+          <LastImportSection lastImport={overview.lastImport} />
+        </Column>
+        <Column>
+          {overview.inboundEmailAddress !== null && (
+            <Section title={t('forwarding.title')}>
+              <CopyCard
+                instructions={t('forwarding.instructions')}
+                value={overview.inboundEmailAddress}
+                buttonLabel={t('forwarding.copy')}
+              />
+            </Section>
+          )}
+          <Section title={t('widget.title')}>
+            <CopyCard
+              instructions={t('widget.instructions')}
+              value={overview.widgetSnippet}
+              buttonLabel={t('widget.copy')}
+            />
+          </Section>
+          <ChatOriginsSection
+            origins={overview.chatOrigins}
+            onAdded={overviewQuery.setData}
+            onRemoved={overviewQuery.reload}
           />
-        </Section>
-      )}
-      <Section title={t('widget.title')}>
-        <CopyCard
-          instructions={t('widget.instructions')}
-          value={overview.widgetSnippet}
-          buttonLabel={t('widget.copy')}
-        />
-      </Section>
-      <ChatOriginsSection
-        origins={overview.chatOrigins}
-        onAdded={overviewQuery.setData}
-        onRemoved={overviewQuery.reload}
-      />
+        </Column>
+      </Columns>
     </ScreenLayout>
   );
 }

@@ -74,6 +74,7 @@ export function InsightsScreen(): ReactElement {
 
   return (
     <ScreenLayout
+      isWide
       header={
         <LargeHeader
           title={t('title')}

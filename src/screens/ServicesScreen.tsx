@@ -3,19 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import type { ServiceType } from '../api/generated';
 import { zDealership } from '../api/generated/zod.gen';
+import { getServiceIcon } from '../components/appointments/getServiceIcon';
 import { EditorLayout } from '../components/settings/EditorLayout';
 import { ServiceTypeSheet } from '../components/settings/ServiceTypeSheet';
+import { SetupStepButton } from '../components/settings/SetupStepButton';
 import { Stepper } from '../components/settings/Stepper';
 import { FieldError, ListCard, ListItem, Section } from '../components/ui';
 import { useSettingsEditor } from '../hooks/useSettingsEditor';
+import type { RootScreenProps } from '../navigation/types';
 import { upsertById } from '../utils/mergeSettings';
 
 const DEFAULT_DURATION_MIN = 60;
 
-export function ServicesScreen(): ReactElement {
+export function ServicesScreen({ route }: RootScreenProps<'Services'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { draft, onChange, save, ...editorState } = useSettingsEditor(
     (settings) => settings.serviceTypes.length > 0,
+    'hasSavedServices',
   );
   const [editedType, setEditedType] = useState<ServiceType | null>(null);
   const otherTypes = draft.serviceTypes.filter(({ id }) => id !== editedType?.id);
@@ -33,7 +37,16 @@ export function ServicesScreen(): ReactElement {
   };
 
   return (
-    <EditorLayout title={t('services.title')} onSave={save} {...editorState}>
+    <EditorLayout
+      title={t('services.title')}
+      onSave={save}
+      {...editorState}
+      footer={
+        route.params?.isSetupStep && (
+          <SetupStepButton keepLabel={t('services.keep')} onSave={save} {...editorState} />
+        )
+      }
+    >
       <Section title={t('services.capacity')} footnote={t('services.capacityHint')}>
         <Stepper
           label={t('services.slotCapacity')}
@@ -49,7 +62,7 @@ export function ServicesScreen(): ReactElement {
           {draft.serviceTypes.map((serviceType) => (
             <ListItem
               key={serviceType.id}
-              icon="wrench-outline"
+              icon={getServiceIcon(serviceType.name)}
               tone="warning"
               title={serviceType.name}
               subtitle={t('services.minutes', { minutes: serviceType.durationMin })}

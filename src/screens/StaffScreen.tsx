@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listInvites, InvitesSchema } from '../api/invites';
+import { LoadErrorBanner } from '../components/common/LoadErrorBanner';
 import { OfflineBanner } from '../components/common/OfflineBanner';
 import { InviteItem } from '../components/staff/InviteItem';
 import { InviteSheet } from '../components/staff/InviteSheet';
 import { TeamSection } from '../components/staff/TeamSection';
 import {
-  Banner,
   Button,
   ListCard,
   ListItem,
@@ -19,7 +19,7 @@ import { useServerData } from '../hooks/useServerData';
 import { useIsOffline } from '../hooks/useSession';
 
 export function StaffScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'settings', 'common']);
+  const { t } = useTranslation(['account', 'settings']);
   const isOffline = useIsOffline();
   const [isInviting, setIsInviting] = useState(false);
   const invites = useServerData(listInvites, {
@@ -32,10 +32,7 @@ export function StaffScreen(): ReactElement {
   function renderInvites(): ReactElement {
     if (!invites.data) {
       if (!invites.error) return <SkeletonList rowCount={1} />;
-      const action = { label: t('common:retry'), onPress: reloadInvites };
-      return (
-        <Banner icon="alert-circle-outline" tone="danger" message={t('invites.loadFailed')} action={action} />
-      );
+      return <LoadErrorBanner message={t('invites.loadFailed')} onRetry={reloadInvites} />;
     }
     return (
       <ListCard>

@@ -7,6 +7,10 @@ export function isActiveAppointment({ status }: Pick<Appointment, 'status'>): bo
   return status === 'booked' || status === 'confirmed';
 }
 
+export function isUpcomingAppointment(appointment: Appointment): boolean {
+  return isActiveAppointment(appointment) && Date.parse(appointment.end) > Date.now();
+}
+
 /** Applies the conditions of GET /appointments to stored appointments, so that a list follows live events. */
 export function filterAppointments(
   appointments: Appointment[],
@@ -20,7 +24,7 @@ export function filterAppointments(
     (appointment) =>
       isInStartRange(appointment.start) &&
       isInCreationRange(appointment.createdAt) &&
-      (!filter.upcoming || (isActiveAppointment(appointment) && Date.parse(appointment.end) > Date.now())) &&
+      (!filter.upcoming || isUpcomingAppointment(appointment)) &&
       (!filter.customerId || appointment.customerId === filter.customerId) &&
       (!filter.status || appointment.status === filter.status) &&
       (!filter.bookedBy || appointment.bookedBy === filter.bookedBy),

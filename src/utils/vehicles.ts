@@ -1,11 +1,12 @@
 import type { Vehicle } from '../api/generated';
 import { i18n } from '../i18n';
 
-type VehicleDescription = Pick<Vehicle, 'year' | 'make' | 'model'>;
+type VehicleDescription = Pick<Vehicle, 'year' | 'make' | 'model'> & Partial<Pick<Vehicle, 'vin'>>;
 
-/** "2022 Honda Accord" */
-export function formatVehicleName({ year, make, model }: VehicleDescription): string {
-  return [year, make, model].filter(Boolean).join(' ') || i18n.t('customers:vehicle.unnamed');
+/** "2022 Honda Accord", or "Vehicle …4352" when only the VIN is known. */
+export function formatVehicleName({ year, make, model, vin }: VehicleDescription): string {
+  const name = [year, make, model].filter(Boolean).join(' ');
+  return name || [i18n.t('customers:vehicle.unnamed'), vin?.slice(-4)].filter(Boolean).join(' …');
 }
 
 /** "2022 Accord" */

@@ -74,6 +74,14 @@ describe('a new appointment', () => {
     expect(screen.getByText('Monday, Jan 18')).toBeOnTheScreen();
   });
 
+  it('skips closed days with "Next day"', async () => {
+    await renderNewAppointment({ date: '2027-01-15' });
+
+    await pressControl('Next day');
+
+    expect(screen.getByText('Monday, Jan 18')).toBeOnTheScreen();
+  });
+
   it('names the next open time as soon as a full slot is chosen', async () => {
     await renderNewAppointment();
 
@@ -137,6 +145,25 @@ describe('a stored appointment', () => {
     await pressControl('Save changes');
 
     expect(getSentChanges()).toEqual({ notes: 'Needs the shuttle.' });
+  });
+
+  it('moves to a time chosen from the slots', async () => {
+    const { getSentChanges } = await renderStoredAppointment();
+    await pressControl(/^9:00 AM, Time/);
+
+    await pressControl('10:00 AM, 2 left', 'radio');
+    await pressControl('Save changes');
+
+    expect(getSentChanges()).toEqual({ start: toStart('10:00') });
+  });
+
+  it('says that it was deleted with its customer', async () => {
+    await renderScreen(AppointmentFormScreen, {
+      api: createCustomerApi(),
+      params: { appointmentId: createUuid() },
+    });
+
+    expect(screen.getByText('This appointment was deleted along with its customer.')).toBeOnTheScreen();
   });
 
   it('is cancelled after a confirmation', async () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Appointment } from '../../api/generated';
 import { AiBookingsScreen } from '../../screens/AiBookingsScreen';
 import { AppointmentsScreen } from '../../screens/AppointmentsScreen';
@@ -6,6 +6,7 @@ import { buildAppointment, createCustomerApi, fixCurrentTime, toStart } from '..
 import { FakeApiError } from '../support/fakeApi';
 import { pressControl } from '../support/pressControl';
 import { renderScreen } from '../support/render';
+import { renderSignedInApp } from '../support/renderApp';
 
 fixCurrentTime();
 
@@ -65,6 +66,25 @@ it('starts a new appointment on a day picked from the month', async () => {
   await pressControl('New appointment');
 
   expect(onNavigate).toHaveBeenCalledWith('AppointmentForm', { date: '2027-01-29' });
+});
+
+it('goes to the day of an appointment that was moved', async () => {
+  await renderSignedInApp({ api: createCustomerApi([buildAppointment()]) });
+  await pressControl('Appointments', 'tab');
+  await pressControl(/Marcus Bell/);
+  await pressControl(/, Date$/);
+  fireEvent.changeText(screen.getByTestId('date-time-picker'), '2027-03-02');
+  await pressControl('10:00 AM, 2 left', 'radio');
+
+  await pressControl('Save changes');
+
+  expect(screen.getByRole('radio', { name: 'Tuesday, Mar 2' })).toBeChecked();
+});
+
+it('flags an upcoming appointment on a closed day', async () => {
+  await renderAppointments([buildAppointment(), buildAppointment({ start: toStart('11:00', '2027-01-17') })]);
+
+  expect(screen.getByRole('button', { name: /Closed that day/ })).toHaveAccessibleName(/^11:00 AM/);
 });
 
 it('shows a booking as it happens', async () => {

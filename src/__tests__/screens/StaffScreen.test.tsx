@@ -65,13 +65,21 @@ it('shows a changed role in the list', async () => {
   expect(screen.getByRole('button', { name: /^Sam Ortiz, Manager/ })).toBeOnTheScreen();
 });
 
-it('explains why the last manager cannot become an advisor', async () => {
+it('does not offer the last manager the advisor role', async () => {
+  await renderStaffScreen();
+
+  await pressControl(/^Alex Rivera/);
+
+  expect(screen.getByRole('radio', { name: /^Advisor/ })).toBeDisabled();
+  expect(screen.getByText(/make someone else a manager first/)).toBeOnTheScreen();
+});
+
+it("shows the server's refusal of a role change", async () => {
   const { api } = await renderStaffScreen();
   api.failRequests('PATCH /staff/:id', new FakeApiError(422, 'last_manager'));
-  await pressControl(/^Alex Rivera/);
-  await pressControl(/^Advisor/, 'radio');
+  await pressControl(/^Sam Ortiz/);
 
-  await pressControl('Become an advisor');
+  await pressControl(/^Manager/, 'radio');
 
   expect(screen.getByText('Make someone else a manager first.')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { AccountScreen } from '../../screens/AccountScreen';
 import { BusinessHoursScreen } from '../../screens/BusinessHoursScreen';
 import { SavedReplyScreen } from '../../screens/SavedReplyScreen';
 import { ServicesScreen } from '../../screens/ServicesScreen';
+import { buildAppointment, createCustomerApi, toStart } from '../support/customerRecords';
 import { buildProfile, createUuid } from '../support/factories';
 import { createFakeApi, FakeApiError } from '../support/fakeApi';
 import { renderScreen } from '../support/render';
@@ -102,6 +103,20 @@ describe('Business hours', () => {
     await pressControl('Save');
 
     expect(api.records.dealership.holidays).toEqual([{ date: '2099-01-01', name: 'New Year' }]);
+  });
+
+  it('counts the active appointments on the date of a new holiday', async () => {
+    const start = toStart('09:00', '2099-01-01');
+    const api = createCustomerApi([
+      buildAppointment({ start }),
+      buildAppointment({ start, status: 'cancelled' }),
+    ]);
+    await renderScreen(BusinessHoursScreen, { api });
+    await pressControl('New holiday');
+
+    await pickDateOrTime(/^Date,/, '2099-01-01');
+
+    expect(await screen.findByText(/^1 appointment is booked that day/)).toBeOnTheScreen();
   });
 
   it('asks before discarding changes', async () => {

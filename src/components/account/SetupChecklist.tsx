@@ -23,7 +23,7 @@ function ChecklistCard(): ReactElement | null {
   const navigation = useNavigation();
   const showToast = useToast();
   const setupStore = useSession().stores.setup;
-  const hasRehearsed = useSessionStore('setup', (state) => state.hasRehearsed);
+  const { hasSavedHours, hasSavedServices, hasRehearsed } = useSessionStore('setup', (state) => state);
   const { data: progress, reload } = useServerData(getSetupProgress, {
     reloadOn: ({ type }) => type === 'dealership.updated' || type === 'staff.updated',
     cache: { key: 'setupProgress', schema: zSetupProgress },
@@ -34,12 +34,22 @@ function ChecklistCard(): ReactElement | null {
 
   if (!progress) return null;
 
+  const areHoursSet = progress.hasEditedHours || hasSavedHours;
+  const areServicesSet = progress.hasEditedServices || hasSavedServices;
   const steps = [
-    { label: t('setup.hours'), isDone: progress.hasEditedHours, routeName: 'BusinessHours' },
-    { label: t('setup.services'), isDone: progress.hasEditedServices, routeName: 'Services' },
-    { label: t('setup.rehearsal'), isDone: hasRehearsed, routeName: 'Rehearsal' },
-    { label: t('setup.team'), isDone: progress.hasInvitedStaff, routeName: 'Staff' },
-  ] as const;
+    {
+      label: t('setup.hours'),
+      isDone: areHoursSet,
+      onPress: () => navigation.navigate('BusinessHours', { isSetupStep: !areHoursSet }),
+    },
+    {
+      label: t('setup.services'),
+      isDone: areServicesSet,
+      onPress: () => navigation.navigate('Services', { isSetupStep: !areServicesSet }),
+    },
+    { label: t('setup.rehearsal'), isDone: hasRehearsed, onPress: () => navigation.navigate('Rehearsal') },
+    { label: t('setup.team'), isDone: progress.hasInvitedStaff, onPress: () => navigation.navigate('Staff') },
+  ];
   const doneCount = steps.filter((step) => step.isDone).length;
   const title = t(doneCount === steps.length ? 'setup.completeTitle' : 'setup.title');
 
@@ -66,8 +76,8 @@ function ChecklistCard(): ReactElement | null {
           </Text>
         </View>
         <ProgressBar label={title} progress={doneCount / steps.length} style={styles.progress} />
-        {steps.map(({ label, isDone, routeName }, index) => (
-          <Fragment key={routeName}>
+        {steps.map(({ label, isDone, onPress }, index) => (
+          <Fragment key={label}>
             {index > 0 && <Divider inset={spacing.row + MARK_SIZE + spacing.md} />}
             <ListItem
               title={label}
@@ -80,7 +90,7 @@ function ChecklistCard(): ReactElement | null {
                 />
               }
               hasChevron={!isDone}
-              onPress={() => navigation.navigate(routeName)}
+              onPress={onPress}
             />
           </Fragment>
         ))}

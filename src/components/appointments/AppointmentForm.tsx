@@ -1,15 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Appointment } from '../../api/generated';
 import { useCustomer } from '../../hooks/useCustomer';
-import { useIsOffline, useSessionStore } from '../../hooks/useSession';
+import { useDealership, useIsOffline, useSessionStore } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
-import { isActiveAppointment } from '../../store/appointmentFilter';
+import { isActiveAppointment, isUpcomingAppointment } from '../../store/appointmentFilter';
 import { DestructiveButton } from '../common/DestructiveButton';
 import { OfflineBanner } from '../common/OfflineBanner';
 import {
+  Banner,
   Button,
   FormField,
   ListCard,
@@ -21,11 +23,13 @@ import {
 import { AiBookingBanner } from './AiBookingBanner';
 import { AppointmentFormError } from './AppointmentFormError';
 import { MAX_NOTES_LENGTH, AppointmentFormSchema, type AppointmentFormValues } from './appointmentFormSchema';
+import { isClosedOn } from './bookableDates';
 import { ContactCustomerButton } from './ContactCustomerButton';
 import { CustomerField } from './CustomerField';
 import { DateField } from './DateField';
 import { ServiceField } from './ServiceField';
 import { StatusField } from './StatusField';
+import { TimeField } from './TimeField';
 import { TimeSection } from './TimeSection';
 import { useSaveAppointment } from './useSaveAppointment';
 import { useSlots } from './useSlots';
@@ -40,7 +44,11 @@ interface Props {
 
 export function AppointmentForm({ baseValues, appointment }: Props): ReactElement {
   const { t } = useTranslation('appointments');
+  const navigation = useNavigation();
+  const dealership = useDealership();
   const isOffline = useIsOffline();
+  // A stored appointment starts without its slots, which would push the notes and Cancel off the screen.
+  const [isSlotGridOpen, setIsSlotGridOpen] = useState(!appointment);
   const updateAppointment = useSessionStore('appointments', (state) => state.updateAppointment);
   const form = useForm({
     resolver: zodResolver(AppointmentFormSchema),
@@ -59,14 +67,28 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
   const saveAppointment = useSaveAppointment(fieldProps);
   const hasChanges = Object.values(form.formState.dirtyFields).some(Boolean);
   const { leaveScreen } = useUnsavedChangesGuard(hasChanges);
-  const { submit, isSubmitting, error, clearError } = useSubmit(
-    (values: AppointmentFormValues) => saveAppointment(values).then(leaveScreen),
-    () => void slotsQuery.reload(),
-  );
+  const isOnClosedDay =
+    !!appointment && isUpcomingAppointment(appointment) && start !== '' && isClosedOn(dealership, date);
+
+  const { submit, isSubmitting, error, clearError } = useSubmit(saveAndLeave, () => {
+    setIsSlotGridOpen(true);
+    void slotsQuery.reload();
+  });
 
   useEffect(() => form.subscribe({ formState: { values: true }, callback: clearError }), [form, clearError]);
 
+  async function saveAndLeave(values: AppointmentFormValues): Promise<void> {
+    await saveAppointment(values);
+    const isAboveSchedule = navigation.getState()?.routes.at(-2)?.name === 'Tabs';
+    leaveScreen();
+    // The schedule lists two weeks, which may not include the new time.
+    if (isAboveSchedule && values.start !== baseValues.start) {
+      navigation.navigate('Tabs', { screen: 'Appointments', params: { date: values.date } });
+    }
+  }
+
   function changeDate(newDate: string): void {
+    setIsSlotGridOpen(true);
     form.setValue('date', newDate, { shouldDirty: true });
     form.setValue('start', newDate === baseValues.date ? baseValues.start : '', { shouldDirty: true });
   }
@@ -101,22 +123,33 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
     >
       <OfflineBanner message={t('form.offline')} />
       {appointment?.bookedBy === 'ai' && <AiBookingBanner appointment={appointment} />}
+      {isOnClosedDay && <Banner icon="store-clock-outline" message={t('day.closed')} />}
       <ListCard>
         <CustomerField {...fieldProps} customer={customerQuery.customer} />
         <VehicleField {...fieldProps} customerQuery={customerQuery} />
         <ServiceField {...fieldProps} />
         <DateField date={date} onChange={changeDate} />
+        {appointment && (
+          <TimeField
+            date={date}
+            start={start}
+            isExpanded={isSlotGridOpen}
+            onPress={() => setIsSlotGridOpen(!isSlotGridOpen)}
+          />
+        )}
       </ListCard>
+      {isSlotGridOpen && (
+        <TimeSection
+          query={slotsQuery}
+          date={date}
+          start={start}
+          onDateChange={changeDate}
+          onStartChange={(newStart) =>
+            form.setValue('start', newStart, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      )}
       {appointment && <StatusField form={form} appointment={appointment} />}
-      <TimeSection
-        query={slotsQuery}
-        date={date}
-        start={start}
-        onDateChange={changeDate}
-        onStartChange={(newStart) =>
-          form.setValue('start', newStart, { shouldDirty: true, shouldValidate: true })
-        }
-      />
       <Section title={t('form.notes')}>
         <FormField
           control={form.control}

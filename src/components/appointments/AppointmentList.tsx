@@ -11,6 +11,7 @@ import { OfflineBanner } from '../common/OfflineBanner';
 import { RefreshErrorBanner } from '../common/RefreshErrorBanner';
 import { CardSegment, ErrorState, PullToRefresh, SectionTitle, SkeletonList, useBottomInset } from '../ui';
 import { AppointmentRow, ROW_TEXT_INSET } from './AppointmentRow';
+import { isClosedOn } from './bookableDates';
 import { ConfirmationActions } from './ConfirmationActions';
 import { groupAppointmentsByDay, type DayGroup } from './groupAppointmentsByDay';
 
@@ -36,7 +37,8 @@ export function AppointmentList({
   hasConfirmationActions = false,
 }: Props): ReactElement {
   const { t } = useTranslation('appointments');
-  const { timezone } = useDealership();
+  const dealership = useDealership();
+  const { timezone } = dealership;
   const bottomInset = useBottomInset();
   const entries = useMemo(
     () =>
@@ -59,7 +61,11 @@ export function AppointmentList({
           />
         )}
         <CardSegment isFirst={isFirst} isLast={isLast} dividerInset={ROW_TEXT_INSET}>
-          <AppointmentRow appointment={appointment} />
+          <AppointmentRow
+            appointment={appointment}
+            isDayClosed={isClosedOn(dealership, day.date)}
+            hasStatusTags={!hasConfirmationActions}
+          />
           {hasConfirmationActions && <ConfirmationActions key={appointment.id} appointment={appointment} />}
         </CardSegment>
       </View>
@@ -91,16 +97,16 @@ export function AppointmentList({
 
 function QueryStatus({ appointments, error, reload }: AppointmentsQuery): ReactElement | null {
   const { t } = useTranslation('appointments');
-  const retry = (): void => void reload();
+  const retryLoad = (): void => void reload();
 
   if (!appointments) {
     if (!error) return <SkeletonList rowCount={6} leadingSize={56} />;
-    return <ErrorState message={t('loadFailed')} error={error} onRetry={retry} />;
+    return <ErrorState message={t('loadFailed')} error={error} onRetry={retryLoad} />;
   }
   return (
     <>
       <OfflineBanner message={t('offline')} style={styles.banner} />
-      <RefreshErrorBanner error={error} onRetry={retry} style={styles.banner} />
+      <RefreshErrorBanner error={error} onRetry={retryLoad} style={styles.banner} />
     </>
   );
 }

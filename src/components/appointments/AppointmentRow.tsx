@@ -4,61 +4,85 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Appointment } from '../../api/generated';
 import { useDealership } from '../../hooks/useSession';
+import { isUpcomingAppointment } from '../../store/appointmentFilter';
 import { spacing } from '../../theme';
 import { formatTime, toDayjs } from '../../utils/dates';
 import { formatCustomerName } from '../../utils/names';
 import { formatShortVehicleName } from '../../utils/vehicles';
-import { Icon, PressableScale, Tag, Text } from '../ui';
+import { Icon, PressableScale, Tag, Text, useIsLargeText } from '../ui';
 import { StatusTag } from './StatusTag';
+
+interface Props {
+  appointment: Appointment;
+  isDayClosed: boolean;
+  /** False in a list whose rows all have the same status and origin. */
+  hasStatusTags: boolean;
+}
 
 const TIME_COLUMN_WIDTH = 74;
 export const ROW_TEXT_INSET = spacing.row + TIME_COLUMN_WIDTH + spacing.sm;
 
-export function AppointmentRow({ appointment }: { appointment: Appointment }): ReactElement {
+export function AppointmentRow({ appointment, isDayClosed, hasStatusTags }: Props): ReactElement {
   const { t } = useTranslation('appointments');
   const navigation = useNavigation();
   const { timezone } = useDealership();
-  const { id, start, end, status, serviceName, vehicle } = appointment;
+  const isLargeText = useIsLargeText();
+  const { id, start, end, status, serviceName, vehicle, notes } = appointment;
 
   const time = formatTime(start, timezone);
   const customerName = formatCustomerName(appointment.customer);
-  const description = vehicle ? `${serviceName} · ${formatShortVehicleName(vehicle)}` : serviceName;
+  // The no-break space keeps the model year with the model.
+  const vehicleName = vehicle && formatShortVehicleName(vehicle).replace(' ', '\u00a0');
+  const description = [serviceName, vehicleName].filter(Boolean).join(' · ');
   const aiLabel = appointment.bookedBy === 'ai' ? t('aiBooked') : null;
+  const closedLabel = isDayClosed && isUpcomingAppointment(appointment) ? t('closedDay') : null;
   const isCancelled = status === 'cancelled';
   const textColor = isCancelled ? 'textMuted' : 'text';
 
   return (
     <PressableScale
-      aria-label={[time, customerName, description, t(`statuses.${status}`), aiLabel]
+      aria-label={[time, customerName, description, t(`statuses.${status}`), aiLabel, closedLabel]
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('AppointmentForm', { appointmentId: id })}
       style={styles.row}
     >
-      <View style={styles.timeColumn}>
-        <Text
-          variant="small"
-          weight="semibold"
-          color={textColor}
-          maxFontSizeMultiplier={1.3}
-          style={isCancelled && styles.cancelledTime}
-        >
-          {time}
-        </Text>
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-          {t('minutes', { minutes: toDayjs(end).diff(start, 'minute') })}
-        </Text>
-      </View>
-      <View style={styles.details}>
-        <Text variant="headline" color={textColor} numberOfLines={1}>
-          {customerName}
-        </Text>
-        <Text variant="small" color="textMuted" numberOfLines={2}>
-          {description}
-        </Text>
-        <View style={styles.tags}>
-          <StatusTag status={status} />
-          {aiLabel && <Tag label={aiLabel} tone="primary" icon="creation" />}
+      <View style={[styles.content, isLargeText && styles.stackedContent]}>
+        <View style={isLargeText ? styles.timeLine : styles.timeColumn}>
+          <Text
+            variant="small"
+            weight="semibold"
+            color={textColor}
+            style={isCancelled && styles.cancelledTime}
+          >
+            {time}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t('minutes', { minutes: toDayjs(end).diff(start, 'minute') })}
+          </Text>
+        </View>
+        <View style={!isLargeText && styles.details}>
+          <Text variant="headline" color={textColor} numberOfLines={2}>
+            {customerName}
+          </Text>
+          <Text variant="small" color="textMuted" numberOfLines={2}>
+            {description}
+          </Text>
+          {notes.trim() !== '' && (
+            <View style={styles.notes}>
+              <Icon name="note-text-outline" size={14} isInline />
+              <Text variant="footnote" color="textMuted" numberOfLines={1} style={styles.details}>
+                {notes.trim()}
+              </Text>
+            </View>
+          )}
+          {(hasStatusTags || closedLabel) && (
+            <View style={styles.tags}>
+              {hasStatusTags && <StatusTag status={status} />}
+              {hasStatusTags && aiLabel && <Tag label={aiLabel} tone="primary" icon="creation" />}
+              {closedLabel && <Tag label={closedLabel} tone="warning" icon="alert-circle" />}
+            </View>
+          )}
         </View>
       </View>
       <Icon name="chevron-right" size={20} />
@@ -74,8 +98,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.row,
     paddingVertical: spacing.md,
   },
-  timeColumn: { alignSelf: 'flex-start', minWidth: TIME_COLUMN_WIDTH, gap: spacing.xxs, paddingTop: 1 },
+  content: { flex: 1, flexDirection: 'row', columnGap: spacing.sm },
+  stackedContent: { flexDirection: 'column' },
+  timeLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  timeColumn: { minWidth: TIME_COLUMN_WIDTH, gap: spacing.xxs, paddingTop: 1 },
   cancelledTime: { textDecorationLine: 'line-through' },
   details: { flex: 1 },
+  notes: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xxs },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
 });

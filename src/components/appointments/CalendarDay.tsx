@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDealership } from '../../hooks/useSession';
 import { usePlatform } from '../../platform';
 import { createThemedStyles } from '../../theme';
 import { formatLongWeekdayDate, formatShortWeekday } from '../../utils/calendarDates';
 import { toDayjs } from '../../utils/dates';
 import { PressableScale, Text } from '../ui';
+import { isClosedOn } from './bookableDates';
 
 /** Seven columns must fit the narrowest phone. */
 export const MAX_CALENDAR_FONT_SCALE = 1.2;
@@ -37,7 +39,9 @@ export function CalendarDay({
   const isSelected = date === selectedDate;
   const count = countsByDate[date] ?? 0;
   const dateLabel = formatLongWeekdayDate(date);
-  const unselectedColor = date === today ? 'primary' : 'text';
+  const isClosed = isClosedOn(useDealership(), date);
+  const otherDayColor = isClosed ? 'textMuted' : 'text';
+  const unselectedColor = date === today ? 'primary' : otherDayColor;
 
   function handlePress(): void {
     haptics.trigger('selection');
@@ -68,6 +72,7 @@ export function CalendarDay({
       )}
       <Text
         variant="headline"
+        weight={isClosed ? 'regular' : 'semibold'}
         color={isSelected ? 'textOnSolid' : unselectedColor}
         maxFontSizeMultiplier={MAX_CALENDAR_FONT_SCALE}
       >

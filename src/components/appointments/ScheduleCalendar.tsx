@@ -54,8 +54,8 @@ export function ScheduleCalendar({ period, onSwipe, ...selectionProps }: Props):
 function useAppointmentCounts(selectedDate: string, today: string): Record<string, number> {
   const { from, to } = getMonthGridRange(selectedDate);
   const isCurrentMonth = from === getMonthGridRange(today).from;
-  const load = useCallback((http: HttpClient) => listAppointmentDays(http, { from, to }), [from, to]);
-  const { data: days = [] } = useServerData(load, {
+  const loadDays = useCallback((http: HttpClient) => listAppointmentDays(http, { from, to }), [from, to]);
+  const { data: days = [] } = useServerData(loadDays, {
     reloadOn: (event) => 'appointment' in event || event.type === 'customer.deleted',
     cache: isCurrentMonth
       ? { key: 'appointmentDays', schema: zListAppointmentDaysResponse.shape.items }

@@ -10,7 +10,8 @@ interface Props {
   selectedDate: string;
   period: CalendarPeriod;
   isRefreshing: boolean;
-  onPeriodChange: (period: CalendarPeriod) => void;
+  /** Absent when the period is fixed. */
+  onPeriodChange?: (period: CalendarPeriod) => void;
   onAdd: () => void;
 }
 
@@ -29,16 +30,20 @@ export function ScheduleHeader({
       title={t('common:tabs.appointments')}
       isRefreshing={isRefreshing}
       subtitle={
-        <PressableScale
-          aria-expanded={isExpanded}
-          onPress={() => onPeriodChange(isExpanded ? 'week' : 'month')}
-          style={styles.monthButton}
-        >
-          <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.4}>
-            {formatMonthYear(selectedDate)}
-          </Text>
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
-        </PressableScale>
+        onPeriodChange ? (
+          <PressableScale
+            aria-expanded={isExpanded}
+            onPress={() => onPeriodChange(isExpanded ? 'week' : 'month')}
+            style={styles.monthButton}
+          >
+            <Text variant="small" color="textMuted">
+              {formatMonthYear(selectedDate)}
+            </Text>
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
+          </PressableScale>
+        ) : (
+          formatMonthYear(selectedDate)
+        )
       }
       trailing={<IconButton icon="plus" iconSize={26} variant="primary" label={t('new')} onPress={onAdd} />}
     />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { Chip, IconButton, TextButton } from '../ui';
+import { BAR_MAX_FONT_SCALE, Chip, IconButton, MaxFontScaleContext, TextButton } from '../ui';
 import type { CalendarPeriod } from './ScheduleCalendar';
 
 interface Props {
@@ -26,21 +26,27 @@ export function ScheduleToolbar({
   const { t } = useTranslation(['appointments', 'formats']);
 
   return (
-    <View style={styles.toolbar}>
-      <View style={styles.filter}>
-        <Chip
-          icon="creation"
-          label={[t('toConfirm.filter'), unconfirmedCount].filter(Boolean).join(' · ')}
-          isSelected={isFiltered}
-          onPress={onToggleFilter}
-        />
+    <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+      <View style={styles.toolbar}>
+        <View style={styles.filter}>
+          <Chip
+            icon="creation"
+            label={[t('toConfirm.filter'), unconfirmedCount].filter(Boolean).join(' · ')}
+            isSelected={isFiltered}
+            onPress={onToggleFilter}
+          />
+        </View>
+        {onSelectToday && <TextButton label={t('formats:today')} onPress={onSelectToday} />}
+        <View style={styles.arrows}>
+          <IconButton
+            icon="chevron-left"
+            label={t(`calendar.${period}.previous`)}
+            onPress={() => onStep(-1)}
+          />
+          <IconButton icon="chevron-right" label={t(`calendar.${period}.next`)} onPress={() => onStep(1)} />
+        </View>
       </View>
-      {onSelectToday && <TextButton label={t('formats:today')} onPress={onSelectToday} />}
-      <View style={styles.arrows}>
-        <IconButton icon="chevron-left" label={t(`calendar.${period}.previous`)} onPress={() => onStep(-1)} />
-        <IconButton icon="chevron-right" label={t(`calendar.${period}.next`)} onPress={() => onStep(1)} />
-      </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

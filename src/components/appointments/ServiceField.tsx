@@ -2,28 +2,32 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDealership } from '../../hooks/useSession';
-import { ListItem, OptionSheet } from '../ui';
+import { ListItem, OptionSheet, type Option } from '../ui';
 import type { AppointmentFieldProps } from './appointmentFormSchema';
+import { getServiceIcon } from './getServiceIcon';
 
 export function ServiceField({ form, appointment }: AppointmentFieldProps): ReactElement {
   const { t } = useTranslation('appointments');
   const { serviceTypes } = useDealership();
   const { field } = useController({ control: form.control, name: 'serviceTypeId' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const options = serviceTypes.map(({ id, name, durationMin }) => ({
+  const options = serviceTypes.map(({ id, name, durationMin }): Option<string> => ({
     value: id,
     label: name,
     subtitle: t('minutes', { minutes: durationMin }),
+    icon: getServiceIcon(name),
+    tone: 'warning',
   }));
   // A stored appointment can have a service type that was archived since.
   const selectedOption = options.find(({ value }) => value === field.value);
+  const serviceName = selectedOption?.label ?? appointment?.serviceName ?? t('form.service');
 
   return (
     <>
       <ListItem
-        icon="wrench"
+        icon={getServiceIcon(serviceName)}
         tone="warning"
-        title={selectedOption?.label ?? appointment?.serviceName ?? t('form.service')}
+        title={serviceName}
         subtitle={[t('form.service'), selectedOption?.subtitle].filter(Boolean).join(' · ')}
         onPress={() => setIsSheetOpen(true)}
       />

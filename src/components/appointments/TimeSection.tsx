@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDealership } from '../../hooks/useSession';
 import { addDays } from '../../utils/calendarDates';
-import { getDayStartMs } from '../../utils/dates';
+import { LoadErrorBanner } from '../common/LoadErrorBanner';
 import { Banner, Section } from '../ui';
 import { findBookableDate, isClosedOn } from './bookableDates';
+import { formatTimeLabel } from './formatTimeLabel';
 import { SlotGrid } from './SlotGrid';
 import type { SlotsQuery } from './useSlots';
 
@@ -23,35 +24,25 @@ export function TimeSection({
   onDateChange,
   onStartChange,
 }: Props): ReactElement {
-  const { t } = useTranslation(['appointments', 'common']);
+  const { t } = useTranslation('appointments');
   const dealership = useDealership();
-  const { timezone } = dealership;
-  const isPhoneInOtherTimeZone = getDayStartMs(date, timezone) !== getDayStartMs(date, undefined);
-  const city = timezone.replace(/.*\//, '').replace(/_/g, ' ');
+  const nextDayAction = {
+    label: t('slots.nextDay'),
+    onPress: () => onDateChange(findBookableDate(dealership, addDays(date, 1))),
+  };
 
   return (
-    <Section title={isPhoneInOtherTimeZone ? t('slots.titleWithCity', { city }) : t('slots.title')}>
+    <Section title={formatTimeLabel(date, dealership.timezone)} action={nextDayAction}>
       {slots?.length === 0 ? (
         <Banner
           icon="store-clock-outline"
           tone="neutral"
           message={t(isClosedOn(dealership, date) ? 'day.closed' : 'slots.none')}
-          action={{
-            label: t('slots.nextDay'),
-            onPress: () => onDateChange(findBookableDate(dealership, addDays(date, 1))),
-          }}
         />
       ) : (
         (slots || !error) && <SlotGrid slots={slots} selectedStart={start} onSelect={onStartChange} />
       )}
-      {error !== null && (
-        <Banner
-          icon="alert-circle-outline"
-          tone="danger"
-          message={t('slots.loadFailed')}
-          action={{ label: t('common:retry'), onPress: () => void reload() }}
-        />
-      )}
+      {error !== null && <LoadErrorBanner message={t('slots.loadFailed')} onRetry={() => void reload()} />}
     </Section>
   );
 }

@@ -26,11 +26,11 @@ export function useSlots(
 ): SlotsQuery {
   const { timezone } = useDealership();
   const excludedAppointmentId = appointment?.id;
-  const load = useCallback(
+  const loadSlots = useCallback(
     (http: HttpClient) => listSlots(http, { date, serviceTypeId, excludedAppointmentId }),
     [date, serviceTypeId, excludedAppointmentId],
   );
-  const { data, error, reload } = useServerData(load, {
+  const { data, error, reload } = useServerData(loadSlots, {
     reloadOn: (event) => 'appointment' in event || event.type === 'dealership.updated',
   });
 

@@ -5,6 +5,7 @@ import type { Customer } from '../../api/generated';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useIsOffline } from '../../hooks/useSession';
 import { spacing, type Tone } from '../../theme';
+import { addEmailBreakPoint } from '../../utils/addEmailBreakPoint';
 import { toDayjs } from '../../utils/dates';
 import { getLanguageName } from '../../utils/languages';
 import { formatCustomerName } from '../../utils/names';
@@ -100,8 +101,7 @@ function ContactItem({ text, icon, tone }: { text: string; icon: IconName; tone:
   return (
     <ListItem
       leading={<IconTile icon={icon} tone={tone} size={CONTACT_TILE_SIZE} />}
-      // The zero-width space wraps a long email address before its domain.
-      title={text.replace('@', '\u200B@')}
+      title={addEmailBreakPoint(text)}
       aria-label={`${t('copy')} ${text}`}
       trailing={<Icon name="content-copy" size={16} />}
       hasChevron={false}

@@ -22,8 +22,11 @@ export function ConversationsSection({
 }: Props): ReactElement | null {
   const { t } = useTranslation(['customers', 'inbox']);
   const navigation = useNavigation();
-  const load = useCallback((http: HttpClient) => listCustomerConversations(http, customerId), [customerId]);
-  const { data = [] } = useServerData(load, {
+  const loadConversations = useCallback(
+    (http: HttpClient) => listCustomerConversations(http, customerId),
+    [customerId],
+  );
+  const { data = [] } = useServerData(loadConversations, {
     reloadOn: (event) => 'conversation' in event && event.conversation.customerId === customerId,
   });
   const conversations = data.filter(({ id }) => id !== currentConversationId);

@@ -8,7 +8,8 @@ import { useDealership, useIsOffline } from '../../hooks/useSession';
 import type { RecordParamList } from '../../navigation/recordScreens';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
 import { StatusTag } from '../appointments/StatusTag';
-import { Banner, ListCard, ListItem, Section, SkeletonList } from '../ui';
+import { LoadErrorBanner } from '../common/LoadErrorBanner';
+import { ListCard, ListItem, Section, SkeletonList } from '../ui';
 import { EmptySectionCard } from './EmptySectionCard';
 
 /** On a narrower screen, a status tag would leave too little room for the service name. */
@@ -52,15 +53,7 @@ export function UpcomingAppointmentsSection({ customerId }: { customerId: string
     if (appointments)
       return <EmptySectionCard icon="calendar-blank-outline" message={t('panel.noAppointments')} />;
     if (!error) return <SkeletonList rowCount={1} />;
-    const retryAction = { label: t('common:retry'), onPress: () => void reload() };
-    return (
-      <Banner
-        icon="alert-circle-outline"
-        tone="neutral"
-        message={t('appointments:loadFailed')}
-        action={retryAction}
-      />
-    );
+    return <LoadErrorBanner message={t('appointments:loadFailed')} onRetry={() => void reload()} />;
   }
 
   const addAction = {

@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DailyCallCounts } from '../../api/generated';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { formatShortWeekday } from '../../utils/calendarDates';
 import { formatMonthDay, formatWeekdayDate } from '../../utils/dates';
-import { Card, Text } from '../ui';
+import { Card, Text, useIsWideLayout } from '../ui';
 
 interface Props {
   days: DailyCallCounts[];
 }
 
 const PLOT_HEIGHT = 104;
+const WIDE_PLOT_HEIGHT = 200;
 const MIN_SEGMENT_HEIGHT = 3;
 /** Up to this many days, each bar has room for its weekday and its total. */
 const MAX_LABELED_DAY_COUNT = 7;
@@ -26,7 +27,9 @@ export function CallsByDayChart({ days }: Props): ReactElement {
   const { t } = useTranslation('insights');
   const styles = useStyles();
   const isLabeled = days.length <= MAX_LABELED_DAY_COUNT;
-  const heightPerCall = PLOT_HEIGHT / Math.max(1, ...days.map(countCalls));
+  const isWideLayout = useIsWideLayout();
+  const heightPerCall =
+    (isWideLayout ? WIDE_PLOT_HEIGHT : PLOT_HEIGHT) / Math.max(1, ...days.map(countCalls));
   const axisDays = days.filter((_day, index) =>
     [0, Math.floor(days.length / 2), days.length - 1].includes(index),
   );
@@ -55,7 +58,7 @@ export function CallsByDayChart({ days }: Props): ReactElement {
         accessible
         role="img"
         aria-label={description}
-        style={[styles.plot, isLabeled && styles.labeledPlot]}
+        style={[styles.plot, isLabeled && { gap: isWideLayout ? spacing.xxl : spacing.md }]}
       >
         {days.map((day) => (
           <View key={day.date} style={styles.column}>
@@ -96,7 +99,7 @@ function AxisLabel({ text }: { text: string }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radius }) => ({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -108,7 +111,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: spacing.sm, height: spacing.sm, borderRadius: spacing.xxs },
   plot: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, marginTop: spacing.md },
-  labeledPlot: { gap: spacing.md },
+
   column: { flex: 1, gap: spacing.xxs },
   baseline: { height: MIN_SEGMENT_HEIGHT, borderRadius: radius.pill, backgroundColor: colors.border },
   axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: spacing.xs },

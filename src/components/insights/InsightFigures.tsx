@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { InsightFigure, Insights } from '../../api/generated';
 import { radius, spacing } from '../../theme';
-import { Skeleton, SkeletonList } from '../ui';
+import { Column, Columns } from '../common/Columns';
+import { Skeleton, SkeletonList, useIsLargeText } from '../ui';
 import { AnswerRateCard } from './AnswerRateCard';
 import { CallsByDayChart } from './CallsByDayChart';
 import { FigureCard } from './FigureCard';
@@ -18,6 +19,7 @@ interface Props {
 export function InsightFigures({ insights }: Props): ReactElement {
   const { t } = useTranslation('insights');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { from, to, calls, callsByDay, aiBookedCount, medianFirstReplySec, waiting, staffReplies } = insights;
 
   function openFigure(figure: InsightFigure, staffId?: string): void {
@@ -26,23 +28,29 @@ export function InsightFigures({ insights }: Props): ReactElement {
 
   return (
     <>
-      <AnswerRateCard calls={calls} onOpenFigure={openFigure} />
-      <View style={styles.row}>
-        <FigureCard
-          icon="calendar-check"
-          tone="success"
-          label={t('aiBooked')}
-          value={t('number', { value: aiBookedCount })}
-          onPress={() => navigation.navigate('AiBookings', { from, to })}
-        />
-        <FigureCard
-          icon="timer-outline"
-          tone="info"
-          label={t('medianFirstReply')}
-          value={medianFirstReplySec === null ? '–' : formatWait(medianFirstReplySec)}
-          onPress={() => openFigure('firstReplies')}
-        />
-      </View>
+      <Columns>
+        <Column>
+          <AnswerRateCard calls={calls} onOpenFigure={openFigure} />
+        </Column>
+        <Column>
+          <View style={[styles.row, isLargeText && styles.stackedRow]}>
+            <FigureCard
+              icon="calendar-check"
+              tone="success"
+              label={t('aiBooked')}
+              value={t('number', { value: aiBookedCount })}
+              onPress={() => navigation.navigate('AiBookings', { from, to })}
+            />
+            <FigureCard
+              icon="timer-outline"
+              tone="info"
+              label={t('medianFirstReply')}
+              value={medianFirstReplySec === null ? '–' : formatWait(medianFirstReplySec)}
+              onPress={() => openFigure('firstReplies')}
+            />
+          </View>
+        </Column>
+      </Columns>
       {callsByDay.length > 1 && <CallsByDayChart days={callsByDay} />}
       <TeamFigures waiting={waiting} staffReplies={staffReplies} onOpenFigure={openFigure} />
     </>
@@ -52,11 +60,17 @@ export function InsightFigures({ insights }: Props): ReactElement {
 export function InsightFiguresSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={148} borderRadius={radius.card} />
-      <View style={styles.row}>
-        <Skeleton height={120} borderRadius={radius.card} style={styles.halfCard} />
-        <Skeleton height={120} borderRadius={radius.card} style={styles.halfCard} />
-      </View>
+      <Columns>
+        <Column>
+          <Skeleton height={148} borderRadius={radius.card} />
+        </Column>
+        <Column>
+          <View style={styles.row}>
+            <Skeleton height={120} borderRadius={radius.card} style={styles.halfCard} />
+            <Skeleton height={120} borderRadius={radius.card} style={styles.halfCard} />
+          </View>
+        </Column>
+      </Columns>
       <Skeleton height={200} borderRadius={radius.card} />
       <SkeletonList rowCount={1} />
     </>
@@ -64,6 +78,7 @@ export function InsightFiguresSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
+  stackedRow: { flexDirection: 'column' },
   halfCard: { flex: 1 },
 });

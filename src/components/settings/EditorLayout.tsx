@@ -13,6 +13,8 @@ interface Props {
   errorMessage: string | undefined;
   onSave: () => void;
   footer?: ReactNode;
+  /** For content in `Columns`. */
+  isWide?: boolean;
   children: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function EditorLayout({
   errorMessage,
   onSave,
   footer,
+  isWide,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -47,6 +50,7 @@ export function EditorLayout({
         </>
       }
       footer={footer}
+      isWide={isWide}
     >
       {children}
     </ScreenLayout>

@@ -6,7 +6,7 @@ import type { SettingsSectionProps } from '../../hooks/useSettingsEditor';
 import { getLanguageName } from '../../utils/languages';
 import { OptionSheet, Section, TextField } from '../ui';
 
-const greetingSchema = zDealership.shape.aiGreeting;
+const GreetingSchema = zDealership.shape.aiGreeting;
 
 function getGreeting(settings: Dealership, language: string): string {
   return language === settings.language
@@ -16,7 +16,7 @@ function getGreeting(settings: Dealership, language: string): string {
 
 export function findOverlongGreetingLanguage(settings: Dealership): string | undefined {
   const languages = [settings.language, ...Object.keys(settings.aiGreetingTranslations)];
-  return languages.find((language) => !greetingSchema.safeParse(getGreeting(settings, language)).success);
+  return languages.find((language) => !GreetingSchema.safeParse(getGreeting(settings, language)).success);
 }
 
 export function GreetingSection({ draft, onChange }: SettingsSectionProps): ReactElement {
@@ -51,7 +51,7 @@ export function GreetingSection({ draft, onChange }: SettingsSectionProps): Reac
         value={getGreeting(draft, language)}
         onChangeText={changeGreeting}
         placeholder={t('ai.greetingPlaceholder')}
-        characterLimit={greetingSchema.maxLength ?? undefined}
+        characterLimit={GreetingSchema.maxLength ?? undefined}
         error={overlongLanguage && t('ai.greetingTooLong', { language: getLanguageName(overlongLanguage) })}
       />
       <OptionSheet

@@ -9,6 +9,7 @@ import { usePlatform } from '../../platform';
 import { formatRelativeDay } from '../../utils/dates';
 import { FieldError, FormField, ListCard, ListItem, Sheet, Text } from '../ui';
 import { LENGTH_MESSAGES, trimBefore } from './formValidation';
+import { HolidayBookingsBanner } from './HolidayBookingsBanner';
 import { SheetButtons } from './SheetButtons';
 
 interface Props {
@@ -76,6 +77,7 @@ export function HolidaySheet({
         />
       </ListCard>
       <FieldError message={dateState.error?.message} />
+      {dateField.value !== '' && <HolidayBookingsBanner date={dateField.value} />}
       <Text variant="footnote" color="textMuted">
         {t('holidays.hint')}
       </Text>

@@ -26,7 +26,7 @@ interface Props {
   savedReply?: SavedReply;
 }
 
-const savedReplySchema = z.object({
+const SavedReplyFormSchema = z.object({
   title: trimBefore(zSavedReplyInput.shape.title),
   body: trimBefore(zSavedReplyInput.shape.body),
 });
@@ -39,7 +39,7 @@ export function SavedReplyEditor({ savedReply }: Props): ReactElement {
   const [storedReply] = useState(savedReply);
 
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(savedReplySchema, LENGTH_MESSAGES),
+    resolver: zodResolver(SavedReplyFormSchema, LENGTH_MESSAGES),
     defaultValues: { title: storedReply?.title ?? '', body: storedReply?.body ?? '' },
   });
   const { leaveScreen } = useUnsavedChangesGuard(formState.isDirty);

@@ -6,6 +6,7 @@ import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
+import { addEmailBreakPoint } from '../../utils/addEmailBreakPoint';
 import { formatMonthDay, toDayjs } from '../../utils/dates';
 import { ListItem, OptionSheet, useConfirmation, useToast } from '../ui';
 
@@ -27,6 +28,7 @@ export function InviteItem({
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isExpired = toDayjs(expiresAt).isBefore(useCurrentMinute());
   const expiry = t(isExpired ? 'invites.expired' : 'invites.expires', { date: formatMonthDay(expiresAt) });
+  const subtitle = `${t(`roles.${role}.name`)} · ${expiry}`;
 
   const resend = useSubmit(async () => {
     await resendInvite(http, id).finally(onRequestSettled);
@@ -51,8 +53,9 @@ export function InviteItem({
       <ListItem
         icon={isExpired ? 'email-alert-outline' : 'email-fast-outline'}
         tone={isExpired ? 'warning' : 'info'}
-        title={email}
-        subtitle={`${t(`roles.${role}.name`)} · ${expiry}`}
+        title={addEmailBreakPoint(email)}
+        subtitle={subtitle}
+        aria-label={`${email}, ${subtitle}`}
         isDisabled={resend.isSubmitting || revoke.isSubmitting}
         onPress={() => setIsMenuOpen(true)}
       />

@@ -6,6 +6,7 @@ import { Icon, ListCard, ListItem, Section } from '../ui';
 interface Props {
   selectedRole: StaffRole;
   onSelect: (role: StaffRole) => void;
+  footnote?: string;
   isDisabled?: boolean;
 }
 
@@ -14,11 +15,11 @@ const ROLES = [
   { role: 'manager', icon: 'shield-account-outline', tone: 'primary' },
 ] as const;
 
-export function RolePicker({ selectedRole, onSelect, isDisabled }: Props): ReactElement {
+export function RolePicker({ selectedRole, onSelect, footnote, isDisabled }: Props): ReactElement {
   const { t } = useTranslation('account');
 
   return (
-    <Section title={t('staff.role')}>
+    <Section title={t('staff.role')} footnote={footnote}>
       <ListCard>
         {ROLES.map(({ role, icon, tone }) => (
           <ListItem

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StaffMember, StaffRole } from '../../api/generated';
-import { useIsOffline, useSession } from '../../hooks/useSession';
+import { useIsOffline, useSession, useSessionStore } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { DestructiveButton } from '../common/DestructiveButton';
 import { FieldError, Sheet, useConfirmation, useToast } from '../ui';
@@ -21,6 +21,10 @@ export function StaffMemberSheet({ staffMember, onClose }: Props): ReactElement 
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const isSelf = id === userId;
+  const hasOtherManager = useSessionStore('staff', (state) =>
+    state.staffMembers.some((member) => member.active && member.role === 'manager' && member.id !== id),
+  );
+  const isLastManager = isSelf && !hasOtherManager;
 
   /** Any other role change can be reversed from this sheet, so only this one asks first. */
   function confirmOwnDemotion(): Promise<boolean> {
@@ -45,7 +49,8 @@ export function StaffMemberSheet({ staffMember, onClose }: Props): ReactElement 
       <StaffMemberCard staffMember={staffMember} />
       <RolePicker
         selectedRole={staffMember.role}
-        isDisabled={isOffline || roleChange.isSubmitting}
+        footnote={isLastManager ? t('staff.lastManager') : undefined}
+        isDisabled={isLastManager || isOffline || roleChange.isSubmitting}
         onSelect={roleChange.submit}
       />
       <FieldError message={roleChange.errorMessage} />

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { zAiQuestionText } from '../../api/generated/zod.gen';
 
 /** A language that is not required is either filled in completely, or left empty and dropped. */
-const translationSchema = z
+const TranslationSchema = z
   .object({
     language: z.string(),
     isRequired: z.boolean(),
@@ -15,8 +15,8 @@ const translationSchema = z
   .pipe(zAiQuestionText.extend({ language: z.string() }).nullable());
 
 /** Turns the form's list of languages into the API's translations by language code. */
-export const aiQuestionSchema = z.object({
-  translations: z.array(translationSchema).transform((translations) => {
+export const AiQuestionFormSchema = z.object({
+  translations: z.array(TranslationSchema).transform((translations) => {
     const entries = translations
       .filter((translation) => translation !== null)
       .map(({ language, ...text }) => [language, text] as const);
