@@ -8,10 +8,12 @@ export interface JobPayloads {
   storeIncompleteText: { concatenatedTextId: string };
   emailUnreachedRecipients: { alertId: string };
   deliverSystemEmail: { encryptedEmail: string };
+  insertCustomerTerms: { customerIds: string[] };
 }
 
 interface JobOptions {
-  runAt?: Date;
+  /** Measured on the database's clock, which also decides when a job is due. */
+  delayMs?: number;
   maxAttempts?: number;
   /** A pending job with the same key is replaced. */
   jobKey?: string;
@@ -29,7 +31,7 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
   await db.execute(sql`select graphile_worker.add_job(
     identifier => ${name},
     payload => ${JSON.stringify(payload)},
-    run_at => ${options.runAt ?? null},
+    run_at => now() + make_interval(secs => ${(options.delayMs ?? 0) / 1000}),
     max_attempts => ${options.maxAttempts ?? null},
     job_key => ${options.jobKey ?? null},
     queue_name => ${options.queueName ?? null}

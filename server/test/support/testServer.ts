@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { runOnce } from 'graphile-worker';
 import supertest from 'supertest';
 import { afterAll, beforeEach, vi } from 'vitest';
@@ -40,7 +40,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     await environment.dispose();
   });
 
-  function countJobs(condition) {
+  function countJobs(condition?: SQL) {
     return context.db.$count(sql`graphile_worker.jobs`, condition);
   }
 
@@ -56,7 +56,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     } while ((await countJobs(sql`run_at <= now() and attempts = 0`)) > 0);
   }
 
-  /** Also runs the jobs that are waiting for a retry or for their `runAt`. */
+  /** Also runs the jobs that are waiting for a retry or for their `delayMs`. */
   async function runDelayedJobs() {
     await context.db.execute(
       sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`,
@@ -72,6 +72,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     clock,
     url,
     api: supertest(url),
+    countJobs,
     runJobs,
     runDelayedJobs,
   };

@@ -5,7 +5,6 @@ import { alerts } from '../../db/schema/alerts.ts';
 import { calls } from '../../db/schema/calls.ts';
 import { conversations, type ConversationRow } from '../../db/schema/conversations.ts';
 import type { AlertType } from '../../schemas/alerts.ts';
-import { addMilliseconds } from '../../utils/durations.ts';
 import { appendEvent } from '../events/eventLog.ts';
 import { enqueueJob } from '../jobQueue.ts';
 import { isUrgent } from './alertRules.ts';
@@ -37,8 +36,7 @@ export async function raiseAlert(
 
   await appendEvent(tx, dealershipId, 'alert.created', alert.id);
   if (alert.types.some(isUrgent)) {
-    const runAt = addMilliseconds(alert.createdAt, RECEIPT_TIMEOUT_MS);
-    await enqueueJob(tx, 'emailUnreachedRecipients', { alertId: alert.id }, { runAt });
+    await enqueueJob(tx, 'emailUnreachedRecipients', { alertId: alert.id }, { delayMs: RECEIPT_TIMEOUT_MS });
   }
 }
 

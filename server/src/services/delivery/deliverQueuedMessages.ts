@@ -5,7 +5,7 @@ import { retryThroughOutage } from '../../db/queries.ts';
 import { conversations } from '../../db/schema/conversations.ts';
 import { dealerships } from '../../db/schema/dealerships.ts';
 import { messages, type MessageRow } from '../../db/schema/messages.ts';
-import { addMilliseconds, MINUTE_MS } from '../../utils/durations.ts';
+import { MINUTE_MS } from '../../utils/durations.ts';
 import type { ServiceContext } from '../context.ts';
 import { dispatchEmailReply } from '../emails/dispatchEmailReply.ts';
 import type { JobPayloads } from '../jobQueue.ts';
@@ -95,6 +95,6 @@ async function recordAttempt(
     return { willRetry: false };
   }
   await updateMessage(tx, conversation, messageId, { attempts });
-  await enqueueDelivery(tx, message, addMilliseconds(new Date(), retryDelayMs));
+  await enqueueDelivery(tx, message, retryDelayMs);
   return { willRetry: true };
 }

@@ -6,8 +6,10 @@ import { enqueueJob } from '../jobQueue.ts';
  * A conversation's delivery jobs share a queue, so only one runs at a time. graphile-worker keeps a row per
  * queue name, so conversations are spread over 256 queues and do not get one each.
  */
-export async function enqueueDelivery(tx: Transaction, message: MessageRow, runAt?: Date): Promise<void> {
+export async function enqueueDelivery(tx: Transaction, message: MessageRow, delayMs = 0): Promise<void> {
   const { id: messageId, conversationId } = message;
   const queueName = `delivery:${conversationId.slice(0, 2)}`;
-  await enqueueJob(tx, 'deliverMessage', { messageId, conversationId }, { queueName, runAt });
+  // A retry replaces the message's pending job, which would otherwise make an attempt ahead of the delay.
+  const jobKey = `deliverMessage:${messageId}`;
+  await enqueueJob(tx, 'deliverMessage', { messageId, conversationId }, { queueName, jobKey, delayMs });
 }

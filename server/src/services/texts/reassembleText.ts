@@ -103,8 +103,12 @@ async function insertEmptyText(
     .returning()
     .then(getOnlyRow);
 
-  const runAt = addMilliseconds(new Date(), SEGMENT_TIMEOUT_MS);
-  await enqueueJob(tx, 'storeIncompleteText', { concatenatedTextId: text.id }, { runAt });
+  await enqueueJob(
+    tx,
+    'storeIncompleteText',
+    { concatenatedTextId: text.id },
+    { delayMs: SEGMENT_TIMEOUT_MS },
+  );
   return text;
 }
 

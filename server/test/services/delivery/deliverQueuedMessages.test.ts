@@ -1,7 +1,8 @@
 import { sumBy } from 'es-toolkit';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { DeliveryError } from '../../../src/channels/gateway.ts';
 import { consumeOutboundQuota } from '../../../src/services/calls/destinationPolicy.ts';
+import { deliverQueuedMessages } from '../../../src/services/delivery/deliverQueuedMessages.ts';
 import { CUSTOMER_PHONE } from '../../support/conversations.ts';
 import { createMessagingFixture, createNoisePhoto } from '../../support/messaging.ts';
 import { startTestServer } from '../../support/testServer.ts';
@@ -21,6 +22,9 @@ beforeEach(async () => {
   fixture = await createMessagingFixture(server);
   await fixture.receiveText('Is my car ready?');
 });
+
+// A job that outlives its test would take the next test's `failNextSend`.
+afterEach(() => server.runDelayedJobs());
 
 async function deliverReply(input) {
   const response = await fixture.sendReply(input);
@@ -72,6 +76,17 @@ describe('delivering a text', () => {
     await server.runDelayedJobs();
 
     expect(fixture.listSentTexts().map((text) => text.body[0])).toEqual(['1', '2', '3']);
+  });
+
+  it('keeps one job for a text that fails during the job of an earlier text', async () => {
+    vi.spyOn(sms, 'sendSms').mockResolvedValueOnce([]).mockRejectedValueOnce(TEMPORARY_ERROR);
+    const { id: messageId, conversationId } = (await fixture.sendReply()).body;
+    await fixture.sendReply();
+    const jobCount = await server.countJobs();
+
+    await deliverQueuedMessages(server.context, { messageId, conversationId });
+
+    expect(await server.countJobs()).toBe(jobCount);
   });
 
   it('fails after seven temporary failures', async () => {
