@@ -90,6 +90,41 @@ describe('PATCH /customers/:id', () => {
   });
 });
 
+describe('GET /customers', () => {
+  async function createPickerFixture() {
+    const fixture = await createBookingFixture(server);
+    await fixture.api.post('/customers').send({ name: 'Lucía Herrera', phones: ['+13125550142'] });
+
+    async function searchNames(query) {
+      const response = await fixture.api.get('/customers').query({ query }).expect(200);
+      return response.body.items.map(({ name }) => name);
+    }
+    return { ...fixture, searchNames };
+  }
+
+  it.each(['lucia', 'herera', '555-0142'])('finds a customer with no conversation by "%s"', async (query) => {
+    const { searchNames } = await createPickerFixture();
+
+    expect(await searchNames(query)).toEqual(['Lucía Herrera']);
+  });
+
+  it('finds the nameless customer that a text created', async () => {
+    const { receiveText, searchNames } = await createPickerFixture();
+
+    await receiveText('Hello', { from: '+13125550188' });
+
+    expect(await searchNames('0188')).toEqual([null]);
+  });
+
+  it('lists recently active customers first without a query', async () => {
+    const { receiveText, searchNames } = await createPickerFixture();
+
+    await receiveText('Hello');
+
+    expect(await searchNames('')).toEqual(['Marcus Bell', 'Lucía Herrera']);
+  });
+});
+
 describe('GET /customers/:id/conversations', () => {
   it('lists every channel, newest first', async () => {
     const fixture = await createBookingFixture(server, {}, { emails: [CUSTOMER_EMAIL] });

@@ -4,7 +4,7 @@ import { acquireAdvisoryLock, getOnlyRow } from '../../db/queries.ts';
 import { conversations } from '../../db/schema/conversations.ts';
 import { customers, type CustomerRow } from '../../db/schema/customers.ts';
 import { repairOrders } from '../../db/schema/repairOrders.ts';
-import { reindexCustomers } from '../search/searchIndex.ts';
+import { buildCustomerTerms, storeCustomerTerms } from '../search/searchIndex.ts';
 
 /** An E.164 number or a lowercase email address. */
 export type Contact = { phone: string } | { email: string };
@@ -70,6 +70,6 @@ export async function insertCustomer(
   values: typeof customers.$inferInsert,
 ): Promise<CustomerRow> {
   const customer = await tx.insert(customers).values(values).returning().then(getOnlyRow);
-  await reindexCustomers(tx, [customer.id]);
+  await storeCustomerTerms(tx, [buildCustomerTerms(customer)]);
   return customer;
 }

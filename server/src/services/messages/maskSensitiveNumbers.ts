@@ -53,6 +53,8 @@ export function maskDigits(text: string): string {
 /** A run can hold other numbers around a card ("4111 1111 1111 1111 12 28"), so each group is a possible start. */
 function maskCardNumbers(digitRun: string): string {
   const digits = digitRun.replace(/\D/g, '');
+  if (digits.length < Math.min(...CARD_LENGTHS)) return digitRun;
+
   const runIndexes = Array.from(digitRun.matchAll(/\d/g), (match) => match.index);
   const groupBoundaries = findGroupBoundaries(digitRun);
   const characters = [...digitRun];

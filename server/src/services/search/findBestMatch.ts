@@ -4,6 +4,12 @@ import { tokenizeSearchableText, type SearchableText } from './searchableText.ts
 import type { QueryClause, QueryTerm } from './searchQuery.ts';
 import { normalizeText, type Token } from './tokenizer.ts';
 
+interface RankedMatch {
+  match: SearchMatch;
+  /** How many clauses the text does not match. */
+  unmatchedCount: number;
+}
+
 /** Normalization changes lengths, so the source is extended until it covers `prefix` and its accents. */
 function getPrefixRange({ source, start }: Token, prefix: string): TextRange {
   let length = 1;
@@ -64,8 +70,8 @@ function containsAnyTerm({ text }: SearchableText, clauses: QueryClause[]): bool
     .some(({ term }) => normalizedText.includes(term) || text.includes(term));
 }
 
-/** Describes the first of `texts` that matches the most clauses, or returns null if none matches any. */
-export function findBestMatch(texts: SearchableText[], clauses: QueryClause[]): SearchMatch | null {
+/** Describes the first of `texts` that matches the most clauses, or null if none matches any. */
+export function findBestMatch(texts: SearchableText[], clauses: QueryClause[]): RankedMatch | null {
   let bestText: SearchableText | undefined;
   let minUnmatchedCount = clauses.length;
 
@@ -79,5 +85,5 @@ export function findBestMatch(texts: SearchableText[], clauses: QueryClause[]): 
     }
     if (minUnmatchedCount === 0) break;
   }
-  return bestText ? describeMatch(bestText, clauses) : null;
+  return bestText ? { match: describeMatch(bestText, clauses), unmatchedCount: minUnmatchedCount } : null;
 }

@@ -1,37 +1,41 @@
 import type { Queryable } from '../../db/database.ts';
 import type { SearchMatch } from '../../schemas/search.ts';
-import { findBestMatch, findUnmatchedClauses } from './findBestMatch.ts';
 import { loadRecordTexts, loadTimelineTexts } from './loadSearchableTexts.ts';
-import type { SearchableText } from './searchableText.ts';
-import { allowNameTypos, type QueryClause } from './searchQuery.ts';
+import { MatchSelector } from './matchSelector.ts';
+import type { QueryClause } from './searchQuery.ts';
 
-/** Explains, by conversation id, why each of `conversationIds` was found for `clauses`. */
+const FIRST_PAGE = { offset: 0, limit: 20 };
+const LATER_PAGE_LIMIT = 200;
+
+/**
+ * Explains, by conversation id, why each of `conversationIds` was found for `clauses`. A timeline is read
+ * from its newest message, and only until one text explains the whole query.
+ */
 export async function loadSearchMatches(
   db: Queryable,
   conversationIds: string[],
   clauses: QueryClause[],
 ): Promise<Map<string, SearchMatch | null>> {
-  const [records, timelineTextsById] = await Promise.all([
+  const [records, newestTextsById] = await Promise.all([
     loadRecordTexts(db, conversationIds),
-    loadTimelineTexts(db, conversationIds),
+    loadTimelineTexts(db, conversationIds, FIRST_PAGE),
   ]);
-  return new Map(
-    records.map(({ conversationId, texts }) => [
-      conversationId,
-      selectMatch([...texts, ...(timelineTextsById[conversationId] ?? [])], clauses),
-    ]),
-  );
-}
+  const results = records.map(({ conversationId, messageCount, texts }) => {
+    const selector = new MatchSelector(texts, clauses);
+    selector.addTexts(newestTextsById[conversationId] ?? []);
+    return { conversationId, messageCount, selector };
+  });
 
-/** A result always shows the customer's name, so the words that the name does not explain come first. */
-function selectMatch(texts: SearchableText[], clauses: QueryClause[]): SearchMatch | null {
-  const names = texts.filter(({ field }) => field === 'name');
-  const otherClauses = findUnmatchedClauses(names, clauses);
-  if (otherClauses.length === 0) return findBestMatch(names, clauses);
+  for (let offset = FIRST_PAGE.limit; ; offset += LATER_PAGE_LIMIT) {
+    const pendingResults = results.filter(
+      ({ messageCount, selector }) => !selector.isComplete && messageCount > offset,
+    );
+    if (pendingResults.length === 0) break;
 
-  const otherMatch = findBestMatch(texts, otherClauses);
-  if (otherMatch) return otherMatch;
-
-  const similarName = findBestMatch(names, allowNameTypos(clauses));
-  return similarName && { ...similarName, field: 'similarName' };
+    const pendingIds = pendingResults.map(({ conversationId }) => conversationId);
+    const textsById = await loadTimelineTexts(db, pendingIds, { offset, limit: LATER_PAGE_LIMIT });
+    for (const { conversationId, selector } of pendingResults)
+      selector.addTexts(textsById[conversationId] ?? []);
+  }
+  return new Map(results.map(({ conversationId, selector }) => [conversationId, selector.getMatch()]));
 }

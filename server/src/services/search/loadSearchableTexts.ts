@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import { compact, groupBy, mapValues, uniq } from 'es-toolkit';
 import type { Queryable } from '../../db/database.ts';
 import { calls } from '../../db/schema/calls.ts';
@@ -7,11 +7,19 @@ import { customers, type CustomerRow } from '../../db/schema/customers.ts';
 import { messages } from '../../db/schema/messages.ts';
 import { formatPhoneNumber } from '../../utils/phoneNumbers.ts';
 import type { SearchableText } from './searchableText.ts';
+import { splitIntoPassages } from './splitIntoPassages.ts';
 
 interface ConversationTexts {
   conversationId: string;
   dealershipId: string;
+  messageCount: number;
   texts: SearchableText[];
+}
+
+/** A range of each conversation's messages, counted from its newest. */
+interface TimelinePage {
+  offset: number;
+  limit: number;
 }
 
 const vinTexts = sql<SearchableText[]>`array(
@@ -54,6 +62,7 @@ export async function loadRecordTexts(
     .select({
       conversationId: conversations.id,
       dealershipId: conversations.dealershipId,
+      messageCount: conversations.messageCount,
       phone: conversations.phone,
       email: conversations.email,
       subject: conversations.subject,
@@ -68,9 +77,10 @@ export async function loadRecordTexts(
     .innerJoin(customers, eq(customers.id, conversations.customerId))
     .where(inArray(conversations.id, conversationIds));
 
-  return rows.map(({ conversationId, dealershipId, ...row }) => ({
+  return rows.map(({ conversationId, dealershipId, messageCount, ...row }) => ({
     conversationId,
     dealershipId,
+    messageCount,
     texts: [
       ...getContactTexts({
         name: row.name,
@@ -85,10 +95,20 @@ export async function loadRecordTexts(
   }));
 }
 
+function isInPage({ offset, limit }: TimelinePage): SQL {
+  const { messageCount } = conversations;
+  return between(
+    messages.sequence,
+    sql`${messageCount} - ${offset + limit - 1}`,
+    sql`${messageCount} - ${offset}`,
+  );
+}
+
 /** Loads messages, notes and transcript turns by conversation id, newest message first. */
 export async function loadTimelineTexts(
   db: Queryable,
   conversationIds: string[],
+  page?: TimelinePage,
 ): Promise<Record<string, SearchableText[]>> {
   const rows = await db
     .select({
@@ -98,9 +118,10 @@ export async function loadTimelineTexts(
       body: messages.body,
       transcriptLines,
     })
-    .from(messages)
+    .from(conversations)
+    .innerJoin(messages, and(eq(messages.conversationId, conversations.id), page && isInPage(page)))
     .leftJoin(calls, eq(calls.messageId, messages.id))
-    .where(and(inArray(messages.conversationId, conversationIds), ne(messages.kind, 'system')))
+    .where(and(inArray(conversations.id, conversationIds), ne(messages.kind, 'system')))
     .orderBy(desc(messages.sequence));
 
   return mapValues(
@@ -108,7 +129,9 @@ export async function loadTimelineTexts(
     (conversationRows) =>
       conversationRows.flatMap(({ messageId, kind, body, transcriptLines }): SearchableText[] => {
         const field = kind === 'call' || kind === 'note' ? kind : 'message';
-        return [body, ...transcriptLines].map((text) => ({ field, text, messageId }));
+        return [body, ...transcriptLines]
+          .flatMap(splitIntoPassages)
+          .map((text) => ({ field, text, messageId }));
       }),
   );
 }

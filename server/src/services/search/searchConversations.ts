@@ -19,9 +19,11 @@ interface SearchScope {
   limit: number;
 }
 
-const RECENT_CONVERSATION_COUNT = 1000;
-/** From this many matches among the recent conversations, testing more of them is faster than the index. */
-const MIN_FREQUENT_MATCH_COUNT = 10;
+/** How many of the newest conversations are tested one by one, before the index is considered. */
+const FIRST_WINDOW_SIZE = 500;
+const LATER_WINDOW_SIZE = 1500;
+/** From this share of matches in a window, testing more conversations is faster than reading the index. */
+const MIN_FREQUENT_MATCH_RATIO = 0.01;
 
 /** Returns the newest conversations that match `clauses`, or if there are none, those of similar names. */
 export async function searchConversations(
@@ -42,8 +44,9 @@ async function findNewestMatches(
   db: Queryable,
   scope: SearchScope,
   termCondition: SQL,
+  windowSize = FIRST_WINDOW_SIZE,
 ): Promise<InboxPosition[]> {
-  const recentMatches = await scanRecentConversations(db, scope, termCondition);
+  const recentMatches = await scanRecentConversations(db, scope, termCondition, windowSize);
   if (recentMatches.length === scope.limit) return recentMatches;
 
   const oldestMatch = recentMatches.at(-1);
@@ -52,16 +55,21 @@ async function findNewestMatches(
     filter: and(scope.filter, oldestMatch && isOlderThan(oldestMatch)),
     limit: scope.limit - recentMatches.length,
   };
-  if (recentMatches.length >= MIN_FREQUENT_MATCH_COUNT) {
-    return [...recentMatches, ...(await findNewestMatches(db, remainingScope, termCondition))];
+  if (recentMatches.length >= windowSize * MIN_FREQUENT_MATCH_RATIO) {
+    const olderMatches = await findNewestMatches(db, remainingScope, termCondition, LATER_WINDOW_SIZE);
+    return [...recentMatches, ...olderMatches];
   }
   // With a narrow filter, the index would return every conversation that has a common word, to no purpose.
-  if (!(await hasOlderConversations(db, scope))) return recentMatches;
+  if (!(await hasOlderConversations(db, scope, windowSize))) return recentMatches;
   return [...recentMatches, ...(await scanTermIndex(db, remainingScope, termCondition))];
 }
 
-async function hasOlderConversations(db: Queryable, { filter }: SearchScope): Promise<boolean> {
-  const rows = await selectNewestConversations(db, { filter, offset: RECENT_CONVERSATION_COUNT, limit: 1 });
+async function hasOlderConversations(
+  db: Queryable,
+  { filter }: SearchScope,
+  windowSize: number,
+): Promise<boolean> {
+  const rows = await selectNewestConversations(db, { filter, offset: windowSize, limit: 1 });
   return rows.length > 0;
 }
 
@@ -69,13 +77,14 @@ async function scanRecentConversations(
   db: Queryable,
   { filter, limit }: SearchScope,
   termCondition: SQL,
+  windowSize: number,
 ): Promise<InboxPosition[]> {
   const recent = db
     .select(POSITION_COLUMNS)
     .from(conversations)
     .where(filter)
     .orderBy(...INBOX_ORDER)
-    .limit(RECENT_CONVERSATION_COUNT)
+    .limit(windowSize)
     .as('recent');
   // A scalar subquery cannot be planned as a join, so the scan stops as soon as the page is full.
   const isMatching = db

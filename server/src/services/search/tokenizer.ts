@@ -8,7 +8,6 @@ export interface Token {
   start: number;
 }
 
-const MAX_TEXT_LENGTH = 200_000;
 /** Far below the 2,046 bytes that PostgreSQL allows per lexeme. Queries are truncated equally. */
 const MAX_TERM_LENGTH = 40;
 const MIN_SUFFIX_LENGTH = 4;
@@ -17,8 +16,12 @@ const UNSPACED_SCRIPTS = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー
 const WORD = String.raw`[[\p{L}\p{N}]--${UNSPACED_SCRIPTS}][[\p{L}\p{N}\p{M}]--${UNSPACED_SCRIPTS}]*`;
 
 export const WORD_PATTERN = new RegExp(WORD, 'gv');
+const WORD_JOINER_PATTERN = /[\p{P}+]/u;
 /** One word, or several joined by punctuation: "O'Brien", "CR-V", an email address. */
-export const COMPOUND_PATTERN = new RegExp(String.raw`${WORD}(?:[\p{P}+]${WORD})*`, 'gv');
+export const COMPOUND_PATTERN = new RegExp(
+  String.raw`${WORD}(?:${WORD_JOINER_PATTERN.source}${WORD})*`,
+  'gv',
+);
 export const SYMBOL_PATTERN = /[\p{S}%&#*]/gu;
 export const UNSPACED_RUN_PATTERN = new RegExp(`${UNSPACED_SCRIPTS}+`, 'gv');
 const BIGRAM_PATTERN = new RegExp(`${UNSPACED_SCRIPTS}(?=(${UNSPACED_SCRIPTS})?)`, 'gv');
@@ -62,9 +65,14 @@ function getSuffixes({ source, start }: Token): Token[] {
   return tokens.filter(({ term }) => term.length >= MIN_SUFFIX_LENGTH);
 }
 
-/** Returns every token under which `fullText` can be found. No term contains a quote or a backslash. */
-export function tokenizeText(fullText: string): Token[] {
-  const text = fullText.slice(0, MAX_TEXT_LENGTH);
+/** Returns no token for a compound of one word, which is a token itself. */
+function splitCompound({ source, start }: Token): Token[] {
+  if (!WORD_JOINER_PATTERN.test(source)) return [];
+  return findTokens(source, WORD_PATTERN).map((word) => ({ ...word, start: start + word.start }));
+}
+
+/** Returns every token under which `text` can be found. No term contains a quote or a backslash. */
+export function tokenizeText(text: string): Token[] {
   const compounds = findTokens(text, COMPOUND_PATTERN);
   const identifiers = compounds.filter(({ term }) => IDENTIFIER_PATTERN.test(term));
   const symbols = Array.from(text.matchAll(SYMBOL_PATTERN), ({ 0: symbol, index }) => ({
@@ -74,9 +82,9 @@ export function tokenizeText(fullText: string): Token[] {
   }));
 
   return [
-    ...findTokens(text, WORD_PATTERN),
-    ...findBigrams(text),
     ...compounds,
+    ...compounds.flatMap(splitCompound),
+    ...findBigrams(text),
     ...[...identifiers, ...findTokens(text, PHONE_NUMBER_PATTERN)].flatMap(getSuffixes),
     ...symbols,
   ];

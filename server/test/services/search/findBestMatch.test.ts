@@ -4,7 +4,7 @@ import { allowNameTypos, parseSearchQuery } from '../../../src/services/search/s
 
 /** Returns the excerpt with each highlight in brackets. */
 function highlightMatch(text, query) {
-  const { excerpt, highlights } = findBestMatch([{ field: 'message', text }], parseSearchQuery(query));
+  const { excerpt, highlights } = findBestMatch([{ field: 'message', text }], parseSearchQuery(query)).match;
   return highlights.reduceRight(
     (result, { start, end }) => `${result.slice(0, start)}[${result.slice(start, end)}]${result.slice(end)}`,
     excerpt,
@@ -95,7 +95,7 @@ describe('findBestMatch', () => {
       { field: 'message', text: 'Pads and rotors are worn', messageId: 'older' },
     ];
 
-    expect(findBestMatch(texts, parseSearchQuery('pads rotors')).messageId).toBe('older');
+    expect(findBestMatch(texts, parseSearchQuery('pads rotors')).match.messageId).toBe('older');
   });
 });
 
