@@ -1,10 +1,8 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import type { Transaction } from '../../db/database.ts';
+import { sql } from 'drizzle-orm';
 import { transcriptTurns } from '../../db/schema/calls.ts';
-import { customers } from '../../db/schema/customers.ts';
 import type { TranscriptTurn } from '../../schemas/calls.ts';
 import type { ServiceContext } from '../context.ts';
-import { appendEvent } from '../events/eventLog.ts';
+import { setPreferredLanguage } from '../customers/customerRecords.ts';
 import { updateMessage } from '../messages/appendMessage.ts';
 import { sanitizeText } from '../messages/sanitizeText.ts';
 import { indexConversationText } from '../search/searchIndex.ts';
@@ -53,7 +51,7 @@ export async function saveAiOutcome(
   const { language } = outcome;
   const summary = sanitizeText(outcome.summary);
   await context.db.transaction(async (tx) => {
-    if (language) await savePreferredLanguage(tx, outcome.customerId, language);
+    if (language) await setPreferredLanguage(tx, outcome.customerId, language);
     const conversation = await lockCallConversation(tx, callId);
     const call = await updateCall(tx, callId, { summary, language: language ?? undefined });
 
@@ -65,15 +63,5 @@ export async function saveAiOutcome(
       { body: summary },
       { aiHandled: true, attentionSince },
     );
-    await indexConversationText(tx, conversation.id, summary);
   });
-}
-
-async function savePreferredLanguage(tx: Transaction, customerId: string, language: string): Promise<void> {
-  const [customer] = await tx
-    .update(customers)
-    .set({ preferredLanguage: language })
-    .where(and(eq(customers.id, customerId), isNull(customers.anonymizedAt)))
-    .returning();
-  if (customer) await appendEvent(tx, customer.dealershipId, 'customer.updated', customer.id);
 }

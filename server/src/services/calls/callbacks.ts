@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.ts';
 import { acquireAdvisoryLock, getOnlyRow } from '../../db/queries.ts';
-import { customers } from '../../db/schema/customers.ts';
 import type { DealershipRow } from '../../db/schema/dealerships.ts';
 import { messages } from '../../db/schema/messages.ts';
 import { ValidationError } from '../../errors.ts';
@@ -11,6 +10,7 @@ import {
   lockConversation,
   updateConversation,
 } from '../conversations/conversationRecords.ts';
+import { getConversationCustomer } from '../customers/customerRecords.ts';
 import { getDealershipRow } from '../dealerships/getDealership.ts';
 import { appendMessage } from '../messages/appendMessage.ts';
 import { getProfile } from '../staff/profile.ts';
@@ -118,11 +118,7 @@ async function findCustomerNumber(
   conversationId: string,
 ): Promise<string | undefined> {
   const conversation = await getConversationRow(db, dealershipId, conversationId);
-  const customer = await db
-    .select()
-    .from(customers)
-    .where(eq(customers.id, conversation.customerId))
-    .then(getOnlyRow);
+  const customer = await getConversationCustomer(db, conversation);
   return conversation.phone ?? customer.phones[0];
 }
 

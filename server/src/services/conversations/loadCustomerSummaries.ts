@@ -5,6 +5,7 @@ import { customers } from '../../db/schema/customers.ts';
 import { repairOrders } from '../../db/schema/repairOrders.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
 import type { CustomerSummary } from '../../schemas/conversations.ts';
+import { hasActiveStatus } from '../appointments/appointmentStatus.ts';
 
 /** Loads what an inbox row, a conversation header or a call screen shows of each customer, by customer id. */
 export async function loadCustomerSummaries(
@@ -37,9 +38,7 @@ export async function loadCustomerSummaries(
   const lastBooking = db
     .select({ end: appointments.end })
     .from(appointments)
-    .where(
-      and(eq(appointments.customerId, customers.id), inArray(appointments.status, ['booked', 'confirmed'])),
-    )
+    .where(and(eq(appointments.customerId, customers.id), hasActiveStatus))
     .orderBy(desc(appointments.start))
     .limit(1)
     .as('last_booking');

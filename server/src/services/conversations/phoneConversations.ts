@@ -1,12 +1,12 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { acquireAdvisoryLock } from '../../db/queries.ts';
 import { conversations, type ConversationRow } from '../../db/schema/conversations.ts';
-import { customers } from '../../db/schema/customers.ts';
-import { NotFoundError, ValidationError } from '../../errors.ts';
+import { ValidationError } from '../../errors.ts';
 import type { Conversation, ConversationInput } from '../../schemas/conversations.ts';
 import type { Actor, ServiceContext } from '../context.ts';
-import { findOrCreateCustomer } from '../customers/matchCustomer.ts';
+import { getCustomerRow } from '../customers/customerRecords.ts';
+import { findOrCreateCustomer, insertCustomer } from '../customers/matchCustomer.ts';
 import { insertConversation, updateConversation } from './conversationRecords.ts';
 import { getConversation } from './loadConversations.ts';
 
@@ -18,6 +18,11 @@ interface PhoneConversationInput {
   now: Date;
   /** Overrides customer matching when it is known who uses `phone`. */
   customerId?: string;
+}
+
+/** The SQL condition for the conversations that calls and texts share. A number has at most one. */
+export function isPhoneConversation(dealershipId: string): SQL | undefined {
+  return and(eq(conversations.dealershipId, dealershipId), inArray(conversations.channel, ['call', 'sms']));
 }
 
 export async function lockPhoneNumber(tx: Transaction, dealershipId: string, phone: string): Promise<void> {
@@ -39,19 +44,23 @@ export async function findOrCreatePhoneConversation(
   const [conversation] = await tx
     .select()
     .from(conversations)
-    .where(
-      and(
-        eq(conversations.dealershipId, dealershipId),
-        eq(conversations.phone, phone),
-        inArray(conversations.channel, ['call', 'sms']),
-      ),
-    )
+    .where(and(isPhoneConversation(dealershipId), eq(conversations.phone, phone)))
     .for('no key update');
   if (!conversation)
     return insertConversation(tx, { dealershipId, customerId, phone, channel, lastActivityAt: now });
   return conversation.customerId === customerId
     ? conversation
     : updateConversation(tx, conversation, { customerId });
+}
+
+/** For a caller or a sender with no usable number, who matches nobody and cannot be answered. */
+export async function createNumberlessConversation(
+  tx: Transaction,
+  { dealershipId, channel, now }: Pick<PhoneConversationInput, 'dealershipId' | 'channel' | 'now'>,
+  customerName?: string,
+): Promise<ConversationRow> {
+  const customer = await insertCustomer(tx, { dealershipId, name: customerName });
+  return insertConversation(tx, { dealershipId, customerId: customer.id, channel, lastActivityAt: now });
 }
 
 /** Opens a text thread for "New message". The inbox lists it once it has a message. */
@@ -84,10 +93,6 @@ async function findCustomerPhone(
   customerId: string,
   requestedPhone: string | undefined,
 ): Promise<string | undefined> {
-  const [customer] = await tx
-    .select()
-    .from(customers)
-    .where(and(eq(customers.id, customerId), eq(customers.dealershipId, dealershipId)));
-  if (!customer) throw new NotFoundError('Customer');
+  const customer = await getCustomerRow(tx, dealershipId, customerId);
   return requestedPhone ? customer.phones.find((phone) => phone === requestedPhone) : customer.phones[0];
 }

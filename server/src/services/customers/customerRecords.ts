@@ -1,5 +1,7 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/database.ts';
+import { getOnlyRow } from '../../db/queries.ts';
+import type { ConversationRow } from '../../db/schema/conversations.ts';
 import { customers, type CustomerRow } from '../../db/schema/customers.ts';
 import { NotFoundError } from '../../errors.ts';
 import { publishCustomerConversations } from '../conversations/conversationRecords.ts';
@@ -15,6 +17,14 @@ export async function getCustomerRow(
   const [customer] = await db.select().from(customers).where(matchesCustomer(dealershipId, customerId));
   if (!customer) throw new NotFoundError('Customer');
   return customer;
+}
+
+/** Unlike `getCustomerRow`, this also returns the empty row of a deleted customer. */
+export async function getConversationCustomer(
+  db: Queryable,
+  { customerId }: Pick<ConversationRow, 'customerId'>,
+): Promise<CustomerRow> {
+  return db.select().from(customers).where(eq(customers.id, customerId)).then(getOnlyRow);
 }
 
 /**
@@ -41,6 +51,26 @@ export async function publishCustomerChange(tx: Transaction, customer: CustomerR
   await appendEvent(tx, customer.dealershipId, 'customer.updated', customer.id);
   await publishCustomerConversations(tx, customer.dealershipId, [customer.id]);
   await reindexCustomers(tx, [customer.id]);
+}
+
+/** Neither search nor a conversation shows the language, so this needs no `publishCustomerChange`. */
+export async function setPreferredLanguage(
+  tx: Transaction,
+  customerId: string,
+  language: string,
+): Promise<void> {
+  const [customer] = await tx
+    .update(customers)
+    .set({ preferredLanguage: language })
+    .where(
+      and(
+        eq(customers.id, customerId),
+        isNull(customers.anonymizedAt),
+        sql`${customers.preferredLanguage} is distinct from ${language}`,
+      ),
+    )
+    .returning();
+  if (customer) await appendEvent(tx, customer.dealershipId, 'customer.updated', customer.id);
 }
 
 /** A deleted customer keeps an empty row for their conversations to reference, and is not found. */

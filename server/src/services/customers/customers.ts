@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, inArray, isNull, min } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, min } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/queries.ts';
 import { conversations } from '../../db/schema/conversations.ts';
@@ -10,7 +10,7 @@ import { CustomerSchema, type Customer, type CustomerInput } from '../../schemas
 import type { Actor, ServiceContext } from '../context.ts';
 import { updateConversation } from '../conversations/conversationRecords.ts';
 import { loadConversations, personalizeConversation } from '../conversations/loadConversations.ts';
-import { lockPhoneNumber } from '../conversations/phoneConversations.ts';
+import { isPhoneConversation, lockPhoneNumber } from '../conversations/phoneConversations.ts';
 import { lockDealership } from '../dealerships/getDealership.ts';
 import { listVehicles } from '../vehicles/vehicles.ts';
 import { getCustomerRow, lockCustomer, publishCustomerChange } from './customerRecords.ts';
@@ -82,10 +82,7 @@ async function assignPhoneToWithheldCall(
   customer: CustomerRow,
   phone: string,
 ): Promise<void> {
-  const isPhoneThread = and(
-    eq(conversations.dealershipId, customer.dealershipId),
-    inArray(conversations.channel, ['call', 'sms']),
-  );
+  const isPhoneThread = isPhoneConversation(customer.dealershipId);
   const threadCount = await tx.$count(conversations, and(isPhoneThread, eq(conversations.phone, phone)));
   if (threadCount > 0) return;
 

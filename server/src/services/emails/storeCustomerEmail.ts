@@ -1,8 +1,8 @@
 import { and, desc, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import { conversations, type ConversationRow } from '../../db/schema/conversations.ts';
-import { customers } from '../../db/schema/customers.ts';
 import { insertConversation, lockConversation } from '../conversations/conversationRecords.ts';
+import { getConversationCustomer } from '../customers/customerRecords.ts';
 import { findOrCreateCustomer, insertCustomer } from '../customers/matchCustomer.ts';
 import { appendCustomerMessage } from '../messages/appendCustomerMessage.ts';
 import { appendMessage } from '../messages/appendMessage.ts';
@@ -99,6 +99,6 @@ async function describeSender(
 ): Promise<string | undefined> {
   if (!sender) return undefined;
   if (sender.address !== conversation.email) return sender.address;
-  const [customer] = await tx.select().from(customers).where(eq(customers.id, conversation.customerId));
-  return sender.name && !customer?.name ? sanitizeLine(sender.name, MAX_SENDER_NAME_LENGTH) : undefined;
+  const customer = await getConversationCustomer(tx, conversation);
+  return sender.name && !customer.name ? sanitizeLine(sender.name, MAX_SENDER_NAME_LENGTH) : undefined;
 }

@@ -27,6 +27,24 @@ export async function findActiveStaffByEmail(
   return user;
 }
 
+export async function findActiveStaffByMobile(
+  db: Queryable,
+  dealershipId: string,
+  mobile: string,
+): Promise<StaffUserRow | undefined> {
+  const [user] = await db
+    .select()
+    .from(staffUsers)
+    .where(
+      and(
+        eq(staffUsers.dealershipId, dealershipId),
+        eq(staffUsers.mobile, mobile),
+        eq(staffUsers.active, true),
+      ),
+    );
+  return user;
+}
+
 export async function createStaffUser(
   tx: Transaction,
   values: typeof staffUsers.$inferInsert,

@@ -1,8 +1,7 @@
-import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database.ts';
-import { customers } from '../../db/schema/customers.ts';
 import type { DealershipRow } from '../../db/schema/dealerships.ts';
 import { formatPhoneNumber } from '../../utils/phoneNumbers.ts';
+import { getConversationCustomer } from '../customers/customerRecords.ts';
 
 type ConsentTexts = Record<'disclosure' | 'optOut' | 'optIn' | 'help', string>;
 
@@ -12,8 +11,8 @@ export async function getConsentTexts(
   dealership: DealershipRow,
   customerId: string,
 ): Promise<ConsentTexts> {
-  const [customer] = await db.select().from(customers).where(eq(customers.id, customerId));
-  const [language] = (customer?.preferredLanguage ?? dealership.language).split('-');
+  const customer = await getConversationCustomer(db, { customerId });
+  const [language] = (customer.preferredLanguage ?? dealership.language).split('-');
   const { name } = dealership;
   const phone = formatPhoneNumber(dealership.dealershipNumber);
 

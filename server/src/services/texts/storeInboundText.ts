@@ -1,15 +1,20 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
+import { acquireAdvisoryLock } from '../../db/queries.ts';
 import { conversations, type ConversationRow } from '../../db/schema/conversations.ts';
 import { messages, type MessageRow } from '../../db/schema/messages.ts';
-import { normalizePhoneNumber } from '../../utils/phoneNumbers.ts';
 import type { ServiceContext } from '../context.ts';
-import { insertConversation, lockConversation } from '../conversations/conversationRecords.ts';
-import { findOrCreatePhoneConversation, lockPhoneNumber } from '../conversations/phoneConversations.ts';
-import { insertCustomer } from '../customers/matchCustomer.ts';
+import { lockConversation } from '../conversations/conversationRecords.ts';
+import {
+  createNumberlessConversation,
+  findOrCreatePhoneConversation,
+  isPhoneConversation,
+  lockPhoneNumber,
+} from '../conversations/phoneConversations.ts';
 import { appendCustomerMessage } from '../messages/appendCustomerMessage.ts';
 import { findRepeatedMessage } from '../messages/findRepeatedMessage.ts';
 import { handleTextIntent } from './handleTextIntent.ts';
+import { identifySender } from './identifySender.ts';
 
 interface InboundText {
   dealershipId: string;
@@ -28,7 +33,11 @@ export async function storeInboundText(
   { dealershipId, sender, ...content }: InboundText,
 ): Promise<MessageRow> {
   const now = context.clock.now();
-  const conversation = await findOrCreateTextConversation(tx, dealershipId, sender, now);
+  const { phone, staffName } = await identifySender(tx, dealershipId, sender);
+  const conversation = phone
+    ? await findOrCreateTextConversation(tx, dealershipId, phone, now)
+    : ((await findNumberlessConversation(tx, dealershipId, content.clientMessageId)) ??
+      (await createNumberlessConversation(tx, { dealershipId, channel: 'sms', now }, staffName)));
   const repeatedMessage =
     content.clientMessageId && (await findRepeatedMessage(tx, conversation.id, content.clientMessageId));
   if (repeatedMessage) return repeatedMessage;
@@ -38,24 +47,35 @@ export async function storeInboundText(
   return message;
 }
 
+/** Each text without a number gets a conversation of its own, so a redelivery is found by its message. */
+async function findNumberlessConversation(
+  tx: Transaction,
+  dealershipId: string,
+  clientMessageId: string | undefined,
+): Promise<ConversationRow | undefined> {
+  if (!clientMessageId) return undefined;
+
+  await acquireAdvisoryLock(tx, `numberlessText:${dealershipId}:${clientMessageId}`);
+  const [row] = await tx
+    .select({ conversation: conversations })
+    .from(conversations)
+    .innerJoin(messages, eq(messages.conversationId, conversations.id))
+    .where(
+      and(
+        isPhoneConversation(dealershipId),
+        isNull(conversations.phone),
+        eq(messages.clientMessageId, clientMessageId),
+      ),
+    );
+  return row?.conversation;
+}
+
 async function findOrCreateTextConversation(
   tx: Transaction,
   dealershipId: string,
-  sender: string,
+  phone: string,
   now: Date,
 ): Promise<ConversationRow> {
-  const phone = normalizePhoneNumber(sender);
-  if (!phone) {
-    // A short code or an alphanumeric sender matches nobody and cannot be answered.
-    const customer = await insertCustomer(tx, { dealershipId });
-    return insertConversation(tx, {
-      dealershipId,
-      customerId: customer.id,
-      channel: 'sms',
-      lastActivityAt: now,
-    });
-  }
-
   await lockPhoneNumber(tx, dealershipId, phone);
   const answeredConversationId = await findConversationAnsweredByText(tx, dealershipId, phone);
   return answeredConversationId

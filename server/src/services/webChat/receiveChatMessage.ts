@@ -1,12 +1,11 @@
-import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import type { ConversationRow } from '../../db/schema/conversations.ts';
-import { customers } from '../../db/schema/customers.ts';
 import { ValidationError } from '../../errors.ts';
 import { MAX_VISITOR_NAME_LENGTH, type ChatInput, type ChatMessageInput } from '../../schemas/webChat.ts';
 import { isDestinationAllowed } from '../calls/destinationPolicy.ts';
 import type { ServiceContext } from '../context.ts';
 import { lockConversation } from '../conversations/conversationRecords.ts';
+import { getConversationCustomer } from '../customers/customerRecords.ts';
 import { appendCustomerMessage } from '../messages/appendCustomerMessage.ts';
 import { findRepeatedMessage } from '../messages/findRepeatedMessage.ts';
 import { sanitizeLine } from '../messages/sanitizeText.ts';
@@ -35,9 +34,9 @@ export async function startChat(
   const now = context.clock.now();
   await context.db.transaction(async (tx) => {
     const conversation = await findOrCreateVisitorConversation(tx, client, { ...input, name }, now);
-    const [customer] = await tx.select().from(customers).where(eq(customers.id, conversation.customerId));
+    const customer = await getConversationCustomer(tx, conversation);
     // A matched record is never edited, so a name that differs from it signs the message instead.
-    const body = customer?.name === name ? input.message.body : appendSignature(input.message.body, name);
+    const body = customer.name === name ? input.message.body : appendSignature(input.message.body, name);
     await appendChatMessage(tx, conversation, { ...input.message, body }, now);
   });
 }
