@@ -1,3 +1,4 @@
+import { Temporal } from 'temporal-polyfill';
 import { z } from 'zod';
 import { DateSchema, IdSchema, PhoneInputSchema, TimeOfDaySchema, VersionSchema } from './common.ts';
 import { DATE_ORDERS } from './repairOrders.ts';
@@ -72,9 +73,11 @@ export const DealershipSchema = z
   })
   .meta({ id: 'Dealership' });
 
+/** Both libraries must know the zone: `Intl` alone accepts "PST", and `Temporal` alone accepts "+05:00". */
 function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
+    Temporal.Now.zonedDateTimeISO(timeZone);
     return true;
   } catch {
     return false;

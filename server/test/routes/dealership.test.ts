@@ -99,6 +99,7 @@ describe('PUT /dealership', () => {
     ['slotCapacity', 0],
     ['aiGreeting', 'a'.repeat(501)],
     ['timezone', 'Mars/Olympus'],
+    ['timezone', 'PST'],
     ['businessHours', [{ weekday: 1, open: '18:00', close: '08:00' }]],
     ['holidays', ['A', 'B'].map((name) => ({ name, date: '2027-05-31' }))],
     ['aiLanguages', ['es']],
