@@ -9,12 +9,11 @@ import type { ServiceContext } from '../context.ts';
 import { publishCustomerConversations } from '../conversations/conversationRecords.ts';
 import { getCustomerRow } from '../customers/customerRecords.ts';
 import type { Interval } from '../dealerships/businessHours.ts';
-import { lockDealership } from '../dealerships/getDealership.ts';
+import { getServiceTypeRow, lockDealership } from '../dealerships/getDealership.ts';
 import { appendEvent } from '../events/eventLog.ts';
 import { assertCustomerOwnsVehicle } from '../vehicles/vehicles.ts';
 import { getAppointment } from './loadAppointments.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
-import { getServiceTypeRow } from './slots.ts';
 import { assertSlotOpen } from './validateSlot.ts';
 
 interface Booking extends AppointmentInput {

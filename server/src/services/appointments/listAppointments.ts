@@ -5,10 +5,10 @@ import type { Appointment, AppointmentDay, AppointmentQuery, DateRange } from '.
 import { IdSchema, InstantSchema, type Page } from '../../schemas/common.ts';
 import type { ServiceContext } from '../context.ts';
 import { decodeCursor, encodeCursor } from '../cursors.ts';
+import { getDayInterval } from '../dealerships/businessHours.ts';
 import { getDealershipRow } from '../dealerships/getDealership.ts';
 import { isUpcoming } from './appointmentStatus.ts';
 import { selectAppointments } from './loadAppointments.ts';
-import { getDayInterval } from './slots.ts';
 
 const CursorSchema = z.object({ start: InstantSchema, id: IdSchema });
 

@@ -3,9 +3,9 @@ import type { AppointmentRow } from '../../db/schema/appointments.ts';
 import type { DealershipRow } from '../../db/schema/dealerships.ts';
 import type { ServiceContext } from '../context.ts';
 import { getCustomerRow } from '../customers/customerRecords.ts';
+import { getServiceTypeRow } from '../dealerships/getDealership.ts';
 import { sendAutomaticText } from '../texts/sendAutomaticText.ts';
 import { formatAppointmentText, type AppointmentTextKind } from './appointmentTexts.ts';
-import { getServiceTypeRow } from './slots.ts';
 
 interface Notification {
   kind: AppointmentTextKind;

@@ -2,12 +2,11 @@ import { and, asc, eq, gte, lt, type SQL } from 'drizzle-orm';
 import { appointments } from '../../db/schema/appointments.ts';
 import { dealerships, type DealershipRow } from '../../db/schema/dealerships.ts';
 import type { ServiceContext } from '../context.ts';
-import { toLocalDateTime } from '../dealerships/businessHours.ts';
+import { getDayInterval, toLocalDateTime } from '../dealerships/businessHours.ts';
 import { lockDealership } from '../dealerships/getDealership.ts';
 import { appendEvent } from '../events/eventLog.ts';
 import { hasActiveStatus } from './appointmentStatus.ts';
 import { notifyCustomer } from './notifyCustomer.ts';
-import { getDayInterval } from './slots.ts';
 
 const REMINDER_START_HOUR = 8;
 const REMINDER_END_HOUR = 20;

@@ -3,13 +3,17 @@ import { range } from 'es-toolkit';
 import { Temporal } from 'temporal-polyfill';
 import type { Queryable } from '../../db/database.ts';
 import { appointments } from '../../db/schema/appointments.ts';
-import { serviceTypes, type DealershipRow, type ServiceTypeRow } from '../../db/schema/dealerships.ts';
-import { NotFoundError } from '../../errors.ts';
+import type { DealershipRow } from '../../db/schema/dealerships.ts';
 import type { DateRange } from '../../schemas/appointments.ts';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../utils/durations.ts';
 import type { ServiceContext } from '../context.ts';
-import { getOpeningInterval, toInstant, type Interval, type Schedule } from '../dealerships/businessHours.ts';
-import { getDealershipRow } from '../dealerships/getDealership.ts';
+import {
+  getDayInterval,
+  getOpeningInterval,
+  type Interval,
+  type Schedule,
+} from '../dealerships/businessHours.ts';
+import { getDealershipRow, getServiceTypeRow } from '../dealerships/getDealership.ts';
 import { hasActiveStatus } from './appointmentStatus.ts';
 
 const SLOT_STEP_MS = 30 * MINUTE_MS;
@@ -75,29 +79,6 @@ export async function hasCapacity(
 ): Promise<boolean> {
   const bookedIntervals = await listBookedIntervals(db, constraints, interval);
   return computeRemainingCapacity(constraints.dealership, interval, bookedIntervals) > 0;
-}
-
-/** Returns the instants of a local "YYYY-MM-DD" date, which lasts 23 or 25 hours when the clocks change. */
-export function getDayInterval(isoDate: string, timezone: string): Interval {
-  const date = Temporal.PlainDate.from(isoDate);
-  return {
-    start: toInstant(date, '00:00', timezone),
-    end: toInstant(date.add({ days: 1 }), '00:00', timezone),
-  };
-}
-
-/** Includes archived service types, since an appointment that has one can still be moved. */
-export async function getServiceTypeRow(
-  db: Queryable,
-  dealershipId: string,
-  serviceTypeId: string,
-): Promise<ServiceTypeRow> {
-  const [serviceType] = await db
-    .select()
-    .from(serviceTypes)
-    .where(and(eq(serviceTypes.id, serviceTypeId), eq(serviceTypes.dealershipId, dealershipId)));
-  if (!serviceType) throw new NotFoundError('Service type');
-  return serviceType;
 }
 
 export function listSlotIntervals(

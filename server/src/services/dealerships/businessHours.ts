@@ -19,6 +19,15 @@ export function toInstant(date: Temporal.PlainDate, time: string, timezone: stri
   return new Date(date.toZonedDateTime({ timeZone: timezone, plainTime: time }).epochMilliseconds);
 }
 
+/** Returns the instants of a local "YYYY-MM-DD" date, which lasts 23 or 25 hours when the clocks change. */
+export function getDayInterval(isoDate: string, timezone: string): Interval {
+  const date = Temporal.PlainDate.from(isoDate);
+  return {
+    start: toInstant(date, '00:00', timezone),
+    end: toInstant(date.add({ days: 1 }), '00:00', timezone),
+  };
+}
+
 /** Returns the opening hours of a local date, or null on a closed weekday or a holiday. */
 export function getOpeningHours(schedule: Schedule, date: Temporal.PlainDate): BusinessHours | null {
   // Temporal numbers Sunday 7, the API 0.

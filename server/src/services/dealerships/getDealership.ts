@@ -7,6 +7,7 @@ import {
   type DealershipRow,
   type ServiceTypeRow,
 } from '../../db/schema/dealerships.ts';
+import { NotFoundError } from '../../errors.ts';
 import { DealershipSchema, type Dealership } from '../../schemas/dealership.ts';
 
 export async function getDealershipRow(db: Queryable, dealershipId: string): Promise<DealershipRow> {
@@ -41,6 +42,20 @@ export async function listServiceTypes(db: Queryable, dealershipId: string): Pro
     .from(serviceTypes)
     .where(and(eq(serviceTypes.dealershipId, dealershipId), eq(serviceTypes.isArchived, false)))
     .orderBy(asc(serviceTypes.sortIndex));
+}
+
+/** Includes archived service types, since an appointment that has one can still be moved. */
+export async function getServiceTypeRow(
+  db: Queryable,
+  dealershipId: string,
+  serviceTypeId: string,
+): Promise<ServiceTypeRow> {
+  const [serviceType] = await db
+    .select()
+    .from(serviceTypes)
+    .where(and(eq(serviceTypes.id, serviceTypeId), eq(serviceTypes.dealershipId, dealershipId)));
+  if (!serviceType) throw new NotFoundError('Service type');
+  return serviceType;
 }
 
 export async function getDealership(db: Queryable, dealershipId: string): Promise<Dealership> {

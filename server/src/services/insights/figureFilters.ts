@@ -4,8 +4,7 @@ import { calls } from '../../db/schema/calls.ts';
 import { conversations } from '../../db/schema/conversations.ts';
 import type { DealershipRow } from '../../db/schema/dealerships.ts';
 import { messages } from '../../db/schema/messages.ts';
-import { getDayInterval } from '../appointments/slots.ts';
-import type { Interval } from '../dealerships/businessHours.ts';
+import { getDayInterval, type Interval } from '../dealerships/businessHours.ts';
 
 // A figure and the list behind it use the same filter, so they cannot disagree.
 

@@ -7,9 +7,8 @@ import { calls } from '../../db/schema/calls.ts';
 import { conversations } from '../../db/schema/conversations.ts';
 import { messages } from '../../db/schema/messages.ts';
 import type { CallCounts, Insights } from '../../schemas/insights.ts';
-import { getDayInterval } from '../appointments/slots.ts';
 import type { Actor, ServiceContext } from '../context.ts';
-import { toLocalDateTime } from '../dealerships/businessHours.ts';
+import { getDayInterval, toLocalDateTime } from '../dealerships/businessHours.ts';
 import { getDealershipRow } from '../dealerships/getDealership.ts';
 import { listActiveStaffUsers } from '../staff/staffMembers.ts';
 import {
