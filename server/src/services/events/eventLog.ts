@@ -1,13 +1,10 @@
 import { and, asc, eq, gt, sql } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
 import type { Queryable, Transaction } from '../../db/database.ts';
 import { eventCounters, events } from '../../db/schema/events.ts';
 import type { EventType } from '../../schemas/events.ts';
 
 /** Past this many missed events, a refetch costs less than a replay. */
 const MAX_REPLAY_COUNT = 2000;
-/** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 5000;
 
 export interface LoggedEvent {
   sequence: number;
@@ -31,9 +28,12 @@ export async function appendEvents(
   type: EventType,
   resourceIds: string[],
 ): Promise<void> {
-  for (const batch of chunk(resourceIds, INSERT_BATCH_SIZE)) {
-    await tx.insert(events).values(batch.map((resourceId) => ({ dealershipId, type, resourceId })));
-  }
+  if (resourceIds.length === 0) return;
+
+  // One array parameter has no limit on its length, unlike a parameter per value.
+  await tx.execute(sql`
+    insert into events (dealership_id, type, resource_id)
+    select ${dealershipId}::uuid, ${type}, unnest(${sql.param(resourceIds)}::uuid[])`);
 }
 
 export async function listEventsAfter(
