@@ -13,6 +13,9 @@ export interface StaffedDealership {
   advisor: StaffUserRow;
 }
 
+/** Counts up, so that a process never repeats a number, from a random start, so that a restart rarely does. */
+let nextLocalNumber = randomInt(2_000_000, 9_000_000);
+
 /** Creates an empty dealership with one manager and one advisor, whose password is `DEV_PASSWORD`. */
 export async function createStaffedDealership(
   db: Database,
@@ -22,7 +25,7 @@ export async function createStaffedDealership(
     const dealership = await createDealership(tx, {
       name: 'Lakeside Motors',
       timezone: 'America/Chicago',
-      dealershipNumber: `+1773${randomInt(2_000_000, 10_000_000)}`,
+      dealershipNumber: `+1773${nextLocalNumber++}`,
       ...overrides,
     });
 

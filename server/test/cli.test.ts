@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { findFreePort } from './peers/smtpPeer.ts';
+import { findFreePort } from './support/findFreePort.ts';
 import { runCli } from './support/serverProcess.ts';
 import { startTestServer } from './support/testServer.ts';
 

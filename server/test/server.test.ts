@@ -7,7 +7,7 @@ import { defineRoute } from '../src/routes/defineRoute.ts';
 import { startServer } from '../src/server.ts';
 import { systemClock } from '../src/utils/clock.ts';
 import { createFakeAdapters } from './fakes/fakeAdapters.ts';
-import { findFreePort } from './peers/smtpPeer.ts';
+import { findFreePort } from './support/findFreePort.ts';
 import { createTestEnvironment } from './support/testEnvironment.ts';
 
 const environment = await createTestEnvironment();

@@ -1,4 +1,4 @@
-import { setImmediate, setTimeout } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { calls } from '../../src/db/schema/calls.ts';
@@ -9,9 +9,7 @@ import type { Call } from '../../src/schemas/calls.ts';
 import { IdSchema, PhoneInputSchema } from '../../src/schemas/common.ts';
 import { normalizePhoneNumber } from '../../src/utils/phoneNumbers.ts';
 import type { FakeCallLeg, FakeTelephonyGateway } from '../../test/fakes/fakeTelephonyGateway.ts';
-
-const WAIT_TIMEOUT_MS = 20_000;
-const POLL_INTERVAL_MS = 10;
+import { waitUntil } from '../waitUntil.ts';
 
 const CallParamsSchema = z.object({ callId: IdSchema });
 const RepliesSchema = z.array(z.object({ text: z.string(), language: z.string() }));
@@ -144,10 +142,4 @@ async function waitForRecords(context: RouteContext, leg: FakeCallLeg): Promise<
   await setImmediate();
   if (leg.state === 'ended') await liveCalls.get(leg.id)?.runToCompletion();
   await Promise.all([...liveCalls.values()].map((call) => call.waitForWrites()));
-}
-
-/** Returns after WAIT_TIMEOUT_MS at the latest. */
-async function waitUntil(isDone: () => Promise<boolean> | boolean): Promise<void> {
-  const deadlineMs = performance.now() + WAIT_TIMEOUT_MS;
-  while (!(await isDone()) && performance.now() < deadlineMs) await setTimeout(POLL_INTERVAL_MS);
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { defineRoute } from '../../src/routes/defineRoute.ts';
 import { DealershipSchema } from '../../src/schemas/dealership.ts';
+import { getInboundAddress } from '../../src/services/emails/emailAddresses.ts';
+import { getEmailGateway } from '../../src/services/emails/systemEmail.ts';
 import { createStaffedDealership } from '../createStaffedDealership.ts';
 import { DEV_PASSWORD } from '../logins.ts';
 
@@ -29,7 +31,7 @@ export const simulatorDealershipRoutes = [
       return {
         id: dealership.id,
         dealershipNumber: dealership.dealershipNumber,
-        inboundEmailAddress: `${dealership.inboundMailbox}@${context.gateways.email?.domain}`,
+        inboundEmailAddress: getInboundAddress(getEmailGateway(context), dealership),
         manager: { email: manager.email, password: DEV_PASSWORD },
         advisor: { email: advisor.email, password: DEV_PASSWORD },
       };

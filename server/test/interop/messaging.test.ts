@@ -4,9 +4,10 @@ import sharp from 'sharp';
 import smpp from 'smpp';
 import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createTextParameters, SMSC_CREDENTIALS, startSmscPeer } from '../peers/smscPeer.ts';
-import { findFreePort, sendSmtpMessage, startSmtpPeer } from '../peers/smtpPeer.ts';
+import { sendSmtpMessage, startSmtpPeer } from '../peers/smtpPeer.ts';
 import { CUSTOMER_PHONE } from '../support/conversations.ts';
 import { createTestDealership } from '../support/dealerships.ts';
+import { findFreePort } from '../support/findFreePort.ts';
 import { createInboxClient, createNoisePhoto, CUSTOMER_EMAIL } from '../support/messaging.ts';
 import { startProductionServer } from '../support/serverProcess.ts';
 

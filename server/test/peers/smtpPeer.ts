@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { simpleParser } from 'mailparser';
 import { createTransport } from 'nodemailer';
@@ -47,12 +46,4 @@ export async function startSmtpPeer() {
 /** Delivers a nodemailer `message` to the SMTP listener on 127.0.0.1 at `port`. */
 export function sendSmtpMessage(port, message, transportOptions = {}) {
   return createTransport({ host: '127.0.0.1', port, ...transportOptions }).sendMail(message);
-}
-
-export async function findFreePort() {
-  const server = createServer();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { eq } from 'drizzle-orm';
 import { seedSampleDealership } from '../../dev/seed/seedSampleDealership.ts';
@@ -82,7 +83,11 @@ export async function seedExampleValues(server: TestServer) {
     sequence: 1,
     version: 1,
     body: 'example text',
+    clientMessageId: 'example-id',
+    message: { clientMessageId: 'example-id', body: 'example text' },
   };
+
+  const chatHeaders = { Origin: valuesByName.origin, 'X-Visitor-Token': randomUUID() };
 
   /** Sends `operation` through `api` with valid values, apart from `overrides`. */
   function sendRequest(api, operation, overrides = {}) {
@@ -97,7 +102,7 @@ export async function seedExampleValues(server: TestServer) {
     }
 
     const path = operation.path.replace(/\{(\w+)\}/g, (_match, name) => encodeURIComponent(values[name]));
-    const request = api[operation.method](path).query(pickInputs('query')).set('Origin', valuesByName.origin);
+    const request = api[operation.method](path).query(pickInputs('query')).set(chatHeaders);
     return operation.method === 'get' ? request : request.send(pickInputs('body'));
   }
 

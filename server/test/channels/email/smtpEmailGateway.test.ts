@@ -8,7 +8,8 @@ import {
   createSmtpEmailGateway,
   EmailEnvironmentSchema,
 } from '../../../src/channels/email/smtpEmailGateway.ts';
-import { findFreePort, sendSmtpMessage, startSmtpPeer } from '../../peers/smtpPeer.ts';
+import { sendSmtpMessage, startSmtpPeer } from '../../peers/smtpPeer.ts';
+import { findFreePort } from '../../support/findFreePort.ts';
 
 const INBOUND_ADDRESS = 'lakeside@mail.lanebell.test';
 const INBOUND_MESSAGE = {

@@ -1,7 +1,8 @@
 import { pino } from 'pino';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createMm4Gateway, Mm4EnvironmentSchema } from '../../../src/channels/mms/mm4Gateway.ts';
-import { findFreePort, sendSmtpMessage, startSmtpPeer } from '../../peers/smtpPeer.ts';
+import { sendSmtpMessage, startSmtpPeer } from '../../peers/smtpPeer.ts';
+import { findFreePort } from '../../support/findFreePort.ts';
 
 const PHOTO = { fileName: 'tire.jpg', contentType: 'image/jpeg', content: Buffer.from('jpeg bytes') };
 const OUTBOUND_MMS = {
