@@ -1,4 +1,4 @@
-import { OPEN_NOW } from '../support/businessHours';
+import { CLOSED_NOW, OPEN_NOW } from '../support/businessHours';
 import { LONG_NAME, LONG_NAME_PHONE, longContentScene } from './support/longContent';
 import { sampleScene, scene } from './support/scene';
 
@@ -47,6 +47,27 @@ sampleScene('callback without the microphone', async ({ app, dealership }) => {
   await app.captureStateAfter('microphone-denied', 'Marcus Bell', 'Call back');
 });
 
+sampleScene('callback that the server refuses', async ({ app, dealership, page }) => {
+  await page.route('/api/calls/callback', (route) => route.fulfill({ status: 500 }));
+  await app.signIn(dealership.manager);
+  await app.pressControls('Marcus Bell', 'Call back');
+  await app.waitForText('The call didn’t start');
+  await app.captureState('callback-refused');
+});
+
+scene.describe('after hours', () => {
+  scene.use({ dealershipFields: CLOSED_NOW });
+
+  scene('several AI calls', async ({ app, dealership, simulator }) => {
+    await app.signIn(dealership.advisor);
+    await simulator.startCall(HANNAH_PHONE);
+    await simulator.sendTurn(await simulator.startCall(CALLER_PHONE), {
+      text: 'Necesito un cambio de aceite.',
+    });
+    await app.captureStateAfter('live-list', 'AI is on 2 calls');
+  });
+});
+
 scene.describe('in business hours', () => {
   scene.use({ dealershipFields: { ...OPEN_NOW, overflowRingSec: 60 } });
 
@@ -75,6 +96,18 @@ scene.describe('in business hours', () => {
     await simulator.endCall(callId);
     await app.waitForText('Open conversation');
     await app.captureState('live-ended');
+  });
+
+  scene('call over the lock screen', async ({ app, dealership, simulator }) => {
+    await app.signIn(dealership.advisor);
+    await app.lockApp();
+    const callId = await simulator.startCall(CALLER_PHONE);
+    await app.waitForText('Ringing…');
+    await app.captureState('locked-incoming');
+    await app.pressControls('Answer');
+    await app.waitForText(CALL_TIMER);
+    await app.captureState('locked-in-progress');
+    await simulator.endCall(callId);
   });
 
   longContentScene('long content', async ({ app, dealership, simulator }) => {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import type { Conversation } from '../../src/api/generated';
 import { LONG_NAME, LONG_NAME_PHONE, LONG_TEXT, longContentScene } from './support/longContent';
 import { sampleScene, scene } from './support/scene';
 
@@ -7,7 +9,7 @@ sampleScene('text thread', async ({ app, dealership, page }) => {
   await app.captureStateAfter('photo', 'Photo 1 of 2');
   await app.captureStateAfter('assign', 'Close', 'Assign');
   await app.closeSheet();
-  await page.getByText('Go ahead with the rotors too').last().click({ delay: 700 });
+  await app.longPressText('Go ahead with the rotors too');
   await app.captureState('message-menu');
   await app.closeSheet();
   await app.captureStateAfter('saved-replies', 'Saved replies and team note');
@@ -22,6 +24,9 @@ sampleScene('text thread', async ({ app, dealership, page }) => {
   await app.setOffline(true);
   await app.fillField('Message', 'It will be ready by 3 PM.');
   await app.captureStateAfter('offline', 'Send');
+  await app.longPressText('Will do.');
+  await app.captureState('unsent-menu');
+  await app.captureStateAfter('unsent-delete', 'Delete');
 });
 
 sampleScene('other channels', async ({ app, dealership }) => {
@@ -36,6 +41,47 @@ sampleScene('other channels', async ({ app, dealership }) => {
   await app.captureStateAfter('sales-lead', 'Back', 'Owen Park');
   await app.captureStateAfter('email', 'Back', 'Email', 'Priya Nair');
   await app.captureStateAfter('web-chat', 'Back', 'All', 'Chat', 'Bea', 'Add photos');
+});
+
+sampleScene('search match', async ({ app, dealership }) => {
+  await app.signIn(dealership.advisor);
+  await app.fillField('Search conversations', 'scored');
+  await app.waitForText(/^\d+ conversations?$/);
+  await app.captureStateAfter('search-match', 'Marcus Bell');
+  await app.captureStateAfter('assigned-to-colleague', 'Assign');
+});
+
+sampleScene('photo that does not load', async ({ app, dealership, page }) => {
+  await page.route('/api/media/*', (route) => route.fulfill({ status: 500 }));
+  await app.signIn(dealership.advisor);
+  await app.captureStateAfter('thumbnail-error', 'Marcus Bell');
+  await app.captureStateAfter('photo-error', 'Photo 1 of 2');
+});
+
+scene('colleague', async ({ app, dealership, requestAsManager, simulator }) => {
+  await simulator.sendText('+13125550172', 'Is my car ready?');
+  const { items } = await requestAsManager<{ items: [Conversation] }>('GET', '/conversations');
+  const [{ id, customerId }] = items;
+  await app.signIn(dealership.advisor);
+  await app.captureLoadStates('saved-replies', '/saved-replies', () =>
+    app.pressControls('(312) 555-0172', 'Saved replies and team note'),
+  );
+  await app.captureState('saved-replies-empty');
+  await app.closeSheet();
+
+  await app.suspendTimeouts();
+  await requestAsManager('POST', `/conversations/${id}/typing`);
+  await app.waitForText('is replying');
+  await app.captureState('typing');
+  await requestAsManager('POST', `/conversations/${id}/messages`, {
+    clientMessageId: randomUUID(),
+    body: 'Yes, it is.',
+  });
+  await app.captureStateAfter('closed', 'Close conversation');
+  await app.pressControls('Undo');
+  await requestAsManager('DELETE', `/customers/${customerId}`);
+  await app.waitForText('This customer was deleted');
+  await app.captureState('customer-deleted');
 });
 
 scene('first message', async ({ app, dealership, page }) => {

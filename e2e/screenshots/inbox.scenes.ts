@@ -1,3 +1,4 @@
+import { TABLET } from './support/captureVariants';
 import { LONG_NAME, longContentScene } from './support/longContent';
 import { sampleScene, scene } from './support/scene';
 
@@ -18,6 +19,22 @@ sampleScene('list, filters and search', async ({ app, dealership }) => {
   await app.fillField('Search conversations', 'Marcus');
   await app.captureState('search-offline');
   await app.captureStateAfter('offline', 'Cancel');
+});
+
+sampleScene('row actions', async ({ app, dealership, page }) => {
+  await app.signIn(dealership.advisor);
+  await app.longPressText('Dana Whitfield');
+  await app.captureState('row-menu');
+  await app.closeSheet();
+
+  await page.setViewportSize(TABLET);
+  await app.waitForText('Conversations open here.');
+  await app.captureStateAfter('selected', 'Lucía Herrera');
+
+  await page.route('/api/conversations{,?*}', (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await app.waitForText('Retry');
+  await app.captureState('refresh-error');
 });
 
 sampleScene('new message', async ({ app, dealership }) => {

@@ -23,6 +23,13 @@ scene('email link', async ({ app, dealership }) => {
   await app.captureState('link-expired');
 });
 
+scene('email link while signed in', async ({ app, dealership }) => {
+  await app.signIn(dealership.advisor);
+  await app.loadPage({ link: 'lanebell://sign-in?token=unused' });
+  await app.waitForText('Continue with this link');
+  await app.captureState('link-signed-in');
+});
+
 scene('invite', async ({ app, requestAsManager, simulator }) => {
   const email = 'robin@lakeside.example';
   await requestAsManager('POST', '/invites', { email, role: 'advisor' });
@@ -37,14 +44,9 @@ scene('invite', async ({ app, requestAsManager, simulator }) => {
   await app.captureState('invite-expired');
 });
 
-scene('unlock', async ({ app, dealership, page }) => {
+scene('unlock', async ({ app, dealership }) => {
   await app.signIn(dealership.advisor);
-  // The preview takes an accepted dialog as a biometric match. Playwright dismisses every later one.
-  page.once('dialog', (dialog) => void dialog.accept());
-  await app.pressControls('Account', 'Profile', 'Unlock with Face ID');
-  await expect(page.getByRole('switch', { name: 'Unlock with Face ID' })).toBeChecked();
-  await page.reload();
-  await app.waitForText('Lanebell is locked');
+  await app.lockApp();
   await app.captureState('locked');
   await app.captureStateAfter('locked-password', 'Use password');
 });
@@ -59,4 +61,19 @@ scene('session', async ({ app, dealership, page }) => {
   await page.reload();
   await app.waitForText('You were signed out.');
   await app.captureState('session-expired');
+});
+
+scene.describe('with a time zone that cannot be formatted', () => {
+  scene.use({ expectedConsolePattern: /Invalid time zone|Reduced motion setting is enabled/ });
+
+  scene('render error', async ({ app, dealership, page }) => {
+    await app.signIn(dealership.advisor);
+    await page.route('/api/dealership', async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ json: { ...((await response.json()) as object), timezone: 'Invalid/Zone' } });
+    });
+    await page.reload();
+    await app.waitForText('Retry');
+    await app.captureState('render-error');
+  });
 });

@@ -1,14 +1,16 @@
-import type { Page, Request, Route } from '@playwright/test';
+import type { Locator, Page, Request, Route } from '@playwright/test';
 import { expect, signInOnPage, type Login } from '../../support/fixtures';
-import { captureVariants } from './captureVariants';
+import { captureVariants, scrollToElement } from './captureVariants';
 
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'] as const;
+const LONG_PRESS_MS = 900;
 
 export type AppDriver = ReturnType<typeof createAppDriver>;
 
 /** The steps that scenes are written in. File names start with `areaName`. */
 export function createAppDriver(page: Page, areaName: string) {
   const pendingRequests = new Set<Request>();
+  let scrollTarget: Locator | undefined;
   page.on('request', (request) => pendingRequests.add(request));
   page.on('requestfinished', (request) => pendingRequests.delete(request));
   page.on('requestfailed', (request) => pendingRequests.delete(request));
@@ -32,7 +34,8 @@ export function createAppDriver(page: Page, areaName: string) {
 
   async function captureState(stateName: string) {
     await expect.poll(() => pendingRequests.size).toBe(0);
-    await captureVariants(page, `${areaName}.${stateName}.png`);
+    await captureVariants(page, `${areaName}.${stateName}.png`, scrollTarget);
+    scrollTarget = undefined;
   }
 
   /** Captures the screen while `apiPath` is pending and after it fails, then loads it with Retry. */
@@ -65,6 +68,15 @@ export function createAppDriver(page: Page, areaName: string) {
       await loadPage(options);
       await signInOnPage(page, login);
     },
+    /** Turns the app lock on and restarts the app, which then opens locked. */
+    async lockApp() {
+      // The preview takes an accepted dialog as a biometric match. Playwright dismisses every later one.
+      page.once('dialog', (dialog) => void dialog.accept());
+      await pressControls('Account', 'Profile', 'Unlock with Face ID');
+      await expect(getControl('Unlock with Face ID')).toBeChecked();
+      await page.reload();
+      await page.getByText('Lanebell is locked').waitFor();
+    },
     /** Presses the controls in order, then captures the result. */
     async captureStateAfter(stateName: string, ...labels: (string | RegExp)[]) {
       await pressControls(...labels);
@@ -72,13 +84,23 @@ export function createAppDriver(page: Page, areaName: string) {
     },
     fillField: (label: string, text: string) =>
       page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).last().fill(text),
+    longPressText: (text: string | RegExp) => page.getByText(text).last().click({ delay: LONG_PRESS_MS }),
     closeSheet: () => getControl('Dismiss').click({ position: { x: 4, y: 4 } }),
-    scrollToText: (text: string) =>
-      page
-        .getByText(text, { exact: true })
-        .last()
-        .evaluate((element) => element.scrollIntoView()),
+    /** Also applies to each variant of the next capture. */
+    async scrollToText(text: string) {
+      scrollTarget = page.getByText(text, { exact: true }).last();
+      await scrollToElement(scrollTarget);
+    },
     waitForText: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).last().waitFor(),
+    /** Keeps toasts and the typing indicator on screen through every variant, by never running a long timeout. */
+    suspendTimeouts: () =>
+      page.evaluate(() => {
+        const startTimeout = window.setTimeout.bind(window);
+        Object.assign(window, {
+          setTimeout: (handler: () => void, delayMs = 0, ...handlerArguments: unknown[]) =>
+            delayMs < 3000 ? startTimeout(handler, delayMs, ...handlerArguments) : 0,
+        });
+      }),
     setOffline: (isOffline: boolean) => page.context().setOffline(isOffline),
   };
 }

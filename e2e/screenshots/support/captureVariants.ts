@@ -1,4 +1,4 @@
-import type { Page, ViewportSize } from '@playwright/test';
+import type { Locator, Page, ViewportSize } from '@playwright/test';
 import type { i18n } from 'i18next';
 import path from 'node:path';
 
@@ -22,7 +22,7 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
 
 const SMALL_PHONE = { width: 320, height: 640 };
 const PHONE = { width: 390, height: 844 };
-const TABLET = { width: 820, height: 1180 };
+export const TABLET = { width: 820, height: 1180 };
 
 /** Scenes find controls by their English names, so every capture ends in this variant. */
 const DEFAULT_VARIANT: Variant = { viewport: PHONE, colorScheme: 'light', language: 'en' };
@@ -61,12 +61,17 @@ async function applyVariant(page: Page, { viewport, colorScheme, language, fontS
   await waitForStableLayout(page);
 }
 
+export function scrollToElement(locator: Locator) {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
+
 /** Writes `screenshots/<variant>/<fileName>` for each variant whose name matches the `VARIANTS` pattern. */
-export async function captureVariants(page: Page, fileName: string) {
+export async function captureVariants(page: Page, fileName: string, scrollTarget?: Locator) {
   const variantPattern = new RegExp(process.env.VARIANTS ?? '');
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
     if (!variantPattern.test(variantName)) continue;
     await applyVariant(page, variant);
+    if (scrollTarget) await scrollToElement(scrollTarget);
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, variantName, fileName),
       animations: 'disabled',
