@@ -1,6 +1,5 @@
-import type { AuthTokens, KeyValueStorage, TokenStorage } from '../../src/platform/storage';
-
-const TOKENS_KEY = 'tokens';
+import type { KeyValueStorage } from '../../src/platform/storage';
+import { createTokenStorage } from '../../src/platform/tokenStorage';
 
 export const keyValueStorage: KeyValueStorage = {
   getItem: (key) => Promise.resolve(localStorage.getItem(key)),
@@ -9,9 +8,4 @@ export const keyValueStorage: KeyValueStorage = {
   getAllKeys: () => Promise.resolve(Object.keys(localStorage)),
 };
 
-export const tokenStorage: TokenStorage = {
-  loadTokens: async () =>
-    JSON.parse((await keyValueStorage.getItem(TOKENS_KEY)) ?? 'null') as AuthTokens | null,
-  saveTokens: (tokens) => keyValueStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
-  clearTokens: () => keyValueStorage.removeItem(TOKENS_KEY),
-};
+export const tokenStorage = createTokenStorage(keyValueStorage);

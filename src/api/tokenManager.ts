@@ -1,4 +1,4 @@
-import type { AuthTokens, TokenStorage } from '../platform/storage';
+import type { AuthTokens, TokenStorage } from '../platform/tokenStorage';
 import { hasErrorStatus, RequestError } from './requestError';
 
 export interface TokenManager {

@@ -10,7 +10,8 @@ import type { NotificationCenter } from './notifications';
 import type { Permissions } from './permissions';
 import type { PushService, PushTransport } from './pushService';
 import type { SocketFactory } from './socket';
-import type { KeyValueStorage, TokenStorage } from './storage';
+import type { KeyValueStorage } from './storage';
+import type { TokenStorage } from './tokenStorage';
 
 /** Everything that the app needs from the device. The entry point passes it to `<App>`. */
 export interface PlatformServices {

@@ -1,15 +1,3 @@
-export interface AuthTokens {
-  accessToken: string;
-  refreshToken: string;
-}
-
-/** Encrypted storage for the signed-in user's tokens. */
-export interface TokenStorage {
-  loadTokens: () => Promise<AuthTokens | null>;
-  saveTokens: (tokens: AuthTokens) => Promise<void>;
-  clearTokens: () => Promise<void>;
-}
-
 /** Storage for the cache, the outbox and preferences. */
 export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -17,3 +5,6 @@ export interface KeyValueStorage {
   removeItem: (key: string) => Promise<void>;
   getAllKeys: () => Promise<string[]>;
 }
+
+/** Encrypted storage. */
+export type SecureStorage = Omit<KeyValueStorage, 'getAllKeys'>;

@@ -4,7 +4,7 @@ import { refreshTokens } from '../api/auth';
 import { createHttpClient, type HttpClient } from '../api/httpClient';
 import { createTokenManager } from '../api/tokenManager';
 import type { PlatformServices } from '../platform';
-import type { AuthTokens } from '../platform/storage';
+import type { AuthTokens } from '../platform/tokenStorage';
 import { createStores, type Stores } from '../store';
 import { createConnectionStore, type ConnectionState } from '../store/connectionStore';
 import { loadUserStorage, type UserStorage } from '../store/userStorage';

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
-import { revokeRefreshToken } from '../api/auth';
 import type { SignInResult } from '../api/generated';
 import { createHttpClient, type HttpClient } from '../api/httpClient';
 import type { PlatformServices } from '../platform';
 import { ignoreError } from '../utils/ignoreError';
+import { startRevocationQueue } from './revocationQueue';
 import { startSession, type Session } from './session';
 
 // Stored outside the keychain, which iOS keeps after an uninstall: a reinstalled app starts signed out.
@@ -25,6 +25,8 @@ export interface SessionManagerState {
 
 export function createSessionManager(platform: PlatformServices): StoreApi<SessionManagerState> {
   const { tokenStorage, keyValueStorage, mediaTransfer, photoPicker } = platform;
+  const publicHttp = createHttpClient(platform);
+  const revocationQueue = startRevocationQueue(platform, publicHttp);
 
   async function deleteUnsentData({ stores, unsentStorage }: Session): Promise<void> {
     const drafts = Object.values(stores.drafts.getState().draftsByConversationId);
@@ -53,8 +55,7 @@ export function createSessionManager(platform: PlatformServices): StoreApi<Sessi
     async function revokeSession(): Promise<void> {
       const tokens = await tokenStorage.loadTokens().catch(() => null);
       await endSession(false);
-      // Not awaited, so that signing out works offline.
-      if (tokens) revokeRefreshToken(get().publicHttp, tokens.refreshToken).catch(ignoreError);
+      if (tokens) await revocationQueue.enqueueToken(tokens.refreshToken);
     }
 
     function onSessionExpired(): void {
@@ -65,7 +66,7 @@ export function createSessionManager(platform: PlatformServices): StoreApi<Sessi
       session: null,
       isRestoring: true,
       hasSessionExpired: false,
-      publicHttp: createHttpClient(platform),
+      publicHttp,
 
       async restoreSession() {
         try {

@@ -5,7 +5,8 @@ import type { DateTimePickerProps } from '../../platform/dateTimePicker';
 import type { MediaTransfer } from '../../platform/media';
 import type { NotificationTarget } from '../../platform/notifications';
 import { createSocketPushService } from '../../platform/pushService';
-import type { AuthTokens, KeyValueStorage, TokenStorage } from '../../platform/storage';
+import type { KeyValueStorage } from '../../platform/storage';
+import { createTokenStorage } from '../../platform/tokenStorage';
 import { createBufferedEmitter } from '../../utils/bufferedEmitter';
 import { createEmitter } from '../../utils/emitter';
 import { createObservable } from '../../utils/observable';
@@ -18,15 +19,6 @@ function createMemoryStorage(): KeyValueStorage {
     setItem: async (key, value) => void valuesByKey.set(key, value),
     removeItem: async (key) => void valuesByKey.delete(key),
     getAllKeys: async () => [...valuesByKey.keys()],
-  };
-}
-
-function createMemoryTokenStorage(): TokenStorage {
-  const storedTokens = createObservable<AuthTokens | null>(null);
-  return {
-    loadTokens: async () => storedTokens.get(),
-    saveTokens: async (tokens) => storedTokens.set(tokens),
-    clearTokens: async () => storedTokens.set(null),
   };
 }
 
@@ -59,7 +51,7 @@ export function createTestPlatform(api: FakeApi, overrides: Partial<PlatformServ
     serverUrl: 'http://api.test',
     httpAdapter: api.httpAdapter,
     openSocket: api.openSocket,
-    tokenStorage: createMemoryTokenStorage(),
+    tokenStorage: createTokenStorage(createMemoryStorage()),
     keyValueStorage: createMemoryStorage(),
     network: { isOnline: isOnline.get, subscribe: isOnline.subscribe },
     lifecycle: { isForeground: isForeground.get, subscribe: isForeground.subscribe },

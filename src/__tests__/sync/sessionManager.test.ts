@@ -1,11 +1,16 @@
 import { getProfile } from '../../api/profile';
 import { createSessionManager } from '../../sync/sessionManager';
+import type { FakeApi } from '../support/fakeApi';
 import type { TestPlatform } from '../support/testPlatform';
 import { flushPromises, startTestSession } from '../support/testSession';
 import { appendMessage, createConversationApi } from '../support/timelineRecords';
 
 function waitForCacheWrites() {
   return jest.advanceTimersByTimeAsync(5000);
+}
+
+function getRevokedTokens(api: FakeApi) {
+  return api.getRequests('POST /auth/logout').map(({ body }) => body.refreshToken);
 }
 
 async function restoreOffline(platform: TestPlatform) {
@@ -64,6 +69,7 @@ describe('signing out', () => {
 
     expect(await platform.keyValueStorage.getAllKeys()).toEqual(['pushToken']);
     expect(await platform.tokenStorage.loadTokens()).toBeNull();
+    expect(await platform.tokenStorage.loadTokensToRevoke()).toEqual([]);
   });
 
   it('deletes the photos of a draft', async () => {
@@ -81,9 +87,7 @@ describe('signing out', () => {
     await sessionManager.getState().signOut();
     await flushPromises();
 
-    expect(api.getRequests('POST /auth/logout')).toMatchObject([
-      { body: { refreshToken: api.tokens.refreshToken } },
-    ]);
+    expect(getRevokedTokens(api)).toEqual([api.tokens.refreshToken]);
   });
 
   it("refuses later requests of the session's client", async () => {
@@ -92,5 +96,43 @@ describe('signing out', () => {
     await sessionManager.getState().signOut();
 
     await expect(getProfile(session.http)).rejects.toMatchObject({ code: 'signed_out' });
+  });
+});
+
+describe('after an offline sign-out, the refresh token is revoked', () => {
+  async function signOutOffline() {
+    const testSession = await startTestSession();
+    testSession.platform.setOnline(false);
+    await testSession.sessionManager.getState().signOut();
+    await flushPromises();
+    return testSession;
+  }
+
+  it('when the network returns', async () => {
+    const { api, platform } = await signOutOffline();
+
+    platform.setOnline(true);
+    await flushPromises();
+
+    expect(getRevokedTokens(api)).toEqual([api.tokens.refreshToken]);
+  });
+
+  it('once, when the server becomes reachable without a network change', async () => {
+    const { api } = await signOutOffline();
+
+    api.state.isReachable = true;
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(getRevokedTokens(api)).toEqual([api.tokens.refreshToken]);
+  });
+
+  it('at the next start', async () => {
+    const { api, platform } = await signOutOffline();
+    api.state.isReachable = true;
+
+    createSessionManager(platform);
+    await flushPromises();
+
+    expect(getRevokedTokens(api)).toEqual([api.tokens.refreshToken]);
   });
 });

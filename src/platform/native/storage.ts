@@ -1,24 +1,28 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import * as Keychain from 'react-native-keychain';
-import type { AuthTokens, KeyValueStorage, TokenStorage } from '../storage';
+import type { KeyValueStorage } from '../storage';
+import { createTokenStorage } from '../tokenStorage';
 
-const service = 'com.lanebell.app.tokens';
+/** The keychain holds one value per service. */
+function getServiceName(key: string): string {
+  return `com.lanebell.app.${key}`;
+}
 
-export const tokenStorage: TokenStorage = {
-  async loadTokens() {
-    const credentials = await Keychain.getGenericPassword({ service });
-    return credentials ? (JSON.parse(credentials.password) as AuthTokens) : null;
+export const tokenStorage = createTokenStorage({
+  async getItem(key) {
+    const credentials = await Keychain.getGenericPassword({ service: getServiceName(key) });
+    return credentials ? credentials.password : null;
   },
-  async saveTokens(tokens) {
-    await Keychain.setGenericPassword('tokens', JSON.stringify(tokens), {
-      service,
+  async setItem(key, value) {
+    await Keychain.setGenericPassword(key, value, {
+      service: getServiceName(key),
       // Tokens also rotate while the phone is locked, for example during a call.
       accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
   },
-  async clearTokens() {
-    await Keychain.resetGenericPassword({ service });
+  async removeItem(key) {
+    await Keychain.resetGenericPassword({ service: getServiceName(key) });
   },
-};
+});
 
 export const keyValueStorage: KeyValueStorage = createAsyncStorage('lanebell');
