@@ -6,7 +6,7 @@ import { useSession, useSessionStore } from './useSession';
 
 /** The inbox's rows for the current search and filters, newest first. */
 export function useInboxEntries(): InboxEntry[] {
-  const { userId } = useSession();
+  const { userId, stores } = useSession();
   const conversationsById = useSessionStore('conversations', (state) => state.conversationsById);
   const { queryText, filters, result, updatedIds } = useSessionStore('inbox', (state) => state);
 
@@ -16,6 +16,6 @@ export function useInboxEntries(): InboxEntry[] {
       .sort(compareByActivity);
     return result
       ? selectLoadedEntries(conversations, result, updatedIds)
-      : selectCachedEntries(conversations, queryText.trim());
-  }, [conversationsById, queryText, filters, result, updatedIds, userId]);
+      : selectCachedEntries(conversations, queryText.trim(), stores);
+  }, [conversationsById, queryText, filters, result, updatedIds, userId, stores]);
 }

@@ -1,6 +1,8 @@
+import type { Stores } from '.';
 import type { Conversation, SearchMatch } from '../api/generated';
 import type { InboxResult } from './inboxStore';
 import { buildQueryPatterns, findLocalMatch } from './localSearch';
+import { listSearchableTexts, type CachedRecords } from './searchableTexts';
 
 export interface InboxEntry {
   conversation: Conversation;
@@ -25,12 +27,27 @@ export function selectLoadedEntries(
     .map((conversation) => ({ conversation, match: matchesById.get(conversation.id) ?? null }));
 }
 
+function getCachedRecords(conversation: Conversation, stores: Stores): CachedRecords {
+  // The details and messages of a deleted customer may have been cached before they were anonymized.
+  if (conversation.customer.isDeleted) return { conversation };
+  return {
+    conversation,
+    customer: stores.customers.getState().customers.find(({ id }) => id === conversation.customerId),
+    messages: stores.messages.getState().timelinesByKey.get(conversation.id)?.messages,
+  };
+}
+
 /** Stands in for the server's results while they load, and when there is no connection. */
-export function selectCachedEntries(conversations: Conversation[], query: string): InboxEntry[] {
+export function selectCachedEntries(
+  conversations: Conversation[],
+  query: string,
+  stores: Stores,
+): InboxEntry[] {
   if (!query) return conversations.map((conversation) => ({ conversation, match: null }));
 
   const patterns = buildQueryPatterns(query);
-  return conversations
-    .map((conversation) => ({ conversation, match: findLocalMatch(conversation, patterns) }))
-    .filter(({ match }) => match !== null);
+  return conversations.flatMap((conversation) => {
+    const match = findLocalMatch(listSearchableTexts(getCachedRecords(conversation, stores)), patterns);
+    return match ? { conversation, match } : [];
+  });
 }

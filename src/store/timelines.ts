@@ -65,3 +65,13 @@ export function applyCall(messages: Message[], call: Call): Message[] {
     message.id === call.messageId ? { ...message, call: selectNewer(message.call ?? call, call) } : message,
   );
 }
+
+/** Offline, the newest cached messages stand in for an excerpt that has not been fetched. */
+export function selectTimeline(
+  timelinesByKey: ReadonlyMap<string, Timeline>,
+  target: TimelineTarget,
+  isOffline: boolean,
+): Timeline | undefined {
+  const fallbackTimeline = isOffline ? timelinesByKey.get(target.conversationId) : undefined;
+  return timelinesByKey.get(getTimelineKey(target)) ?? fallbackTimeline;
+}
