@@ -22,12 +22,15 @@ interface AppointmentState extends SyncedState {
 }
 
 export function createAppointmentStore({ http, cache, getStores }: StoreContext): StoreApi<AppointmentState> {
+  function getTimeZone(): string | undefined {
+    return getStores().dealership.getState().dealership?.timezone;
+  }
+
   const store = createStore<AppointmentState>((set, get) => ({
     appointments: cache.read('appointments', z.array(zAppointment)) ?? [],
 
     async loadAppointments(filter) {
-      const timeZone = getStores().dealership.getState().dealership?.timezone;
-      const previousMatches = new Set(filterAppointments(get().appointments, filter, timeZone));
+      const previousMatches = new Set(filterAppointments(get().appointments, filter, getTimeZone()));
       const currentMatches = await listAppointments(http, filter);
       // An appointment that an event replaced during the request is a new object, so it is kept.
       const keptAppointments = get().appointments.filter((appointment) => !previousMatches.has(appointment));
@@ -44,7 +47,7 @@ export function createAppointmentStore({ http, cache, getStores }: StoreContext)
     },
 
     async resync() {
-      await get().loadAppointments(getAgendaRange(formatIsoDate(Date.now())));
+      await get().loadAppointments(getAgendaRange(formatIsoDate(Date.now(), getTimeZone())));
     },
 
     applyEvent(event) {
