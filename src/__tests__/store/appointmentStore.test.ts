@@ -1,7 +1,5 @@
-import { buildAppointment, createCustomerApi, CUSTOMER, fixCurrentTime } from '../support/customerRecords';
+import { buildAppointment, createCustomerApi, CUSTOMER } from '../support/customerRecords';
 import { flushPromises, startTestSession } from '../support/testSession';
-
-fixCurrentTime();
 
 async function startSessionWithAppointment() {
   const appointment = buildAppointment({ version: 2 });

@@ -21,4 +21,7 @@ for (const name of [
   Reflect.deleteProperty(Intl, name);
 }
 
+const startTimeMs = Date.now();
+beforeEach(() => jest.setSystemTime(startTimeMs));
+
 configure({ asyncUtilTimeout: 10_000 });
