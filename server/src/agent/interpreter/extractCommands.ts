@@ -44,6 +44,7 @@ function extractServiceFromMessage(utterance: Utterance, context: InterpreterCon
 
 function extractMessageCommand(utterance: Utterance, context: InterpreterContext): Command | null {
   const { original, text, phrasebook } = utterance;
+  if (hasIntent(utterance, 'optOut')) return { type: 'optOut' };
   if (splitWords(original).length > MAX_MESSAGE_COMMAND_WORD_COUNT) return null;
   const language = findRequestedLanguage(utterance, context);
   if (language) return { type: 'switchLanguage', language };
@@ -94,6 +95,8 @@ function extractFallbackCommand(utterance: Utterance, context: InterpreterContex
 }
 
 function getAnswer(utterance: Utterance, context: InterpreterContext, commands: Command[]): Answer | null {
+  // The negation in "do not text me" rejects no offer.
+  if (hasCommand(commands, 'optOut')) return null;
   if (context.expectedAnswer === 'confirmation') return classifyAnswer(utterance);
   if (commands.length > 0) return null;
   return context.expectedAnswer === 'slot' ? classifyAnswer(utterance) : classifyBareAnswer(utterance);

@@ -50,6 +50,7 @@ export type Intent =
   | 'message'
   /** A statement that is itself the message for staff: "I am running late", "I was charged twice". */
   | 'notice'
+  | 'optOut'
   | 'sales'
   | 'price'
   | 'question'

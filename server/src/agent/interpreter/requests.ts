@@ -28,10 +28,12 @@ const STAFF_REASONS = ['sales', 'person', 'message', 'notice', 'price'] as const
 /** Staff must arrange these, so "I need a tow" counts like "can you tow it?". */
 const ARRANGEMENT_TOPICS: string[] = ['shuttle', 'loaner', 'towing'] satisfies QuestionTopic[];
 
-const QUERY_INTENTS = [
+/** The intents whose command has no fields. */
+const PLAIN_INTENTS = [
   ['repairStatus', 'askRepairStatus'],
   ['appointmentQuery', 'askAppointment'],
   ['assistantIdentity', 'askAssistantIdentity'],
+  ['optOut', 'optOut'],
 ] as const;
 
 function findFlow(utterance: Utterance, context: InterpreterContext): (typeof FLOWS)[number] | undefined {
@@ -65,7 +67,7 @@ export function extractRequests(utterance: Utterance, context: InterpreterContex
   const question = hasIntent(utterance, 'notice') ? null : findQuestion(utterance, context.questions);
   const reason = findStaffReason(utterance, context, question !== null);
 
-  const commands: Command[] = QUERY_INTENTS.filter(([intent]) => hasIntent(utterance, intent)).map(
+  const commands: Command[] = PLAIN_INTENTS.filter(([intent]) => hasIntent(utterance, intent)).map(
     ([, type]) => ({ type }),
   );
   if (language) commands.push({ type: 'switchLanguage', language });

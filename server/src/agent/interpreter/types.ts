@@ -16,7 +16,7 @@ export type ExpectedAnswer =
   /** A new vehicle or one of `vehicles`. */
   | 'vehicle'
   | 'phone'
-  /** Free text for staff. Apart from danger and a bookable service, a command must be the whole utterance. */
+  /** Free text for staff. Apart from danger, an opt-out and a service, a command must be the whole utterance. */
   | 'message';
 
 export interface VehicleDescription {
@@ -103,6 +103,8 @@ export type Command =
    */
   | { type: 'requestStaff'; reason: 'person' | 'message' | 'notice' | 'sales' | 'price' | 'question' }
   | { type: 'reportDanger' }
+  /** "Stop texting me". */
+  | { type: 'optOut' }
   /** The caller named a language, which may be one that is not enabled. */
   | { type: 'switchLanguage'; language: string }
   | { type: 'repeat' }

@@ -50,4 +50,6 @@ export interface AgentRecords {
   /** False when the number is not the customer's or has opted out, or when texting is not connected. */
   canText(customerId: string, phone: string): Promise<boolean>;
   sendText(customerId: string, body: string): Promise<void>;
+  /** Returns false, and changes nothing, when the number is not the customer's. */
+  optOutOfTexts(customerId: string, phone: string): Promise<boolean>;
 }

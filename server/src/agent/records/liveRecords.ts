@@ -5,10 +5,12 @@ import { getAppointment } from '../../services/appointments/loadAppointments.ts'
 import { findOpenSlots } from '../../services/appointments/slots.ts';
 import { SlotUnavailableError } from '../../services/appointments/validateSlot.ts';
 import type { ServiceContext } from '../../services/context.ts';
+import { findOrCreatePhoneConversation } from '../../services/conversations/phoneConversations.ts';
 import { getCustomerRow } from '../../services/customers/customerRecords.ts';
 import { getCustomer, updateCustomer } from '../../services/customers/customers.ts';
 import { findCustomersByContact } from '../../services/customers/matchCustomer.ts';
 import { findRepairStatuses } from '../../services/repairOrders/repairStatus.ts';
+import { changeConsent } from '../../services/texts/changeConsent.ts';
 import { findTextingError } from '../../services/texts/findTextingError.ts';
 import { sendAutomaticText } from '../../services/texts/sendAutomaticText.ts';
 import { createVehicle } from '../../services/vehicles/vehicles.ts';
@@ -33,6 +35,11 @@ export function createLiveRecords(
   callId?: string,
 ): AgentRecords {
   const { db, clock } = context;
+
+  async function isCustomerPhone(customerId: string, phone: string): Promise<boolean> {
+    const { phones } = await getCustomerRow(db, dealershipId, customerId);
+    return phones.includes(phone);
+  }
 
   return {
     async loadCaller(customerId) {
@@ -120,14 +127,30 @@ export function createLiveRecords(
     },
 
     async canText(customerId, phone) {
-      const { phones } = await getCustomerRow(db, dealershipId, customerId);
-      return phones.includes(phone) && (await findTextingError(context, db, dealershipId, phone)) === null;
+      if (!(await isCustomerPhone(customerId, phone))) return false;
+      return (await findTextingError(context, db, dealershipId, phone)) === null;
     },
 
     async sendText(customerId, body) {
       await db.transaction((tx) =>
         sendAutomaticText(context, tx, { dealershipId, customerId, body, authorType: 'ai' }),
       );
+    },
+
+    async optOutOfTexts(customerId, phone) {
+      if (!(await isCustomerPhone(customerId, phone))) return false;
+      const now = clock.now();
+      await db.transaction(async (tx) => {
+        const conversation = await findOrCreatePhoneConversation(tx, {
+          dealershipId,
+          customerId,
+          phone,
+          channel: 'call',
+          now,
+        });
+        await changeConsent(tx, conversation, { phone, isOptedOut: true, now });
+      });
+      return true;
     },
   };
 }

@@ -11,6 +11,7 @@ export function createRehearsalRecords(liveRecords: AgentRecords): AgentRecords 
     findRepairStatuses: () => Promise.resolve([]),
     storeCallerPhone: () => Promise.resolve(true),
     canText: () => Promise.resolve(true),
+    optOutOfTexts: () => Promise.resolve(true),
     createVehicle: () => Promise.resolve(randomUUID()),
     bookAppointment: () => Promise.resolve(randomUUID()),
     rescheduleAppointment: () => Promise.resolve(true),

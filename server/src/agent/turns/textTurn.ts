@@ -6,6 +6,7 @@ import type { Dialogue } from '../dialogue.ts';
 import { extendMessage, recordMessage } from '../flows/followUp.ts';
 import { switchLanguage, takeMessageInOtherLanguage } from '../flows/language.ts';
 import { giveSafetyAdvice, reportDanger } from '../flows/inquiries.ts';
+import { optOutOfTexts } from '../flows/optOut.ts';
 import { offerBookingFromMessage } from '../flows/tasks.ts';
 import { splitWords } from '../interpreter/patterns.ts';
 import type { Command, Interpretation, InterpreterContext } from '../interpreter/types.ts';
@@ -83,6 +84,7 @@ export async function handleText(
 
   if (hasCommand(commands, 'reportDanger')) return reportDanger(dialogue, text);
   if (interpretation.needsSafetyAdvice) giveSafetyAdvice(dialogue);
+  if (hasCommand(commands, 'optOut')) await optOutOfTexts(dialogue, text);
   if (hasCommand(commands, 'repeat')) return dialogue.repeatStatements();
   if (hasCommand(commands, 'wait') && commands.length === 1) return waitForCaller(dialogue);
   if (state.followUp?.step === 'message' && !hasCommand(commands, 'deny', 'abort', 'switchLanguage')) {

@@ -1,17 +1,15 @@
-import { and, asc, desc, eq, lt, ne, notInArray } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, notInArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
-import { appointments } from '../../db/schema/appointments.ts';
-import { conversations, type ConversationRow } from '../../db/schema/conversations.ts';
+import type { ConversationRow } from '../../db/schema/conversations.ts';
 import { messages, type MessageRow } from '../../db/schema/messages.ts';
-import { isUpcoming } from '../appointments/appointmentStatus.ts';
 import { confirmAppointmentByText } from '../appointments/confirmAppointmentByText.ts';
 import type { ServiceContext } from '../context.ts';
 import { updateConversation } from '../conversations/conversationRecords.ts';
 import { getDealershipRow } from '../dealerships/getDealership.ts';
 import type { LockedMessage } from '../delivery/sendState.ts';
 import { appendMessage, appendSystemEntry } from '../messages/appendMessage.ts';
+import { changeConsent } from './changeConsent.ts';
 import { classifyText, type TextIntent } from './classifyText.ts';
-import { getTextConsent, updateTextConsent } from './consentRecords.ts';
 import { getConsentTexts } from './consentTexts.ts';
 
 /**
@@ -36,13 +34,9 @@ export async function handleTextIntent(
   } else if (intent === 'help') {
     await queueConsentReply(tx, conversation, intent, now);
   } else {
-    const isOptedOut = intent === 'optOut';
-    const consent = await getTextConsent(tx, dealershipId, phone);
+    const isChanged = await changeConsent(tx, conversation, { phone, isOptedOut: intent === 'optOut', now });
     // A repeated keyword changes nothing, so it is confirmed only once.
-    if (consent.isOptedOut !== isOptedOut) {
-      await changeConsent(tx, conversation, { phone, isOptedOut, now });
-      await queueConsentReply(tx, conversation, intent, now);
-    }
+    if (isChanged) await queueConsentReply(tx, conversation, intent, now);
   }
 
   // Such a text needs no answer from staff, so it does not count as a customer waiting.
@@ -71,45 +65,6 @@ async function queueConsentReply(
     },
     { isActivity: false },
   );
-}
-
-async function changeConsent(
-  tx: Transaction,
-  conversation: ConversationRow,
-  { phone, isOptedOut, now }: { phone: string; isOptedOut: boolean; now: Date },
-): Promise<void> {
-  await updateTextConsent(tx, conversation.dealershipId, phone, { isOptedOut });
-  await appendSystemEntry(
-    tx,
-    conversation,
-    { type: isOptedOut ? 'optedOut' : 'optedIn' },
-    { authorId: null, createdAt: now },
-  );
-  await publishPhoneConversations(tx, conversation.dealershipId, phone);
-
-  // CANCEL may have been meant for the appointment, and its reminder will no longer arrive.
-  if (isOptedOut && (await hasUpcomingAppointment(tx, conversation.customerId, now))) {
-    await updateConversation(tx, conversation, { attentionSince: now });
-  }
-}
-
-/** Web chats and sales leads with the same number show its consent too. */
-async function publishPhoneConversations(
-  tx: Transaction,
-  dealershipId: string,
-  phone: string,
-): Promise<void> {
-  const rows = await tx
-    .select()
-    .from(conversations)
-    .where(and(eq(conversations.dealershipId, dealershipId), eq(conversations.phone, phone)))
-    .orderBy(asc(conversations.id))
-    .for('no key update');
-  for (const conversation of rows) await updateConversation(tx, conversation, {});
-}
-
-async function hasUpcomingAppointment(tx: Transaction, customerId: string, now: Date): Promise<boolean> {
-  return (await tx.$count(appointments, and(eq(appointments.customerId, customerId), isUpcoming(now)))) > 0;
 }
 
 /** Returns the id of the message that directly precedes `reply`, ignoring those that the customer never saw. */

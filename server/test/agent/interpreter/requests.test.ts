@@ -132,6 +132,29 @@ describe('intents', () => {
   });
 });
 
+describe('an opt-out', () => {
+  it.each([
+    'please quit sending me text messages',
+    'take me off your texting list',
+    "I don't want any more texts",
+    'ya no me manden mensajes',
+    'je ne veux plus recevoir vos textos',
+  ])('is found in "%s"', (text) => {
+    expect(getCommands(text)).toEqual([{ type: 'optOut' }]);
+  });
+
+  it.each([
+    "don't stop texting me",
+    "don't text me before nine",
+    'why did you stop texting me',
+    'you never text me',
+    'take me off the waiting list',
+    "I'll stop by at five",
+  ])('is not found in "%s"', (text) => {
+    expect(getCommand('optOut', text)).toBeUndefined();
+  });
+});
+
 describe('danger', () => {
   it.each([
     'my brakes failed',

@@ -82,7 +82,7 @@ async function requestInterpretation(
     resolveCommand(command, utterance, context),
   );
   const commands = allCommands.filter(({ type }) => {
-    if (context.expectedAnswer === 'message') return type === 'reportDanger';
+    if (context.expectedAnswer === 'message') return type === 'reportDanger' || type === 'optOut';
     return type !== 'confirm' || canConfirm(utterance, allCommands, context);
   });
   const language = hasLanguageEvidence(utterance, commands) ? output.language : null;

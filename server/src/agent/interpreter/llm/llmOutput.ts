@@ -29,6 +29,7 @@ const LlmCommandSchema = z.union([
       'askDuration',
       'askAssistantIdentity',
       'reportDanger',
+      'optOut',
       'repeat',
       'wait',
       'greet',
@@ -106,5 +107,6 @@ An "index" is that of an item in the corresponding list. Dates are YYYY-MM-DD an
 {"type":"askAssistantIdentity"}: whether the agent is a person.
 {"type":"requestStaff","reason":"person"|"message"|"notice"|"sales"|"price"|"question"}: wants a person, to leave a message, staff to know what they just said (lateness, a complaint, billing, parts), to buy or sell a vehicle, a price, or an answer that is not in questions.
 {"type":"reportDanger"}: a crash, fire, injury or failed brakes.
+{"type":"optOut"}: wants no more text messages.
 {"type":"switchLanguage","language"}: asks for a language by name.
 {"type":"repeat"}, {"type":"wait"}, {"type":"greet"}, {"type":"goodbye"}: asks to hear it again, needs a moment, only greets or thanks, ends the call.`;

@@ -122,6 +122,7 @@ export const prompts = {
   cannotCallBack: 'I’ve told the team, but they can’t call you without a number, so please try us again.',
   offerText: 'Would you also like a text that you can reply to?',
   textSent: 'The text is on its way.',
+  optedOut: 'We won’t text this number again. To get our texts back, text us the word START.',
   followUpText: 'We got your call. Reply here with what you need and our team will get back to you.',
 
   switchToKeypad: 'Let’s use your phone’s keypad instead.',

@@ -26,6 +26,7 @@ export const summaries = {
   messageRequested: 'Asked for the team: “{text}”',
   message: 'Message: “{text}”',
   callbackRequested: 'Wants a call back.',
+  optedOut: 'Opted out of texts: “{text}”',
   emergency: 'Urgent: “{text}” Told to call emergency services.',
   unrecognized: 'Said: “{text}”',
   notUnderstood: 'The AI could not understand the caller.',

@@ -124,6 +124,8 @@ export const prompts: Locale['prompts'] = {
   cannotCallBack: 'Ya avisé al equipo, pero sin un número no podrán llamarle. Por favor, vuelva a llamarnos.',
   offerText: '¿Quiere también un mensaje de texto que pueda contestar?',
   textSent: 'El mensaje va en camino.',
+  optedOut:
+    'Ya no enviaremos mensajes de texto a este número. Para volver a recibirlos, envíenos la palabra START.',
   followUpText: 'Recibimos su llamada. Responda aquí con lo que necesita y nuestro equipo le contestará.',
 
   switchToKeypad: 'Mejor usemos el teclado de su teléfono.',

@@ -27,6 +27,7 @@ export const summaries: Locale['summaries'] = {
   messageRequested: 'Solicitud para el equipo: “{text}”',
   message: 'Mensaje: “{text}”',
   callbackRequested: 'Quiere que le devuelvan la llamada.',
+  optedOut: 'Se dio de baja de los mensajes de texto: “{text}”',
   emergency: 'Urgente: “{text}” Se le indicó llamar a emergencias.',
   unrecognized: 'Dijo: “{text}”',
   notUnderstood: 'La IA no pudo entender a quien llamó.',

@@ -130,6 +130,8 @@ export const prompts: Locale['prompts'] = {
     'J’ai prévenu l’équipe, mais elle ne peut pas vous joindre sans numéro. N’hésitez pas à rappeler.',
   offerText: 'Voulez-vous aussi un texto auquel vous pourrez répondre ?',
   textSent: 'Le texto est en route.',
+  optedOut:
+    'Nous n’enverrons plus de textos à ce numéro. Pour les recevoir de nouveau, envoyez-nous le mot START.',
   followUpText:
     'Nous avons bien reçu votre appel. Écrivez-nous ici ce qu’il vous faut et notre équipe vous répondra.',
 

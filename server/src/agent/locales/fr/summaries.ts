@@ -27,6 +27,7 @@ export const summaries: Locale['summaries'] = {
   messageRequested: 'Demande pour l’équipe : « {text} »',
   message: 'Message : « {text} »',
   callbackRequested: 'Demande un rappel.',
+  optedOut: 'Ne veut plus de textos : « {text} »',
   emergency: 'Urgent : « {text} » Consigne donnée d’appeler les services d’urgence.',
   unrecognized: 'A dit : « {text} »',
   notUnderstood: 'L’IA n’a pas compris la personne.',

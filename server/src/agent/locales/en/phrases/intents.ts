@@ -9,6 +9,7 @@ const MACHINE = '(robot|bot|chatbot|machine|computer|recording|ai|a i|automated|
 /** An incident that is over calls for a repair and not for emergency services. */
 const NOT_IN_PAST =
   '(?!( [^ ,]+){0,4} (last (night|week|weekend|month|year|[a-z]+day)|ago(?<!(minutes?|seconds?|moments?) ago)|yesterday|the other day|a while back))';
+const TEXTS = '(texts|(text )?messages|(text )?reminders|sms|texting)';
 const OTHER = '(different|another|other|wrong)';
 
 export const intents: IntentPhrases = {
@@ -133,10 +134,19 @@ export const intents: IntentPhrases = {
       'license plates|my (plates|tags|title|registration|paperwork)|service (records|history)|lien|payoff',
       'on file$|on file for|(update|change) my (address|phone|number|email|name)',
       'in stock|part number',
-      'stop (texting|calling|emailing|sending)|(take|remove) (me|my number) (off|from) ... list|unsubscribe',
+      '(stop|quit) (calling|emailing|mailing|sending ... (emails|mail|letters|flyers))|(mailing|email|call) list',
       '(call|text) me (if|when)|wait ?(ing )?list',
       'approve|authorize|(called|texted) me about|(the|an) invoice|claim number|adjuster',
       '(husband|wife|son|daughter|friend|someone else) (will be|will|is) (dropping|drop|bringing|bring|picking|pick)',
+    ),
+    optOut: matchAny(
+      '(?<!did you )(stop|quit)( calling (and|or))? (texting|messaging|contacting)',
+      `(?<!did you )(stop|quit|cancel|turn off|no more|enough with)( (sending|me|us|all|the|these|those|your))* ${TEXTS}`,
+      `(not|no longer) (want|wish|need)( (to|get|receive|any|more|these|those|your|the))* ${TEXTS}`,
+      '(not want you to|(?<!(you|they|guys) )(do not|never)( ever)?) (text|message|send ... (texts|messages))(?!( me| us)? (before|after|until|during|at|unless|so))( (me|us|this number))?(?=$| ,| again| any ?more| please| just| call| i| thanks?)',
+      `${TEXTS} .*(want|like|need|make) (them|it|that|those)( to)? stop|${TEXTS} to stop`,
+      '(take|remove) (me|my number|this number) (off|from)( (of|the|your|this))* ((text|texting|sms|contact|marketing)( message)? )?list',
+      `unsubscribe(?! .*emails?)|opt (me )?out(?=$| ,| please| of ... ${TEXTS})`,
     ),
     sales: matchAny(
       `(buy|buying|purchase|purchasing|lease|leasing|shopping for|looking for|interested in|in the market for|sell|selling) (an?|my|another)( [a-z]+){0,2} ${VEHICLE}(?! wash)`,

@@ -39,7 +39,7 @@ export const topics: TopicPhrases = {
   },
   questions: {
     shuttle: matchAny(
-      '(courtesy )?shuttles?|a (ride|lift)|rides|(drive|take|drop) me|pick me up|(way to|do i) get (home|to work)',
+      '(courtesy )?shuttles?|a (ride|lift)|rides|(drive|drop) me|take me (home|to|back)|pick me up|(way to|do i) get (home|to work)',
     ),
     loaner: matchAny(
       'loaners?|rentals?|(courtesy|loan|replacement) (cars?|vehicles?)|borrow|lend|rent|(car|something) to (use|drive)',

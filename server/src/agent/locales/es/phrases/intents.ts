@@ -8,6 +8,7 @@ const MACHINE = '(robot|bot|maquina|computadora|grabacion|inteligencia artificia
 /** An incident that is over calls for a repair and not for emergency services. */
 const NOT_IN_PAST =
   '(?!( [^ ,]+){0,4} (pasad[oa]|ayer|anoche|antier|el otro dia|hace( [^ ]+)? (dias|semanas?|mes|meses|anos?|tiempo)))';
+const TEXTS = '(mensajes|mensajitos|textos|recordatorios|sms)';
 const CHANGE = '(otr[oa]|cambiar (el|la|de)|^el|^la|^)';
 
 export const intents: IntentPhrases = {
@@ -93,8 +94,14 @@ export const intents: IntentPhrases = {
       'me cobraron|reembolso|recibo|copia de',
       '(mis|las) placas|el titulo|los papeles|(cambiar|actualizar) mi (direccion|telefono|numero|correo)',
       'en existencia|numero de parte',
-      '(dejen de|no me) (mandar|manden|enviar|envien|llamar)(me)?',
+      '(dejen de|no me) (llam(ar|arme|en)|(mand|envi)(ar|arme|en) ... (correos?|cartas))',
       'autoriz(ar|o)|aprobar|lista de espera|(manden|mandar|envien|enviar) la factura',
+    ),
+    optOut: matchAny(
+      `((deje|dejen|dejar|paren) de|no me) (mand|envi)(ar|arme|e|en) ... ${TEXTS}`,
+      '((deje|dejen|dejar|paren) de|no me) (escribirme|escriban?|textearme|texteen)',
+      `no (quiero|deseo|mas)( (recibir|seguir|recibiendo|que|me|manden|envien|mas|sus|los|esos))* ${TEXTS}`,
+      '(darme|denme|deme) de baja(?! .*correos?)|(quit|borr|saqu)(eme|enme) de (la|su) lista(?! de espera)',
     ),
     sales: matchAny(
       '(comprar|arrendar|vender|busco|buscando|interesa|interesad[oa] en) (una?|mi|otr[oa]) carro',

@@ -7,6 +7,7 @@ const MACHINE = '(robot|bot|machine|ordinateur|repondeur|ia|intelligence artific
 /** An incident that is over calls for a repair and not for emergency services. */
 const NOT_IN_PAST =
   '(?!( [^ ,]+){0,4} (dernier|derniere|passee?|hier|l autre jour|il y a [^ ]+ (jours|semaines?|mois|ans?)))';
+const TEXTS = '(textos?|sms|messages)';
 const CHANGE = '(autre|mauvaise?|changer (le|la|l|de|d)|^le|^la|^l|^)';
 
 export const intents: IntentPhrases = {
@@ -89,8 +90,13 @@ export const intents: IntentPhrases = {
       '(facture|debite|preleve)e? (deux fois|en double|en trop)|rembourse[a-z]*|(mon|un|le) recu|copie de',
       '(mes|les) plaques|carte grise|(changer|mettre a jour) mon (adresse|numero|courriel)',
       'en stock|numero de piece',
-      '(arretez|cessez) de m (envoyer|appeler|ecrire)',
+      '(arretez|cessez) de m (appeler|envoyer ... (courriels|mails|courrier))',
       'autoriser?|mon accord|liste d attente|envoyer la facture',
+    ),
+    optOut: matchAny(
+      `(arrete|cesse)[rz]? (de (m ecrire|me texter)|(de m envoyer )?(des|les|vos|ces) ${TEXTS})`,
+      `(veux|souhaite|desire|m envoyez) (plus|pas)( (recevoir|de|vos|ces|les))* ${TEXTS}|m ecrivez plus`,
+      'me (desabonner|desinscrire)(?! .*(courriels?|mails?))|desabonnez moi|(retirez|enlevez) moi de (la|votre) liste(?! d attente)',
     ),
     sales: matchAny(
       '(acheter|vendre|echanger|cherche|interessee? par) (une?|ma|mon)( nouvelle| nouveau| autre)? voiture',
