@@ -2,20 +2,11 @@ import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Appointment } from '../../api/generated';
 import { AppointmentFormScreen } from '../../screens/AppointmentFormScreen';
-import {
-  buildAppointment,
-  createCustomerApi,
-  CUSTOMER,
-  fixCurrentTime,
-  toStart,
-  VEHICLE,
-} from '../support/customerRecords';
+import { buildAppointment, createCustomerApi, CUSTOMER, toStart, VEHICLE } from '../support/customerRecords';
 import { buildConversation, createUuid } from '../support/factories';
 import { FakeApiError } from '../support/fakeApi';
 import { pressControl } from '../support/pressControl';
 import { renderScreen } from '../support/render';
-
-fixCurrentTime();
 
 function renderNewAppointment(params: object = { customerId: CUSTOMER.id }) {
   return renderScreen(AppointmentFormScreen, { api: createCustomerApi(), params });

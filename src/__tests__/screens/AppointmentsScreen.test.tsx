@@ -2,13 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Appointment } from '../../api/generated';
 import { AiBookingsScreen } from '../../screens/AiBookingsScreen';
 import { AppointmentsScreen } from '../../screens/AppointmentsScreen';
-import { buildAppointment, createCustomerApi, fixCurrentTime, toStart } from '../support/customerRecords';
+import { buildAppointment, createCustomerApi, toStart } from '../support/customerRecords';
 import { FakeApiError } from '../support/fakeApi';
 import { pressControl } from '../support/pressControl';
 import { renderScreen } from '../support/render';
 import { renderSignedInApp } from '../support/renderApp';
-
-fixCurrentTime();
 
 const aiBooking = buildAppointment({ bookedBy: 'ai', customer: { name: 'Lucía Herrera', phone: null } });
 

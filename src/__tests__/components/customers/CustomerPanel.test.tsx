@@ -1,12 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { VehicleBar } from '../../../components/customers/VehicleBar';
-import { buildAppointment, createCustomerApi, CUSTOMER, fixCurrentTime } from '../../support/customerRecords';
+import { buildAppointment, createCustomerApi, CUSTOMER } from '../../support/customerRecords';
 import { buildConversation } from '../../support/factories';
 import { FakeApiError } from '../../support/fakeApi';
 import { pressControl } from '../../support/pressControl';
 import { renderInSession } from '../../support/render';
-
-fixCurrentTime();
 
 const conversation = buildConversation({ customerId: CUSTOMER.id });
 
