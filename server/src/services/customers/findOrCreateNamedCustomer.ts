@@ -1,6 +1,6 @@
 import type { Transaction } from '../../db/database.ts';
 import type { CustomerRow } from '../../db/schema/customers.ts';
-import { findCustomersByContact, insertCustomer, lockContact, type Contact } from './matchCustomer.ts';
+import { insertCustomer, lockCustomerByContact, type Contact } from './matchCustomer.ts';
 
 interface UnverifiedPerson {
   name: string | null;
@@ -17,8 +17,7 @@ export async function findOrCreateNamedCustomer(
 ): Promise<CustomerRow> {
   const contacts: Contact[] = [...(email ? [{ email }] : []), ...(phone ? [{ phone }] : [])];
   for (const contact of contacts) {
-    await lockContact(tx, dealershipId, contact);
-    const [customer] = await findCustomersByContact(tx, dealershipId, contact);
+    const customer = await lockCustomerByContact(tx, dealershipId, contact);
     if (customer) return customer;
   }
   return insertCustomer(tx, {

@@ -27,29 +27,46 @@ export function buildCustomerPriority(db: Queryable): SQL[] {
   ];
 }
 
+function hasContact(dealershipId: string, contact: Contact): SQL | undefined {
+  return and(
+    eq(customers.dealershipId, dealershipId),
+    'phone' in contact
+      ? arrayContains(customers.phones, [contact.phone])
+      : arrayContains(customers.emails, [contact.email]),
+  );
+}
+
 /** Best match first. */
 export async function findCustomersByContact(
   db: Queryable,
   dealershipId: string,
   contact: Contact,
 ): Promise<CustomerRow[]> {
-  const hasContact =
-    'phone' in contact
-      ? arrayContains(customers.phones, [contact.phone])
-      : arrayContains(customers.emails, [contact.email]);
   return db
     .select()
     .from(customers)
-    .where(and(eq(customers.dealershipId, dealershipId), hasContact))
+    .where(hasContact(dealershipId, contact))
     .orderBy(...buildCustomerPriority(db));
 }
 
-/** Contacts are not unique, so no constraint stops concurrent first messages from creating two customers. */
-export async function lockContact(tx: Transaction, dealershipId: string, contact: Contact): Promise<void> {
+/** Returns the best match, who cannot be deleted until commit. A deletion in progress is awaited. */
+export async function lockCustomerByContact(
+  tx: Transaction,
+  dealershipId: string,
+  contact: Contact,
+): Promise<CustomerRow | undefined> {
+  // Contacts are not unique, so no constraint stops concurrent first messages from creating two customers.
   await acquireAdvisoryLock(
     tx,
     `contact:${dealershipId}:${'phone' in contact ? contact.phone : contact.email}`,
   );
+  const [customer] = await tx
+    .select()
+    .from(customers)
+    .where(hasContact(dealershipId, contact))
+    .orderBy(...buildCustomerPriority(tx))
+    .for('share');
+  return customer;
 }
 
 export async function findOrCreateCustomer(
@@ -57,8 +74,7 @@ export async function findOrCreateCustomer(
   dealershipId: string,
   contact: Contact,
 ): Promise<CustomerRow> {
-  await lockContact(tx, dealershipId, contact);
-  const [customer] = await findCustomersByContact(tx, dealershipId, contact);
+  const customer = await lockCustomerByContact(tx, dealershipId, contact);
   if (customer) return customer;
 
   const contactColumns = 'phone' in contact ? { phones: [contact.phone] } : { emails: [contact.email] };
