@@ -26,6 +26,8 @@ interface InboundText {
   clientMessageId?: string;
 }
 
+type NumberlessText = Omit<InboundText, 'sender'> & { staffName?: string };
+
 /** Adds a whole SMS or MMS to the sender's conversation and acts on its keyword, if it has one. */
 export async function storeInboundText(
   context: ServiceContext,
@@ -36,8 +38,7 @@ export async function storeInboundText(
   const { phone, staffName } = await identifySender(tx, dealershipId, sender);
   const conversation = phone
     ? await findOrCreateTextConversation(tx, dealershipId, phone, now)
-    : ((await findNumberlessConversation(tx, dealershipId, content.clientMessageId)) ??
-      (await createNumberlessConversation(tx, { dealershipId, channel: 'sms', now }, staffName)));
+    : await findOrCreateNumberlessConversation(tx, { ...content, dealershipId, staffName }, now);
   const repeatedMessage =
     content.clientMessageId && (await findRepeatedMessage(tx, conversation.id, content.clientMessageId));
   if (repeatedMessage) return repeatedMessage;
@@ -48,26 +49,27 @@ export async function storeInboundText(
 }
 
 /** Each text without a number gets a conversation of its own, so a redelivery is found by its message. */
-async function findNumberlessConversation(
+async function findOrCreateNumberlessConversation(
   tx: Transaction,
-  dealershipId: string,
-  clientMessageId: string | undefined,
-): Promise<ConversationRow | undefined> {
-  if (!clientMessageId) return undefined;
-
-  await acquireAdvisoryLock(tx, `numberlessText:${dealershipId}:${clientMessageId}`);
-  const [row] = await tx
-    .select({ conversation: conversations })
-    .from(conversations)
-    .innerJoin(messages, eq(messages.conversationId, conversations.id))
-    .where(
-      and(
-        isPhoneConversation(dealershipId),
-        isNull(conversations.phone),
-        eq(messages.clientMessageId, clientMessageId),
-      ),
-    );
-  return row?.conversation;
+  { dealershipId, clientMessageId, staffName }: NumberlessText,
+  now: Date,
+): Promise<ConversationRow> {
+  if (clientMessageId) {
+    await acquireAdvisoryLock(tx, `numberlessText:${dealershipId}:${clientMessageId}`);
+    const [row] = await tx
+      .select({ conversation: conversations })
+      .from(conversations)
+      .innerJoin(messages, eq(messages.conversationId, conversations.id))
+      .where(
+        and(
+          isPhoneConversation(dealershipId),
+          isNull(conversations.phone),
+          eq(messages.clientMessageId, clientMessageId),
+        ),
+      );
+    if (row) return row.conversation;
+  }
+  return createNumberlessConversation(tx, { dealershipId, channel: 'sms', now }, staffName);
 }
 
 async function findOrCreateTextConversation(

@@ -21,10 +21,11 @@ describe('receiving an SMS', () => {
     ]);
   });
 
-  it('gives five simultaneous texts from a new number one conversation', async () => {
+  it('gives five simultaneous texts from a new number one conversation and one customer', async () => {
     await Promise.all(['1', '2', '3', '4', '5'].map((body) => fixture.receiveText(body)));
 
     expect(await fixture.listConversations()).toMatchObject([{ messageCount: 5 }]);
+    expect((await fixture.dealership.advisor.api.get('/customers')).body.items).toHaveLength(1);
   });
 
   it('matches a number that the carrier gives in national form', async () => {
