@@ -9,7 +9,7 @@ import { InviteAcceptanceForm } from '../components/signIn/InviteAcceptanceForm'
 import { ReturnButton } from '../components/signIn/ReturnButton';
 import { SignInLayout } from '../components/signIn/SignInLayout';
 import { SignInNotice } from '../components/signIn/SignInNotice';
-import { Button, FieldError, Skeleton, SkeletonList } from '../components/ui';
+import { Button, Skeleton, SkeletonList } from '../components/ui';
 import { useSessionManager } from '../hooks/useAppStores';
 import type { RootScreenProps } from '../navigation/types';
 import { createQueryStore } from '../store/queryStore';
@@ -50,10 +50,15 @@ export function AcceptInviteScreen({ route }: RootScreenProps<'AcceptInvite'>): 
   }
 
   return (
-    <SignInLayout title={t(error ? 'invite.loadFailed' : 'invite.loading')}>
+    <SignInLayout title={t('invite.pendingTitle')}>
       {error ? (
         <>
-          <FieldError message={getErrorMessage(error)} />
+          <SignInNotice
+            icon="cloud-alert-outline"
+            tone="danger"
+            title={t('invite.loadFailed')}
+            message={getErrorMessage(error)}
+          />
           <Button label={t('common:retry')} onPress={() => void reload()} />
         </>
       ) : (

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LiveCallActions } from '../components/calls/LiveCallActions';
 import { LiveCallHeader } from '../components/calls/LiveCallHeader';
 import { LiveTranscript } from '../components/calls/LiveTranscript';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '../components/ui';
 import { useScreenCall } from '../hooks/useCalls';
 import type { RootScreenProps } from '../navigation/types';
 import { contentColumn, createThemedStyles, spacing } from '../theme';
@@ -16,7 +17,9 @@ export function LiveCallScreen({ navigation, route }: RootScreenProps<'LiveCall'
 
   return (
     <View style={styles.screen}>
-      <LiveCallHeader call={call} />
+      <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+        <LiveCallHeader call={call} />
+      </MaxFontScaleContext>
       <LiveTranscript call={call} />
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
         <LiveCallActions

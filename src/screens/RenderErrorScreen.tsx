@@ -1,19 +1,26 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, ScreenLayout } from '../components/ui';
+import { StyleSheet } from 'react-native';
+import { EmptyState, ScreenLayout } from '../components/ui';
 
 /** Replaces the navigator after a render error. The session keeps running, and with it the outbox and calls. */
 export function RenderErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
-  const { t } = useTranslation('errors');
+  const { t } = useTranslation(['errors', 'common']);
 
   return (
     <ScreenLayout>
-      <ErrorState
+      <EmptyState
+        tiles={[{ icon: 'alert-outline', tone: 'danger' }]}
         message={t('renderFailure.message')}
         detail={t('renderFailure.detail')}
-        onRetry={resetErrorBoundary}
+        action={{ label: t('common:retry'), onPress: resetErrorBoundary }}
+        style={styles.centered}
       />
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { marginVertical: 'auto' },
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { SignOutButton } from '../components/account/SignOutButton';
 import { ErrorState, ScreenLayout, Skeleton, SkeletonList } from '../components/ui';
@@ -18,7 +19,12 @@ export function SessionLoadingScreen(): ReactElement {
   if ((isStale || isOffline) && !retry.isSubmitting) {
     return (
       <ScreenLayout footer={<SignOutButton variant="plain" />}>
-        <ErrorState message={t('loadFailed')} detail={retry.errorMessage} onRetry={retry.submit} />
+        <ErrorState
+          message={t('loadFailed')}
+          detail={retry.errorMessage}
+          onRetry={retry.submit}
+          style={styles.centered}
+        />
       </ScreenLayout>
     );
   }
@@ -31,3 +37,7 @@ export function SessionLoadingScreen(): ReactElement {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { marginVertical: 'auto' },
+});

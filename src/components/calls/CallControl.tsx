@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useTheme, type ColorName } from '../../theme';
-import { Icon, PressableScale, Spinner, Text, type IconName } from '../ui';
+import { BAR_MAX_FONT_SCALE, Icon, PressableScale, Spinner, Text, type IconName } from '../ui';
 
 interface Props {
   icon: IconName;
@@ -42,7 +42,7 @@ export function CallControl({
       <View style={[styles.circle, { backgroundColor: colors[isOn ? 'textOnSolid' : fill] }]}>
         {isLoading ? <Spinner color={iconColor} /> : <Icon name={icon} size={30} color={iconColor} />}
       </View>
-      <Text variant="small" color="textOnSolid" align="center" maxFontSizeMultiplier={1.4}>
+      <Text variant="small" color="textOnSolid" align="center" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
         {label}
       </Text>
     </PressableScale>

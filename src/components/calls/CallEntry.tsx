@@ -8,8 +8,8 @@ import { isLiveAiCall } from '../../store/callStore';
 import { spacing } from '../../theme';
 import { Button, Card, Divider, IconTile, LiveIndicator, Tag, Text } from '../ui';
 import { CallAppointmentLink } from './CallAppointmentLink';
-import { describeCall } from './describeCall';
 import { CallTranscript } from './CallTranscript';
+import { describeCall } from './describeCall';
 
 interface Props {
   call: Call;

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Call } from '../../api/generated';
 import { useCaller } from '../../hooks/useCaller';
 import { useIsOffline } from '../../hooks/useSession';
-import { sizes, spacing } from '../../theme';
-import { Gradient, IconButton, Text } from '../ui';
+import { spacing } from '../../theme';
+import { Gradient, IconButton, MaxFontScaleContext, Text, useIsLargeText, useIsWideLayout } from '../ui';
 import { CallCard } from './CallCard';
 import { CallerPortrait } from './CallerPortrait';
 import { useOpenConversation } from './useOpenConversation';
@@ -32,6 +32,9 @@ interface Props {
 
 const CLOSE_DELAY_MS = 1500;
 const COMPACT_HEIGHT = 700;
+const CONTENT_WIDTH = 480;
+/** Keeps the caller and the vehicle in view while the phone rings, when nobody scrolls. */
+const CONTENT_MAX_FONT_SCALE = 1.5;
 
 /** The frame that the incoming and in-progress call screens share. */
 export function CallScreenLayout({
@@ -50,7 +53,9 @@ export function CallScreenLayout({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const isWideLayout = useIsWideLayout();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT || isLargeText;
   const hasRoomForPortrait = !isCompact || !(notice || errorMessage || isOffline);
   const { conversation, name, title } = useCaller(call);
   const openConversation = useOpenConversation(call);
@@ -89,41 +94,51 @@ export function CallScreenLayout({
           onPress={openConversation}
         />
       </View>
-      <ScrollView contentContainerStyle={[styles.content, !isCompact && styles.spaciousContent]}>
-        <Text variant="small" color="textOnSolidMuted" align="center">
-          {caption}
-        </Text>
-        {hasRoomForPortrait && (
-          <CallerPortrait
-            name={name}
-            size={isCompact ? 96 : 172}
-            isPulsing={call.status !== 'connected' && call.status !== 'ended'}
-          />
-        )}
-        <View style={styles.identity}>
-          <Text
-            role="heading"
-            variant={isCompact ? 'title' : 'display'}
-            color="textOnSolid"
-            align="center"
-            numberOfLines={2}
-          >
-            {title}
+      <MaxFontScaleContext value={CONTENT_MAX_FONT_SCALE}>
+        <ScrollView
+          contentContainerStyle={[
+            styles.content,
+            !isCompact && styles.spaciousContent,
+            isWideLayout && styles.centeredContent,
+          ]}
+        >
+          <Text variant="small" color="textOnSolidMuted" align="center">
+            {caption}
           </Text>
-          <Text color="textOnSolidMuted" align="center" style={styles.status}>
-            {status}
-          </Text>
-        </View>
-        <View style={styles.cards}>
-          {!!errorMessage && <CallCard isAlert icon="alert-circle-outline" message={errorMessage} />}
-          {!errorMessage && isOffline && <CallCard isAlert icon="cloud-off-outline" message={t('offline')} />}
-          {notice}
-          {conversation && (
-            <VehicleContextCard customer={conversation.customer} showsTotal={call.answeredAt !== null} />
+          {hasRoomForPortrait && (
+            <CallerPortrait
+              name={name}
+              size={isCompact ? 96 : 172}
+              isPulsing={call.status !== 'connected' && call.status !== 'ended'}
+            />
           )}
-        </View>
-      </ScrollView>
-      {secondaryAction}
+          <View style={styles.identity}>
+            <Text
+              role="heading"
+              variant={isCompact ? 'title' : 'display'}
+              color="textOnSolid"
+              align="center"
+              numberOfLines={2}
+            >
+              {title}
+            </Text>
+            <Text color="textOnSolidMuted" align="center" style={styles.status}>
+              {status}
+            </Text>
+          </View>
+          <View style={styles.cards}>
+            {!!errorMessage && <CallCard isAlert icon="alert-circle-outline" message={errorMessage} />}
+            {!errorMessage && isOffline && (
+              <CallCard isAlert icon="cloud-off-outline" message={t('offline')} />
+            )}
+            {notice}
+            {conversation && (
+              <VehicleContextCard customer={conversation.customer} showsTotal={call.answeredAt !== null} />
+            )}
+          </View>
+        </ScrollView>
+        {secondaryAction}
+      </MaxFontScaleContext>{' '}
       <View style={styles.controls}>{controls}</View>
       {children}
     </Gradient>
@@ -133,11 +148,19 @@ export function CallScreenLayout({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.sm },
-  content: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xl },
+  content: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+  },
   spaciousContent: { gap: spacing.lg, paddingTop: spacing.xl },
+  centeredContent: { flexGrow: 1, justifyContent: 'center' },
   identity: { gap: spacing.xs, maxWidth: '100%' },
   status: { fontSize: 18, lineHeight: 24, fontVariant: ['tabular-nums'] },
-  cards: { width: '100%', maxWidth: sizes.maxContentWidth, gap: spacing.sm, marginTop: spacing.sm },
+  cards: { width: '100%', gap: spacing.sm, marginTop: spacing.sm },
   controls: {
     flexDirection: 'row',
     justifyContent: 'center',

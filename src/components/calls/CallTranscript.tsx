@@ -5,14 +5,15 @@ import type { Call } from '../../api/generated';
 import { useCaller } from '../../hooks/useCaller';
 import { sizes, spacing, typography } from '../../theme';
 import { getLanguageName } from '../../utils/languages';
-import { Icon, PressableScale, Tag, Text, TextButton } from '../ui';
+import { Icon, PressableScale, Tag, Text, TextButton, useIsLargeText } from '../ui';
 
 interface Props {
   call: Call;
 }
 
 const PREVIEW_TURN_COUNT = 4;
-const SPEAKER_COLUMN_WIDTH = 48;
+/** At the default text size. In a shorter window, the preview would push the call's summary out of view. */
+const PREVIEW_MIN_WINDOW_HEIGHT = 700;
 
 /** The preview skips the greeting, which is the same in every call. */
 function getPreviewTurns(turns: Call['turns']): Call['turns'] {
@@ -21,9 +22,13 @@ function getPreviewTurns(turns: Call['turns']): Call['turns'] {
 
 export function CallTranscript({ call }: Props): ReactElement {
   const { t } = useTranslation('calls');
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { shortName } = useCaller(call);
-  const [display, setDisplay] = useState<'collapsed' | 'preview' | 'full'>('preview');
+  const { height, fontScale } = useWindowDimensions();
+  const startsCollapsed = !!call.summary && height / fontScale < PREVIEW_MIN_WINDOW_HEIGHT;
+  const [display, setDisplay] = useState<'collapsed' | 'preview' | 'full'>(
+    startsCollapsed ? 'collapsed' : 'preview',
+  );
   const isExpanded = display !== 'collapsed';
   const turns = display === 'full' ? call.turns : getPreviewTurns(call.turns);
 
@@ -45,16 +50,21 @@ export function CallTranscript({ call }: Props): ReactElement {
       {isExpanded && (
         <View style={styles.turns}>
           {turns.map(({ speaker, text, language }, index) => (
-            <View key={index} accessible style={styles.turn}>
+            <View key={index} accessible style={!isLargeText && styles.turn}>
               <Text
                 variant="tag"
                 color={speaker === 'ai' ? 'primary' : 'textMuted'}
                 numberOfLines={1}
-                style={[styles.speaker, { width: SPEAKER_COLUMN_WIDTH * fontScale }]}
+                style={!isLargeText && styles.speaker}
               >
                 {speaker === 'ai' ? t('ai') : shortName}
               </Text>
-              <Text variant="small" selectable accessibilityLanguage={language} style={styles.text}>
+              <Text
+                variant="small"
+                selectable
+                accessibilityLanguage={language}
+                style={!isLargeText && styles.text}
+              >
                 {text}
               </Text>
             </View>
@@ -74,11 +84,16 @@ export function CallTranscript({ call }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   transcript: { paddingHorizontal: spacing.row },
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+  },
   title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   turns: { gap: spacing.sm, paddingBottom: spacing.row },
   turn: { flexDirection: 'row', gap: spacing.xs },
-  speaker: { lineHeight: typography.small.lineHeight },
+  speaker: { width: 52, lineHeight: typography.small.lineHeight },
   text: { flex: 1 },
   showAll: { alignSelf: 'flex-start' },
 });

@@ -17,10 +17,12 @@ import {
   Icon,
   ListCard,
   ListItem,
+  LiveIndicator,
   PressableScale,
   Pulse,
   Sheet,
   Text,
+  useIsLargeText,
 } from '../ui';
 
 interface Props {
@@ -32,7 +34,7 @@ interface CallProps {
   onPress: () => void;
 }
 
-function formatLastWords(call: Call): string | undefined {
+function formatLastUtterance(call: Call): string | undefined {
   const text = call.turns.filter((turn) => turn.speaker === 'customer').at(-1)?.text;
   return text && `“${text}”`;
 }
@@ -82,10 +84,11 @@ function LiveCalls({ calls, newestCall }: { calls: Call[]; newestCall: Call }): 
 function BannerButton({ call, callCount, onPress }: CallProps & { callCount: number }): ReactElement {
   const { t } = useTranslation('calls');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { title: callerTitle } = useCaller(call);
   const duration = formatDuration(useCallDurationSec(call));
   const title = callCount > 1 ? t('banner.severalCalls', { callCount }) : t('banner.oneCall');
-  const lastWords = formatLastWords(call);
+  const lastUtterance = formatLastUtterance(call);
 
   return (
     <PressableScale aria-label={`${title}, ${callerTitle}, ${t('banner.view')}`} onPress={onPress}>
@@ -98,14 +101,18 @@ function BannerButton({ call, callCount, onPress }: CallProps & { callCount: num
             {callCount > 1 ? title : `${title} · ${duration}`}
           </Text>
           <Text variant="footnote" color="textOnSolidMuted" numberOfLines={1}>
-            {lastWords ? `${callerTitle}: ${lastWords}` : callerTitle}
+            {lastUtterance ? `${callerTitle}: ${lastUtterance}` : callerTitle}
           </Text>
         </View>
-        <View style={styles.pill}>
-          <Text variant="footnote" weight="semibold" color="primaryOnWhite">
-            {t('banner.view')}
-          </Text>
-        </View>
+        {isLargeText ? (
+          <Icon name="chevron-right" color="textOnSolid" />
+        ) : (
+          <View style={styles.pill}>
+            <Text variant="footnote" weight="semibold" color="primaryOnWhite">
+              {t('banner.view')}
+            </Text>
+          </View>
+        )}
       </Gradient>
     </PressableScale>
   );
@@ -118,8 +125,8 @@ function LiveCallItem({ call, onPress }: CallProps): ReactElement {
     <ListItem
       leading={<Avatar name={name} size={sizes.iconTile} />}
       title={title}
-      subtitle={formatLastWords(call)}
-      value={duration}
+      subtitle={formatLastUtterance(call)}
+      trailing={<LiveIndicator label={duration} />}
       onPress={onPress}
     />
   );

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Call } from '../../api/generated';
 import { useCaller } from '../../hooks/useCaller';
 import { sizes, spacing } from '../../theme';
-import { Gradient, Icon, PressableScale, Pulse, Text } from '../ui';
+import { BAR_MAX_FONT_SCALE, Gradient, Icon, MaxFontScaleContext, PressableScale, Pulse, Text } from '../ui';
 import { useCallStatusText } from './useCallStatusText';
 
 interface Props {
@@ -23,23 +23,25 @@ export function MinimizedCallBar({ call, onPress }: Props): ReactElement {
   return (
     <Gradient style={{ paddingTop: insets.top }}>
       <StatusBar barStyle="light-content" />
-      <PressableScale aria-label={t('returnToCall', { name: title })} onPress={onPress} style={styles.bar}>
-        <Pulse>
-          <Icon
-            name={call.status === 'ringing' ? 'phone-ring' : 'phone-in-talk'}
-            size={18}
-            color="textOnSolid"
-          />
-        </Pulse>
-        <Text variant="small" weight="semibold" color="textOnSolid" numberOfLines={1} style={styles.name}>
-          {title}
-        </Text>
-        {call.isMuted && <Icon name="microphone-off" size={16} color="textOnSolid" />}
-        <Text variant="small" weight="medium" color="textOnSolid" numberOfLines={1} style={styles.status}>
-          {status}
-        </Text>
-        <Icon name="chevron-up" color="textOnSolid" />
-      </PressableScale>
+      <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+        <PressableScale aria-label={t('returnToCall', { name: title })} onPress={onPress} style={styles.bar}>
+          <Pulse>
+            <Icon
+              name={call.status === 'ringing' ? 'phone-ring' : 'phone-in-talk'}
+              size={18}
+              color="textOnSolid"
+            />
+          </Pulse>
+          <Text variant="small" weight="semibold" color="textOnSolid" numberOfLines={1} style={styles.name}>
+            {title}
+          </Text>
+          {call.isMuted && <Icon name="microphone-off" size={16} color="textOnSolid" />}
+          <Text variant="small" weight="medium" color="textOnSolid" numberOfLines={1} style={styles.status}>
+            {status}
+          </Text>
+          <Icon name="chevron-up" color="textOnSolid" />
+        </PressableScale>
+      </MaxFontScaleContext>
     </Gradient>
   );
 }

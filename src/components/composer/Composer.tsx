@@ -17,6 +17,9 @@ interface Props {
   onSend: () => void;
 }
 
+/** From this length a draft is tall enough for the buttons to stack beside it, which widens it. */
+const LONG_DRAFT_LENGTH = 100;
+
 export function Composer({ conversation, onSend }: Props): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
   const photos = useDraftPhotos(conversation);
@@ -67,7 +70,7 @@ export function Composer({ conversation, onSend }: Props): ReactElement {
       {body.length > characterLimit && <FieldError message={t('composer.tooLong', { characterLimit })} />}
       <View style={styles.inputRow}>
         {!isNote && (
-          <View style={styles.tools}>
+          <View style={[styles.tools, body.length >= LONG_DRAFT_LENGTH && styles.stackedTools]}>
             <IconButton
               icon="plus"
               iconSize={26}
@@ -129,4 +132,5 @@ const styles = StyleSheet.create({
   },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end' },
   tools: { flexDirection: 'row', marginStart: -spacing.sm, marginEnd: spacing.xxs },
+  stackedTools: { flexDirection: 'column-reverse' },
 });

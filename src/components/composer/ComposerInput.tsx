@@ -4,7 +4,7 @@ import { View, type TextInput } from 'react-native';
 import type { Conversation } from '../../api/generated';
 import { createThemedStyles, spacing } from '../../theme';
 import { getFirstName } from '../../utils/names';
-import { BaseInput, Text } from '../ui';
+import { BaseInput, MAX_FONT_SCALE, Text } from '../ui';
 import type { ComposerState } from './useComposer';
 
 interface Props {
@@ -40,6 +40,8 @@ export function ComposerInput({ ref, conversation, composer, isDisabled }: Props
         <BaseInput
           ref={ref}
           multiline
+          // The draft is content, so it is exempt from the limit of the bar around it.
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           hitSlop={spacing.sm}
           aria-label={t(isNote ? 'composer.noteLabel' : 'composer.replyLabel')}
           placeholder={getPlaceholder()}

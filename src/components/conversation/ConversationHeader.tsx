@@ -23,7 +23,7 @@ const MIN_WIDTH_WITH_AVATAR = 370;
 export function ConversationHeader({ conversation }: Props): ReactElement {
   const { t } = useTranslation(['conversation', 'inbox', 'common']);
   const { userId } = useSession();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const showError = useErrorToast();
   const { id, channel, status, assigneeId } = conversation;
   const assignee = useSessionStore('staff', (state) =>
@@ -51,9 +51,9 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
         accessible={false}
         role="none"
         onPress={() => setOpenSheet('customer')}
-        style={styles.row}
+        style={[styles.row, conversation.customer.isDeleted && styles.inert]}
       >
-        {width >= MIN_WIDTH_WITH_AVATAR && <Avatar name={conversation.customer.name} size={38} />}
+        {width / fontScale >= MIN_WIDTH_WITH_AVATAR && <Avatar name={conversation.customer.name} size={38} />}
         <View style={styles.titles}>
           <Text role="heading" variant="headline" numberOfLines={1}>
             {formatConversationTitle(conversation)}
@@ -75,7 +75,7 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
         />
         <IconButton
           icon={statusAction.icon}
-          label={t(status === 'closed' ? 'header.reopen' : 'header.close')}
+          label={statusAction.label}
           isLoading={statusChange.isSubmitting}
           onPress={statusChange.submit}
         />
@@ -90,7 +90,9 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
         isOpen={openSheet === 'assign'}
         onClose={() => setOpenSheet(null)}
         assigneeId={assigneeId}
-        onSelect={assignment.submit}
+        onSelect={(newAssigneeId) => {
+          if (newAssigneeId !== assigneeId) assignment.submit(newAssigneeId);
+        }}
       />
     </View>
   );
@@ -98,6 +100,7 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  inert: { pointerEvents: 'none' },
   titles: { flex: 1 },
   actions: { flexDirection: 'row', marginStart: -spacing.xs },
 });

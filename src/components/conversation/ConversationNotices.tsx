@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Conversation } from '../../api/generated';
-import { spacing } from '../../theme';
+import { contentColumn, spacing } from '../../theme';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { RefreshErrorBanner } from '../common/RefreshErrorBanner';
 import type { TimelineData } from '../timeline/useTimeline';
@@ -17,7 +17,7 @@ export function ConversationNotices({ conversation, timeline }: Props): ReactEle
   const { t } = useTranslation('conversation');
 
   return (
-    <>
+    <View style={contentColumn}>
       <OfflineBanner message={t('notices.offline')} style={styles.notice} />
       {timeline.items.length > 0 && (
         <RefreshErrorBanner error={timeline.error} onRetry={timeline.reload} style={styles.notice} />
@@ -30,10 +30,15 @@ export function ConversationNotices({ conversation, timeline }: Props): ReactEle
           style={styles.notice}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  notice: {
+    marginHorizontal: spacing.md,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
 });

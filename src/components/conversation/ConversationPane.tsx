@@ -65,9 +65,11 @@ export function ConversationPane({
           </View>
         </View>
         {conversation && <VehicleBar conversation={conversation} />}
-        {conversation && <ConversationNotices conversation={conversation} timeline={timeline} />}
       </MaxFontScaleContext>
       <View style={styles.timeline}>
+        <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+          {conversation && <ConversationNotices conversation={conversation} timeline={timeline} />}
+        </MaxFontScaleContext>
         <Timeline
           listRef={listRef}
           conversation={conversation}
@@ -79,7 +81,9 @@ export function ConversationPane({
       </View>
       {conversation && (
         <View style={[styles.composerBar, { paddingBottom: bottomInset }]}>
-          <Composer conversation={conversation} onSend={showNewestMessages} />
+          <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+            <Composer conversation={conversation} onSend={showNewestMessages} />
+          </MaxFontScaleContext>
         </View>
       )}
     </KeyboardAvoidingView>

@@ -24,7 +24,7 @@ interface Props extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAcc
 export const ROW_TEXT_INSET = spacing.row + sizes.avatar + spacing.md;
 
 /** The time, tags and assignee stay smaller than the name and the preview. */
-const DETAIL_MAX_FONT_SCALE = 1.4;
+const DETAIL_MAX_FONT_SCALE = 1.5;
 
 /** "You", a colleague's first name, or undefined without a `userId`. */
 function useShortStaffName(userId: string | null | undefined): string | undefined {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsOffline, useSessionStore } from '../../hooks/useSession';
+import { useSessionStore } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { NotificationPermissionBanner } from '../account/NotificationPermissionBanner';
 import { LiveCallBanner } from '../calls/LiveCallBanner';
@@ -11,13 +11,12 @@ import { SectionTitle } from '../ui';
 /** The notices above the first row, and the number of search results. */
 export function InboxListHeader({ entryCount }: { entryCount: number }): ReactElement {
   const { t } = useTranslation('inbox');
-  const isOffline = useIsOffline();
   const { queryText, result, error, refreshInbox } = useSessionStore('inbox', (state) => state);
   const hasQuery = queryText.trim() !== '';
 
   return (
     <View>
-      {!hasQuery && !isOffline && <LiveCallBanner style={styles.notice} />}
+      {!hasQuery && <LiveCallBanner style={styles.notice} />}
       {!hasQuery && <NotificationPermissionBanner style={styles.notice} />}
       {entryCount > 0 && (
         <RefreshErrorBanner error={error} onRetry={() => void refreshInbox()} style={styles.notice} />

@@ -23,7 +23,7 @@ interface PanelProps {
   progress: SharedValue<number>;
 }
 
-const ACTION_WIDTH = 104;
+const ACTION_WIDTH = 116;
 const TRIGGER_DISTANCE = 72;
 
 /** Triggers an action when a swipe is released past `TRIGGER_DISTANCE`, then springs back. */

@@ -15,10 +15,10 @@ export function useUnsentTags(conversationId: string): RowTag[] {
         .map(({ status }) => status),
     ),
   );
-  const hasDraft = useSessionStore(
-    'drafts',
-    (state) => selectDraft(state, conversationId).replyBody.trim() !== '',
-  );
+  const hasDraft = useSessionStore('drafts', (state) => {
+    const { replyBody, photoUris } = selectDraft(state, conversationId);
+    return replyBody.trim() !== '' || photoUris.length > 0;
+  });
 
   if (statuses.includes('failed')) return [{ label: t('row.notSent'), tone: 'danger', icon: 'alert-circle' }];
   if (statuses.length > 0) return [{ label: t('row.sendPending'), tone: 'info', icon: 'clock-outline' }];

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StatusBar, useWindowDimensions, View } from 'react-native';
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '../../theme';
-import { Gradient, Icon, Text } from '../ui';
+import { Gradient, Text, useIsLargeText, useIsWideLayout } from '../ui';
+import { Brand } from './Brand';
 
 interface Props {
   title: string;
@@ -18,82 +18,65 @@ interface Props {
 /** Keeps the focused field's error and the submit button above the keyboard. */
 const KEYBOARD_CLEARANCE = 150;
 const COMPACT_WINDOW_HEIGHT = 720;
+const CARD_WIDTH = 440;
 
-/** The brand header and the panel below it, shared by the sign-in and unlock screens. */
+/** The frame of the sign-in and unlock screens: a panel below the brand, or a card on a tablet. */
 export function SignInLayout({ title, footnote, needsMoreSpace = false, children }: Props): ReactElement {
-  const { t } = useTranslation('signIn');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT || needsMoreSpace;
+  const { height } = useWindowDimensions();
+  const isCard = useIsWideLayout();
+  const isCompact = useIsLargeText() || height < COMPACT_WINDOW_HEIGHT || needsMoreSpace;
+  const Header = isCard ? View : Gradient;
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.sm) + spacing.sm };
 
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
-      bounces={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.screen}
-      contentContainerStyle={styles.content}
-    >
+    <View style={styles.screen}>
       <StatusBar barStyle="light-content" />
-      <Gradient style={[styles.gradient, { paddingTop: insets.top }]}>
-        <View style={[styles.column, isCompact ? styles.compactBrand : styles.brand]}>
-          <View style={styles.logo}>
-            <Icon name="room-service" size={38} color="primaryOnWhite" />
-          </View>
-          <View>
-            <Text variant="hero" color="textOnSolid" maxFontSizeMultiplier={1}>
-              {t('appName')}
+      {isCard && <Gradient style={StyleSheet.absoluteFill} />}
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, isCard && styles.centeredContent]}
+      >
+        <Header style={[styles.header, { paddingTop: insets.top }]}>
+          <Brand isCompact={isCompact} />
+        </Header>
+        <View style={[styles.panel, isCard ? styles.card : bottomPadding]}>
+          <View style={styles.form}>
+            <Text role="heading" variant="title">
+              {title}
             </Text>
-            {!isCompact && (
-              <Text color="textOnSolidMuted" style={styles.tagline}>
-                {t('tagline')}
-              </Text>
-            )}
+            {children}
           </View>
+          {!!footnote && (
+            <Text variant="small" color="textMuted" align="center">
+              {footnote}
+            </Text>
+          )}
         </View>
-      </Gradient>
-      <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.sm) + spacing.sm }]}>
-        <View style={[styles.column, styles.form]}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          {children}
-        </View>
-        {!!footnote && (
-          <Text variant="small" color="textMuted" align="center" style={styles.column}>
-            {footnote}
-          </Text>
-        )}
-      </View>
-    </KeyboardAwareScrollView>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radius }) => ({
+const useStyles = createThemedStyles(({ colors, radius, shadows }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
-  column: { width: '100%', maxWidth: 480, alignSelf: 'center', paddingHorizontal: spacing.xl },
-  gradient: { paddingBottom: radius.sheet },
-  brand: { gap: 18, paddingTop: 44, paddingBottom: 38 },
-  compactBrand: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
-  logo: {
-    width: 64,
-    height: 64,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.card,
-    backgroundColor: colors.textOnSolid,
-  },
-  tagline: { fontSize: 17, lineHeight: 24 },
+  centeredContent: { width: CARD_WIDTH, alignSelf: 'center', justifyContent: 'center', paddingBottom: 120 },
+  header: { paddingBottom: radius.sheet },
   panel: {
     flexGrow: 1,
     justifyContent: 'space-between',
     gap: spacing.xl,
     marginTop: -radius.sheet,
+    paddingHorizontal: spacing.xl,
     paddingTop: radius.sheet,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
   },
+  card: { flexGrow: 0, paddingBottom: spacing.xl, borderRadius: radius.sheet, boxShadow: shadows.floating },
   form: { gap: spacing.row },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../theme';
-import { Card, IconTile, Text, type IconName } from '../ui';
+import { Card, IconTile, Text, useIsLargeText, type IconName } from '../ui';
 
 interface Props {
   icon: IconName;
@@ -11,9 +11,11 @@ interface Props {
 }
 
 export function SignInNotice({ icon, tone, title, message }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Card accessible style={styles.card}>
-      <IconTile icon={icon} tone={tone} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <Text variant="headline">{title}</Text>
         <Text variant="small" color="textMuted">

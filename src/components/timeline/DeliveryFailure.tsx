@@ -19,7 +19,7 @@ export function DeliveryFailure({ item }: Props): ReactElement {
   return (
     <PressableScale hitSlop={spacing.row} onPress={() => retryMessage(item)} style={styles.failure}>
       <View style={styles.titleRow}>
-        <Icon name="alert-circle" size={15} color="danger" />
+        <Icon isInline name="alert-circle" size={15} color="danger" />
         <Text variant="tag" color="danger" style={styles.title}>
           {t('delivery.failed')}
         </Text>

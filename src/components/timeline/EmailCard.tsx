@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { formatTime } from '../../utils/dates';
-import { Card, Tag, Text, TextButton } from '../ui';
+import { Card, Tag, Text, TextButton, useIsLargeText } from '../ui';
 import { AttachmentButton } from './AttachmentButton';
 import { DeliveryFailure } from './DeliveryFailure';
 import { MessagePressable } from './MessagePressable';
@@ -22,6 +22,7 @@ const CATEGORY_TONES = { automaticReply: 'neutral', salesLead: 'info', malformed
 export function EmailCard({ item, customerName }: Props): ReactElement {
   const { t } = useTranslation('conversation');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { message, deliveryState } = item;
   const { subject, quotedText, sender, category } = message.emailDetails ?? {};
   const [isQuoteShown, setIsQuoteShown] = useRecyclingState(false, [message.id]);
@@ -32,8 +33,8 @@ export function EmailCard({ item, customerName }: Props): ReactElement {
   return (
     <Card style={[styles.card, hasFailed && styles.failed]}>
       <MessagePressable item={item}>
-        <View style={styles.authorRow}>
-          <Text variant="headline" numberOfLines={1} style={styles.author}>
+        <View style={!isLargeText && styles.authorRow}>
+          <Text variant="headline" numberOfLines={1} style={!isLargeText && styles.author}>
             {authorName}
           </Text>
           <Text variant="caption" color="textMuted">

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
+import { useIsLargeText } from '../ui';
 import { AttachmentButton } from './AttachmentButton';
 import { MessageCaption } from './MessageCaption';
 import { MessagePressable } from './MessagePressable';
@@ -26,12 +27,13 @@ function getBubbleVariant({
 /** A text or a chat turn, with its photos and attachments. */
 export function MessageBubble({ item }: Props): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { message } = item;
   const isOutbound = message.direction === 'out';
   const variant = getBubbleVariant(item);
 
   return (
-    <View style={[styles.column, isOutbound && styles.outboundColumn]}>
+    <View style={[styles.column, isLargeText && styles.wideColumn, isOutbound && styles.outboundColumn]}>
       {message.photoUrls.length > 0 && <PhotoGrid item={item} isAlignedToEnd={isOutbound} />}
       {message.attachments.map((file) => (
         <AttachmentButton key={file.id} file={file} />
@@ -51,6 +53,7 @@ export function MessageBubble({ item }: Props): ReactElement {
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   column: { width: '80%', alignItems: 'flex-start', gap: spacing.xs },
+  wideColumn: { width: '92%' },
   outboundColumn: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   // Every variant has the border, so that a bubble keeps its size when its state changes.
   bubble: {

@@ -38,7 +38,12 @@ export function MessageCaption({ item }: Props): ReactElement {
     <View style={styles.caption}>
       {message.authorType === 'ai' && <Icon name="creation" size={14} color="primary" />}
       {outboxMessage && <Icon name="clock-outline" size={14} />}
-      <Text variant="caption" color="textMuted" style={styles.text}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        align={message.direction === 'out' ? 'right' : 'left'}
+        style={styles.text}
+      >
         {parts.filter(Boolean).join(' · ')}
       </Text>
       {deliveryState === 'sent' && <Icon name="check" size={14} />}

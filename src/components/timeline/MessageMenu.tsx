@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useSessionStore } from '../../hooks/useSession';
+import { spacing } from '../../theme';
 import { ignoreError } from '../../utils/ignoreError';
-import { ListCard, ListItem, Sheet, useConfirmation } from '../ui';
+import { ListCard, ListItem, Sheet, Text, useConfirmation } from '../ui';
 import { splitAtLinks } from './links';
 import type { TimelineItem } from './timelineItems';
 import { useMessageRetry } from './useMessageRetry';
@@ -52,6 +53,11 @@ export function MessageMenu({ item, onClose }: Props): ReactElement {
 
   return (
     <Sheet isOpen onClose={onClose} title={t('menu.title')}>
+      {message.body !== '' && (
+        <Text variant="small" color="textMuted" numberOfLines={2} style={styles.excerpt}>
+          “{message.body}”
+        </Text>
+      )}
       <ListCard>
         <ListItem
           icon="content-copy"
@@ -86,3 +92,7 @@ export function MessageMenu({ item, onClose }: Props): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  excerpt: { marginTop: -spacing.md, paddingHorizontal: spacing.xs },
+});

@@ -23,8 +23,8 @@ export function TeamNote({ item }: Props): ReactElement {
     <View style={styles.column}>
       <MessagePressable item={item} style={styles.note}>
         <View style={styles.titleRow}>
-          <Icon name="lock-outline" size={14} color="warning" />
-          <Text variant="tag" color="warning" numberOfLines={1} style={styles.title}>
+          <Icon isInline name="lock-outline" size={14} color="warning" />
+          <Text variant="tag" color="warning" style={styles.title}>
             {t('note.title', { name: getFirstName(message.authorName ?? '') })}
           </Text>
           <Text variant="caption" color="warning">

@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import type { Message } from '../../api/generated';
 import { contentColumn, createThemedStyles } from '../../theme';
-import { formatRelativeDay } from '../../utils/dates';
 import { CallEntry } from '../calls/CallEntry';
-import { Text } from '../ui';
+import { DaySeparator } from './DaySeparator';
 import { EmailCard } from './EmailCard';
 import { MessageBubble } from './MessageBubble';
 import { SystemEntry } from './SystemEntry';
@@ -52,11 +51,7 @@ export const TimelineRow = memo(function TimelineRow({
 
   return (
     <View style={[styles.row, !isGrouped && styles.groupEnd]}>
-      {item.isFirstOfDay && (
-        <Text role="heading" variant="tag" color="textMuted" align="center" style={styles.daySeparator}>
-          {formatRelativeDay(item.message.createdAt)}
-        </Text>
-      )}
+      {item.isFirstOfDay && <DaySeparator instant={item.message.createdAt} />}
       <View style={[styles.content, isHighlighted && styles.highlighted]}>
         {renderMessage(item, customerName)}
       </View>
@@ -67,7 +62,6 @@ export const TimelineRow = memo(function TimelineRow({
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   row: { ...contentColumn, paddingBottom: spacing.xs },
   groupEnd: { paddingBottom: spacing.md },
-  daySeparator: { paddingTop: spacing.xs, paddingBottom: 10 },
   content: { paddingHorizontal: spacing.row },
   highlighted: {
     paddingVertical: spacing.sm,

@@ -3,10 +3,10 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Message } from '../../api/generated';
 import { useConversation } from '../../hooks/useConversation';
 import { useServerData } from '../../hooks/useServerData';
-import { useProfile, useSession, useSessionStore } from '../../hooks/useSession';
+import { useIsOffline, useProfile, useSession, useSessionStore } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import type { Stores } from '../../store';
-import { getTimelineKey, type TimelineTarget } from '../../store/timelines';
+import { selectTimeline, type TimelineTarget } from '../../store/timelines';
 import { buildTimelineItems, type TimelineItem } from './timelineItems';
 
 /** The unloaded messages beyond one end of the timeline. */
@@ -18,8 +18,6 @@ export interface Paging {
 
 export interface TimelineData {
   items: TimelineItem[];
-  /** False while `items` come from the cache alone. */
-  isLoaded: boolean;
   error: unknown;
   reload: () => void;
   older: Paging;
@@ -45,6 +43,7 @@ function createTimelineLoader(stores: Stores, target: TimelineTarget): () => Pro
 export function useTimeline({ conversationId, messageId }: TimelineTarget): TimelineData {
   const { stores } = useSession();
   const profile = useProfile();
+  const isOffline = useIsOffline();
   const messageCount = useConversation(conversationId)?.messageCount ?? 0;
   const target = useMemo(() => ({ conversationId, messageId }), [conversationId, messageId]);
   const loadTimeline = useMemo(() => createTimelineLoader(stores, target), [stores, target]);
@@ -60,7 +59,7 @@ export function useTimeline({ conversationId, messageId }: TimelineTarget): Time
 
   const messages = useSessionStore(
     'messages',
-    (state) => state.timelinesByKey.get(getTimelineKey(target))?.messages ?? NO_MESSAGES,
+    (state) => selectTimeline(state.timelinesByKey, target, isOffline)?.messages ?? NO_MESSAGES,
   );
   const hasOlder = (messages[0]?.sequence ?? 1) > 1;
   const hasNewer = messageId !== undefined && (messages.at(-1)?.sequence ?? 0) < messageCount;
@@ -75,7 +74,6 @@ export function useTimeline({ conversationId, messageId }: TimelineTarget): Time
 
   return {
     items,
-    isLoaded,
     error,
     reload: () => void reload(),
     older: { hasMore: isLoaded && hasOlder, hasFailed: olderPage.error !== null, loadMore: olderPage.submit },

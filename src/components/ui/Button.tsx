@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { createThemedStyles, sizes, useTheme, type ColorName } from '../../theme';
+import { useIsLargeText } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Spinner } from './Spinner';
@@ -14,6 +15,7 @@ interface Props {
   /** `inverse` is the white button on the gradient. */
   variant?: ButtonVariant;
   size?: 'regular' | 'small';
+  /** Omitted with large text, which needs the width. */
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -41,6 +43,7 @@ export function Button({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = VARIANT_COLORS[variant];
   const isSmall = size === 'small';
 
@@ -54,7 +57,7 @@ export function Button({
       style={[styles.button, styles[size], background && { backgroundColor: colors[background] }, style]}
     >
       {isLoading && <Spinner color={foreground} />}
-      {icon && !isLoading && <Icon name={icon} size={isSmall ? 16 : 20} color={foreground} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} size={isSmall ? 16 : 20} color={foreground} />}
       <Text
         variant={isSmall ? 'footnote' : 'headline'}
         weight="semibold"

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePlatform } from '../../platform';
 import { createThemedStyles } from '../../theme';
+import { useIsLargeText } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -29,6 +30,7 @@ export function Chip({
 }: Props): ReactElement {
   const styles = useStyles();
   const { haptics } = usePlatform();
+  const maxLineCount = useIsLargeText() ? 2 : 1;
   const color = isSelected ? 'textOnSolid' : 'text';
 
   function handlePress(): void {
@@ -47,7 +49,13 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon isInline name={icon} size={16} color={color} />}
-        <Text variant="footnote" weight="semibold" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="footnote"
+          weight="semibold"
+          color={color}
+          numberOfLines={maxLineCount}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon isInline name={trailingIcon} size={16} color={color} />}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessage';
 import { EmptyState } from './EmptyState';
 
@@ -10,10 +11,11 @@ interface Props {
   /** The cause. Defaults to the text for `error`, or without one to a hint to check the connection. */
   detail?: string;
   onRetry: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Replaces a screen's content when its first load failed and nothing is cached. */
-export function ErrorState({ message, error, detail, onRetry }: Props): ReactElement {
+export function ErrorState({ message, error, detail, onRetry, style }: Props): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -22,6 +24,7 @@ export function ErrorState({ message, error, detail, onRetry }: Props): ReactEle
       message={message}
       detail={detail ?? (error ? getErrorMessage(error) : t('checkConnection'))}
       action={{ label: t('retry'), onPress: onRetry }}
+      style={style}
     />
   );
 }

@@ -50,16 +50,11 @@ export function ListItem({
       {leading}
       <View accessible={!onPress} style={styles.texts}>
         <View style={styles.titles}>
-          <Text
-            variant="headline"
-            weight="medium"
-            color={titleColor}
-            numberOfLines={isLargeText ? undefined : 2}
-          >
+          <Text variant="headline" weight="medium" color={titleColor} numberOfLines={isLargeText ? 4 : 2}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="footnote" color="textMuted" numberOfLines={isLargeText ? undefined : 3}>
+            <Text variant="footnote" color="textMuted" numberOfLines={isLargeText ? 6 : 3}>
               {subtitle}
             </Text>
           )}

@@ -68,7 +68,7 @@ export function ScreenLayout({
           style={[styles.footerBar, { paddingBottom: footerInset }]}
         >
           <View
-            style={[columnStyle, styles.footer]}
+            style={[contentColumn, styles.footer]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
             {footer}

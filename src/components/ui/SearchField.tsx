@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { BaseInput, type BaseInputProps } from './BaseInput';
+import { BAR_MAX_FONT_SCALE } from './fontScale';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Spinner } from './Spinner';
@@ -41,6 +42,7 @@ export function SearchField({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         {...inputProps}
         onFocus={() => {
           setIsFocused(true);
@@ -74,6 +76,6 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, spacing }) => (
   },
   focused: { outlineColor: colors.primary, outlineStyle: 'solid', outlineWidth: 2 },
   icon: { width: 23, alignItems: 'center' },
-  input: { minHeight: 46, paddingVertical: spacing.sm, fontSize: 15 },
+  input: { minHeight: 46, fontSize: 15 },
   clearButton: { marginStart: -spacing.sm, marginEnd: -spacing.md },
 }));

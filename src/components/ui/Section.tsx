@@ -43,7 +43,13 @@ export function Section({ title, action, footnote, style, children }: Props): Re
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  title: { flexGrow: 1, maxWidth: '100%' },
   footnote: { paddingHorizontal: spacing.xs },
 });

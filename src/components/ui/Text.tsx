@@ -11,6 +11,9 @@ interface Props extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+/** Headings grow less than body text, so that their words still fit a line. */
+const HEADING_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { hero: 1.4, display: 1.5, title: 1.7 };
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -20,7 +23,10 @@ export function Text({
   ...textProps
 }: Props): ReactElement {
   const { colors, typography } = useTheme();
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    HEADING_MAX_FONT_SCALES[variant] ?? Infinity,
+  );
 
   return (
     <NativeText

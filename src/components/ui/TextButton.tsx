@@ -41,7 +41,7 @@ export function TextButton({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       hitSlop={{ left: 10, right: 10 }}
-      style={[{ paddingVertical, marginVertical: -paddingVertical }, style]}
+      style={[{ maxWidth: '100%', paddingVertical, marginVertical: -paddingVertical }, style]}
     >
       {isLoading ? (
         <Spinner color={color} />

@@ -4,6 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { FieldError } from './FieldError';
+import { useIsLargeText } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -12,6 +13,7 @@ export interface TextFieldProps extends Omit<BaseInputProps, 'style' | 'secureTe
   label: string;
   /** Keeps the label for screen readers only, for a field below a section title. */
   isLabelHidden?: boolean;
+  /** Omitted with large text, which needs the width. */
   icon?: IconName;
   hint?: string;
   error?: string | null;
@@ -40,6 +42,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const characterCount = inputProps.value?.length ?? 0;
@@ -53,7 +56,7 @@ export function TextField({
       )}
       <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
         <View style={styles.inputRow}>
-          {icon && <Icon name={icon} size={20} />}
+          {icon && !isLargeText && <Icon name={icon} size={20} />}
           <BaseInput
             aria-label={label}
             accessibilityHint={error ?? hint}

@@ -12,7 +12,7 @@ export { EmptyState } from './EmptyState';
 export { EnterTransition } from './EnterTransition';
 export { ErrorState } from './ErrorState';
 export { FieldError } from './FieldError';
-export { BAR_MAX_FONT_SCALE, MaxFontScaleContext, useIsLargeText } from './fontScale';
+export { BAR_MAX_FONT_SCALE, MAX_FONT_SCALE, MaxFontScaleContext, useIsLargeText } from './fontScale';
 export { FormField } from './FormField';
 export { getInitials } from './getInitials';
 export { Gradient } from './Gradient';
