@@ -8,6 +8,8 @@ import {
   ColumnPairsSchema,
   DATE_ORDERS,
   type DateOrder,
+  IMPORT_ENCODINGS,
+  type ImportEncoding,
   type ImportReport,
   REPAIR_ORDER_STATUSES,
   type RepairOrderStatus,
@@ -23,6 +25,7 @@ const PROGRESS_INTERVAL = 5000;
 
 interface ImportOptions {
   dealership: string;
+  encoding?: ImportEncoding;
   column?: ColumnMapping;
   dateOrder?: DateOrder;
   defaultStatus?: RepairOrderStatus;
@@ -74,6 +77,11 @@ export const importRepairOrdersCommand = new Command('import-repair-orders')
       REPAIR_ORDER_STATUSES,
     ),
   )
+  .addOption(
+    new Option('--encoding <name>', 'for a text file that is neither UTF-8 nor UTF-16').choices(
+      IMPORT_ENCODINGS,
+    ),
+  )
   .option('--dry-run', 'report what would change, and change nothing')
   .action((filePath: string, options: ImportOptions) =>
     runWithContext(async (context) => {
@@ -83,6 +91,7 @@ export const importRepairOrdersCommand = new Command('import-repair-orders')
       const report = await importRepairOrders(context, dealership, {
         fileName: path.basename(filePath),
         content: await readImportFile(filePath),
+        encoding: options.encoding,
         columnMapping: options.column,
         dateOrder: options.dateOrder,
         defaultStatus: options.defaultStatus,

@@ -1,35 +1,58 @@
-import { type Column, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { type Column, getTableColumns, type Name, sql, type SQL, type SQLChunk } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { snakeCase } from 'es-toolkit';
-import type { Transaction } from './database.ts';
+import type { Queryable } from './database.ts';
 
-// Both functions send a batch as one parameter. Building a statement with a parameter per value, as `inArray` and
+// These functions send a batch as one parameter. Building a statement with a parameter per value, as `inArray` and
 // `values` do, takes longer than running it.
 
 export function equalsAny(column: Column, values: string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
 
-/** Inserts `rows`, or updates those whose primary key exists. All rows must have the same keys, that one among them. */
-export async function upsertRows<Table extends PgTable>(
-  tx: Transaction,
-  table: Table,
-  rows: Table['$inferInsert'][],
-): Promise<void> {
-  const [firstRow] = rows;
-  if (!firstRow) return;
+function getColumnName(key: string): Name {
+  return sql.identifier(snakeCase(key));
+}
 
-  const columns = Object.entries<Column>(getTableColumns(table)).filter(([key]) => key in firstRow);
-  const names = columns.map(([key]) => sql.identifier(snakeCase(key)));
-  const keyNames = columns
-    .filter(([, column]) => column.primary)
-    .map(([key]) => sql.identifier(snakeCase(key)));
+function joinWithCommas(parts: SQLChunk[]): SQL {
+  return sql.join(parts, sql`, `);
+}
+
+/** Returns the keys and columns of `table` that `rows` set. All rows must have the same keys. */
+function getRowColumns(table: PgTable, [firstRow = {}]: object[]): [string, Column][] {
+  return Object.entries<Column>(getTableColumns(table)).filter(([key]) => key in firstRow);
+}
+
+function buildInsert(table: PgTable, rows: object[]): SQL {
+  const columns = getRowColumns(table, rows);
   const recordFields = columns.map(
     ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
   );
-  const assignments = names.map((name) => sql`${name} = excluded.${name}`);
-  await tx.execute(sql`
-    insert into ${table} (${sql.join(names, sql`, `)})
-    select * from json_to_recordset(${JSON.stringify(rows)}) as record(${sql.join(recordFields, sql`, `)})
-    on conflict (${sql.join(keyNames, sql`, `)}) do update set ${sql.join(assignments, sql`, `)}`);
+  return sql`
+    insert into ${table} (${joinWithCommas(columns.map(([key]) => getColumnName(key)))})
+    select * from json_to_recordset(${JSON.stringify(rows)}) as record(${joinWithCommas(recordFields)})`;
+}
+
+/** Inserts those of `rows` whose primary key does not exist. */
+export async function insertMissingRows<Table extends PgTable>(
+  db: Queryable,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  if (rows.length > 0) await db.execute(sql`${buildInsert(table, rows)} on conflict do nothing`);
+}
+
+/** Inserts `rows`, or updates those whose primary key exists. */
+export async function upsertRows<Table extends PgTable>(
+  db: Queryable,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  if (rows.length === 0) return;
+
+  const columns = getRowColumns(table, rows);
+  const keyNames = columns.filter(([, column]) => column.primary).map(([key]) => getColumnName(key));
+  const assignments = columns.map(([key]) => sql`${getColumnName(key)} = excluded.${getColumnName(key)}`);
+  await db.execute(sql`${buildInsert(table, rows)}
+    on conflict (${joinWithCommas(keyNames)}) do update set ${joinWithCommas(assignments)}`);
 }

@@ -6,6 +6,7 @@ import type { ServiceContext } from '../services/context.ts';
 import { deliverQueuedMessages } from '../services/delivery/deliverQueuedMessages.ts';
 import { deliverSystemEmail } from '../services/emails/systemEmail.ts';
 import type { JobPayloads } from '../services/jobQueue.ts';
+import { insertCustomerTerms } from '../services/search/indexNewCustomers.ts';
 import { storeIncompleteText } from '../services/texts/reassembleText.ts';
 import { deleteExpiredRecords } from './deleteExpiredRecords.ts';
 
@@ -26,6 +27,7 @@ export const jobHandlers: { [Name in keyof JobPayloads]: JobHandler<JobPayloads[
   deliverMessage: deliverQueuedMessages,
   deliverSystemEmail,
   emailUnreachedRecipients,
+  insertCustomerTerms,
   storeIncompleteText,
 };
 

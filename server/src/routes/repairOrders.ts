@@ -33,6 +33,7 @@ export const repairOrderRoutes = [
       const dealership = await getDealershipRow(context.db, actor.dealershipId);
       return importRepairOrders(context, dealership, {
         ...file,
+        encoding: body.encoding,
         columnMapping: body.column,
         dateOrder: body.dateOrder,
         defaultStatus: body.defaultStatus,

@@ -3,6 +3,8 @@ import { createPageSchema, DateSchema, IdSchema, InstantSchema } from './common.
 
 export const REPAIR_ORDER_STATUSES = ['open', 'closed'] as const;
 export const DATE_ORDERS = ['monthFirst', 'dayFirst'] as const;
+/** What Excel saves as plain "CSV" on Windows and on a Mac. */
+export const IMPORT_ENCODINGS = ['windows-1252', 'macintosh'] as const;
 
 /** What a column of an import file can hold. */
 export const IMPORT_FIELDS = [
@@ -61,6 +63,7 @@ export const ColumnPairsSchema = z
   .pipe(ColumnMappingSchema);
 
 export const ImportOptionsSchema = z.object({
+  encoding: z.enum(IMPORT_ENCODINGS).optional().describe('For a text file that is neither UTF-8 nor UTF-16'),
   column: ColumnPairsSchema.optional().describe('Maps a field to a header, as field=Header. Repeatable'),
   dateOrder: z.enum(DATE_ORDERS).optional().describe("Used when the file's dates fit both orders"),
   defaultStatus: z
@@ -87,6 +90,7 @@ export type RepairOrder = z.infer<typeof RepairOrderSchema>;
 export type RepairOrderLine = z.infer<typeof RepairOrderLineSchema>;
 export type RepairOrderStatus = (typeof REPAIR_ORDER_STATUSES)[number];
 export type DateOrder = (typeof DATE_ORDERS)[number];
+export type ImportEncoding = (typeof IMPORT_ENCODINGS)[number];
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 export type ColumnMapping = z.infer<typeof ColumnMappingSchema>;
 export type RowIssue = z.infer<typeof RowIssueSchema>;

@@ -19,6 +19,8 @@ interface JobOptions {
   jobKey?: string;
   /** Jobs in the same queue run one at a time. */
   queueName?: string;
+  /** Among due jobs, the lowest number runs first. The default is 0. */
+  priority?: number;
 }
 
 /** Inside a transaction, the job exists only if that transaction commits. */
@@ -34,7 +36,8 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
     run_at => now() + make_interval(secs => ${(options.delayMs ?? 0) / 1000}),
     max_attempts => ${options.maxAttempts ?? null},
     job_key => ${options.jobKey ?? null},
-    queue_name => ${options.queueName ?? null}
+    queue_name => ${options.queueName ?? null},
+    priority => ${options.priority ?? null}
   )`);
 }
 

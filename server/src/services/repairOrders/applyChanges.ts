@@ -1,6 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import { compact, difference, intersection, orderBy, pick, uniq, uniqBy } from 'es-toolkit';
-import { v7 as createOrderedId } from 'uuid';
+import { uuidv7 as createOrderedId } from 'uuidv7';
 import { equalsAny, upsertRows } from '../../db/bulkQueries.ts';
 import type { Transaction } from '../../db/database.ts';
 import { customers } from '../../db/schema/customers.ts';
@@ -8,7 +7,8 @@ import { repairOrders } from '../../db/schema/repairOrders.ts';
 import { vehicles } from '../../db/schema/vehicles.ts';
 import { publishCustomerConversations } from '../conversations/conversationRecords.ts';
 import { appendEvents } from '../events/eventLog.ts';
-import { buildCustomerTerms, reindexCustomers, storeCustomerTerms } from '../search/searchIndex.ts';
+import { indexNewCustomers } from '../search/indexNewCustomers.ts';
+import { reindexCustomers } from '../search/searchIndex.ts';
 import { attachRepairOrders } from './customerRepairOrders.ts';
 import { loadOwnedVehicles, lockCandidateCustomers } from './matching/loadOwners.ts';
 import { OwnerMatcher } from './matching/ownerMatcher.ts';
@@ -68,15 +68,7 @@ async function storeOrders(
     return { id: stored?.id ?? createOrderedId(), customerId, vehicleId, ...content, ...importColumns };
   });
   await storeOwners(tx, matcher, importColumns);
-  const newCustomers = difference([...matcher.changedCustomers], candidates);
-  // Tokenizing takes about as long as storing the orders, so it runs while PostgreSQL executes that statement.
-  const [, newCustomerTerms] = await Promise.all([
-    upsertRows(tx, repairOrders, orderRows),
-    setImmediate().then(() =>
-      newCustomers.map((customer) => buildCustomerTerms({ dealershipId, ...customer })),
-    ),
-  ]);
-  await storeCustomerTerms(tx, newCustomerTerms);
+  await upsertRows(tx, repairOrders, orderRows);
   // When a batch adds two owners of one VIN, orders that were waiting for it go to the later one.
   const latestVehicles = orderBy([...matcher.changedVehicles], ['lastOrderDate'], ['desc']);
   await attachRepairOrders(tx, ...uniqBy(latestVehicles, ({ vin }) => vin));
@@ -91,6 +83,7 @@ async function storeOrders(
   }
   await publishCustomerConversations(tx, dealershipId, existingCustomerIds);
   await reindexCustomers(tx, existingCustomerIds);
+  await indexNewCustomers(tx, difference(customerIds, candidateIds));
 }
 
 /** Writes one batch of an import. The caller holds `lockRepairOrders`. */

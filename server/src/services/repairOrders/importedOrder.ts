@@ -29,6 +29,6 @@ export function getNameKey(name: string): string {
   return words?.sort().join(' ') ?? name;
 }
 
-export function namesCustomer({ customer }: ImportedOrder): boolean {
+export function namesCustomer({ customer }: Pick<ImportedOrder, 'customer'>): boolean {
   return customer.name !== null || customer.phones.length > 0 || customer.emails.length > 0;
 }

@@ -11,7 +11,12 @@ import { parseDate } from '../../../src/services/repairOrders/parsing/dates.ts';
 import { RowError } from '../../../src/services/repairOrders/parsing/errors.ts';
 import { parseOrder } from '../../../src/services/repairOrders/parsing/parseOrder.ts';
 
-const SETTINGS = { dateOrder: 'monthFirst', timezone: 'America/Chicago', fileStatus: null };
+const SETTINGS = {
+  excludedContacts: new Set(),
+  dateOrder: 'monthFirst',
+  timezone: 'America/Chicago',
+  fileStatus: null,
+};
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 2000 };
 
 describe('amounts', () => {

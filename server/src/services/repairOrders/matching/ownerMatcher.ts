@@ -1,5 +1,5 @@
 import { isEqual, pick, union } from 'es-toolkit';
-import { v7 as createOrderedId } from 'uuid';
+import { uuidv7 as createOrderedId } from 'uuidv7';
 import { MAX_CONTACT_COUNT } from '../../../schemas/customers.ts';
 import { getRequiredValue } from '../../../utils/collections.ts';
 import {

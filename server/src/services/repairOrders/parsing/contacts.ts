@@ -1,7 +1,8 @@
-import { capitalize, memoize } from 'es-toolkit';
+import { capitalize, compact, uniq } from 'es-toolkit';
 import { EmailInputSchema } from '../../../schemas/common.ts';
 import { normalizePhoneNumber } from '../../../utils/phoneNumbers.ts';
-import { getNameKey, type ImportedOrder } from '../importedOrder.ts';
+import type { CustomerDetails } from '../importedOrder.ts';
+import type { CellReader } from './cellReader.ts';
 import { RowError } from './errors.ts';
 
 /** What advisors type when the dealer system requires a value that the customer did not give. */
@@ -12,9 +13,6 @@ const PLACEHOLDER_NAME = /^(cash|cash (customer|sale)|walk[- ]?in|customer|no na
 /** The usual spellings, which skip the general parser because it is the slowest step of reading a large file. */
 const NORTH_AMERICAN_PHONE = /^\(?([2-9]\d\d)\)?[-. ]?(\d{3})[-. ]?(\d{4})$/;
 const NAME_SUFFIX = /^(inc|llc|ltd|corp|co|jr|sr|ii|iii|md)\.?$/i;
-
-/** More names than a household has mean that the contact is a default, such as an advisor's own number. */
-const MAX_NAMES_PER_CONTACT = 6;
 
 export function parsePhone(text: string): string | null {
   if (/\dE\+?\d/i.test(text))
@@ -55,24 +53,26 @@ export function parseVehicleName(text: string): string {
     : text.toUpperCase().replace(/\b([A-Z]{4,}|KIA|RAM|FIT|RIO)\b/g, capitalize);
 }
 
-/** Removes phones and emails that would merge unrelated customers: `excludedContacts`, and those that many names share. */
-export function removeSharedContacts(orders: ImportedOrder[], excludedContacts: string[]): void {
-  const getCachedNameKey = memoize(getNameKey);
-  const namesByContact = new Map<string, string[]>();
-  for (const { customer } of orders) {
-    const nameKey = getCachedNameKey(customer.name ?? '');
-    for (const contact of [...customer.phones, ...customer.emails]) {
-      const nameKeys = namesByContact.get(contact) ?? [];
-      if (nameKeys.length <= MAX_NAMES_PER_CONTACT && !nameKeys.includes(nameKey))
-        namesByContact.set(contact, [...nameKeys, nameKey]);
-    }
-  }
+/** Every field that `readCustomer` reads. */
+export const CUSTOMER_FIELDS = [
+  'customerName',
+  'firstName',
+  'lastName',
+  'phone',
+  'otherPhone',
+  'email',
+] as const;
 
-  const isPersonal = (contact: string): boolean =>
-    !excludedContacts.includes(contact) &&
-    (namesByContact.get(contact)?.length ?? 0) <= MAX_NAMES_PER_CONTACT;
-  for (const { customer } of orders) {
-    if (!customer.phones.every(isPersonal)) customer.phones = customer.phones.filter(isPersonal);
-    if (!customer.emails.every(isPersonal)) customer.emails = customer.emails.filter(isPersonal);
-  }
+/** Reads an order's customer, without the phones and emails in `excludedContacts`. */
+export function readCustomer(reader: CellReader, excludedContacts: ReadonlySet<string>): CustomerDetails {
+  const nameParts = [reader.read('firstName', parseCustomerName), reader.read('lastName', parseCustomerName)];
+  const phones = [reader.readOptional('phone', parsePhone), reader.readOptional('otherPhone', parsePhone)];
+  const emails = [reader.readOptional('email', parseEmail)];
+  const isPersonal = (contact: string | null): contact is string =>
+    contact !== null && !excludedContacts.has(contact);
+  return {
+    name: reader.read('customerName', parseCustomerName) ?? (compact(nameParts).join(' ') || null),
+    phones: uniq(phones.filter(isPersonal)),
+    emails: emails.filter(isPersonal),
+  };
 }

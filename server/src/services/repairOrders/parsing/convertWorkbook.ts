@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { ImportFileError } from './errors.ts';
 
 const MAX_UNCOMPRESSED_MEGABYTES = 100;
-const MAX_WORKER_HEAP_MEGABYTES = 300;
+const WORKER_HEAP_LIMITS = { maxOldGenerationSizeMb: 300, maxYoungGenerationSizeMb: 12 };
 
 function getUncompressedMegabytes(content: Buffer): number {
   let byteCount = 0;
@@ -30,9 +30,10 @@ export async function convertWorkbook(content: Buffer): Promise<Buffer[]> {
     const worker = new Worker(new URL('./workbook.worker.js', import.meta.url), {
       workerData: content,
       execArgv: [],
-      resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MEGABYTES },
+      resourceLimits: WORKER_HEAP_LIMITS,
     });
-    const [tables] = z.tuple([z.array(z.string())]).parse(await once(worker, 'message'));
+    const [tables] = z.tuple([z.array(z.instanceof(ArrayBuffer))]).parse(await once(worker, 'message'));
+    await worker.terminate();
     return tables.map((table) => Buffer.from(table));
   } catch (error) {
     if (error instanceof ImportFileError) throw error;

@@ -1,47 +1,63 @@
 import { setImmediate } from 'node:timers/promises';
-import type { ColumnMapping, DateOrder, RepairOrderStatus, RowIssue } from '../../../schemas/repairOrders.ts';
+import { chunk } from 'es-toolkit';
+import iconv from 'iconv-lite';
+import type {
+  ColumnMapping,
+  DateOrder,
+  ImportEncoding,
+  RepairOrderStatus,
+  RowIssue,
+} from '../../../schemas/repairOrders.ts';
 import type { ImportedOrder } from '../importedOrder.ts';
-import { removeSharedContacts } from './contacts.ts';
 import { convertWorkbook } from './convertWorkbook.ts';
 import { decideDateOrder } from './dateOrder.ts';
 import { ImportFileError } from './errors.ts';
-import type { DraftFile } from './orderDraft.ts';
-import { parseOrder } from './parseOrder.ts';
+import { groupByCustomer } from './groupByCustomer.ts';
+import type { DraftFile, OrderDraft } from './orderDraft.ts';
+import { parseOrder, type ParseSettings } from './parseOrder.ts';
 import { readJson } from './readJson.ts';
-import { findHeader, readTable } from './readTable.ts';
+import { readFirstTable } from './readTable.ts';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
+const BATCH_SIZE = 1000;
 /** Orders parsed between two turns of the event loop. */
-const PARSE_BATCH_SIZE = 100;
+const YIELD_INTERVAL = 100;
 
 interface FileSettings {
+  encoding?: ImportEncoding;
   columnMapping: ColumnMapping;
   defaultDateOrder: DateOrder | null;
   defaultStatus?: RepairOrderStatus;
   timezone: string;
-  /** The dealership's own numbers, which identify no customer. */
-  excludedContacts: string[];
+  /** These identify no customer. */
+  dealershipNumbers: string[];
 }
 
-export interface ParsedFile {
+interface ParsedBatch {
   orders: ImportedOrder[];
   errors: RowIssue[];
   warnings: RowIssue[];
 }
 
-async function readDrafts(content: Buffer, columnMapping: ColumnMapping): Promise<DraftFile> {
+export interface ParsedFile {
+  /** Includes the orders that a batch will reject. */
+  orderCount: number;
+  /** About the file as a whole. */
+  warnings: RowIssue[];
+  /** Each batch is parsed on demand, so that the orders of a large file are never in memory together. */
+  batches: AsyncGenerator<ParsedBatch>;
+}
+
+async function readDrafts(content: Buffer, { encoding, columnMapping }: FileSettings): Promise<DraftFile> {
   if (content.length === 0) throw new ImportFileError('The file is empty.');
   const start = content.toString('utf8', 0, 1024);
-  if (/^\s*(\{|\[\s*[{\]])/.test(start)) return readJson(content);
+  if (start.startsWith(ZIP_SIGNATURE)) return readFirstTable(await convertWorkbook(content), columnMapping);
 
-  const tables = start.startsWith(ZIP_SIGNATURE) ? await convertWorkbook(content) : [content];
-  for (const table of tables) {
-    const header = await findHeader(table, columnMapping);
-    if (header) return readTable(table, header);
-  }
-  throw new ImportFileError(
-    'The file has no header row with an order number and an open date. Use CSV, TSV, XLSX or JSON, and map unusual headers to roNumber and openedAt.',
-  );
+  const text = encoding ? Buffer.from(iconv.decode(content, encoding)) : content;
+  const isJsonArray = /^\s*\[\s*[{\]]/.test(start);
+  return isJsonArray || /^\s*\{/.test(start)
+    ? readJson(text, isJsonArray)
+    : readFirstTable([text], columnMapping);
 }
 
 /** A history and a report of open orders look alike, and an order that was closed by mistake never reopens. */
@@ -52,26 +68,39 @@ function requireDefaultStatus({ defaultStatus }: FileSettings): RepairOrderStatu
   );
 }
 
+async function* parseBatches(drafts: OrderDraft[], settings: ParseSettings): AsyncGenerator<ParsedBatch> {
+  while (drafts.length > 0) {
+    const batch: ParsedBatch = { orders: [], errors: [], warnings: [] };
+    // Removing the drafts lets them be garbage-collected.
+    for (const draftChunk of chunk(drafts.splice(0, BATCH_SIZE), YIELD_INTERVAL)) {
+      for (const result of draftChunk.map((draft) => parseOrder(draft, settings))) {
+        if ('error' in result) {
+          batch.errors.push(result.error);
+        } else {
+          batch.orders.push(result.order);
+          batch.warnings.push(...result.warnings);
+        }
+      }
+      await setImmediate();
+    }
+    yield batch;
+  }
+}
+
 /** Reads a JSON, CSV, TSV or XLSX file. Throws an `ImportFileError` when no part of it can be trusted. */
 export async function parseImportFile(content: Buffer, settings: FileSettings): Promise<ParsedFile> {
-  const { drafts, tracksStatus, warnings } = await readDrafts(content, settings.columnMapping);
+  const { drafts, tracksStatus, warnings } = await readDrafts(content, settings);
   const dateOrder = decideDateOrder(drafts, settings.defaultDateOrder);
   const fileStatus = tracksStatus ? null : requireDefaultStatus(settings);
-
-  const file: ParsedFile = { orders: [], errors: [], warnings };
-  while (drafts.length > 0) {
-    // Removing each batch lets its drafts be collected while the orders accumulate.
-    for (const draft of drafts.splice(0, PARSE_BATCH_SIZE)) {
-      const result = parseOrder(draft, { dateOrder, timezone: settings.timezone, fileStatus });
-      if ('error' in result) {
-        file.errors.push(result.error);
-      } else {
-        file.orders.push(result.order);
-        file.warnings.push(...result.warnings);
-      }
-    }
-    await setImmediate();
-  }
-  removeSharedContacts(file.orders, settings.excludedContacts);
-  return file;
+  const { sortedDrafts, excludedContacts } = await groupByCustomer(drafts, settings.dealershipNumbers);
+  return {
+    orderCount: drafts.length,
+    warnings,
+    batches: parseBatches(sortedDrafts, {
+      dateOrder,
+      timezone: settings.timezone,
+      fileStatus,
+      excludedContacts,
+    }),
+  };
 }

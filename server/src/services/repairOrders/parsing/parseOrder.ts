@@ -1,4 +1,4 @@
-import { compact, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { sumBy, uniqBy } from 'es-toolkit';
 import { Temporal } from 'temporal-polyfill';
 import type { RepairOrderLine, RepairOrderStatus, RowIssue } from '../../../schemas/repairOrders.ts';
 import { VehicleInputSchema } from '../../../schemas/vehicles.ts';
@@ -7,7 +7,7 @@ import type { ImportedOrder } from '../importedOrder.ts';
 import { classifySourceStatus } from '../sourceStatus.ts';
 import { MAX_AMOUNT_CENTS, parseAmountCents, parseWholeNumber } from './amounts.ts';
 import { CellReader } from './cellReader.ts';
-import { parseCustomerName, parseEmail, parsePhone, parseVehicleName } from './contacts.ts';
+import { parseVehicleName, readCustomer } from './contacts.ts';
 import {
   type DateSettings,
   expandYear,
@@ -20,12 +20,16 @@ import { RowError } from './errors.ts';
 import { MAX_LINE_COUNT, type OrderDraft } from './orderDraft.ts';
 
 const MAX_DESCRIPTION_LENGTH = 4000;
+const ENCODING_MESSAGE =
+  'The text is not UTF-8. Save the file as CSV UTF-8, or import it with --encoding (encoding in the API) set to windows-1252.';
 
 const vehicleFields = VehicleInputSchema.shape;
 
-interface ParseSettings extends DateSettings {
+export interface ParseSettings extends DateSettings {
   /** The status of every order, or null when the rows tell it. */
   fileStatus: RepairOrderStatus | null;
+  /** Phones and emails that identify no customer. */
+  excludedContacts: ReadonlySet<string>;
 }
 
 /** Only ASCII is accepted, where `getNumberKey` and PostgreSQL agree on upper case. */
@@ -85,20 +89,6 @@ function readStatus(
   return { status: isClosed ? 'closed' : 'open', sourceStatus, closedAt: isClosed ? closedAt : null };
 }
 
-function readCustomer(reader: CellReader): ImportedOrder['customer'] {
-  const nameParts = compact([
-    reader.read('firstName', parseCustomerName),
-    reader.read('lastName', parseCustomerName),
-  ]);
-  return {
-    name: reader.read('customerName', parseCustomerName) ?? (nameParts.join(' ') || null),
-    phones: uniq(
-      compact([reader.readOptional('phone', parsePhone), reader.readOptional('otherPhone', parsePhone)]),
-    ),
-    emails: compact([reader.readOptional('email', parseEmail)]),
-  };
-}
-
 function readVehicle(reader: CellReader): ImportedOrder['vehicle'] {
   return {
     vin: reader.read('vin', (text) => vehicleFields.vin.parse(text)),
@@ -122,8 +112,7 @@ export function parseOrder(
 ): { order: ImportedOrder; warnings: RowIssue[] } | { error: RowIssue } {
   const row = draft.rowNumber;
   if (draft.defect) return { error: draft.defect };
-  if (hasUndecodableText(draft))
-    return { error: { row, message: 'The text is not UTF-8. Save the file as CSV UTF-8.' } };
+  if (hasUndecodableText(draft)) return { error: { row, message: ENCODING_MESSAGE } };
 
   const reader = new CellReader(draft);
   const roNumber = reader.read('roNumber', parseOrderNumber);
@@ -139,7 +128,7 @@ export function parseOrder(
     roNumber,
     openedAt,
     promisedAt: readPromisedAt(reader, openedAt, settings),
-    customer: readCustomer(reader),
+    customer: readCustomer(reader, settings.excludedContacts),
     vehicle: readVehicle(reader),
     ...readStatus(reader, settings),
     ...readCharges(reader),

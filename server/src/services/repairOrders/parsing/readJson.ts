@@ -1,12 +1,9 @@
-import { setImmediate } from 'node:timers/promises';
+import { JSONParser } from '@streamparser/json';
 import { z } from 'zod';
 import { getNumberKey } from '../importedOrder.ts';
 import { ImportFileError } from './errors.ts';
+import { MAX_ROW_BYTES, MAX_ROW_COUNT, splitIntoChunks } from './fileChunks.ts';
 import { cleanCell, type DraftFile, type OrderDraft } from './orderDraft.ts';
-import { MAX_ROW_COUNT } from './readTable.ts';
-
-/** Records validated between two turns of the event loop. */
-const RECORD_BATCH_SIZE = 200;
 
 const CellSchema = z
   .union([z.string(), z.number()], 'Expected text or a number')
@@ -70,26 +67,38 @@ function rejectRepeatedNumbers(drafts: OrderDraft[]): void {
   }
 }
 
-function parseRecords(content: Buffer): unknown[] {
-  try {
-    return [JSON.parse(new TextDecoder().decode(content))].flat();
-  } catch {
-    throw new ImportFileError('The file is not valid JSON. It must hold one record or an array of records.');
-  }
+function refuseInvalidJson(): never {
+  throw new ImportFileError(
+    'The file is not valid JSON in UTF-8. It must hold one record, an array of records, or a record on each line.',
+  );
 }
 
-/** Reads one record or an array of records. */
-export async function readJson(content: Buffer): Promise<DraftFile> {
-  const records = parseRecords(content);
-  if (records.length > MAX_ROW_COUNT)
-    throw new ImportFileError(`The file has more than ${MAX_ROW_COUNT} records.`);
+/** Parses one chunk at a time, so that neither the whole text nor all the records are in memory at once. */
+async function* readRecords(content: Buffer, isArray: boolean): AsyncGenerator<unknown[]> {
+  const records: unknown[] = [];
+  const parser = new JSONParser({ paths: [isArray ? '$.*' : '$'], keepStack: false, separator: '' });
+  parser.onValue = ({ value }) => records.push(value);
+  parser.onError = refuseInvalidJson;
 
+  let recordByteCount = 0;
+  for await (const chunk of splitIntoChunks(content)) {
+    parser.write(chunk);
+    recordByteCount = records.length > 0 ? 0 : recordByteCount + chunk.length;
+    if (recordByteCount > MAX_ROW_BYTES)
+      throw new ImportFileError(
+        `A record is longer than ${MAX_ROW_BYTES / 1024} kB. Each must be one order.`,
+      );
+    yield records.splice(0);
+  }
+  parser.end();
+}
+
+export async function readJson(content: Buffer, isArray: boolean): Promise<DraftFile> {
   const drafts: OrderDraft[] = [];
-  while (records.length > 0) {
-    // Removing each batch lets its records be collected while the drafts accumulate.
-    for (const record of records.splice(0, RECORD_BATCH_SIZE))
-      drafts.push(createDraft(record, drafts.length));
-    await setImmediate();
+  for await (const records of readRecords(content, isArray)) {
+    for (const record of records) drafts.push(createDraft(record, drafts.length));
+    if (drafts.length > MAX_ROW_COUNT)
+      throw new ImportFileError(`The file has more than ${MAX_ROW_COUNT} records.`);
   }
   rejectRepeatedNumbers(drafts);
   return { drafts, tracksStatus: true, warnings: [] };

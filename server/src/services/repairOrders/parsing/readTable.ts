@@ -1,16 +1,13 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { CsvError, parse } from 'csv-parse';
 import { type ColumnMapping, IMPORT_FIELDS } from '../../../schemas/repairOrders.ts';
 import { type ColumnIndexes, findColumns } from './columns.ts';
 import { DraftCollector } from './draftCollector.ts';
 import { ImportFileError } from './errors.ts';
+import { MAX_ROW_BYTES, MAX_ROW_COUNT, splitIntoChunks } from './fileChunks.ts';
 import type { DraftFile } from './orderDraft.ts';
 
-export const MAX_ROW_COUNT = 500_000;
-const MAX_ROW_BYTES = 256 * 1024;
 const MAX_TITLE_ROW_COUNT = 50;
-const CHUNK_BYTES = 16 * 1024;
 const DELIMITERS = [',', '\t', ';', '|'];
 const NO_CHARGES_WARNING =
   'No header is known as amount or total, so new orders total 0. Map a column to one.';
@@ -20,14 +17,6 @@ interface TableHeader {
   rowNumber: number;
   cells: string[];
   columns: ColumnIndexes;
-}
-
-/** Yields to the event loop between chunks, because this process may be carrying call audio. */
-async function* splitIntoChunks(content: Buffer): AsyncGenerator<Buffer> {
-  for (let offset = 0; offset < content.length; offset += CHUNK_BYTES) {
-    yield content.subarray(offset, offset + CHUNK_BYTES);
-    await setImmediate();
-  }
 }
 
 function readRows(content: Buffer, delimiter: string): AsyncIterable<string[]> {
@@ -65,7 +54,7 @@ async function findHeaderRow(
 }
 
 /** Finds the delimiter and the header row, below any title rows. Returns null if the table has no such row. */
-export async function findHeader(content: Buffer, mapping: ColumnMapping): Promise<TableHeader | null> {
+async function findHeader(content: Buffer, mapping: ColumnMapping): Promise<TableHeader | null> {
   for (const delimiter of DELIMITERS) {
     const header = await findHeaderRow(content, delimiter, mapping);
     if (!header) continue;
@@ -78,7 +67,7 @@ export async function findHeader(content: Buffer, mapping: ColumnMapping): Promi
   return null;
 }
 
-export async function readTable(content: Buffer, header: TableHeader): Promise<DraftFile> {
+async function readTable(content: Buffer, header: TableHeader): Promise<DraftFile> {
   const collector = new DraftCollector(header.cells, header.columns);
   let rowNumber = 0;
   try {
@@ -101,4 +90,15 @@ export async function readTable(content: Buffer, header: TableHeader): Promise<D
     tracksStatus: status !== undefined || closedAt !== undefined,
     warnings: hasCharges ? [] : [{ row: header.rowNumber, message: NO_CHARGES_WARNING }],
   };
+}
+
+/** Reads the first of `tables` that has a header row. A workbook has one table per sheet. */
+export async function readFirstTable(tables: Buffer[], mapping: ColumnMapping): Promise<DraftFile> {
+  for (const table of tables) {
+    const header = await findHeader(table, mapping);
+    if (header) return readTable(table, header);
+  }
+  throw new ImportFileError(
+    'The file has no header row with an order number and an open date. Use CSV, TSV, XLSX or JSON, and map unusual headers to roNumber and openedAt.',
+  );
 }
