@@ -6,11 +6,12 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { extractAppLink } from '../dev/fakes/links';
 import type { InboxPage, StaffMember } from '../src/api/generated';
+import { openTab, sendReply } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/locators';
+import { getButton, getInboxRow } from './support/locators';
+import { CUSTOMER_PHONE, FORMATTED_CUSTOMER_PHONE } from './support/records';
 import type { Simulator } from './support/simulator';
 
-const CUSTOMER_PHONE = '+13125550117';
 const NEW_PASSWORD = 'a long password';
 
 async function runCli(args: string[]) {
@@ -27,9 +28,8 @@ async function runCli(args: string[]) {
 }
 
 async function receiveEmailedLink(simulator: Simulator, email: string) {
-  await expect.poll(() => simulator.listDeliveries(email)).toHaveLength(1);
-  const [delivery] = await simulator.listDeliveries(email);
-  return extractAppLink(delivery?.body ?? '');
+  const { body } = await simulator.waitForDelivery(email);
+  return extractAppLink(body);
 }
 
 async function acceptInvite(page: Page, link: string, name: string) {
@@ -41,7 +41,7 @@ async function acceptInvite(page: Page, link: string, name: string) {
 }
 
 async function openProfile(page: Page) {
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
   await getButton(page, /^Profile/).click();
 }
 
@@ -103,13 +103,11 @@ test('a new dealership goes from the CLI through set-up to an advisor’s first 
     await request.post('/api/dev/sms', {
       data: { from: CUSTOMER_PHONE, to: dealershipNumber, body: 'Do you do detailing?' },
     });
-    await page.getByRole('button', { name: '(312) 555-0117, Text' }).click();
-    await page.getByRole('textbox').fill('We do. When suits you?');
-    await getButton(page, 'Send').click();
+    await getInboxRow(page, FORMATTED_CUSTOMER_PHONE).click();
+    await sendReply(page, 'We do. When suits you?');
 
-    await expect
-      .poll(() => simulator.listDeliveries(CUSTOMER_PHONE, dealershipNumber))
-      .toMatchObject([{ from: dealershipNumber, body: expect.stringContaining('We do. When suits you?') }]);
+    const { body } = await simulator.waitForDelivery(CUSTOMER_PHONE, dealershipNumber);
+    expect(body).toContain('We do. When suits you?');
   });
 });
 
@@ -159,7 +157,7 @@ test('a locked app opens a conversation link from a cold start only after the pa
   await page.getByLabel('Password', { exact: true }).fill(dealership.manager.password);
   await getButton(page, 'Unlock').click();
 
-  await expect(page.getByRole('button', { name: 'Call back' })).toBeVisible();
+  await expect(getButton(page, 'Call back')).toBeVisible();
 });
 
 test('a role change and a removal take effect in a running app', async ({
@@ -171,7 +169,7 @@ test('a role change and a removal take effect in a running app', async ({
   const { items } = await requestAsManager<{ items: StaffMember[] }>('GET', '/staff');
   const advisorPath = `/staff/${items.find(({ role }) => role === 'advisor')?.id}`;
   await signIn(dealership.advisor);
-  await page.getByRole('tab', { name: 'Account' }).click();
+  await openTab(page, 'Account');
 
   await requestAsManager('PATCH', advisorPath, { role: 'manager' });
   await getButton(page, /^Staff/).click();

@@ -3,7 +3,9 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Page } from '@playwright/test';
 import type { ChannelOverview } from '../src/api/generated';
+import { sendReply } from './support/actions';
 import { expect, test as baseTest } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
 
 const QUESTION = 'Do you have <b>loaner</b> cars?';
 const REPLY = 'We do. Reserve one at https://lakeside.example/loaners.';
@@ -28,7 +30,7 @@ const test = baseTest.extend<{ sitePage: Page }>({
 
     const sitePage = await context.newPage();
     await sitePage.goto(origin);
-    await sitePage.getByRole('button', { name: 'Chat with us' }).click();
+    await getButton(sitePage, 'Chat with us').click();
     await sitePage.getByLabel('Your name').fill('Jordan Avery');
     await sitePage.getByLabel('Message').fill(QUESTION);
     await provide(sitePage);
@@ -45,11 +47,10 @@ test('a visitor and the app chat live, and the chat survives a reload', async ({
 }) => {
   await signIn();
   await sitePage.getByLabel('Chat here').check();
-  await sitePage.getByRole('button', { name: 'Start chat' }).click();
+  await getButton(sitePage, 'Start chat').click();
 
-  await page.getByRole('button', { name: /Jordan Avery/ }).click();
-  await page.getByRole('textbox', { name: 'Message', exact: true }).fill(REPLY);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await getButton(page, /Jordan Avery/).click();
+  await sendReply(page, REPLY);
   await expect(sitePage.getByRole('log').getByRole('link')).toHaveAttribute(
     'href',
     'https://lakeside.example/loaners',
@@ -59,7 +60,7 @@ test('a visitor and the app chat live, and the chat survives a reload', async ({
   await expect(sitePage.getByRole('log').getByRole('paragraph')).toHaveText([QUESTION, REPLY]);
   await sitePage.getByLabel('Message').fill('Great, thank you');
   await sitePage.keyboard.press('Enter');
-  await expect(page.getByText('Great, thank you').filter({ visible: true })).toBeVisible();
+  await expect(getVisibleText(page, 'Great, thank you')).toBeVisible();
 });
 
 test('a visitor of a closed dealership asks to be texted', async ({ sitePage }) => {
@@ -67,7 +68,7 @@ test('a visitor of a closed dealership asks to be texted', async ({ sitePage }) 
   await expect(sitePage.getByText('you agree to receive texts')).toBeVisible();
 
   await sitePage.getByLabel('Mobile number').fill('(312) 555-0142');
-  await sitePage.getByRole('button', { name: 'Send' }).click();
+  await getButton(sitePage, 'Send').click();
 
   await expect(sitePage.getByText('Our reply goes to (312) 555-0142')).toBeVisible();
 });

@@ -29,6 +29,7 @@ export interface Delivery {
   body: string;
   subject: string | null;
   photoUrls: string[];
+  callId: string | null;
   callState?: CallState;
   sentAt?: string;
 }

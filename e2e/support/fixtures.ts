@@ -17,6 +17,9 @@ export interface TestDealership {
   advisor: Login;
 }
 
+/** `data` is sent as JSON or, if it is a FormData, as multipart. */
+export type RequestAsManager = <Body>(method: string, path: string, data?: object) => Promise<Body>;
+
 interface Fixtures {
   /** Overrides fields of `dealership`: `test.use({ dealershipFields: { slotCapacity: 1 } })`. */
   dealershipFields: Partial<Dealership>;
@@ -25,7 +28,7 @@ interface Fixtures {
   /** Opens the app and signs in, by default as the dealership's manager. */
   signIn: (login?: Login) => Promise<void>;
   /** Calls the API as the dealership's manager, to arrange or inspect records. */
-  requestAsManager: <Body>(method: string, path: string, data?: object) => Promise<Body>;
+  requestAsManager: RequestAsManager;
   simulator: Simulator;
   /** Matches the console errors and warnings that do not fail a test. */
   expectedConsolePattern: RegExp;
@@ -65,7 +68,13 @@ export const test = baseTest.extend<Fixtures>({
     const { accessToken } = (await signInResponse.json()) as { accessToken: string };
     const headers = { Authorization: `Bearer ${accessToken}` };
     await provide(async <Body>(method: string, path: string, data?: object) => {
-      const response = await request.fetch(`/api${path}`, { method, headers, data, failOnStatusCode: true });
+      const content = data instanceof FormData ? { multipart: data } : { data };
+      const response = await request.fetch(`/api${path}`, {
+        method,
+        headers,
+        ...content,
+        failOnStatusCode: true,
+      });
       return (response.status() === 204 ? undefined : await response.json()) as Body;
     });
   },

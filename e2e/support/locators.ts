@@ -8,3 +8,15 @@ export function getButton(page: Page, name: string | RegExp) {
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
+
+export function getInboxRow(page: Page, title: string, channel = 'Text') {
+  return page.getByRole('button', { name: `${title}, ${channel}` });
+}
+
+export function getNotification(page: Page) {
+  return page.getByRole('link', { name: 'New conversation' });
+}
+
+export function getCallTimer(page: Page) {
+  return page.getByText(/^\d\d:\d\d$/);
+}

@@ -1,15 +1,7 @@
-import type { APIRequestContext } from '@playwright/test';
+import { expect, type APIRequestContext } from '@playwright/test';
+import assert from 'node:assert';
+import type { Delivery, Turn } from '../../dev/simulator/simulatorApi';
 import type { TestDealership } from './fixtures';
-
-interface OutboundDelivery {
-  id: string;
-  channel: string;
-  from: string;
-  to: string;
-  body: string;
-  photoUrls: string[];
-  callId: string | null;
-}
 
 interface TurnResult {
   replies: { text: string; language: string }[];
@@ -30,28 +22,31 @@ export function createSimulator(request: APIRequestContext, dealership: TestDeal
     return request.fetch(`/api/dev${path}`, { ...options, method, failOnStatusCode: true });
   }
 
+  async function listDeliveries(recipient: string, sender = dealership.dealershipNumber) {
+    const response = await sendRequest('GET', '/outbound-deliveries', { params: { to: recipient } });
+    const { items } = (await response.json()) as { items: Delivery[] };
+    // Tests share the server and their phone numbers. Only their dealerships and email addresses differ.
+    return items.filter(({ channel, from }) => channel === 'email' || from === sender);
+  }
+
   return {
     sendText: (from: string, body: string) => sendRequest('POST', '/sms', { data: { from, to, body } }),
-    sendEmail: (rawMessage: string) =>
-      sendRequest('POST', '/emails', {
-        params: { to: dealership.inboundEmailAddress },
-        headers: { 'Content-Type': 'message/rfc822' },
-        data: rawMessage,
-      }),
     async startCall(from: string) {
       const response = await sendRequest('POST', '/calls', { data: { from, to } });
       return ((await response.json()) as { callId: string }).callId;
     },
-    async sendTurn(callId: string, turn: { text: string } | { digit: string }) {
+    async sendTurn(callId: string, turn: Turn) {
       const response = await sendRequest('POST', `/calls/${callId}/turns`, { data: turn });
       return (await response.json()) as TurnResult;
     },
     endCall: (callId: string) => sendRequest('DELETE', `/calls/${callId}`),
-    async listDeliveries(recipient: string, sender = dealership.dealershipNumber) {
-      const response = await sendRequest('GET', '/outbound-deliveries', { params: { to: recipient } });
-      const { items } = (await response.json()) as { items: OutboundDelivery[] };
-      // Tests share the server and their phone numbers. Only their dealerships and email addresses differ.
-      return items.filter(({ channel, from }) => channel === 'email' || from === sender);
+    listDeliveries,
+    /** Waits until `recipient` has exactly one delivery. The id of a call is that of its leg. */
+    async waitForDelivery(recipient: string, sender?: string) {
+      await expect.poll(() => listDeliveries(recipient, sender)).toHaveLength(1);
+      const [delivery] = await listDeliveries(recipient, sender);
+      assert(delivery);
+      return delivery;
     },
   };
 }
