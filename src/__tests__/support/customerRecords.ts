@@ -3,9 +3,6 @@ import { buildDealership, buildProfile, createUuid } from './factories';
 import { createFakeApi } from './fakeApi';
 import { findRecord } from './handlers/types';
 
-/** Tuesday, 6:00 in Chicago. */
-const TEST_NOW = '2027-01-12T12:00:00.000Z';
-
 const dealership = buildDealership();
 const customerId = createUuid();
 
@@ -28,8 +25,8 @@ export const CUSTOMER: Customer = {
   preferredLanguage: 'en',
   vehicles: [VEHICLE],
   firstRepairOrderDate: '2024-05-02',
-  createdAt: TEST_NOW,
-  updatedAt: TEST_NOW,
+  createdAt: new Date().toISOString(),
+  updatedAt: new Date().toISOString(),
 };
 
 const REPAIR_ORDER: RepairOrder = {
@@ -51,13 +48,9 @@ const REPAIR_ORDER: RepairOrder = {
   source: 'orders.csv',
 };
 
-/** Converts a winter time in Chicago to an ISO instant. */
+/** Converts a winter time in Chicago to an ISO instant. The default date is today on Jest's clock. */
 export function toStart(time: string, date = '2027-01-12') {
   return new Date(`${date}T${time}:00-06:00`).toISOString();
-}
-
-export function fixCurrentTime() {
-  beforeEach(() => jest.useFakeTimers({ now: Date.parse(TEST_NOW) }));
 }
 
 export function buildAppointment({
@@ -80,7 +73,7 @@ export function buildAppointment({
     bookedBy: 'staff',
     notes: '',
     call: null,
-    createdAt: TEST_NOW,
+    createdAt: new Date().toISOString(),
     ...overrides,
   };
 }

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { setWindowSize } from './windowSize';
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
 jest.mock(
@@ -22,6 +23,9 @@ for (const name of [
 }
 
 const startTimeMs = Date.now();
-beforeEach(() => jest.setSystemTime(startTimeMs));
+beforeEach(() => {
+  jest.setSystemTime(startTimeMs);
+  setWindowSize();
+});
 
 configure({ asyncUtilTimeout: 10_000 });
