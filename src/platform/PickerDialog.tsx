@@ -2,7 +2,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '../theme';
+import { contentColumn, createThemedStyles } from '../theme';
 import { IsAppLockedContext } from './appLockContext';
 
 interface Props {
@@ -11,6 +11,9 @@ interface Props {
   onCancel: () => void;
   children: ReactNode;
 }
+
+/** Keeps the title and both buttons in one row. */
+const MAX_FONT_SCALE = 1.3;
 
 /** Presents a system picker that has no dialog of its own. As a Modal, it also opens above a sheet. */
 export function PickerDialog({ title, onConfirm, onCancel, children }: Props): ReactElement {
@@ -26,13 +29,22 @@ export function PickerDialog({ title, onConfirm, onCancel, children }: Props): R
         <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
           <View style={styles.toolbar}>
             <Pressable role="button" onPress={onCancel} style={styles.button}>
-              <Text style={styles.cancelLabel}>{t('cancel')}</Text>
+              <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.cancelLabel}>
+                {t('cancel')}
+              </Text>
             </Pressable>
-            <Text role="heading" numberOfLines={2} style={styles.title}>
+            <Text
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              role="heading"
+              numberOfLines={2}
+              style={styles.title}
+            >
               {title}
             </Text>
             <Pressable role="button" onPress={onConfirm} style={styles.button}>
-              <Text style={styles.confirmLabel}>{t('done')}</Text>
+              <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.confirmLabel}>
+                {t('done')}
+              </Text>
             </Pressable>
           </View>
           {children}
@@ -42,13 +54,11 @@ export function PickerDialog({ title, onConfirm, onCancel, children }: Props): R
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, typography }) => ({
+const useStyles = createThemedStyles(({ colors, radius, spacing, typography }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   backdrop: { flex: 1 },
   panel: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
+    ...contentColumn,
     alignItems: 'center',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
