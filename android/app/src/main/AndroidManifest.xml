@@ -28,6 +28,7 @@
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
+    <!-- Both app languages run left to right, so a phone set to Arabic or Hebrew must not mirror the layout. -->
     <application
         android:name=".MainApplication"
         android:label="@string/app_name"
@@ -36,8 +37,8 @@
         android:allowBackup="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
-        android:supportsRtl="true"
-        tools:replace="android:allowBackup">
+        android:supportsRtl="false"
+        tools:replace="android:allowBackup,android:supportsRtl">
 
         <activity
             android:name=".MainActivity"
@@ -69,9 +70,9 @@
 
         <!-- react-native-webrtc's screen sharing, which would need a Google Play declaration of its own. -->
         <service
-          android:name="com.oney.WebRTCModule.MediaProjectionService"
-          tools:ignore="MissingClass"
-          tools:node="remove" />
+            android:name="com.oney.WebRTCModule.MediaProjectionService"
+            tools:ignore="MissingClass"
+            tools:node="remove" />
 
         <!-- Installs the system photo picker on Android versions that lack it. -->
         <service
