@@ -6,6 +6,8 @@ sampleScene('manager', async ({ app, dealership }) => {
   await app.captureStateAfter('manager', 'Account');
   await app.captureStateAfter('appearance', 'Appearance');
   await app.closeSheet();
+  await app.scrollToText('Dealership settings');
+  await app.captureState('manager-end');
   await app.captureLoadStates('invites', '/invites', () => app.pressControls('Staff'));
   await app.captureState('staff');
   await app.captureStateAfter('staff-member', 'Sam Ortiz');
@@ -15,8 +17,15 @@ sampleScene('manager', async ({ app, dealership }) => {
   await app.captureStateAfter('invite-invalid', 'Invite a teammate', 'Send invite');
   await app.closeSheet();
   await app.captureStateAfter('profile', 'Back', 'Profile');
+  await app.captureStateAfter('language', 'Language');
+  await app.closeSheet();
   await app.captureStateAfter('password', 'Change password');
-  await app.captureStateAfter('sign-out', 'Back', 'Sign out');
+  await app.fillField('New password', 'short');
+  await app.captureStateAfter('password-invalid', 'Save');
+  await app.pressControls('Back', 'Discard');
+  await app.fillField('Mobile number', '555');
+  await app.captureStateAfter('profile-invalid', 'Save');
+  await app.captureStateAfter('sign-out', 'Sign out');
 });
 
 sampleScene('advisor', async ({ app, dealership }) => {
@@ -35,5 +44,8 @@ longContentScene('long content', async ({ app, dealership, requestAsManager }) =
   await app.captureStateAfter('long', 'Account');
   await app.captureStateAfter('notifications', 'Notifications');
   await app.captureStateAfter('staff-long', 'Back', 'Staff');
+  await app.captureStateAfter('last-manager', /\(you\)/);
+  await app.closeSheet();
   await app.captureStateAfter('open-invite', email);
+  await app.captureStateAfter('invite-revoke', 'Revoke invite');
 });

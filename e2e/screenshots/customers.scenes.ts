@@ -10,12 +10,14 @@ sampleScene('panel and forms', async ({ app, dealership }) => {
   await app.captureStateAfter('contact-form', 'Edit contact');
   await app.closeSheet();
   await app.captureStateAfter('vehicle-form', '2022 Honda Accord');
+  await app.captureStateAfter('vehicle-delete', 'Delete vehicle');
+  await app.pressControls('Cancel');
   await app.fillField('VIN', '1HGCM82633AOO4352');
   await app.captureStateAfter('vehicle-form-invalid', 'Save');
   await app.closeSheet();
   await app.captureState('discard-changes');
   await app.pressControls('Discard');
-  await app.scrollToText('Delete customer');
+  await app.scrollToText('Repair orders');
   await app.captureState('panel-end');
   await app.captureStateAfter('delete', 'Delete customer');
   await app.pressControls('Cancel');
@@ -24,10 +26,16 @@ sampleScene('panel and forms', async ({ app, dealership }) => {
   await app.captureStateAfter('panel-offline', 'Customer panel');
 });
 
-longContentScene('long content', async ({ app, dealership }) => {
+longContentScene('long content', async ({ app, dealership, page }) => {
   await app.signIn(dealership.manager);
   await app.captureStateAfter('panel-long', LONG_NAME, 'Customer panel');
+  await app.pressControls('Edit contact');
+  await app.fillField('Phone 2', '555');
+  await app.captureStateAfter('contact-form-invalid', 'Save');
   await app.closeSheet();
-  await app.captureStateAfter('panel-empty', 'Back', '(312) 555-0193', 'Customer panel');
+  await app.pressControls('Discard');
+  await app.captureStateAfter('vehicle-form-new', 'Add vehicle');
+  await page.reload();
+  await app.captureStateAfter('panel-empty', '(312) 555-0193', 'Customer panel');
   await app.captureStateAfter('deleted', 'Delete customer', 'Delete');
 });

@@ -16,9 +16,14 @@ sampleScene('figures', async ({ app, dealership }) => {
   await app.captureState('team');
 });
 
-scene('empty', async ({ app, dealership, page }) => {
+scene('empty', async ({ app, dealership, page, simulator }) => {
   await app.signIn(dealership.advisor);
   await app.captureStateAfter('empty', 'Insights');
+  await simulator.sendText('+13125550117', 'Is my car ready?');
+  await app.waitForText('No calls');
+  await app.captureState('no-calls');
+  await app.captureStateAfter('calls-empty', 'Calls answered');
+  await app.captureStateAfter('ai-bookings-empty', 'Back', 'Booked by AI');
   await page.route('/api/insights?*', (route) => route.fulfill({ status: 500 }));
-  await app.captureStateAfter('refresh-error', 'Inbox', 'Insights');
+  await app.captureStateAfter('refresh-error', 'Back');
 });

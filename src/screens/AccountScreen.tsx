@@ -19,7 +19,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
 
   return (
     <ScreenLayout
-      isWide={isManager}
+      isWide
       header={
         <LargeHeader
           title={t('common:tabs.account')}
@@ -28,9 +28,9 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
       }
     >
       <OfflineBanner message={t('offline')} />
+      <StaffMemberCard staffMember={profile} onOpenProfile={() => navigation.navigate('Profile')} />
       <Columns>
         <Column>
-          <StaffMemberCard staffMember={profile} onOpenProfile={() => navigation.navigate('Profile')} />
           <PersonalSettingsSection />
         </Column>
         {isManager && (

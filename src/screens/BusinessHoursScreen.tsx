@@ -29,9 +29,9 @@ export function BusinessHoursScreen({ route }: RootScreenProps<'BusinessHours'>)
         )
       }
     >
+      <TimeZoneCard draft={draft} onChange={onChange} />
       <Columns>
         <Column>
-          <TimeZoneCard draft={draft} onChange={onChange} />
           <WeeklyHoursSection draft={draft} onChange={onChange} />
         </Column>
         <Column>

@@ -32,7 +32,7 @@ export function ChannelsScreen(): ReactElement {
 
   if (!overview) {
     return (
-      <ScreenLayout header={header}>
+      <ScreenLayout isWide header={header}>
         {overviewQuery.error ? (
           <ErrorState
             message={t('loadFailed')}
@@ -40,9 +40,18 @@ export function ChannelsScreen(): ReactElement {
             onRetry={() => void reloadAll()}
           />
         ) : (
-          <Section title={t('connections.title')}>
-            <SkeletonList rowCount={5} />
-          </Section>
+          <Columns>
+            <Column>
+              <Section title={t('connections.title')}>
+                <SkeletonList rowCount={5} />
+              </Section>
+            </Column>
+            <Column>
+              <Section title={t('widget.title')}>
+                <SkeletonList rowCount={2} />
+              </Section>
+            </Column>
+          </Columns>
         )}
       </ScreenLayout>
     );

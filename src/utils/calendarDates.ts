@@ -50,6 +50,6 @@ function getWeekStart(date: string): string {
   return addDays(date, -dayjs(date).day());
 }
 
-function capitalizeText(text: string): string {
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

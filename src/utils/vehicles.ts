@@ -20,6 +20,6 @@ export function formatMileage(mileage: number): string {
 }
 
 /** "1HGCM82633A004352 · 38,410 mi" */
-export function formatVehicleDetails({ vin, mileage }: Vehicle): string {
-  return [vin, mileage !== null && formatMileage(mileage)].filter(Boolean).join(' · ');
+export function formatVehicleDetails({ vin, mileage }: Vehicle, separator = ' · '): string {
+  return [vin, mileage !== null && formatMileage(mileage)].filter(Boolean).join(separator);
 }

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import {
   ScreenHeader,
   ScreenLayout,
   Section,
+  useIsWideLayout,
   useUnsavedChangesGuard,
 } from '../ui';
 import { AiBookingBanner } from './AiBookingBanner';
@@ -44,9 +44,9 @@ interface Props {
 
 export function AppointmentForm({ baseValues, appointment }: Props): ReactElement {
   const { t } = useTranslation('appointments');
-  const navigation = useNavigation();
   const dealership = useDealership();
   const isOffline = useIsOffline();
+  const isWideLayout = useIsWideLayout();
   // A stored appointment starts without its slots, which would push the notes and Cancel off the screen.
   const [isSlotGridOpen, setIsSlotGridOpen] = useState(!appointment);
   const updateAppointment = useSessionStore('appointments', (state) => state.updateAppointment);
@@ -64,28 +64,18 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
   });
   const customerQuery = useCustomer(customerId || null);
   const slotsQuery = useSlots(date, serviceTypeId, appointment);
-  const saveAppointment = useSaveAppointment(fieldProps);
   const hasChanges = Object.values(form.formState.dirtyFields).some(Boolean);
   const { leaveScreen } = useUnsavedChangesGuard(hasChanges);
+  const saveAppointment = useSaveAppointment(fieldProps, leaveScreen);
   const isOnClosedDay =
     !!appointment && isUpcomingAppointment(appointment) && start !== '' && isClosedOn(dealership, date);
 
-  const { submit, isSubmitting, error, clearError } = useSubmit(saveAndLeave, () => {
+  const { submit, isSubmitting, error, clearError } = useSubmit(saveAppointment, () => {
     setIsSlotGridOpen(true);
     void slotsQuery.reload();
   });
 
   useEffect(() => form.subscribe({ formState: { values: true }, callback: clearError }), [form, clearError]);
-
-  async function saveAndLeave(values: AppointmentFormValues): Promise<void> {
-    await saveAppointment(values);
-    const isAboveSchedule = navigation.getState()?.routes.at(-2)?.name === 'Tabs';
-    leaveScreen();
-    // The schedule lists two weeks, which may not include the new time.
-    if (isAboveSchedule && values.start !== baseValues.start) {
-      navigation.navigate('Tabs', { screen: 'Appointments', params: { date: values.date } });
-    }
-  }
 
   function changeDate(newDate: string): void {
     setIsSlotGridOpen(true);
@@ -99,6 +89,9 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
     leaveScreen();
   }
 
+  // On a phone a day's slots can fill the screen, so the error is pinned above the button.
+  const formError = <AppointmentFormError form={form} slots={slotsQuery.slots ?? []} submitError={error} />;
+
   return (
     <ScreenLayout
       header={
@@ -111,7 +104,7 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
       }
       footer={
         <>
-          <AppointmentFormError form={form} slots={slotsQuery.slots ?? []} submitError={error} />
+          {!isWideLayout && formError}
           <Button
             label={t(appointment ? 'form.save' : 'form.book')}
             isLoading={isSubmitting}
@@ -149,6 +142,7 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
           }
         />
       )}
+      {isWideLayout && formError}
       {appointment && <StatusField form={form} appointment={appointment} />}
       <Section title={t('form.notes')}>
         <FormField

@@ -14,7 +14,7 @@ interface Props extends Pick<AppointmentFieldProps, 'form'> {
   submitError: unknown;
 }
 
-/** Says why the appointment cannot be saved. It sits above the button, as a day's slots can fill the screen. */
+/** Says why the appointment cannot be saved. */
 export function AppointmentFormError({ form: { control }, slots, submitError }: Props): ReactElement {
   const { errors } = useFormState({ control });
   const [date, start] = useWatch({ control, name: ['date', 'start'] });

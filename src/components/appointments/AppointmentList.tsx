@@ -9,7 +9,15 @@ import { spacing } from '../../theme';
 import { formatLongWeekdayDate } from '../../utils/calendarDates';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { RefreshErrorBanner } from '../common/RefreshErrorBanner';
-import { CardSegment, ErrorState, PullToRefresh, SectionTitle, SkeletonList, useBottomInset } from '../ui';
+import {
+  CardSegment,
+  ErrorState,
+  PullToRefresh,
+  SectionTitle,
+  SkeletonList,
+  useBottomInset,
+  useIsLargeText,
+} from '../ui';
 import { AppointmentRow, ROW_TEXT_INSET } from './AppointmentRow';
 import { isClosedOn } from './bookableDates';
 import { ConfirmationActions } from './ConfirmationActions';
@@ -39,6 +47,7 @@ export function AppointmentList({
   const { t } = useTranslation('appointments');
   const dealership = useDealership();
   const { timezone } = dealership;
+  const isLargeText = useIsLargeText();
   const bottomInset = useBottomInset();
   const entries = useMemo(
     () =>
@@ -56,7 +65,7 @@ export function AppointmentList({
       <View style={isLast && styles.lastEntry}>
         {isFirst && (
           <SectionTitle
-            title={`${formatLongWeekdayDate(day.date)} · ${t('count', { count })}`}
+            title={[formatLongWeekdayDate(day.date), t('count', { count })].join(isLargeText ? '\n' : ' · ')}
             style={styles.dayTitle}
           />
         )}

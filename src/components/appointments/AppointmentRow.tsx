@@ -9,6 +9,7 @@ import { spacing } from '../../theme';
 import { formatTime, toDayjs } from '../../utils/dates';
 import { formatCustomerName } from '../../utils/names';
 import { formatShortVehicleName } from '../../utils/vehicles';
+import { useIsNarrowRow } from '../common/useIsNarrowRow';
 import { Icon, PressableScale, Tag, Text, useIsLargeText } from '../ui';
 import { StatusTag } from './StatusTag';
 
@@ -27,13 +28,13 @@ export function AppointmentRow({ appointment, isDayClosed, hasStatusTags }: Prop
   const navigation = useNavigation();
   const { timezone } = useDealership();
   const isLargeText = useIsLargeText();
+  const isNarrowRow = useIsNarrowRow();
   const { id, start, end, status, serviceName, vehicle, notes } = appointment;
 
   const time = formatTime(start, timezone);
   const customerName = formatCustomerName(appointment.customer);
-  // The no-break space keeps the model year with the model.
-  const vehicleName = vehicle && formatShortVehicleName(vehicle).replace(' ', '\u00a0');
-  const description = [serviceName, vehicleName].filter(Boolean).join(' · ');
+  const descriptionParts = vehicle ? [serviceName, formatShortVehicleName(vehicle)] : [serviceName];
+  const description = descriptionParts.join(isNarrowRow ? '\n' : ' · ');
   const aiLabel = appointment.bookedBy === 'ai' ? t('aiBooked') : null;
   const closedLabel = isDayClosed && isUpcomingAppointment(appointment) ? t('closedDay') : null;
   const isCancelled = status === 'cancelled';
@@ -65,7 +66,7 @@ export function AppointmentRow({ appointment, isDayClosed, hasStatusTags }: Prop
           <Text variant="headline" color={textColor} numberOfLines={2}>
             {customerName}
           </Text>
-          <Text variant="small" color="textMuted" numberOfLines={2}>
+          <Text variant="small" color="textMuted" numberOfLines={3}>
             {description}
           </Text>
           {notes.trim() !== '' && (

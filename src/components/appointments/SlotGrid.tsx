@@ -16,6 +16,7 @@ interface Props {
 }
 
 const MIN_CELL_WIDTH = 82;
+const MAX_COLUMN_COUNT = 6;
 const CELL_PADDING = 3;
 const PLACEHOLDER_ROW_COUNT = 4;
 
@@ -26,14 +27,17 @@ const OPEN_SLOT_COLORS = {
 
 const FULL_SLOT_COLORS = {
   selected: { fill: 'dangerSubtle', border: 'danger', time: 'danger', capacity: 'danger' },
-  unselected: { fill: 'surfaceMuted', border: 'surfaceMuted', time: 'textMuted', capacity: 'textMuted' },
+  unselected: { fill: 'background', border: 'border', time: 'textMuted', capacity: 'textMuted' },
 } as const;
 
 export function SlotGrid({ slots, selectedStart, onSelect }: Props): ReactElement {
   const { t } = useTranslation(['appointments', 'common']);
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = Math.min(width, sizes.maxContentWidth) - 2 * spacing.lg;
-  const columnCount = Math.max(2, Math.floor(gridWidth / (MIN_CELL_WIDTH * fontScale)));
+  const columnCount = Math.min(
+    MAX_COLUMN_COUNT,
+    Math.max(2, Math.floor(gridWidth / (MIN_CELL_WIDTH * fontScale))),
+  );
   // Rounded down, so that rounding errors cannot wrap the last column.
   const cellStyle = [styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` as const }];
 

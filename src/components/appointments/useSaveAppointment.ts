@@ -1,3 +1,4 @@
+import { getFocusedRouteNameFromRoute, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { createAppointment } from '../../api/appointments';
 import { useDealership, useSession } from '../../hooks/useSession';
@@ -6,12 +7,13 @@ import { pickDirtyValues } from '../../utils/pickDirtyValues';
 import { useToast } from '../ui';
 import type { AppointmentFieldProps, AppointmentFormValues } from './appointmentFormSchema';
 
-/** Returns a function that books the form's appointment, or saves the edited fields of a stored one. */
-export function useSaveAppointment({
-  form,
-  appointment,
-}: AppointmentFieldProps): (values: AppointmentFormValues) => Promise<void> {
+/** The returned function books the appointment, or saves its edited fields, and then calls `leaveScreen`. */
+export function useSaveAppointment(
+  { form, appointment }: AppointmentFieldProps,
+  leaveScreen: () => void,
+): (values: AppointmentFormValues) => Promise<void> {
   const { t } = useTranslation('appointments');
+  const navigation = useNavigation();
   const { http, stores } = useSession();
   const { timezone } = useDealership();
   const showToast = useToast();
@@ -27,6 +29,14 @@ export function useSaveAppointment({
       showToast({
         message: t('form.booked', { date: formatWeekdayDate(date), time: formatTime(input.start, timezone) }),
       });
+    }
+
+    const previousRoute = navigation.getState()?.routes.at(-2);
+    const isAboveSchedule = previousRoute && getFocusedRouteNameFromRoute(previousRoute) === 'Appointments';
+    leaveScreen();
+    // The schedule lists two weeks, which may not include the new time.
+    if (isAboveSchedule && input.start !== appointment?.start) {
+      navigation.navigate('Tabs', { screen: 'Appointments', params: { date } });
     }
   };
 }

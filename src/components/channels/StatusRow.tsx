@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../theme';
-import { IconTile, Tag, Text, type IconName } from '../ui';
+import { IconTile, Tag, Text, useIsLargeText, type IconName } from '../ui';
 
 interface Props {
   icon: IconName;
@@ -13,9 +13,11 @@ interface Props {
 }
 
 export function StatusRow({ icon, tone, title, detail, statusLabel, statusTone }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <View accessible role="group" aria-label={[title, statusLabel, detail].join(', ')} style={styles.row}>
-      <IconTile icon={icon} tone={tone} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="headline" weight="medium">

@@ -10,6 +10,7 @@ import { toDayjs } from '../../utils/dates';
 import { getLanguageName } from '../../utils/languages';
 import { formatCustomerName } from '../../utils/names';
 import { formatPhoneNumber } from '../../utils/phoneNumbers';
+import { useIsNarrowRow } from '../common/useIsNarrowRow';
 import {
   Avatar,
   Icon,
@@ -19,6 +20,7 @@ import {
   ListItem,
   Text,
   TextButton,
+  useIsLargeText,
   type IconName,
 } from '../ui';
 import { CustomerFormSheet } from './CustomerFormSheet';
@@ -36,6 +38,8 @@ export interface CustomerSectionProps {
 export function ContactSection({ customer, onChange }: CustomerSectionProps): ReactElement {
   const { t } = useTranslation('customers');
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
+  const isNarrowRow = useIsNarrowRow();
   const [isEditing, setIsEditing] = useState(false);
   const { name, phones, emails, preferredLanguage, createdAt, firstRepairOrderDate } = customer;
   const firstYear = Math.min(toDayjs(createdAt).year(), toDayjs(firstRepairOrderDate ?? createdAt).year());
@@ -47,14 +51,14 @@ export function ContactSection({ customer, onChange }: CustomerSectionProps): Re
   return (
     <>
       <View style={styles.header}>
-        <Avatar name={name} size={PANEL_AVATAR_SIZE} />
+        {!isLargeText && <Avatar name={name} size={PANEL_AVATAR_SIZE} />}
         <View style={styles.titles}>
           <Text role="heading" variant="title">
             {formatCustomerName({ name, phone: phones[0], email: emails[0] })}
           </Text>
           {name ? (
             <Text variant="small" color="textMuted">
-              {facts.filter(Boolean).join(' · ')}
+              {facts.filter(Boolean).join(isNarrowRow ? '\n' : ' · ')}
             </Text>
           ) : (
             <TextButton
@@ -97,10 +101,11 @@ export function ContactSection({ customer, onChange }: CustomerSectionProps): Re
 function ContactItem({ text, icon, tone }: { text: string; icon: IconName; tone: Tone }): ReactElement {
   const { t } = useTranslation();
   const copyText = useCopyText();
+  const isLargeText = useIsLargeText();
 
   return (
     <ListItem
-      leading={<IconTile icon={icon} tone={tone} size={CONTACT_TILE_SIZE} />}
+      leading={!isLargeText && <IconTile icon={icon} tone={tone} size={CONTACT_TILE_SIZE} />}
       title={addEmailBreakPoint(text)}
       aria-label={`${t('copy')} ${text}`}
       trailing={<Icon name="content-copy" size={16} />}

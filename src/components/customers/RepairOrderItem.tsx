@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../theme';
 import { formatDate, formatRelativeDay, formatTime } from '../../utils/dates';
 import { formatCents } from '../../utils/money';
 import { formatShortVehicleName } from '../../utils/vehicles';
-import { Icon, PressableScale, Tag, Text } from '../ui';
+import { Icon, PressableScale, Tag, Text, useIsLargeText } from '../ui';
 
 interface Props {
   order: RepairOrder;
@@ -18,6 +18,7 @@ interface Props {
 export function RepairOrderItem({ order, vehicle }: Props): ReactElement {
   const { t } = useTranslation('customers');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isOpen = order.status === 'open';
   const [isExpanded, setIsExpanded] = useState(isOpen);
 
@@ -25,6 +26,7 @@ export function RepairOrderItem({ order, vehicle }: Props): ReactElement {
   const detail = isExpanded ? vehicle && formatShortVehicleName(vehicle) : order.lines[0]?.description;
   const subtitle = [formatDate(order.openedAt), detail].filter(Boolean).join(' · ');
   const total = formatCents(order.totalCents);
+  const totalText = <Text variant="headline">{total}</Text>;
 
   return (
     <View>
@@ -41,11 +43,12 @@ export function RepairOrderItem({ order, vehicle }: Props): ReactElement {
             </Text>
             {statusLabel && <Tag label={statusLabel} tone={order.isReady ? 'success' : 'info'} />}
           </View>
-          <Text variant="footnote" color="textMuted" numberOfLines={1}>
+          <Text variant="footnote" color="textMuted" numberOfLines={2}>
             {subtitle}
           </Text>
+          {isLargeText && totalText}
         </View>
-        <Text variant="headline">{total}</Text>
+        {!isLargeText && totalText}
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />
       </PressableScale>
       {isExpanded && <OrderLines order={order} />}
@@ -56,6 +59,7 @@ export function RepairOrderItem({ order, vehicle }: Props): ReactElement {
 function OrderLines({ order }: { order: RepairOrder }): ReactElement {
   const { t } = useTranslation('customers');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { timezone } = useDealership();
   const { lines, status, sourceStatus, promisedAt, closedAt } = order;
 
@@ -73,8 +77,8 @@ function OrderLines({ order }: { order: RepairOrder }): ReactElement {
   return (
     <View style={styles.lines}>
       {lines.map((line, index) => (
-        <View key={index} accessible style={styles.line}>
-          <Text variant="small" style={styles.description}>
+        <View key={index} accessible style={!isLargeText && styles.line}>
+          <Text variant="small" style={!isLargeText && styles.description}>
             {line.description}
           </Text>
           <Text variant="small">{formatCents(line.amountCents)}</Text>

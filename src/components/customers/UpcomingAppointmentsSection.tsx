@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { Appointment } from '../../api/generated';
 import { useAppointments } from '../../hooks/useAppointments';
 import { useDealership, useIsOffline } from '../../hooks/useSession';
@@ -9,19 +8,16 @@ import type { RecordParamList } from '../../navigation/recordScreens';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
 import { StatusTag } from '../appointments/StatusTag';
 import { LoadErrorBanner } from '../common/LoadErrorBanner';
+import { useIsNarrowRow } from '../common/useIsNarrowRow';
 import { ListCard, ListItem, Section, SkeletonList } from '../ui';
 import { EmptySectionCard } from './EmptySectionCard';
-
-/** On a narrower screen, a status tag would leave too little room for the service name. */
-const MIN_WIDTH_FOR_TAG = 360;
 
 export function UpcomingAppointmentsSection({ customerId }: { customerId: string }): ReactElement {
   const { t } = useTranslation(['customers', 'appointments', 'common']);
   const navigation = useNavigation();
   const { timezone } = useDealership();
   const isOffline = useIsOffline();
-  const { width, fontScale } = useWindowDimensions();
-  const hasTag = width / fontScale >= MIN_WIDTH_FOR_TAG;
+  const hasTag = !useIsNarrowRow();
   const { appointments, error, reload } = useAppointments(
     useMemo(() => ({ customerId, upcoming: 'true' }), [customerId]),
   );

@@ -64,7 +64,7 @@ export function VehicleFormSheet({ customerId, vehicle, onSaved, onClose }: Prop
         name="vin"
         label={t('vehicle.vin')}
         hint={t('vehicle.vinHint')}
-        icon="barcode"
+
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="next"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Vehicle } from '../../api/generated';
 import { useIsOffline } from '../../hooks/useSession';
 import { formatVehicleDetails, formatVehicleName } from '../../utils/vehicles';
+import { useIsNarrowRow } from '../common/useIsNarrowRow';
 import { ListCard, ListItem, Section } from '../ui';
 import type { CustomerSectionProps } from './ContactSection';
 import { EmptySectionCard } from './EmptySectionCard';
@@ -11,6 +12,7 @@ import { VehicleFormSheet } from './VehicleFormSheet';
 export function VehiclesSection({ customer, onChange }: CustomerSectionProps): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
   const isOffline = useIsOffline();
+  const isNarrowRow = useIsNarrowRow();
   const [openForm, setOpenForm] = useState<{ vehicle?: Vehicle } | null>(null);
   const addAction = {
     label: t('common:add'),
@@ -30,7 +32,7 @@ export function VehiclesSection({ customer, onChange }: CustomerSectionProps): R
               key={vehicle.id}
               icon="car-side"
               title={formatVehicleName(vehicle)}
-              subtitle={formatVehicleDetails(vehicle)}
+              subtitle={formatVehicleDetails(vehicle, isNarrowRow ? '\n' : ' · ')}
               onPress={isOffline ? undefined : () => setOpenForm({ vehicle })}
             />
           ))}

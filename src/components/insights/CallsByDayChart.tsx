@@ -28,8 +28,8 @@ export function CallsByDayChart({ days }: Props): ReactElement {
   const styles = useStyles();
   const isLabeled = days.length <= MAX_LABELED_DAY_COUNT;
   const isWideLayout = useIsWideLayout();
-  const heightPerCall =
-    (isWideLayout ? WIDE_PLOT_HEIGHT : PLOT_HEIGHT) / Math.max(1, ...days.map(countCalls));
+  const maxCallCount = Math.max(1, ...days.map(countCalls));
+  const heightPerCall = (isWideLayout ? WIDE_PLOT_HEIGHT : PLOT_HEIGHT) / maxCallCount;
   const axisDays = days.filter((_day, index) =>
     [0, Math.floor(days.length / 2), days.length - 1].includes(index),
   );
@@ -54,6 +54,11 @@ export function CallsByDayChart({ days }: Props): ReactElement {
           ))}
         </View>
       </View>
+      {!isLabeled && (
+        <View aria-hidden style={styles.scale}>
+          <AxisLabel text={t('chart.scale', { count: maxCallCount })} />
+        </View>
+      )}
       <View
         accessible
         role="img"
@@ -112,6 +117,14 @@ const useStyles = createThemedStyles(({ colors, radius }) => ({
   swatch: { width: spacing.sm, height: spacing.sm, borderRadius: spacing.xxs },
   plot: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, marginTop: spacing.md },
 
+  // The line meets the top of the tallest bar.
+  scale: {
+    alignItems: 'flex-start',
+    marginTop: spacing.sm,
+    marginBottom: -spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   column: { flex: 1, gap: spacing.xxs },
   baseline: { height: MIN_SEGMENT_HEIGHT, borderRadius: radius.pill, backgroundColor: colors.border },
   axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: spacing.xs },

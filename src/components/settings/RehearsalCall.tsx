@@ -9,7 +9,20 @@ import { useDealership } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { BookingProgress } from '../calls/BookingProgress';
 import { TranscriptBubble } from '../calls/TranscriptBubble';
-import { Banner, Button, Card, Chip, ChipGroup, Divider, FieldError, Section, Tag, Text } from '../ui';
+import {
+  Banner,
+  BAR_MAX_FONT_SCALE,
+  Button,
+  Card,
+  Chip,
+  ChipGroup,
+  Divider,
+  FieldError,
+  MaxFontScaleContext,
+  Section,
+  Tag,
+  Text,
+} from '../ui';
 import { RehearsalComposer } from './RehearsalComposer';
 
 interface Props {
@@ -32,18 +45,24 @@ export function RehearsalCall({ opening, onRestart }: Props): ReactElement {
   const { turns, latestResponse, sendTurn, isSending, errorMessage } = useRehearsal(opening);
   const { state, progress, summary, needsAttention } = latestResponse;
   const hasEnded = state === null;
-  const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd();
+
+  function scrollToLatestTurn(): void {
+    // Before the caller's first turn, the notice and the greeting stay in view.
+    if (turns.length > 1) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
-      {progress.service !== null && <BookingProgress progress={progress} style={styles.progress} />}
+      <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+        {progress.service !== null && <BookingProgress progress={progress} style={styles.progress} />}
+      </MaxFontScaleContext>
       <Divider />
       <ScrollView
         ref={scrollViewRef}
         aria-live="polite"
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={scrollToEnd}
-        onLayout={scrollToEnd}
+        onContentSizeChange={scrollToLatestTurn}
+        onLayout={scrollToLatestTurn}
         contentContainerStyle={styles.transcript}
       >
         <Banner icon="flask-outline" tone="info" message={t('rehearsal.notice')} />
@@ -80,7 +99,9 @@ export function RehearsalCall({ opening, onRestart }: Props): ReactElement {
         {hasEnded ? (
           <Button icon="restart" label={t('rehearsal.newCall')} onPress={onRestart} />
         ) : (
-          <RehearsalComposer isSending={isSending} onSend={sendTurn} />
+          <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+            <RehearsalComposer isSending={isSending} onSend={sendTurn} />
+          </MaxFontScaleContext>
         )}
       </View>
     </KeyboardAvoidingView>

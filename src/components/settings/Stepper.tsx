@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../platform';
 import { spacing } from '../../theme';
-import { Card, IconButton, Text } from '../ui';
+import { Card, IconButton, Text, useIsLargeText } from '../ui';
 
 interface Props {
   label: string;
@@ -18,6 +18,7 @@ interface Props {
 export function Stepper({ label, valueText, value, bounds, step = 1, onChange }: Props): ReactElement {
   const { t } = useTranslation('settings');
   const { haptics } = usePlatform();
+  const isLargeText = useIsLargeText();
 
   function changeValue(difference: number): void {
     haptics.trigger('selection');
@@ -25,8 +26,8 @@ export function Stepper({ label, valueText, value, bounds, step = 1, onChange }:
   }
 
   return (
-    <Card style={styles.card}>
-      <Text variant="headline" weight="medium" style={styles.label}>
+    <Card style={isLargeText ? styles.stackedCard : styles.card}>
+      <Text variant="headline" weight="medium" style={!isLargeText && styles.label}>
         {label}
       </Text>
       <View aria-live="polite" style={styles.controls}>
@@ -54,7 +55,8 @@ export function Stepper({ label, valueText, value, bounds, step = 1, onChange }:
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  stackedCard: { gap: spacing.sm },
   label: { flex: 1 },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  controls: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'center', gap: spacing.sm },
   value: { minWidth: spacing.xl, fontVariant: ['tabular-nums'] },
 });

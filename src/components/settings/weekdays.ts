@@ -1,13 +1,13 @@
 import type { BusinessHours } from '../../api/generated';
 import { i18n } from '../../i18n';
+import { capitalizeText } from '../../utils/calendarDates';
 import { toDayjs } from '../../utils/dates';
 
 /** Monday first. The API numbers Sunday 0. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 export function formatWeekday(weekday: number, pattern: 'ddd' | 'dddd'): string {
-  const name = toDayjs(Date.now()).day(weekday).format(pattern).replace('.', '');
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeText(toDayjs(Date.now()).day(weekday).format(pattern).replace('.', ''));
 }
 
 /** "Mon – Sat" for consecutive days, otherwise their number. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { StaffMember } from '../../api/generated';
 import { sizes, spacing } from '../../theme';
+import { addEmailBreakPoint } from '../../utils/addEmailBreakPoint';
 import { Avatar, Card, Icon, PressableScale, Tag, Text } from '../ui';
 
 interface Props {
@@ -15,16 +16,19 @@ export function StaffMemberCard({ staffMember: { name, email, role }, onOpenProf
   const { t } = useTranslation('account');
   const roleName = t(`roles.${role}.name`);
 
+  // The button is a summary; the profile that it opens shows the texts in full.
+  const maxLineCount = onOpenProfile ? 2 : undefined;
+
   const card = (
     <Card accessible={!onOpenProfile} style={styles.card}>
       <Avatar name={name} size={sizes.control} />
       <View style={styles.details}>
         <View style={styles.texts}>
-          <Text variant="headline" numberOfLines={2}>
+          <Text variant="headline" numberOfLines={maxLineCount}>
             {name}
           </Text>
-          <Text variant="footnote" color="textMuted" numberOfLines={1}>
-            {email}
+          <Text variant="footnote" color="textMuted" numberOfLines={maxLineCount}>
+            {addEmailBreakPoint(email)}
           </Text>
         </View>
         <Tag label={roleName} tone={role === 'manager' ? 'primary' : 'neutral'} />
