@@ -58,7 +58,7 @@ export function createChatClient(environment: LlmEnvironment): ChatClient | null
           json_schema: { name: outputName, schema: z.toJSONSchema(outputSchema, { io: 'input' }) },
         },
       });
-      const response = await postToEndpoint(endpoint, new Blob([body], { type: 'application/json' }));
+      const response = await postToEndpoint(endpoint, { contentType: 'application/json', body });
       const [{ message }] = parseJson(response.toString(), CompletionSchema, 'completion').choices;
       return parseJson(message.content, outputSchema, outputName);
     },
