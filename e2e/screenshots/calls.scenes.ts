@@ -58,13 +58,16 @@ sampleScene('callback that the server refuses', async ({ app, dealership, page }
 scene.describe('after hours', () => {
   scene.use({ dealershipFields: CLOSED_NOW });
 
-  scene('several AI calls', async ({ app, dealership, simulator }) => {
+  scene('takeover of one of several AI calls', async ({ app, dealership, simulator }) => {
     await app.signIn(dealership.advisor);
     await simulator.startCall(HANNAH_PHONE);
     await simulator.sendTurn(await simulator.startCall(CALLER_PHONE), {
       text: 'Necesito un cambio de aceite.',
     });
     await app.captureStateAfter('live-list', 'AI is on 2 calls');
+    await app.pressControls('(312) 555-0172', 'Take over call');
+    await app.waitForText(CALL_TIMER);
+    await app.captureStateAfter('taken-over', 'Open conversation');
   });
 });
 

@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DetailPane } from '../components/inbox/DetailPane';
 import { InboxPane } from '../components/inbox/InboxPane';
-import { useIsWideLayout } from '../components/ui';
+import { useIsWideLayout, useToast } from '../components/ui';
 import type { TabScreenProps } from '../navigation/types';
 import type { TimelineTarget } from '../store/timelines';
 import { sizes } from '../theme';
@@ -10,11 +10,16 @@ import { sizes } from '../theme';
 /** A conversation opens beside the list in a wide window, and as a screen of its own otherwise. */
 export function InboxScreen({ navigation }: TabScreenProps<'Inbox'>): ReactElement {
   const isWideLayout = useIsWideLayout();
+  const showToast = useToast();
   const [selection, setSelection] = useState<TimelineTarget | null>(null);
 
   const openConversationScreen = useCallback(
-    (target: TimelineTarget) => navigation.navigate('Conversation', target),
-    [navigation],
+    (target: TimelineTarget) => {
+      // The toast of a row action would cover the newest message.
+      showToast(null);
+      navigation.navigate('Conversation', target);
+    },
+    [navigation, showToast],
   );
   const clearSelection = useCallback(() => setSelection(null), []);
 

@@ -93,6 +93,15 @@ describe('timeline', () => {
     expect(screen.getByText(/Sending/)).toBeOnTheScreen();
   });
 
+  it('relabels the day after midnight', async () => {
+    await renderConversation({ messages: [{ createdAt: new Date().toISOString() }] });
+
+    jest.setSystemTime(new Date().setHours(23, 59, 30));
+    await advanceClock(60_000);
+
+    expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
+  });
+
   it('labels a web chat as not verified', async () => {
     await renderConversation({ conversation: { channel: 'webchat' } });
 
@@ -160,6 +169,18 @@ describe('header', () => {
     await pressControl(/Sam Ortiz/, 'radio');
 
     expect(screen.getByText('Text · Open · Sam')).toBeOnTheScreen();
+  });
+
+  it('sends no change when the current assignee is chosen', async () => {
+    const { api } = await renderConversation({
+      conversation: { assigneeId: colleague.id },
+      records: { staffMembers: [colleague] },
+    });
+
+    await pressControl('Assign');
+    await pressControl(/Sam Ortiz/, 'radio');
+
+    expect(api.getRequests('PATCH /conversations/:id')).toEqual([]);
   });
 
   it.each([

@@ -87,6 +87,7 @@ export function ConversationRow({
     <PressableScale
       {...pressableProps}
       aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-selected={isSelected}
       style={[styles.row, isSelected && styles.selected]}
     >
       <Avatar name={customer.name} badge={CHANNEL_BADGES[channel]} />

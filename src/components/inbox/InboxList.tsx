@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useSession } from '../../hooks/useSession';
 import type { InboxEntry } from '../../store/inboxEntries';
@@ -47,6 +47,11 @@ export function InboxList({ entries, selectedConversationId, ...selectionHandler
     if (scrollOffsetRef.current <= TOP_THRESHOLD) listRef.current?.scrollToTop({ animated: false });
   }, [firstConversationId]);
 
+  function handleDragStart(): void {
+    Keyboard.dismiss();
+    setGestureActive('scroll', true);
+  }
+
   function handleRefresh(): Promise<void> {
     setGestureActive('scroll', false);
     return refreshInbox();
@@ -91,10 +96,9 @@ export function InboxList({ entries, selectedConversationId, ...selectionHandler
         }}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
-        onScrollBeginDrag={() => setGestureActive('scroll', true)}
+        onScrollBeginDrag={handleDragStart}
         onScrollEndDrag={() => setGestureActive('scroll', false)}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}
       />

@@ -23,7 +23,7 @@ interface PanelProps {
   progress: SharedValue<number>;
 }
 
-const ACTION_WIDTH = 116;
+const ACTION_WIDTH = 120;
 const TRIGGER_DISTANCE = 72;
 
 /** Triggers an action when a swipe is released past `TRIGGER_DISTANCE`, then springs back. */
@@ -82,5 +82,11 @@ function ActionPanel({ action: { icon, label, tone }, progress }: PanelProps): R
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   foreground: { backgroundColor: colors.surface },
-  panel: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  panel: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createThemedStyles } from '../../theme';
+import { contentColumn, createThemedStyles } from '../../theme';
 import { Icon, Text } from '../ui';
 
 /** The app's icon and name, and its tagline unless `isCompact` is set. */
@@ -10,7 +10,7 @@ export function Brand({ isCompact }: { isCompact: boolean }): ReactElement {
   const styles = useStyles();
 
   return (
-    <View style={isCompact ? styles.compactBrand : styles.brand}>
+    <View style={[contentColumn, isCompact ? styles.compactBrand : styles.brand]}>
       <View style={styles.logo}>
         <Icon name="room-service" size={38} color="primaryOnWhite" />
       </View>
@@ -29,8 +29,8 @@ export function Brand({ isCompact }: { isCompact: boolean }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  brand: { gap: 18, paddingHorizontal: spacing.xl, paddingTop: 44, paddingBottom: 38 },
-  compactBrand: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.xl },
+  brand: { gap: 18, paddingTop: 44, paddingBottom: 38 },
+  compactBrand: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
   logo: {
     width: 64,
     height: 64,

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, spacing } from '../../theme';
+import { contentColumn, createThemedStyles, spacing } from '../../theme';
 import { Gradient, Text, useIsLargeText, useIsWideLayout } from '../ui';
 import { Brand } from './Brand';
 
@@ -65,7 +65,7 @@ const useStyles = createThemedStyles(({ colors, radius, shadows }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
   centeredContent: { width: CARD_WIDTH, alignSelf: 'center', justifyContent: 'center', paddingBottom: 120 },
-  header: { paddingBottom: radius.sheet },
+  header: { paddingHorizontal: spacing.xl, paddingBottom: radius.sheet },
   panel: {
     flexGrow: 1,
     justifyContent: 'space-between',
@@ -78,5 +78,5 @@ const useStyles = createThemedStyles(({ colors, radius, shadows }) => ({
     backgroundColor: colors.background,
   },
   card: { flexGrow: 0, paddingBottom: spacing.xl, borderRadius: radius.sheet, boxShadow: shadows.floating },
-  form: { gap: spacing.row },
+  form: { ...contentColumn, gap: spacing.row },
 }));

@@ -43,6 +43,9 @@ const useStyles = createThemedStyles(({ colors, radius }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.control,
+    // A light photo needs an edge against the background.
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.border,
   },
 }));

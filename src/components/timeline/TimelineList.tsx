@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-lis
 import { useCallback, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   View,
   type LayoutChangeEvent,
   type NativeScrollEvent,
@@ -122,7 +123,7 @@ export function TimelineList({
         onViewableItemsChanged={handleViewableItemsChange}
         onScroll={handleScroll}
         onLayout={handleLayout}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -48,7 +48,7 @@ export function EmptyState({ tiles, message, detail, action, style }: Props): Re
 const styles = StyleSheet.create({
   container: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
   tiles: { flexDirection: 'row', gap: spacing.xs, marginBottom: 20 },
-  message: { maxWidth: 310, fontSize: 17, lineHeight: 24 },
-  detail: { maxWidth: 310, marginTop: spacing.xs },
+  message: { width: '100%', maxWidth: 310, fontSize: 17, lineHeight: 24 },
+  detail: { width: '100%', maxWidth: 310, marginTop: spacing.xs },
   action: { minWidth: 160, marginTop: 20, paddingHorizontal: spacing.xl },
 });

@@ -31,6 +31,6 @@ export function Prompt({ icon, tone, title, message }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   prompt: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
-  title: { marginTop: spacing.xs },
-  message: { fontSize: 15, lineHeight: 21 },
+  title: { alignSelf: 'stretch', marginTop: spacing.xs },
+  message: { alignSelf: 'stretch', fontSize: 15, lineHeight: 21 },
 });

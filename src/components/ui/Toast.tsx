@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme';
@@ -22,6 +23,7 @@ interface Props extends ToastOptions {
 /** Keeps the toast above the tab bar, the composer and pinned footer buttons. */
 const BOTTOM_CLEARANCE = 84;
 
+/** A press hides it early, since it may cover a message or a row. */
 export function Toast({ message, isError = false, action, onHide }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -37,15 +39,17 @@ export function Toast({ message, isError = false, action, onHide }: Props): Reac
       offset={{ opened: insets.bottom }}
       style={[styles.container, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
     >
-      <EnterTransition style={[styles.toast, isError && styles.error]}>
-        <Icon name={isError ? 'alert-circle' : 'check-circle'} size={20} color="textOnSolid" />
-        <MessageWithAction
-          role={isError ? 'alert' : 'status'}
-          message={message}
-          color="textOnSolid"
-          action={action && { ...action, onPress: handleActionPress }}
-          actionColor={isError ? 'textOnSolid' : 'toastAction'}
-        />
+      <EnterTransition style={styles.frame}>
+        <Pressable accessible={false} onPress={onHide} style={[styles.toast, isError && styles.error]}>
+          <Icon name={isError ? 'alert-circle' : 'check-circle'} size={20} color="textOnSolid" />
+          <MessageWithAction
+            role={isError ? 'alert' : 'status'}
+            message={message}
+            color="textOnSolid"
+            action={action && { ...action, onPress: handleActionPress }}
+            actionColor={isError ? 'textOnSolid' : 'toastAction'}
+          />
+        </Pressable>
       </EnterTransition>
     </KeyboardStickyView>
   );
@@ -59,12 +63,11 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, spacing }) => (
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  frame: { width: '100%', maxWidth: 480 },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    width: '100%',
-    maxWidth: 480,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.row,
     borderRadius: radius.control,

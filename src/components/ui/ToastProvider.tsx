@@ -10,7 +10,7 @@ import {
 import { usePlatform } from '../../platform';
 import { Toast, type ToastOptions } from './Toast';
 
-type ShowToast = (options: ToastOptions) => void;
+type ShowToast = (options: ToastOptions | null) => void;
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
@@ -23,7 +23,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   const showToast = useCallback<ShowToast>(
     (options) => {
-      if (options.isError) haptics.trigger('error');
+      if (options?.isError) haptics.trigger('error');
       setToast(options);
     },
     [haptics],
@@ -44,7 +44,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-/** Returns a function that shows a toast, replacing the current one. */
+/** Returns a function that shows a toast, replacing the current one. Null hides it. */
 export function useToast(): ShowToast {
   const showToast = useContext(ToastContext);
   if (!showToast) throw new Error('useToast must be called below an OverlayProvider');

@@ -4,6 +4,7 @@ import { CallEntry } from '../../../components/calls/CallEntry';
 import { AI_CALL, createCallFixture, USER_ID } from '../../support/callFactories';
 import { buildAppointment } from '../../support/customerRecords';
 import { renderInSession } from '../../support/render';
+import { setWindowSize } from '../../support/windowSize';
 
 const ANSWERED: Partial<Call> = {
   endReason: 'completed',
@@ -51,6 +52,17 @@ it('previews the transcript from the first words of the caller', async () => {
     'Turn 5',
   ]);
 });
+
+it.each([{ height: 640 }, { fontScale: 2 }])(
+  'collapses the transcript below a summary with %j',
+  async (size) => {
+    setWindowSize(size);
+
+    await renderEntry({ ...ANSWERED, turns: NINE_TURNS, summary: 'Booked an oil change.' });
+
+    expect(screen.getByRole('button', { name: /Transcript/ })).toBeCollapsed();
+  },
+);
 
 it('shows every turn on request', async () => {
   await renderEntry({ ...ANSWERED, turns: NINE_TURNS });
