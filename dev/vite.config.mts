@@ -59,7 +59,6 @@ export default defineConfig({
   },
   server: {
     host: '127.0.0.1',
-    port: 5173,
     fs: { allow: [path.dirname(import.meta.dirname)] },
     proxy: { '/api/': apiProxy },
   },

@@ -42,6 +42,6 @@ export function createFakeServices(params: URLSearchParams): PlatformServices {
     mediaTransfer: createMediaTransfer(),
     callAudio,
     DateTimePicker,
-    hideSplashScreen() {},
+    hideSplashScreen: () => document.getElementById('splash-screen')?.remove(),
   };
 }

@@ -99,7 +99,7 @@ button:active {
   flex-wrap: wrap;
   align-items: center;
   justify-content: center;
-  gap: 24px clamp(24px, 4vw, 72px);
+  gap: 24px clamp(16px, 8vw - 64px, 72px);
   padding: 16px;
 }
 
@@ -265,7 +265,7 @@ button:active {
   }
 }
 
-@media (max-width: 820px) {
+@media (max-width: 1099px) {
   .page {
     flex-direction: column;
   }

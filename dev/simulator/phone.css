@@ -1,3 +1,8 @@
+.phone {
+  flex: 1 1 338px;
+  max-width: 408px;
+}
+
 .phone h2 {
   margin-bottom: 10px;
   font-size: 14px;
@@ -18,7 +23,7 @@
   display: flex;
   flex-direction: column;
   box-sizing: content-box;
-  width: min(390px, 100vw - 52px);
+  contain: inline-size;
   height: clamp(568px, 100vh - 84px, 844px);
   overflow: hidden;
   border: 9px solid var(--bezel);
