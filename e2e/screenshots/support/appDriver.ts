@@ -1,4 +1,4 @@
-import type { Locator, Page, Request, Route } from '@playwright/test';
+import type { JSHandle, Page, Request, Route } from '@playwright/test';
 import { expect, signInOnPage, type Login } from '../../support/fixtures';
 import { captureVariants, scrollToElement } from './captureVariants';
 
@@ -10,7 +10,7 @@ export type AppDriver = ReturnType<typeof createAppDriver>;
 /** The steps that scenes are written in. File names start with `areaName`. */
 export function createAppDriver(page: Page, areaName: string) {
   const pendingRequests = new Set<Request>();
-  let scrollTarget: Locator | undefined;
+  let scrollTarget: JSHandle<Element> | undefined;
   page.on('request', (request) => pendingRequests.add(request));
   page.on('requestfinished', (request) => pendingRequests.delete(request));
   page.on('requestfailed', (request) => pendingRequests.delete(request));
@@ -88,7 +88,11 @@ export function createAppDriver(page: Page, areaName: string) {
     closeSheet: () => getControl('Dismiss').click({ position: { x: 4, y: 4 } }),
     /** Also applies to each variant of the next capture. */
     async scrollToText(text: string) {
-      scrollTarget = page.getByText(text, { exact: true }).last();
+      // Unlike a locator, a handle stays valid when a variant translates the text.
+      scrollTarget = await page
+        .getByText(text, { exact: true })
+        .last()
+        .evaluateHandle((element) => element);
       await scrollToElement(scrollTarget);
     },
     waitForText: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).last().waitFor(),

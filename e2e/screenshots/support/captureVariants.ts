@@ -1,4 +1,4 @@
-import type { Locator, Page, ViewportSize } from '@playwright/test';
+import type { JSHandle, Page, ViewportSize } from '@playwright/test';
 import type { i18n } from 'i18next';
 import path from 'node:path';
 
@@ -61,12 +61,12 @@ async function applyVariant(page: Page, { viewport, colorScheme, language, fontS
   await waitForStableLayout(page);
 }
 
-export function scrollToElement(locator: Locator) {
-  return locator.evaluate((element) => element.scrollIntoView());
+export function scrollToElement(handle: JSHandle<Element>) {
+  return handle.evaluate((element) => element.scrollIntoView());
 }
 
 /** Writes `screenshots/<variant>/<fileName>` for each variant whose name matches the `VARIANTS` pattern. */
-export async function captureVariants(page: Page, fileName: string, scrollTarget?: Locator) {
+export async function captureVariants(page: Page, fileName: string, scrollTarget?: JSHandle<Element>) {
   const variantPattern = new RegExp(process.env.VARIANTS ?? '');
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
     if (!variantPattern.test(variantName)) continue;

@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
