@@ -12,7 +12,6 @@ export function createDevAppAudio(logger: Logger): AppAudioGateway {
     bindAddress: address,
     publicAddress: address,
     portRange: environment.WEBRTC_PORT_RANGE,
-    inactivityTimeoutMs: environment.RTP_TIMEOUT_SEC * 1000,
   };
   return new WebRtcGateway(settings, logger);
 }

@@ -1,3 +1,5 @@
+import { attempt } from 'es-toolkit';
+import FormData from 'form-data';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import { postToEndpoint, type SpeechEndpoint } from './speechEndpoint.ts';
@@ -22,14 +24,20 @@ export function createHttpRecognizer(options: HttpRecognizerOptions): SpeechReco
   return {
     async transcribe(samples, signal) {
       const form = new FormData();
-      form.set('file', new Blob([encodeWav(samples)], { type: 'audio/wav' }), 'utterance.wav');
-      form.set('model', options.model);
-      form.set('response_format', 'verbose_json');
+      form.append('file', Buffer.from(encodeWav(samples)), {
+        filename: 'utterance.wav',
+        contentType: 'audio/wav',
+      });
+      form.append('model', options.model);
+      form.append('response_format', 'verbose_json');
       // whisper.cpp assumes English without `auto`. The others detect only when the field is absent.
-      if (options.engine === 'whisper.cpp') form.set('language', 'auto');
+      if (options.engine === 'whisper.cpp') form.append('language', 'auto');
+      const contentType = `multipart/form-data; boundary=${form.getBoundary()}`;
 
       try {
-        return parseTranscription(await postToEndpoint(options, form, signal));
+        return parseTranscription(
+          await postToEndpoint(options, { contentType, body: form.getBuffer(), signal }),
+        );
       } catch (error) {
         if (!signal?.aborted) options.logger.warn({ err: error }, 'Transcription request failed');
         throw error;
@@ -39,7 +47,9 @@ export function createHttpRecognizer(options: HttpRecognizerOptions): SpeechReco
 }
 
 function parseTranscription(responseBody: Buffer): Transcription {
-  const { data } = ResponseSchema.safeParse(JSON.parse(responseBody.toString()));
+  // The syntax error is discarded because it quotes the body, which can hold a caller's words.
+  const [, json] = attempt((): unknown => JSON.parse(responseBody.toString()));
+  const { data } = ResponseSchema.safeParse(json);
   // whisper.cpp reports some failures as status 200 with an `error` field.
   if (!data) throw new Error('Transcription response has no text field');
 

@@ -13,8 +13,8 @@ export function createHttpSynthesizer(options: HttpSynthesizerOptions): SpeechSy
     async synthesize({ text }) {
       // WAV states its sample rate; the rate of `pcm` differs between servers.
       const request = { model: options.model, voice: options.voice, input: text, response_format: 'wav' };
-      const body = new Blob([JSON.stringify(request)], { type: 'application/json' });
-      return decodeWav(await postToEndpoint(options, body));
+      const body = JSON.stringify(request);
+      return decodeWav(await postToEndpoint(options, { contentType: 'application/json', body }));
     },
   };
 }

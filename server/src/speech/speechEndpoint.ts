@@ -1,3 +1,6 @@
+// `fetch` takes over twice the CPU time per request, and an AI call makes several for each turn.
+import { request } from 'undici';
+
 /** A self-hosted speech engine. */
 export interface SpeechEndpoint {
   url: string;
@@ -6,11 +9,16 @@ export interface SpeechEndpoint {
   timeoutMs: number;
 }
 
-/** Posts `body` and returns the response body. Errors omit both bodies, which can hold a caller's words. */
+interface EndpointRequest {
+  contentType: string;
+  body: Buffer | string;
+  signal?: AbortSignal;
+}
+
+/** Returns the response body. Errors omit both bodies, which can hold a caller's words. */
 export async function postToEndpoint(
   { url, apiKey, timeoutMs }: SpeechEndpoint,
-  body: FormData | Blob,
-  signal?: AbortSignal,
+  { contentType, body, signal }: EndpointRequest,
 ): Promise<Buffer> {
   const timeoutController = new AbortController();
   const timeout = setTimeout(
@@ -18,14 +26,14 @@ export async function postToEndpoint(
     timeoutMs,
   );
   try {
-    const response = await fetch(url, {
+    const response = await request(url, {
       method: 'POST',
-      headers: apiKey ? { authorization: `Bearer ${apiKey}` } : {},
+      headers: { 'content-type': contentType, authorization: apiKey ? `Bearer ${apiKey}` : undefined },
       body,
       signal: signal ? AbortSignal.any([signal, timeoutController.signal]) : timeoutController.signal,
     });
-    const responseBody = Buffer.from(await response.arrayBuffer());
-    if (!response.ok) throw new Error(`POST ${url} returned status ${response.status}`);
+    const responseBody = Buffer.from(await response.body.arrayBuffer());
+    if (response.statusCode !== 200) throw new Error(`POST ${url} returned status ${response.statusCode}`);
     return responseBody;
   } finally {
     clearTimeout(timeout);

@@ -41,6 +41,10 @@ export class VoiceActivityDetector {
 
 function getRmsLevel(frame: Int16Array): number {
   let sumOfSquares = 0;
-  for (const sample of frame) sumOfSquares += sample * sample;
+  // An iterator costs more here than the detection itself.
+  for (let index = 0; index < frame.length; index++) {
+    const sample = frame[index] ?? 0;
+    sumOfSquares += sample * sample;
+  }
   return Math.sqrt(sumOfSquares / frame.length);
 }

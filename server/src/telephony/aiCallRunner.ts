@@ -1,4 +1,5 @@
 import type { CallLeg } from './callLeg.ts';
+import type { CallWriteQueue } from './callWriteQueue.ts';
 
 export interface AiCallRequest {
   /** Already answered. */
@@ -6,11 +7,12 @@ export interface AiCallRequest {
   call: {
     id: string;
     dealershipId: string;
-    conversationId: string;
     customerId: string;
     /** E.164, or null when the caller ID is withheld or invalid. */
     callerNumber: string | null;
   };
+  /** Shared with routing, so that the transcript and outcome are stored before the call's next state. */
+  writes: CallWriteQueue;
   /**
    * Rings staff once more while the caller hears ringback; absent outside business hours. When it resolves
    * true a staff member has answered, and the AI finishes without speaking again.
@@ -21,7 +23,7 @@ export interface AiCallRequest {
 export interface AiCall {
   /** Says that a colleague is being connected, and resolves once the AI has stopped using the leg. */
   handOver(): Promise<void>;
-  /** Resolves once the AI has stopped using the leg and its outcome is stored. Never rejects. */
+  /** Resolves once the AI has stopped using the leg and has enqueued its last write. Never rejects. */
   finished: Promise<void>;
 }
 

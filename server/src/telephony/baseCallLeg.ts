@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import {
-  SAMPLE_RATE_HZ,
+  getDurationMs,
   type CallLeg,
   type CallLegEndReason,
   type CallLegEvents,
@@ -33,7 +33,7 @@ export abstract class BaseCallLeg extends EventEmitter<CallLegEvents> implements
   }
 
   get queuedPlaybackMs(): number {
-    return (this.playbackQueue.sampleCount * 1000) / SAMPLE_RATE_HZ;
+    return getDurationMs(this.playbackQueue.sampleCount);
   }
 
   playAudio(samples: Int16Array): void {

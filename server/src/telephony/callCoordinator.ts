@@ -1,3 +1,4 @@
+import { withTimeout } from 'es-toolkit';
 import type { GatewayStatus } from '../channels/gateway.ts';
 import { ValidationError } from '../errors.ts';
 import { createCallback } from '../services/calls/callbacks.ts';
@@ -6,7 +7,7 @@ import { createIncomingCall, findCallRoute } from '../services/calls/incomingCal
 import type { Actor, ServiceContext } from '../services/context.ts';
 import { addMilliseconds, MINUTE_MS } from '../utils/durations.ts';
 import { CallbackCall } from './routing/callbackCall.ts';
-import { InboundCall } from './routing/inboundCall.ts';
+import { InboundCall, ROUTING_TIMEOUT_MS } from './routing/inboundCall.ts';
 import type { CallDependencies, LiveCall } from './routing/liveCall.ts';
 import type { CallGateways } from './telephonyEnvironment.ts';
 import type { IncomingCall } from './telephonyGateway.ts';
@@ -82,7 +83,8 @@ export class CallCoordinator {
       call.leg.hangUp();
       return;
     }
-    const task = this.routeCall(call)
+    // Routing goes on after the timeout, so the rejected call is recorded and flagged once the database responds.
+    const task = withTimeout(() => this.routeCall(call), ROUTING_TIMEOUT_MS)
       .catch((error: unknown) => {
         // Rejecting the call lets the carrier use its failover route.
         this.context.logger.error({ err: error }, 'Routing an incoming call failed');

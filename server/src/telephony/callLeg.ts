@@ -4,6 +4,10 @@ export const SAMPLE_RATE_HZ = 8000;
 export const FRAME_DURATION_MS = 20;
 export const SAMPLES_PER_FRAME = (SAMPLE_RATE_HZ * FRAME_DURATION_MS) / 1000;
 
+export function getDurationMs(sampleCount: number): number {
+  return (sampleCount * 1000) / SAMPLE_RATE_HZ;
+}
+
 export type CallLegState = 'ringing' | 'answered' | 'ended';
 
 export type CallLegEndReason =
@@ -28,6 +32,8 @@ export interface CallLegEvents {
   text: [text: string];
   /** The remote party put the call on hold or resumed it. */
   hold: [isOnHold: boolean];
+  /** Audio packets stopped arriving, or resumed. A SIP leg never reports it, because a trunk may suppress silence. */
+  stall: [isStalled: boolean];
   /** Emitted exactly once, whichever side ended the leg. */
   ended: [reason: CallLegEndReason];
 }
@@ -58,6 +64,11 @@ export interface CallLeg extends EventEmitter<CallLegEvents> {
   waitForEnd(): Promise<CallLegEndReason>;
   /** Ends the leg in any state: rejects or cancels a ringing leg, and disconnects an answered one. */
   hangUp(): void;
+}
+
+/** True when `leg` ended although neither side hung up. */
+export function isLegDropped(leg: CallLeg | undefined): boolean {
+  return leg?.endReason === 'media_timeout' || leg?.endReason === 'failed';
 }
 
 export interface IncomingCallLeg extends CallLeg {

@@ -27,7 +27,7 @@ export interface FakeSpeechServer {
   synthesisUrl: string;
   synthesisRequests: SynthesisRequest[];
   /** `errorBody` is whisper.cpp's status 200 with an `error` field. */
-  failure: 'status500' | 'errorBody' | 'noResponse' | null;
+  failure: 'status500' | 'errorBody' | 'plainTextBody' | 'noResponse' | null;
   close(): Promise<void>;
 }
 
@@ -71,6 +71,7 @@ export async function startFakeSpeechServer(
       response.sendStatus(401);
     else if (server.failure === 'status500') response.sendStatus(500);
     else if (server.failure === 'errorBody') response.json({ error: 'failed to process audio' });
+    else if (server.failure === 'plainTextBody') response.send('Dana Reyes');
     else if (server.failure !== 'noResponse') next();
   });
   app.post('/v1/audio/transcriptions', multer().single('file'), createTranscriptionHandler(options));

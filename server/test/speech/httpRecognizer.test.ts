@@ -55,6 +55,15 @@ describe('createHttpRecognizer', () => {
     await expect(recognizer.transcribe(encodeSpeech('yes'))).rejects.toThrow(expectedMessage);
   });
 
+  it('does not quote a response that is not JSON in its error', async () => {
+    const { server, recognizer } = await startRecognizer();
+    server.failure = 'plainTextBody';
+
+    await expect(recognizer.transcribe(encodeSpeech('yes'))).rejects.toMatchObject({
+      message: 'Transcription response has no text field',
+    });
+  });
+
   it('rejects when the endpoint does not respond', async () => {
     const { server, recognizer } = await startRecognizer({ timeoutMs: 50 });
     server.failure = 'noResponse';

@@ -18,11 +18,13 @@ export async function findFreeUdpPort() {
   return port;
 }
 
-/** Includes the sockets of the RTP thread. */
-export function countUdpSockets() {
+/** The local port of each UDP socket of this process, the RTP thread included. */
+export function listUdpPorts() {
   const report = process.report.getReport();
-  return [report, ...report.workers].flatMap(({ libuv }) => libuv).filter(({ type }) => type === 'udp')
-    .length;
+  return [report, ...report.workers]
+    .flatMap(({ libuv }) => libuv)
+    .filter(({ type }) => type === 'udp')
+    .map(({ localEndpoint }) => localEndpoint?.port);
 }
 
 export const LOOPBACK_MEDIA_SETTINGS = {

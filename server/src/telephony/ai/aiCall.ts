@@ -7,9 +7,6 @@ import { CallRecorder } from './callRecorder.ts';
 import { Dialogue, TURN_TIMEOUT_MS, type DialogueResult } from './dialogue.ts';
 import { TurnQueue } from './turnQueue.ts';
 
-/** The caller hears nothing until the AI has finished, so a stalled write continues in the background. */
-const FLUSH_TIMEOUT_MS = 10_000;
-
 interface AiCallDependencies {
   speech: SpeechEngines;
   createSession: AgentSessionFactory;
@@ -25,7 +22,7 @@ export function startAiCall(
   // Subscribed before the session is loaded, so that an early key press or typed turn is not lost.
   const turns = new TurnQueue(leg);
 
-  const finished = runDialogue(context, dependencies, request, turns)
+  const finished = runDialogue(dependencies, request, turns)
     .catch((error: unknown) =>
       context.logger.error({ err: error, callId: request.call.id }, 'AI call failed'),
     )
@@ -41,9 +38,8 @@ export function startAiCall(
 }
 
 async function runDialogue(
-  context: ServiceContext,
   { speech, createSession }: AiCallDependencies,
-  { leg, call, ringStaff }: AiCallRequest,
+  { leg, call, writes, ringStaff }: AiCallRequest,
   turns: TurnQueue,
 ): Promise<void> {
   const { id: callId, dealershipId, customerId, callerNumber } = call;
@@ -52,13 +48,12 @@ async function runDialogue(
     () => createSession({ callId, dealershipId, customerId, callerNumber, canTranscribe }),
     TURN_TIMEOUT_MS,
   );
-  const recorder = new CallRecorder(context, callId, session);
+  const recorder = new CallRecorder(writes, callId, session);
 
   let result: DialogueResult = 'ended';
   try {
     result = await new Dialogue({ leg, ringStaff, turns, session, speech, recorder }).run();
   } finally {
     recorder.recordResult(result);
-    await withTimeout(() => recorder.flush(), FLUSH_TIMEOUT_MS);
   }
 }

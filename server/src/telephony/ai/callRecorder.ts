@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { AgentOutcome, AgentResponse, AgentSession, AgentTurn } from '../../agent/agentSession.ts';
 import {
   appendCallTurns,
@@ -5,8 +6,7 @@ import {
   type NewTranscriptTurn,
 } from '../../services/calls/aiCallRecords.ts';
 import type { CallUpdate } from '../../services/calls/callRecords.ts';
-import type { ServiceContext } from '../../services/context.ts';
-import { CallWriteQueue } from '../callWriteQueue.ts';
+import type { CallWriteQueue } from '../callWriteQueue.ts';
 import type { DialogueRecorder, DialogueResult } from './dialogue.ts';
 
 /** Stores an AI call as it happens. */
@@ -16,10 +16,11 @@ export class CallRecorder implements DialogueRecorder {
   private readonly session: AgentSession;
   /** What the caller said or keyed since the last reply. It is stored together with the next reply. */
   private pendingTurn: NewTranscriptTurn | null = null;
-  private savedSummary: string | null = null;
+  private lastEnqueuedSummary: string | null = null;
+  private lastWrittenOutcome: AgentOutcome | null = null;
 
-  constructor(context: ServiceContext, callId: string, session: AgentSession) {
-    this.writes = new CallWriteQueue(context, callId);
+  constructor(writes: CallWriteQueue, callId: string, session: AgentSession) {
+    this.writes = writes;
     this.callId = callId;
     this.session = session;
   }
@@ -41,7 +42,7 @@ export class CallRecorder implements DialogueRecorder {
     // A booking's summary must survive a crash, and an emergency must not wait for the end of the call.
     const outcome = this.session.getOutcome();
     const isEmergency = outcome.attentionReason === 'emergency';
-    const isChanged = outcome.summary !== this.savedSummary;
+    const isChanged = outcome.summary !== this.lastEnqueuedSummary;
     if ((outcome.appointmentId || isEmergency) && isChanged) this.storeOutcome(outcome, isEmergency);
   }
 
@@ -63,7 +64,12 @@ export class CallRecorder implements DialogueRecorder {
   }
 
   private storeOutcome(outcome: AgentOutcome, needsAttention: boolean): void {
-    this.savedSummary = outcome.summary;
-    this.writes.enqueue((context) => saveAiOutcome(context, this.callId, { ...outcome, needsAttention }));
+    this.lastEnqueuedSummary = outcome.summary;
+    const flaggedOutcome = { ...outcome, needsAttention };
+    this.writes.enqueue(async (context) => {
+      if (isEqual(flaggedOutcome, this.lastWrittenOutcome)) return;
+      await saveAiOutcome(context, this.callId, flaggedOutcome);
+      this.lastWrittenOutcome = flaggedOutcome;
+    });
   }
 }

@@ -1,4 +1,5 @@
 import alawmulaw from 'alawmulaw';
+import { allocateSamples } from './allocateSamples.ts';
 
 export interface AudioCodec {
   name: 'PCMU' | 'PCMA';
@@ -8,14 +9,39 @@ export interface AudioCodec {
   decode: (payload: Uint8Array) => Int16Array;
 }
 
-const { alaw, mulaw } = alawmulaw;
+interface SampleCodec {
+  encodeSample: (sample: number) => number;
+  decodeSample: (byte: number) => number;
+}
 
-export const PCMU: AudioCodec = { name: 'PCMU', payloadType: 0, encode: mulaw.encode, decode: mulaw.decode };
-export const PCMA: AudioCodec = { name: 'PCMA', payloadType: 8, encode: alaw.encode, decode: alaw.decode };
+export const PCMU = createCodec('PCMU', 0, alawmulaw.mulaw);
+export const PCMA = createCodec('PCMA', 8, alawmulaw.alaw);
 
 /** In order of preference. */
 export const SUPPORTED_CODECS = [PCMU, PCMA];
 
 export function findCodec(payloadType: number): AudioCodec | undefined {
   return SUPPORTED_CODECS.find((codec) => codec.payloadType === payloadType);
+}
+
+/** The library's own `encode` and `decode` make a native allocation per packet; these use Node's buffer pool. */
+function createCodec(
+  name: AudioCodec['name'],
+  payloadType: number,
+  { encodeSample, decodeSample }: SampleCodec,
+): AudioCodec {
+  return {
+    name,
+    payloadType,
+    encode(samples) {
+      const payload = Buffer.allocUnsafe(samples.length);
+      for (let index = 0; index < samples.length; index++) payload[index] = encodeSample(samples[index] ?? 0);
+      return payload;
+    },
+    decode(payload) {
+      const samples = allocateSamples(payload.length);
+      for (let index = 0; index < payload.length; index++) samples[index] = decodeSample(payload[index] ?? 0);
+      return samples;
+    },
+  };
 }

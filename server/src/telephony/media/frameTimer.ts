@@ -47,5 +47,5 @@ export class FrameTimer {
   }
 }
 
-/** Shared by all legs, so that two bridged legs cannot drift apart. */
+/** Shared by all legs of one thread. */
 export const frameTimer = new FrameTimer();

@@ -1,4 +1,5 @@
 import { SAMPLE_RATE_HZ, SAMPLES_PER_FRAME } from '../callLeg.ts';
+import { allocateSamples } from './allocateSamples.ts';
 
 /** 60 ms. */
 const PLAYOUT_DELAY_SAMPLES = 3 * SAMPLES_PER_FRAME;
@@ -44,7 +45,8 @@ export class JitterBuffer {
   }
 
   private shiftFrame(): Int16Array {
-    const frame = this.samples.slice(0, SAMPLES_PER_FRAME);
+    const frame = allocateSamples(SAMPLES_PER_FRAME);
+    frame.set(this.samples.subarray(0, SAMPLES_PER_FRAME));
     const remainingDepth = Math.max(0, this.depth - SAMPLES_PER_FRAME);
     this.samples.copyWithin(0, SAMPLES_PER_FRAME, this.depth).fill(0, remainingDepth, this.depth);
     this.depth = remainingDepth;

@@ -8,6 +8,8 @@ import { JitterBuffer } from './jitterBuffer.ts';
 
 /** A party on hold may send no RTP, so it gets this long in place of the inactivity timeout. */
 const HOLD_TIMEOUT_MS = 15 * MINUTE_MS;
+/** Longer than the gap of a phone that roams between access points. */
+const STALL_DURATION_MS = 2000;
 /** Indexed by RFC 4733 event code. */
 const DTMF_DIGITS = '0123456789*#';
 const RECENT_DTMF_EVENT_COUNT = 4;
@@ -58,6 +60,7 @@ export abstract class RtpCallLeg extends BaseCallLeg {
   }
 
   protected receivePacket({ payloadType, timestamp, payload }: ReceivedPacket): void {
+    if (this.inactiveMs >= STALL_DURATION_MS) this.emit('stall', false);
     this.inactiveMs = 0;
     // A peer may switch between the negotiated codecs without signaling.
     const codec = findCodec(payloadType);
@@ -94,6 +97,7 @@ export abstract class RtpCallLeg extends BaseCallLeg {
     this.emit('audio', this.jitterBuffer.dequeueFrame());
 
     this.inactiveMs += FRAME_DURATION_MS;
+    if (this.inactiveMs === STALL_DURATION_MS) this.emit('stall', true);
     const timeoutMs = this.format.isOnHold ? HOLD_TIMEOUT_MS : this.inactivityTimeoutMs;
     if (this.inactiveMs > timeoutMs) this.endLeg('media_timeout');
   }

@@ -1,5 +1,7 @@
 import { SAMPLES_PER_FRAME } from '../callLeg.ts';
 
+const SILENT_FRAME = new Int16Array(SAMPLES_PER_FRAME);
+
 /** A FIFO queue that takes PCM chunks of any length and returns fixed-size frames. */
 export class SampleQueue {
   private chunks: Int16Array[] = [];
@@ -14,8 +16,23 @@ export class SampleQueue {
     this.queuedSampleCount += samples.length;
   }
 
-  /** Removes the next frame. Samples that the queue lacks are silence. */
+  /** Removes the next frame, which must not be modified. Samples that the queue lacks are silence. */
   dequeueFrame(): Int16Array {
+    const firstChunk = this.chunks[0];
+    if (!firstChunk) return SILENT_FRAME;
+    if (firstChunk.length <= SAMPLES_PER_FRAME) return this.assembleFrame();
+
+    this.chunks[0] = firstChunk.subarray(SAMPLES_PER_FRAME);
+    this.queuedSampleCount -= SAMPLES_PER_FRAME;
+    return firstChunk.subarray(0, SAMPLES_PER_FRAME);
+  }
+
+  clear(): void {
+    this.chunks = [];
+    this.queuedSampleCount = 0;
+  }
+
+  private assembleFrame(): Int16Array {
     const frame = new Int16Array(SAMPLES_PER_FRAME);
     let offset = 0;
     while (offset < frame.length) {
@@ -28,10 +45,5 @@ export class SampleQueue {
     }
     this.queuedSampleCount -= offset;
     return frame;
-  }
-
-  clear(): void {
-    this.chunks = [];
-    this.queuedSampleCount = 0;
   }
 }

@@ -1,7 +1,10 @@
-import type { CallLeg } from '../callLeg.ts';
+import { isLegDropped, type CallLeg } from '../callLeg.ts';
 import { startRingback } from '../media/tones.ts';
+import type { AnnouncementKey } from './announcements.ts';
 
 const MAX_BACKLOG_MS = 100;
+
+type PlayAnnouncement = (leg: CallLeg, key: AnnouncementKey) => Promise<void>;
 
 /**
  * Copies audio between one staff leg and the customer's leg. Only decoded samples cross it, so no signaling
@@ -10,9 +13,14 @@ const MAX_BACKLOG_MS = 100;
 export class CallBridge {
   /** While true, the customer does not hear the staff leg. */
   isMuted = false;
+  private readonly playAnnouncement: PlayAnnouncement;
   private currentStaffLeg: CallLeg | undefined;
   private customerLeg: CallLeg | undefined;
   private stopRingback: (() => void) | undefined;
+
+  constructor(playAnnouncement: PlayAnnouncement) {
+    this.playAnnouncement = playAnnouncement;
+  }
 
   get staffLeg(): CallLeg | undefined {
     return this.currentStaffLeg;
@@ -24,12 +32,16 @@ export class CallBridge {
     this.currentStaffLeg = leg;
     previousLeg?.hangUp();
 
+    let isLegStalled = false;
     leg.on('audio', (frame) => {
-      if (!this.isMuted) forwardFrame(frame, this.customerLeg);
+      // The frames of a stalled leg are silence, and would displace the announcement.
+      if (!this.isMuted && !isLegStalled) forwardFrame(frame, this.customerLeg);
     });
-    leg.once('ended', () => {
-      if (this.currentStaffLeg === leg) this.hangUp();
+    leg.on('stall', (isStalled) => {
+      isLegStalled = isStalled;
+      if (isStalled) void this.notifyCustomer('connectionStalled');
     });
+    leg.once('ended', () => void this.handleStaffLegEnd(leg));
     this.updateRingback();
   }
 
@@ -45,6 +57,15 @@ export class CallBridge {
     this.currentStaffLeg?.hangUp();
     this.customerLeg?.hangUp();
     this.updateRingback();
+  }
+
+  private async handleStaffLegEnd(leg: CallLeg): Promise<void> {
+    if (isLegDropped(leg)) await this.notifyCustomer('connectionLost');
+    if (this.currentStaffLeg === leg) this.hangUp();
+  }
+
+  private async notifyCustomer(key: AnnouncementKey): Promise<void> {
+    if (this.customerLeg?.state === 'answered') await this.playAnnouncement(this.customerLeg, key);
   }
 
   private updateRingback(): void {

@@ -1,7 +1,6 @@
 import type { CallEndReason } from '../../schemas/calls.ts';
 import { markCustomerDialed, type Callback } from '../../services/calls/callbacks.ts';
 import type { CallLeg, CallLegEndReason } from '../callLeg.ts';
-import { playAnnouncement } from './announcements.ts';
 import { LiveCall, type CallDependencies } from './liveCall.ts';
 
 const STAFF_RING_TIMEOUT_MS = 30_000;
@@ -25,7 +24,7 @@ export class CallbackCall extends LiveCall {
   private readonly callback: Callback;
 
   constructor(dependencies: CallDependencies, callback: Callback, staffId: string) {
-    super(dependencies, callback.id);
+    super(dependencies, callback.id, callback.dealership.language);
     this.callback = callback;
     this.staffId = staffId;
   }
@@ -60,9 +59,7 @@ export class CallbackCall extends LiveCall {
 
   /** A voicemail system answers but presses no key, so its personal greeting never reaches the customer. */
   private async waitForKeyPress(leg: CallLeg): Promise<boolean> {
-    const { language } = this.callback.dealership;
-    const playPrompt = (): void =>
-      void playAnnouncement(this.dependencies, leg, { key: 'confirmCallback', language });
+    const playPrompt = (): void => void this.playAnnouncement(leg, 'confirmCallback');
     const promptTimer = setInterval(playPrompt, PROMPT_INTERVAL_MS);
     const hangUpTimer = setTimeout(() => leg.hangUp(), KEY_PRESS_TIMEOUT_MS);
     playPrompt();

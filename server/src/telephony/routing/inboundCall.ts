@@ -1,3 +1,4 @@
+import { withTimeout } from 'es-toolkit';
 import type { ConversationRow } from '../../db/schema/conversations.ts';
 import { ValidationError } from '../../errors.ts';
 import type { AiReason, CallEndReason } from '../../schemas/calls.ts';
@@ -11,12 +12,13 @@ import {
 import { isOpenAt } from '../../services/dealerships/businessHours.ts';
 import { addMilliseconds } from '../../utils/durations.ts';
 import type { AiCall } from '../aiCallRunner.ts';
-import type { CallLeg, IncomingCallLeg } from '../callLeg.ts';
+import { isLegDropped, type CallLeg, type IncomingCallLeg } from '../callLeg.ts';
 import { startRingback } from '../media/tones.ts';
-import { playAnnouncement } from './announcements.ts';
-import { isLegDropped, LiveCall, type CallDependencies } from './liveCall.ts';
+import { LiveCall, type CallDependencies } from './liveCall.ts';
 import { RingGroup, type StaffAnswer } from './ringGroup.ts';
 
+/** The deadline of the queries that a ringing caller waits for. */
+export const ROUTING_TIMEOUT_MS = 8000;
 const MISSED_CALL_TIMEOUT_MS = 60_000;
 const NOT_RINGING = { ringingUserIds: [], aiAnswersAt: null };
 
@@ -41,7 +43,7 @@ export class InboundCall extends LiveCall {
   private answeredAt: Date | undefined;
 
   constructor(dependencies: CallDependencies, details: InboundCallDetails) {
-    super(dependencies, details.leg.id);
+    super(dependencies, details.leg.id, details.dealership.language);
     this.details = details;
     this.addLeg(details.leg).once('ended', () => this.joiningLeg?.hangUp());
   }
@@ -96,7 +98,7 @@ export class InboundCall extends LiveCall {
     if (isForAi && leg.state === 'ended')
       return this.joiningLeg || isLegDropped(leg) ? 'dropped' : 'completed';
 
-    await playAnnouncement(this.dependencies, leg, { key: 'nobodyAvailable', language: dealership.language });
+    await this.playAnnouncement(leg, 'nobodyAvailable');
     return isForAi ? 'dropped' : 'missed';
   }
 
@@ -104,16 +106,18 @@ export class InboundCall extends LiveCall {
   private async ringStaff(timeoutMs = this.getRingTimeoutMs()): Promise<AiReason | 'answered'> {
     const { db, clock } = this.dependencies.context;
     const { leg, dealership } = this.details;
-    const [userIds, deskNumber] = await Promise.all([
-      listStaffIdsToRing(db, dealership.id),
-      this.reserveDeskCall(),
-    ]);
+    const [userIds, deskNumber] = await withTimeout(
+      () => Promise.all([listStaffIdsToRing(db, dealership.id), this.reserveDeskCall()]),
+      ROUTING_TIMEOUT_MS,
+    );
     // A takeover that is already under way makes ringing unnecessary.
     if (await this.joiningLeg?.waitForAnswer()) return 'answered';
     if (leg.state === 'ended') return 'overflow';
 
     const deadlineMs = clock.now().getTime() + timeoutMs;
-    const result = await this.startRingGroup({ userIds, deskNumber, timeoutMs }).result;
+    const ringGroup = this.startRingGroup({ userIds, deskNumber, timeoutMs });
+    if (!ringGroup.isRinging) return 'overflow';
+    const result = await ringGroup.result;
     if (typeof result === 'string') {
       this.saveState({ status: 'connecting', ...NOT_RINGING });
       return result;
@@ -178,13 +182,14 @@ export class InboundCall extends LiveCall {
 
   private async runAiCall(aiReason: AiReason): Promise<void> {
     const { leg, callerNumber, conversation } = this.details;
-    const { id: conversationId, dealershipId, customerId } = conversation;
+    const { dealershipId, customerId } = conversation;
     this.answeredAt = this.dependencies.context.clock.now();
     this.saveState({ status: 'withAi', handledBy: 'ai', aiReason, answeredAt: this.answeredAt });
 
     this.aiCall = this.dependencies.startAiCall({
       leg,
-      call: { id: this.id, dealershipId, conversationId, customerId, callerNumber },
+      call: { id: this.id, dealershipId, customerId, callerNumber },
+      writes: this.writes,
       ringStaff: this.isOpen() ? () => this.ringStaffForAi() : undefined,
     });
     await this.aiCall.finished;

@@ -4,9 +4,11 @@ import type { CallUpdate } from '../../services/calls/callRecords.ts';
 import type { ServiceContext } from '../../services/context.ts';
 import type { SpeechSynthesizer } from '../../speech/speechSynthesizer.ts';
 import type { StartAiCall } from '../aiCallRunner.ts';
-import type { CallLeg } from '../callLeg.ts';
+import { isLegDropped, type CallLeg } from '../callLeg.ts';
 import { CallWriteQueue } from '../callWriteQueue.ts';
+import { playFastBusyTone } from '../media/tones.ts';
 import type { TelephonyGateway } from '../telephonyGateway.ts';
+import { getAnnouncement, type AnnouncementKey } from './announcements.ts';
 import { CallBridge } from './callBridge.ts';
 
 export interface CallDependencies {
@@ -16,11 +18,6 @@ export interface CallDependencies {
   startAiCall: StartAiCall;
 }
 
-/** True when `leg` ended although neither side hung up. */
-export function isLegDropped(leg: CallLeg | undefined): boolean {
-  return leg?.endReason === 'media_timeout' || leg?.endReason === 'failed';
-}
-
 /** A call in progress: its legs, the controls of its staff member, and the writes to its record. */
 export abstract class LiveCall {
   readonly id: string;
@@ -28,16 +25,18 @@ export abstract class LiveCall {
   staffId: string | null = null;
   hasEnded = false;
   protected readonly dependencies: CallDependencies;
-  protected readonly bridge = new CallBridge();
+  protected readonly bridge = new CallBridge((leg, key) => this.playAnnouncement(leg, key));
   protected readonly writes: CallWriteQueue;
+  private readonly announcementLanguage: string;
   private readonly legs = new Set<CallLeg>();
   private connectingAppLeg: CallLeg | undefined;
   private isInterrupted = false;
   private completion: Promise<void> | undefined;
 
-  constructor(dependencies: CallDependencies, id: string) {
+  constructor(dependencies: CallDependencies, id: string, announcementLanguage: string) {
     this.dependencies = dependencies;
     this.id = id;
+    this.announcementLanguage = announcementLanguage;
     this.writes = new CallWriteQueue(dependencies.context, id);
   }
 
@@ -93,6 +92,23 @@ export abstract class LiveCall {
 
   protected saveState(update: CallUpdate): void {
     if (!this.hasEnded) this.writes.enqueue((context) => updateCallState(context, this.id, update));
+  }
+
+  /** Speaks or types a fixed message on an answered leg, and resolves when it has been played. */
+  protected async playAnnouncement(leg: CallLeg, key: AnnouncementKey): Promise<void> {
+    const { context, synthesizer } = this.dependencies;
+    const message = getAnnouncement(key, this.announcementLanguage);
+    if (leg.medium === 'text') {
+      leg.sendText([message]);
+      return;
+    }
+    try {
+      leg.playAudio(await synthesizer.synthesize({ ...message, isFixed: true }));
+      await leg.waitForPlayback();
+    } catch (error) {
+      context.logger.error({ err: error, key }, 'Synthesizing an announcement failed');
+      await playFastBusyTone(leg);
+    }
   }
 
   protected async waitForBridgeEnd(customerLeg: CallLeg): Promise<CallEndReason> {

@@ -5,13 +5,17 @@ import type { MediaSettings } from '../media/mediaSettings.ts';
 import { RtpCallLeg, type SentPacket } from '../media/rtpCallLeg.ts';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+/** The app sends packets without pause, even while muted, and the customer is waiting. */
+const INACTIVITY_TIMEOUT_MS = 10_000;
+
+type WebRtcSettings = Omit<MediaSettings, 'inactivityTimeoutMs'>;
 
 /** Terminates the app's WebRTC audio as PCMU, the trunk's own sample rate, so nothing is resampled. */
 export class WebRtcGateway implements AppAudioGateway {
-  private readonly settings: MediaSettings;
+  private readonly settings: WebRtcSettings;
   private readonly logger: Logger;
 
-  constructor(settings: MediaSettings, logger: Logger) {
+  constructor(settings: WebRtcSettings, logger: Logger) {
     this.settings = settings;
     this.logger = logger;
   }
@@ -37,8 +41,8 @@ class WebRtcLeg extends RtpCallLeg {
   private readonly logError: (error: unknown) => void;
   private readonly connectTimer = setTimeout(() => this.endLeg('failed'), CONNECT_TIMEOUT_MS);
 
-  constructor(settings: MediaSettings, logger: Logger) {
-    super(settings.inactivityTimeoutMs);
+  constructor(settings: WebRtcSettings, logger: Logger) {
+    super(INACTIVITY_TIMEOUT_MS);
     this.logError = (error) => logger.debug({ err: error }, 'WebRTC transport failed');
     this.connection = new RTCPeerConnection({
       // Without iceLite, werift queries a public STUN server even when iceServers is empty.

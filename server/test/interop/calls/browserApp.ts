@@ -20,6 +20,8 @@ export async function startBrowserApp(toneHz) {
     acceptAnswer: (sdp) =>
       peer.evaluate(({ connection }, sdp) => connection.setRemoteDescription({ type: 'answer', sdp }), sdp),
     measureReceivedTone: () => peer.evaluate(findLoudestFrequency),
+    muteMicrophone: () =>
+      peer.evaluate(({ connection }) => (connection.getSenders()[0].track.enabled = false)),
     closeConnection: () => peer.evaluate(({ connection }) => connection.close()),
   };
 }

@@ -10,7 +10,7 @@ import {
 import { CUSTOMER_PHONE } from '../../support/conversations.ts';
 import { createTestDealership } from '../../support/dealerships.ts';
 import { startTestServer } from '../../support/testServer.ts';
-import { countUdpSockets, findFreeUdpPort } from '../../telephony/udpSockets.ts';
+import { findFreeUdpPort, listUdpPorts } from '../../telephony/udpSockets.ts';
 import { APP_SDP_OFFER } from '../../telephony/webrtc/appSdpOffer.ts';
 import { WAIT_OPTIONS } from './softphone.ts';
 
@@ -88,7 +88,7 @@ function countTimers() {
 /** queryObjects collects garbage before it counts. */
 function measureResources() {
   const legCount = queryObjects(BaseCallLeg);
-  return { legCount, socketCount: countUdpSockets(), heapBytes: process.memoryUsage().heapUsed };
+  return { legCount, socketCount: listUdpPorts().length, heapBytes: process.memoryUsage().heapUsed };
 }
 
 it('1,000 calls leave no leg, port, timer or memory behind', { timeout: 600_000 }, async () => {

@@ -2,12 +2,13 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { connect, createServer } from 'node:net';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { onTestFinished, vi } from 'vitest';
 import { encodeWav } from '../../../src/speech/wav.ts';
 import { SAMPLE_RATE_HZ } from '../../../src/telephony/callLeg.ts';
+import { findFreePort } from '../../support/findFreePort.ts';
 
 export const WAIT_OPTIONS = { timeout: 60_000, interval: 50 };
 
@@ -15,14 +16,6 @@ const MODULE_DIRECTORY = process.env.BARESIP_MODULE_DIRECTORY ?? '/usr/lib/bares
 const WAV_HEADER_BYTES = 44;
 /** baresip hangs up at the end of its audio file, so every file is padded to this length. */
 const SOURCE_DURATION_SEC = 120;
-
-async function findFreeTcpPort() {
-  const server = createServer();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 async function writeSourceFile(directory, samples) {
   const paddedSamples = new Int16Array(SOURCE_DURATION_SEC * SAMPLE_RATE_HZ);
@@ -61,7 +54,7 @@ async function connectToControlPort(port) {
 /** Runs a headless baresip on the loopback address. It sends `samples` in each call and records what it hears. */
 export async function startSoftphone({ number, codec = 'PCMU', samples = [] }) {
   const directory = await mkdtemp(path.join(tmpdir(), 'lanebell-baresip-'));
-  const [sipPort, controlPort] = await Promise.all([findFreeTcpPort(), findFreeTcpPort()]);
+  const [sipPort, controlPort] = await Promise.all([findFreePort(), findFreePort()]);
   await writeConfiguration(directory, { number, codec, samples, sipPort, controlPort });
 
   const child = spawn('baresip', ['-4', '-f', directory], { stdio: 'ignore' });

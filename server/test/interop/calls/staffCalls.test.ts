@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
+import { SAMPLE_RATE_HZ } from '../../../src/telephony/callLeg.ts';
 import { CUSTOMER_PHONE, storeCustomerText } from '../../support/conversations.ts';
+import { countAudibleSamples } from './afterHoursCall.ts';
 import { startBrowserApp } from './browserApp.ts';
 import { WAIT_OPTIONS } from './softphone.ts';
 import { createScheduleAtHour, startTelephoneNetwork } from './telephoneNetwork.ts';
@@ -33,9 +35,9 @@ async function startCallback() {
   return { ...network, api, call, staffPhone, customerPhone, connectCustomer };
 }
 
-async function answerInBrowser(variables = {}) {
+async function answerInBrowser() {
   const settings = { ...createScheduleAtHour(12), overflowRingSec: 60 };
-  const network = await startTelephoneNetwork({ settings, variables });
+  const network = await startTelephoneNetwork({ settings });
   const app = await startBrowserApp(APP_TONE_HZ);
   const { phone, callId } = await network.callDealership(CUSTOMER);
   await network.waitForStatus(callId, 'ringing');
@@ -86,11 +88,24 @@ it('passes audio both ways between Chromium and baresip', async () => {
   await expect.poll(() => app.measureReceivedTone(), WAIT_OPTIONS).toBe(CUSTOMER_TONE_HZ);
 });
 
-it('hangs up on the caller when the app closes its audio without ending the call', async () => {
-  const { app, phone, callId, waitForStatus } = await answerInBrowser({ RTP_TIMEOUT_SEC: '3' });
+it('keeps the call up while the microphone is muted for longer than the inactivity timeout', async () => {
+  const { app, phone, callId, getResource } = await answerInBrowser();
+  const countReceivedSamples = async () => (await phone.readReceivedAudio()).length;
+
+  await app.muteMicrophone();
+  const finalSampleCount = (await countReceivedSamples()) + 16 * SAMPLE_RATE_HZ;
+  await expect.poll(countReceivedSamples, WAIT_OPTIONS).toBeGreaterThan(finalSampleCount);
+
+  expect(await getResource(`/calls/${callId}`)).toMatchObject({ status: 'connected' });
+});
+
+it('speaks to the caller before hanging up when the app disappears', async () => {
+  const { app, phone, callId, waitForStatus } = await answerInBrowser();
 
   await app.closeConnection();
 
   await phone.waitForEvent('CALL_CLOSED');
-  expect(await waitForStatus(callId, 'ended')).toMatchObject({ handledBy: 'staff' });
+  const finalSamples = (await phone.readReceivedAudio()).subarray(-3 * SAMPLE_RATE_HZ);
+  expect(countAudibleSamples(finalSamples)).toBeGreaterThan(0);
+  expect(await waitForStatus(callId, 'ended')).toMatchObject({ handledBy: 'staff', endReason: 'dropped' });
 });

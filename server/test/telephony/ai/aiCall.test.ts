@@ -2,11 +2,11 @@ import { setImmediate } from 'node:timers/promises';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { CUSTOMER_PHONE } from '../../support/conversations.ts';
 import { createTestDealership } from '../../support/dealerships.ts';
-import { startTestServer } from '../../support/testServer.ts';
+import { startCallTestServer } from '../routing/testCalls.ts';
+import { WAIT_OPTIONS } from '../timeouts.ts';
 import { createAudioCaller, createReadableSpeechEngines } from './audioCaller.ts';
 
 const AFTER_HOURS = '2027-01-09T03:00:00.000Z';
-const WAIT_OPTIONS = { timeout: 15_000, interval: 10 };
 const UTTERANCES_BEFORE_READ_BACK = [
   'I need an oil change',
   'A 2019 Honda Accord',
@@ -15,23 +15,15 @@ const UTTERANCES_BEFORE_READ_BACK = [
 ];
 
 const speech = createReadableSpeechEngines();
-const server = await startTestServer({ speech });
+const { server, trunk, receiveCall } = await startCallTestServer({ speech });
 
 /** Starts an audio call that the real agent answers. `speechOverrides` apply until the test ends. */
 async function startCall({ from = CUSTOMER_PHONE, ...speechOverrides } = {}) {
   Object.assign(speech, createReadableSpeechEngines(speechOverrides));
   server.clock.setTime(AFTER_HOURS);
-  server.callGateways.trunk.medium = 'audio';
-  const { dealershipNumber, manager } = await createTestDealership(server);
-  const leg = server.callGateways.trunk.receiveCall({ from, to: dealershipNumber });
-  onTestFinished(() => leg.endRemotely());
+  trunk.medium = 'audio';
+  const { leg, waitForCall, getConversation } = receiveCall(await createTestDealership(server), from);
   const caller = createAudioCaller(leg, setImmediate);
-
-  const getCall = async () => (await manager.api.get(`/calls/${leg.id}`)).body;
-  const getConversation = async () =>
-    (await manager.api.get(`/conversations/${(await getCall()).conversationId}`)).body;
-  const waitForCall = (matches) =>
-    vi.waitUntil(() => getCall().then((call) => matches(call) && call), WAIT_OPTIONS);
   const waitForReply = () => vi.waitUntil(() => leg.queuedPlaybackMs > 0, WAIT_OPTIONS);
 
   async function playReply() {

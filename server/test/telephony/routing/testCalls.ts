@@ -2,12 +2,13 @@ import { beforeEach, onTestFinished, vi } from 'vitest';
 import { CUSTOMER_PHONE, storeCustomerText } from '../../support/conversations.ts';
 import { createTestDealership } from '../../support/dealerships.ts';
 import { startTestServer } from '../../support/testServer.ts';
+import { spyOnTimeouts, WAIT_OPTIONS } from '../timeouts.ts';
 
 export const STAFF_MOBILE = '+13125550163';
 export const DESK_NUMBER = '+13125550140';
 export const APP_OFFER = { sdpOffer: 'v=0' };
-
-const WAIT_OPTIONS = { timeout: 15_000, interval: 10 };
+/** No other timer of a call has this delay. */
+export const OVERFLOW_RING_MS = 47_000;
 
 /** Returns whether a frame that arrives on `sourceLeg` is played on `destinationLeg`. */
 export function isAudioForwarded(sourceLeg, destinationLeg) {
@@ -16,24 +17,25 @@ export function isAudioForwarded(sourceLeg, destinationLeg) {
 }
 
 /** Starts a test server with helpers that drive calls through its fake trunk. Call it once per test file. */
-export async function startCallTestServer() {
-  const server = await startTestServer();
+export async function startCallTestServer(overrides = {}) {
+  const server = await startTestServer(overrides);
   const { trunk, appAudio } = server.callGateways;
+  const fireTimeout = spyOnTimeouts();
 
   beforeEach(() => {
     trunk.medium = 'text';
     trunk.dialedCalls.length = 0;
     appAudio.legs.length = 0;
     appAudio.connectsImmediately = true;
-    // Fake timers would also fire the timeouts of the database pool.
-    const setTimeoutSpy = vi.spyOn(globalThis, 'setTimeout');
-    onTestFinished(() => setTimeoutSpy.mockRestore());
+    onTestFinished(endLiveCalls);
   });
 
-  /** Runs the callback of the latest timer that was set for `delayMs`. */
-  function fireTimeout(delayMs) {
-    const [callback] = vi.mocked(setTimeout).mock.calls.findLast((args) => args[1] === delayMs);
-    callback();
+  /** A call that stayed up would set timers and dial legs during a later test. */
+  async function endLiveCalls() {
+    for (const call of server.context.calls.liveCalls.values()) {
+      call.interrupt();
+      await call.runToCompletion();
+    }
   }
 
   function createCallHandle(dealership, callId) {
@@ -59,16 +61,23 @@ export async function startCallTestServer() {
   }
 
   async function startRingingCall(settings = {}) {
-    const handle = receiveCall(await createTestDealership(server, settings));
+    const overflowRingSec = OVERFLOW_RING_MS / 1000;
+    const handle = receiveCall(await createTestDealership(server, { overflowRingSec, ...settings }));
     return { ...handle, call: await handle.waitForStatus('ringing') };
   }
 
   /** Resolves once the AI has greeted an overflow caller. */
   async function startAiCall() {
     const handle = await startRingingCall();
-    fireTimeout(handle.dealership.overflowRingSec * 1000);
+    fireTimeout(OVERFLOW_RING_MS);
     await vi.waitUntil(() => handle.leg.sentTurns.length > 0, WAIT_OPTIONS);
     return handle;
+  }
+
+  async function answerInApp(settings = {}) {
+    const handle = await startRingingCall(settings);
+    await handle.advisor.api.post(`${handle.path}/answer`).send(APP_OFFER).expect(200);
+    return { ...handle, call: await handle.waitForStatus('connected'), appLeg: appAudio.legs[0] };
   }
 
   /** Prepares a flagged conversation and an advisor with a mobile number. */
@@ -115,6 +124,7 @@ export async function startCallTestServer() {
     receiveCall,
     startRingingCall,
     startAiCall,
+    answerInApp,
     prepareCallback,
     startCallback,
     connectCallback,

@@ -97,11 +97,12 @@ describe('call set-up', () => {
 
   it('treats a retransmitted INVITE as the same call', async () => {
     const { trunk, sendInvite, incomingCalls } = await startUdpTrunk();
-    const { invite } = await sendInvite();
+    const { invite, ringingResponse } = await sendInvite();
 
     trunk.sendMessage(invite);
-    await trunk.waitForMessage('SIP/2.0 180');
+    await trunk.waitForGateway();
 
+    expect(trunk.countTransmissions(ringingResponse)).toBe(2);
     expect(incomingCalls).toEqual([]);
   });
 

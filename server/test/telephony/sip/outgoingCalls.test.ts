@@ -1,8 +1,11 @@
 import { expect, it } from 'vitest';
+import { spyOnTimeouts, WAIT_OPTIONS } from '../timeouts.ts';
 import { startUdpTrunk } from './scriptedTrunk.ts';
 import { CALLER_NUMBER, createResponse, createSdp, DEALERSHIP_NUMBER, getHeader } from './sipMessages.ts';
 
-const DIAL_REQUEST = { to: CALLER_NUMBER, callerId: DEALERSHIP_NUMBER, timeoutMs: 30_000 };
+const DIAL_REQUEST = { to: CALLER_NUMBER, callerId: DEALERSHIP_NUMBER, timeoutMs: 45_000 };
+
+const fireTimeout = spyOnTimeouts();
 
 it('dials the number with the given caller ID', async () => {
   const { gateway, trunk, rtpPort } = await startUdpTrunk();
@@ -69,9 +72,11 @@ it('cancels a call whose ringing response has no Contact', async () => {
 
 it('cancels a call that still rings at the timeout', async () => {
   const { gateway, trunk } = await startUdpTrunk();
-
-  const leg = gateway.dial({ ...DIAL_REQUEST, timeoutMs: 1500 });
+  const leg = gateway.dial(DIAL_REQUEST);
   await trunk.respondTo('INVITE', 180);
+  await trunk.waitForGateway();
+
+  fireTimeout(DIAL_REQUEST.timeoutMs);
   await trunk.waitForMessage('CANCEL');
 
   expect(leg.endReason).toBe('no_answer');
@@ -105,5 +110,5 @@ it('repeats an INVITE that got no response', async () => {
   gateway.dial(DIAL_REQUEST);
   const invite = await trunk.waitForMessage('INVITE');
 
-  expect(await trunk.waitForMessage('INVITE')).toBe(invite);
+  await expect.poll(() => trunk.countTransmissions(invite), WAIT_OPTIONS).toBeGreaterThan(1);
 });

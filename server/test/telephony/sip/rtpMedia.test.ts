@@ -1,12 +1,12 @@
 import { once } from 'node:events';
 import { expect, it } from 'vitest';
 import { PCMA, PCMU } from '../../../src/telephony/media/codecs.ts';
-import { countUdpSockets } from '../udpSockets.ts';
+import { WAIT_OPTIONS } from '../timeouts.ts';
+import { listUdpPorts } from '../udpSockets.ts';
 import { startUdpTrunk } from './scriptedTrunk.ts';
 import { createDialogRequest, createSdp } from './sipMessages.ts';
 
 const FRAME = new Int16Array(160).fill(8000);
-const POLL_OPTIONS = { timeout: 20_000 };
 
 it.each([PCMU, PCMA])('sends queued audio as $name when the caller prefers it', async (codec) => {
   const { connectCall, receivedPackets } = await startUdpTrunk();
@@ -15,7 +15,7 @@ it.each([PCMU, PCMA])('sends queued audio as $name when the caller prefers it', 
   leg.playAudio(FRAME);
 
   await expect
-    .poll(() => receivedPackets.map(({ header, payload }) => [header.payloadType, payload]), POLL_OPTIONS)
+    .poll(() => receivedPackets.map(({ header, payload }) => [header.payloadType, payload]), WAIT_OPTIONS)
     .toContainEqual([codec.payloadType, Buffer.from(codec.encode(FRAME))]);
 });
 
@@ -27,7 +27,7 @@ it.each([PCMU, PCMA])('decodes received $name audio', async (codec) => {
 
   sendPacket({ payloadType: codec.payloadType, timestamp: 1000 }, codec.encode(FRAME));
 
-  await expect.poll(() => frames, POLL_OPTIONS).toContainEqual(codec.decode(codec.encode(FRAME)));
+  await expect.poll(() => frames, WAIT_OPTIONS).toContainEqual(codec.decode(codec.encode(FRAME)));
 });
 
 it('takes the SDP answer from the ACK when the INVITE has no offer', async () => {
@@ -35,7 +35,7 @@ it('takes the SDP answer from the ACK when the INVITE has no offer', async () =>
 
   await connectCall({ body: '', ackBody: createSdp({ port: rtpPort, payloads: '8' }) });
 
-  await expect.poll(() => receivedPackets[0]?.header.payloadType, POLL_OPTIONS).toBe(PCMA.payloadType);
+  await expect.poll(() => receivedPackets[0]?.header.payloadType, WAIT_OPTIONS).toBe(PCMA.payloadType);
 });
 
 it('reports each RFC 4733 key press once', async () => {
@@ -50,7 +50,7 @@ it('reports each RFC 4733 key press once', async () => {
     }
   }
 
-  await expect.poll(() => digits, POLL_OPTIONS).toEqual(['1', '1', '#']);
+  await expect.poll(() => digits, WAIT_OPTIONS).toEqual(['1', '1', '#']);
 });
 
 it('reports a key press sent as SIP INFO', async () => {
@@ -105,12 +105,12 @@ it('keeps a call on hold beyond the inactivity timeout', async () => {
 
 it('releases the RTP port when the call ends', async () => {
   const { connectCall } = await startUdpTrunk();
-  const { leg } = await connectCall();
-  const socketCountInCall = countUdpSockets();
+  const { leg, serverRtpPort } = await connectCall();
+  expect(listUdpPorts()).toContain(serverRtpPort);
 
   leg.hangUp();
 
-  await expect.poll(countUdpSockets, POLL_OPTIONS).toBe(socketCountInCall - 1);
+  await expect.poll(listUdpPorts, WAIT_OPTIONS).not.toContain(serverRtpPort);
 });
 
 it('counts audio as queued until the RTP thread has sent it', async () => {
@@ -133,7 +133,7 @@ it('sends all of its audio before a hang-up that waited for playback', async () 
   await leg.waitForPlayback();
   leg.hangUp();
 
-  await expect.poll(countSentFrames, POLL_OPTIONS).toBe(10);
+  await expect.poll(countSentFrames, WAIT_OPTIONS).toBe(10);
 });
 
 it('sends new audio in place of audio that was cleared', async () => {
@@ -146,6 +146,6 @@ it('sends new audio in place of audio that was cleared', async () => {
   leg.playAudio(FRAME);
 
   await expect
-    .poll(() => receivedPackets.map(({ payload }) => payload), POLL_OPTIONS)
+    .poll(() => receivedPackets.map(({ payload }) => payload), WAIT_OPTIONS)
     .toContainEqual(Buffer.from(PCMU.encode(FRAME)));
 });

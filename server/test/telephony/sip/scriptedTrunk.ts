@@ -8,15 +8,18 @@ import { createDialogRequest, createRequest, createResponse, createSdp } from '.
 
 /** The trunk's side of the signaling. It answers OPTIONS, BYE and unregistration; the test does the rest. */
 export class ScriptedTrunk extends EventEmitter {
-  /** Received messages that `waitForMessage` has not returned yet. */
+  /** Received messages that `waitForMessage` has not returned yet, without retransmissions. */
   unreadMessages = [];
+  receivedMessages = [];
   /** Sends to where the latest message came from. */
   sendMessage = (_message) => {};
 
   receiveMessage(message, reply) {
     this.sendMessage = reply;
     if (/^(OPTIONS|BYE) |^Expires: 0/m.test(message)) reply(createResponse(message, 200));
-    this.unreadMessages.push(message);
+    // A slow machine makes the gateway retransmit, which a test must not take for the next request.
+    if (!this.receivedMessages.includes(message)) this.unreadMessages.push(message);
+    this.receivedMessages.push(message);
     this.emit('message');
   }
 
@@ -25,6 +28,16 @@ export class ScriptedTrunk extends EventEmitter {
     if (index !== -1) return this.unreadMessages.splice(index, 1)[0];
     await once(this, 'message');
     return this.waitForMessage(prefix);
+  }
+
+  countTransmissions(message) {
+    return this.receivedMessages.filter((receivedMessage) => receivedMessage === message).length;
+  }
+
+  /** Resolves once the gateway has processed every message sent so far. */
+  async waitForGateway() {
+    this.sendMessage(createRequest('OPTIONS'));
+    await this.waitForMessage('SIP/2.0 200');
   }
 
   async respondTo(method, statusCode, options) {
@@ -78,15 +91,16 @@ export async function startUdpTrunk(settings = {}) {
 
   async function connectCall(options = {}) {
     const { leg } = await sendInvite(options);
-    await leg.answer();
+    // The first frame shows that the RTP thread has the stream's format, and so accepts packets.
+    await Promise.all([once(leg, 'audio'), leg.answer()]);
     const answer = await trunk.waitForMessage('SIP/2.0 200');
     trunk.sendMessage(createDialogRequest('ACK', answer, { cseq: 1, body: options.ackBody }));
 
-    const sendDatagram = (datagram) =>
-      rtpSocket.send(datagram, Number(/m=audio (\d+)/.exec(answer)[1]), '127.0.0.1');
+    const serverRtpPort = Number(/m=audio (\d+)/.exec(answer)[1]);
+    const sendDatagram = (datagram) => rtpSocket.send(datagram, serverRtpPort, '127.0.0.1');
     const sendPacket = (header, payload) =>
       sendDatagram(new RtpPacket(new RtpHeader(header), Buffer.from(payload)).serialize());
-    return { leg, answer, sendDatagram, sendPacket };
+    return { leg, answer, serverRtpPort, sendDatagram, sendPacket };
   }
 
   return { gateway, trunk, incomingCalls, rtpPort, receivedPackets, sendInvite, connectCall };

@@ -7,13 +7,13 @@ import { createLogger } from '../../../src/logger.ts';
 import { SipStreamFramer } from '../../../src/telephony/sip/sipFraming.ts';
 import { TrunkAddresses } from '../../../src/telephony/sip/trunkAddresses.ts';
 import { UdpTransport } from '../../../src/telephony/sip/udpTransport.ts';
+import { WAIT_OPTIONS } from '../timeouts.ts';
 import { LOOPBACK_MEDIA_SETTINGS, openUdpSocket } from '../udpSockets.ts';
 import { ScriptedTrunk, startGateway, startUdpTrunk } from './scriptedTrunk.ts';
 import { CALLER_NUMBER, createRequest, getHeader } from './sipMessages.ts';
 
 const REGISTRATION = { shouldRegister: true, credentials: { username: 'lakeside', password: 'secret' } };
 const CHALLENGE = { headers: { 'WWW-Authenticate': 'Digest realm="trunk", nonce="n1"' } };
-const POLL_OPTIONS = { timeout: 20_000 };
 
 const hashMd5 = (text) => createHash('md5').update(text).digest('hex');
 
@@ -37,7 +37,7 @@ describe('registration', () => {
 
     await trunk.respondTo('REGISTER', statusCode);
 
-    await expect.poll(() => gateway.getStatus(), POLL_OPTIONS).toBe(expectedStatus);
+    await expect.poll(() => gateway.getStatus(), WAIT_OPTIONS).toBe(expectedStatus);
   });
 
   it('refreshes within the interval that the registrar granted', async () => {
@@ -59,7 +59,7 @@ describe('registration', () => {
   it('is connected without registration once the trunk answers OPTIONS', async () => {
     const { gateway } = await startUdpTrunk();
 
-    await expect.poll(() => gateway.getStatus(), POLL_OPTIONS).toBe('connected');
+    await expect.poll(() => gateway.getStatus(), WAIT_OPTIONS).toBe('connected');
   });
 });
 
@@ -82,7 +82,7 @@ describe('source addresses', () => {
     onTestFinished(() => transport.close());
 
     (await openUdpSocket()).send(createRequest('INVITE'), port, '127.0.0.1');
-    await expect.poll(() => checkAddress, POLL_OPTIONS).toHaveBeenCalled();
+    await expect.poll(() => checkAddress, WAIT_OPTIONS).toHaveBeenCalled();
 
     expect(onMessage).toHaveBeenCalledTimes(expectedCount);
   });
@@ -126,7 +126,7 @@ describe('TLS', async () => {
   it('registers again after the connection drops', async () => {
     const { gateway, trunk, sockets } = await startTlsTrunk({ ca: cert });
     await trunk.respondTo('REGISTER', 200);
-    await expect.poll(() => gateway.getStatus(), POLL_OPTIONS).toBe('connected');
+    await expect.poll(() => gateway.getStatus(), WAIT_OPTIONS).toBe('connected');
 
     sockets[0].destroy();
     await trunk.waitForMessage('REGISTER');
@@ -146,7 +146,7 @@ describe('TLS', async () => {
   it('sends nothing to a trunk whose certificate is not trusted', async () => {
     const { gateway, trunk } = await startTlsTrunk({});
 
-    await expect.poll(() => gateway.getStatus(), POLL_OPTIONS).toBe('disconnected');
+    await expect.poll(() => gateway.getStatus(), WAIT_OPTIONS).toBe('disconnected');
 
     expect(trunk.unreadMessages).toEqual([]);
   });

@@ -1,7 +1,8 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { createLogger } from '../../../src/logger.ts';
 import { WebRtcGateway } from '../../../src/telephony/webrtc/webRtcGateway.ts';
-import { countUdpSockets, LOOPBACK_MEDIA_SETTINGS } from '../udpSockets.ts';
+import { WAIT_OPTIONS } from '../timeouts.ts';
+import { listUdpPorts, LOOPBACK_MEDIA_SETTINGS } from '../udpSockets.ts';
 import { APP_SDP_OFFER } from './appSdpOffer.ts';
 
 const gateway = new WebRtcGateway(
@@ -12,7 +13,7 @@ const gateway = new WebRtcGateway(
 async function acceptOffer() {
   const connection = await gateway.acceptOffer(APP_SDP_OFFER);
   onTestFinished(() => connection.leg.hangUp());
-  return connection;
+  return { ...connection, port: Number(/ (\d+) typ host/.exec(connection.sdpAnswer)[1]) };
 }
 
 it('answers as an ICE-lite agent, which contacts no STUN server', async () => {
@@ -36,8 +37,7 @@ it('selects PCMU', async () => {
 it('gives simultaneous offers different ports', async () => {
   const connections = await Promise.all([acceptOffer(), acceptOffer(), acceptOffer()]);
 
-  const ports = connections.map(({ sdpAnswer }) => / (\d+) typ host/.exec(sdpAnswer)[1]);
-  expect(new Set(ports).size).toBe(3);
+  expect(new Set(connections.map(({ port }) => port)).size).toBe(3);
 });
 
 it.each([
@@ -50,9 +50,10 @@ it.each([
 });
 
 it('releases its port when the leg ends', async () => {
-  const { leg } = await acceptOffer();
+  const { leg, port } = await acceptOffer();
+  expect(listUdpPorts()).toContain(port);
 
   leg.hangUp();
 
-  await expect.poll(countUdpSockets, { timeout: 20_000 }).toBe(0);
+  await expect.poll(listUdpPorts, WAIT_OPTIONS).not.toContain(port);
 });

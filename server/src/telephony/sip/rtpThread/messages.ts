@@ -24,14 +24,15 @@ export type StreamEvent =
   | { type: 'digit'; digit: string }
   | { type: 'timedOut' };
 
-/** One tick of every started stream. A message per stream and frame would be too many. */
+/** One tick of every started stream. Arrays of numbers cross threads much faster than objects do. */
 export interface FrameBatch {
   type: 'frames';
-  /** `playedMs` is the total of the audio that the stream has sent or cleared. */
-  streams: { streamId: string; playedMs: number }[];
-  /** The received frames, in the order of `streams`. */
+  streamIds: number[];
+  /** The total of the audio that each stream has sent or cleared, in the order of `streamIds`. */
+  playedDurationsMs: number[];
+  /** The received frames, in the order of `streamIds`. */
   samples: Int16Array;
 }
 
-export type ThreadCommand = StreamCommand & { streamId: string };
-export type ThreadEvent = (StreamEvent & { streamId: string }) | FrameBatch;
+export type ThreadCommand = StreamCommand & { streamId: number };
+export type ThreadEvent = (StreamEvent & { streamId: number }) | FrameBatch;

@@ -7,21 +7,21 @@ import { RtpPortPool } from '../rtpPortPool.ts';
 import type { ThreadCommand, ThreadEvent } from './messages.ts';
 import { SocketLeg } from './socketLeg.ts';
 
-const legsByStreamId = new Map<string, SocketLeg>();
+const legsByStreamId = new Map<number, SocketLeg>();
 const portPoolsByRange = new Map<string, RtpPortPool>();
-const pendingFrames: { streamId: string; playedMs: number; frame: Int16Array }[] = [];
+const pendingFrames: { streamId: number; playedMs: number; frame: Int16Array }[] = [];
 
 function postEvent(event: ThreadEvent, transferList?: ArrayBuffer[]): void {
   parentPort?.postMessage(event, transferList);
 }
 
 function postPendingFrames(): void {
-  const samples = new Int16Array(pendingFrames.length * SAMPLES_PER_FRAME);
-  const streams = pendingFrames.splice(0).map(({ streamId, playedMs, frame }, index) => {
-    samples.set(frame, index * SAMPLES_PER_FRAME);
-    return { streamId, playedMs };
-  });
-  postEvent({ type: 'frames', streams, samples }, [samples.buffer]);
+  const frames = pendingFrames.splice(0);
+  const streamIds = frames.map(({ streamId }) => streamId);
+  const playedDurationsMs = frames.map(({ playedMs }) => playedMs);
+  const samples = new Int16Array(frames.length * SAMPLES_PER_FRAME);
+  frames.forEach(({ frame }, index) => samples.set(frame, index * SAMPLES_PER_FRAME));
+  postEvent({ type: 'frames', streamIds, playedDurationsMs, samples }, [samples.buffer]);
 }
 
 function getPortPool(settings: MediaSettings): RtpPortPool {
@@ -31,7 +31,7 @@ function getPortPool(settings: MediaSettings): RtpPortPool {
   return portPool;
 }
 
-async function openStream(streamId: string, settings: MediaSettings): Promise<void> {
+async function openStream(streamId: number, settings: MediaSettings): Promise<void> {
   const socket = await getPortPool(settings).openSocket();
   const leg = new SocketLeg(socket, settings.inactivityTimeoutMs);
   legsByStreamId.set(streamId, leg);

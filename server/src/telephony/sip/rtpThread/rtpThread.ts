@@ -13,7 +13,7 @@ const WORKER_URL = new URL(`./rtp.worker${extname(import.meta.url)}`, import.met
 /** Every packet allocates buffers. A small young generation keeps each collection shorter than a frame. */
 const YOUNG_GENERATION_MB = 3;
 
-const listenersByStreamId = new Map<string, StreamListener>();
+const listenersByStreamId = new Map<number, StreamListener>();
 let worker: Worker | undefined;
 
 /**
@@ -36,7 +36,7 @@ export function sendThreadCommand(command: ThreadCommand): void {
 }
 
 /** Returns the function that unsubscribes. */
-export function subscribeToStream(streamId: string, listener: StreamListener): () => void {
+export function subscribeToStream(streamId: number, listener: StreamListener): () => void {
   listenersByStreamId.set(streamId, listener);
   return () => listenersByStreamId.delete(streamId);
 }
@@ -44,8 +44,8 @@ export function subscribeToStream(streamId: string, listener: StreamListener): (
 function dispatchEvent(event: ThreadEvent): void {
   if (event.type !== 'frames') return listenersByStreamId.get(event.streamId)?.onEvent(event);
 
-  event.streams.forEach(({ streamId, playedMs }, index) => {
+  event.streamIds.forEach((streamId, index) => {
     const frame = event.samples.subarray(index * SAMPLES_PER_FRAME, (index + 1) * SAMPLES_PER_FRAME);
-    listenersByStreamId.get(streamId)?.onFrame(frame, playedMs);
+    listenersByStreamId.get(streamId)?.onFrame(frame, event.playedDurationsMs[index] ?? 0);
   });
 }

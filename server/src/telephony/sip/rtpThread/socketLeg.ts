@@ -1,5 +1,5 @@
 import type { Socket } from 'node:dgram';
-import { SAMPLE_RATE_HZ } from '../../callLeg.ts';
+import { getDurationMs } from '../../callLeg.ts';
 import { findCodec, PCMU } from '../../media/codecs.ts';
 import { RtpCallLeg, type SentPacket } from '../../media/rtpCallLeg.ts';
 import { parseRtpPacket, serializeRtpPacket } from '../rtpPackets.ts';
@@ -36,7 +36,7 @@ export class SocketLeg extends RtpCallLeg {
   }
 
   override playAudio(samples: Int16Array): void {
-    this.enqueuedMs += (samples.length * 1000) / SAMPLE_RATE_HZ;
+    this.enqueuedMs += getDurationMs(samples.length);
     super.playAudio(samples);
   }
 

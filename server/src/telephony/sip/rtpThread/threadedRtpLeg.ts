@@ -1,12 +1,15 @@
 import { BaseCallLeg } from '../../baseCallLeg.ts';
-import { SAMPLE_RATE_HZ } from '../../callLeg.ts';
+import { getDurationMs } from '../../callLeg.ts';
 import type { MediaSettings } from '../../media/mediaSettings.ts';
 import type { RemoteMedia } from '../sdp.ts';
 import type { StreamCommand } from './messages.ts';
 import { sendThreadCommand, subscribeToStream } from './rtpThread.ts';
 
+let nextStreamId = 0;
+
 /** A leg whose media runs on the RTP thread. Its own playback queue only mirrors the progress there. */
 export abstract class ThreadedRtpLeg extends BaseCallLeg {
+  private readonly streamId = nextStreamId++;
   private enqueuedMs = 0;
   private isOnHold = false;
   /** Set while the stream is open. */
@@ -16,20 +19,20 @@ export abstract class ThreadedRtpLeg extends BaseCallLeg {
 
   override playAudio(samples: Int16Array): void {
     super.playAudio(samples);
-    this.enqueuedMs += (samples.length * 1000) / SAMPLE_RATE_HZ;
+    this.enqueuedMs += getDurationMs(samples.length);
     // Posting a view would copy the whole buffer behind it.
     this.sendCommand({ type: 'play', samples: samples.slice() });
   }
 
   override clearPlayback(): void {
+    if (this.queuedPlaybackMs > 0) this.sendCommand({ type: 'clear' });
     super.clearPlayback();
-    this.sendCommand({ type: 'clear' });
   }
 
   /** Binds the RTP socket and returns its port. */
   protected async openStream(settings: MediaSettings): Promise<number> {
     const port = await new Promise<number>((resolve, reject) => {
-      const unsubscribe = subscribeToStream(this.id, {
+      const unsubscribe = subscribeToStream(this.streamId, {
         onFrame: (frame, playedMs) => this.handleFrame(frame, playedMs),
         onEvent: (event) => {
           switch (event.type) {
@@ -46,7 +49,7 @@ export abstract class ThreadedRtpLeg extends BaseCallLeg {
           }
         },
       });
-      sendThreadCommand({ type: 'open', streamId: this.id, settings });
+      sendThreadCommand({ type: 'open', streamId: this.streamId, settings });
     });
 
     for (const command of this.pendingCommands.splice(0)) this.sendCommand(command);
@@ -56,7 +59,7 @@ export abstract class ThreadedRtpLeg extends BaseCallLeg {
 
   protected closeStream(): void {
     if (!this.unsubscribe) return;
-    sendThreadCommand({ type: 'close', streamId: this.id });
+    sendThreadCommand({ type: 'close', streamId: this.streamId });
     this.unsubscribe();
     this.unsubscribe = undefined;
   }
@@ -83,7 +86,7 @@ export abstract class ThreadedRtpLeg extends BaseCallLeg {
 
   private sendCommand(command: StreamCommand): void {
     if (this.state === 'ended') return;
-    if (this.unsubscribe) sendThreadCommand({ ...command, streamId: this.id });
+    if (this.unsubscribe) sendThreadCommand({ ...command, streamId: this.streamId });
     else this.pendingCommands.push(command);
   }
 
