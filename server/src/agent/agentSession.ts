@@ -59,6 +59,7 @@ export interface AgentResponse {
 
 export const ATTENTION_REASONS = [
   'emergency',
+  'possibleEmergency',
   'personRequested',
   'messageTaken',
   'callbackRequested',

@@ -12,3 +12,8 @@ export function findCommand<Type extends Command['type']>(
 export function hasCommand(commands: Command[], ...types: Command['type'][]): boolean {
   return commands.some((command) => types.includes(command.type));
 }
+
+/** True for no commands at all. */
+export function hasOnlyCommands(commands: Command[], ...types: Command['type'][]): boolean {
+  return commands.every((command) => types.includes(command.type));
+}

@@ -86,6 +86,15 @@ const FollowUpSchema = z.object({
   closingPrompt: z.enum(['messageTaken', 'callbackRequested']).nullable(),
 });
 
+/** A request that was not understood, until the caller has said what it is about. */
+const UnrecognizedRequestSchema = z.object({
+  text: z.string(),
+  /** The questions still to ask before the last one, which offers a service visit. */
+  steps: z.array(z.enum(['repair', 'appointment', 'appointmentAction'])),
+  /** Holds the service, vehicle or day that was found in `text`. */
+  booking: BookingTaskSchema.nullable(),
+});
+
 /** Everything that a dialogue remembers. It is plain JSON, so a rehearsal can resume in any process. */
 export const DialogueStateSchema = z.object({
   language: LanguageSchema,
@@ -110,14 +119,15 @@ export const DialogueStateSchema = z.object({
   /** Questions about the caller's records that are not answered yet. */
   pendingLookups: z.array(z.enum(['askRepairStatus', 'askAppointment'])),
   followUp: FollowUpSchema.nullable(),
-  /** A request that was not understood, until the caller says whether it is for a service visit. */
-  unrecognizedRequest: z.string().nullable(),
+  unrecognizedRequest: UnrecognizedRequestSchema.nullable(),
   /** Selects "Anything else?" over "How can I help?". */
   hasCompletedRequest: z.boolean(),
   /** What the next words may continue: the message just taken, or the hours just given ("and tomorrow?"). */
   openTopic: z.enum(['message', 'hours']).nullable(),
   hasRungStaff: z.boolean(),
-  hasGivenSafetyAdvice: z.boolean(),
+  hasCheckedSafety: z.boolean(),
+  /** The words that hinted at danger, until the caller says whether everyone is safe. */
+  safetyConcern: z.string().nullable(),
   failureCount: z.int(),
   silenceCount: z.int(),
   /** Silence timeouts still to be ignored because the caller asked for time. */
@@ -140,6 +150,7 @@ export type SlotFilter = z.infer<typeof SlotFilterSchema>;
 export type Schedule = z.infer<typeof ScheduleSchema>;
 export type BookingTask = z.infer<typeof BookingTaskSchema>;
 export type ChangeTask = z.infer<typeof ChangeTaskSchema>;
+export type UnrecognizedRequest = z.infer<typeof UnrecognizedRequestSchema>;
 export type FollowUp = z.infer<typeof FollowUpSchema>;
 
 type CallDetails = Pick<
@@ -164,7 +175,8 @@ export function createDialogueState(details: CallDetails): DialogueState {
     hasCompletedRequest: false,
     openTopic: null,
     hasRungStaff: false,
-    hasGivenSafetyAdvice: false,
+    hasCheckedSafety: false,
+    safetyConcern: null,
     failureCount: 0,
     silenceCount: 0,
     holdSilenceCount: 0,

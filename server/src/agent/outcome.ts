@@ -8,6 +8,7 @@ import { getSlotInstant } from './slots.ts';
 /** The inbox shows only the start of a summary, so danger and appointments lead and answered questions trail. */
 const SUMMARY_RANKS: Record<string, number> = {
   emergency: 0,
+  possibleEmergency: 0,
   booked: 1,
   bookedWithVehicle: 1,
   rescheduled: 1,
@@ -39,12 +40,18 @@ export function summarizeUnfinishedTask(dialogue: Dialogue): SummarySentence[] {
 export function getOutcome(dialogue: Dialogue): AgentOutcome {
   const { state } = dialogue;
   const unfinishedSentences = summarizeUnfinishedTask(dialogue);
-  if (state.pendingLookups.length > 0) unfinishedSentences.push(dialogue.formatSummary('callerUnknown'));
+  if (state.pendingLookups.length > 0 && state.candidateCustomers.length > 0) {
+    unfinishedSentences.push(dialogue.formatSummary('callerUnknown'));
+  }
   const hasFailed =
     state.failureCount > 0 || state.summarySentences.some(({ key }) => key === 'unrecognized');
   if (state.unrecognizedRequest || (hasFailed && !state.task && !state.hasCompletedRequest)) {
     unfinishedSentences.push(dialogue.formatSummary('notUnderstood'));
   }
+  if (state.safetyConcern) {
+    unfinishedSentences.push(dialogue.formatSummary('possibleEmergency', { text: state.safetyConcern }));
+  }
+  const unfinishedReason = state.safetyConcern ? 'possibleEmergency' : 'abandoned';
 
   const sentences = sortBy(
     [...state.summarySentences, ...unfinishedSentences],
@@ -54,7 +61,7 @@ export function getOutcome(dialogue: Dialogue): AgentOutcome {
   return {
     summary: sentences.map(({ text }) => text).join(' '),
     language: state.unsupportedLanguage ?? (state.isLanguageConfirmed ? state.language : null),
-    attentionReason: state.attentionReason ?? (unfinishedSentences.length > 0 ? 'abandoned' : null),
+    attentionReason: state.attentionReason ?? (unfinishedSentences.length > 0 ? unfinishedReason : null),
     appointmentId: state.appointmentId,
     customerId: state.caller.customerId,
   };

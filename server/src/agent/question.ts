@@ -1,5 +1,5 @@
 import type { Slot } from './dialogueState.ts';
-import type { ExpectedAnswer } from './interpreter/types.ts';
+import type { ConfirmationTopic, ExpectedAnswer } from './interpreter/types.ts';
 import type { Prompt, TemplatePrompt } from './prompts/renderPrompts.ts';
 
 type Handler = () => void | Promise<void>;
@@ -17,6 +17,7 @@ export interface KeyOption {
  */
 export interface Question {
   expectedAnswer: ExpectedAnswer;
+  confirmationTopic?: ConfirmationTopic;
   prompts: Prompt[];
   /** Replaces the apology and `prompts` after an answer that was not understood. */
   retryPrompts?: Prompt[];

@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { Temporal } from 'temporal-polyfill';
 import type { Slot } from './dialogueState.ts';
+import type { TimeOfDay } from './prompts/locale.ts';
 
 /** The Swedish short format is "2027-01-12 09:30". A search converts hundreds of slots, and Temporal takes 30x as long. */
 const getSlotFormat = memoize(
@@ -24,6 +25,11 @@ export function getSlotDate(slot: Slot): string {
 /** Returns "HH:mm". */
 export function getSlotTime(slot: Slot): string {
   return slot.slice(11);
+}
+
+/** Parses "HH:mm". */
+export function parseTime(time: string): TimeOfDay {
+  return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
 }
 
 export function getSlotDates(slots: Slot[]): string[] {

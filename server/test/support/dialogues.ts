@@ -14,6 +14,7 @@ export const CALLER_NUMBER = '+13125550117';
 /** Friday, 21:00 in Chicago. */
 export const AFTER_HOURS = '2027-01-09T03:00:00Z';
 export const TUESDAY_9_AM = '2027-01-12T09:00';
+export const THURSDAY_2_PM = '2027-01-14T14:00';
 export const ACCORD = { year: 2022, make: 'Honda', model: 'Accord' };
 export const PILOT = { year: 2018, make: 'Honda', model: 'Pilot' };
 
@@ -112,4 +113,16 @@ export async function startKnownCustomerCall(server: TestServer, settings = {}, 
   const fixture = await createDialogueFixture(server, settings);
   const customer = await fixture.addCustomer(customerFields);
   return { ...fixture, customer, call: await fixture.startCall() };
+}
+
+/** Starts a call from Marcus Bell, who has an oil change at each of `slots`. One appointment fills a slot. */
+export async function startCallWithAppointments(
+  server: TestServer,
+  slots = [TUESDAY_9_AM],
+  callOptions = {},
+) {
+  const fixture = await createDialogueFixture(server, { slotCapacity: 1 });
+  const customer = await fixture.addCustomer();
+  for (const slot of slots) await fixture.addAppointment(customer, slot);
+  return { ...fixture, call: await fixture.startCall(callOptions) };
 }

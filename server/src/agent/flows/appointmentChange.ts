@@ -8,7 +8,7 @@ import { abandonTask, takeMessage } from './followUp.ts';
 import { advanceSchedule, resetSchedule } from './scheduling.ts';
 import { createSlotFilter, isUnrestricted, matchesFilter } from './slotSelection.ts';
 
-const MAX_LISTED_APPOINTMENTS = 4;
+export const MAX_LISTED_APPOINTMENTS = 4;
 
 export function keepAppointment(dialogue: Dialogue): void {
   dialogue.acknowledge('noProblem');
@@ -41,7 +41,11 @@ export function tellAppointments(dialogue: Dialogue): void {
   dialogue.addSummary('appointmentChecked');
 }
 
-function selectAppointment(dialogue: Dialogue, task: ChangeTask, appointment: CallerAppointment): void {
+export function selectAppointment(
+  dialogue: Dialogue,
+  task: ChangeTask,
+  appointment: CallerAppointment,
+): void {
   task.appointmentId = appointment.id;
   if (task.type === 'cancel') return;
 
@@ -69,18 +73,16 @@ export function inferAppointment(dialogue: Dialogue, task: ChangeTask): CallerAp
   );
 }
 
-/** Selects the caller's only appointment for a service that they named: "cancel the oil change". */
-export function selectAppointmentByService(
+/** Returns the caller's only appointment on `date` or, when they named no day, for `serviceTypeId`. */
+export function findNamedAppointment(
   dialogue: Dialogue,
-  task: ChangeTask,
-  serviceTypeId: string,
-): void {
-  const [appointment, ...otherAppointments] = dialogue.state.caller.appointments.filter(
-    (candidate) => candidate.serviceTypeId === serviceTypeId,
+  serviceTypeId: string | undefined,
+  date: string | undefined,
+): CallerAppointment | undefined {
+  const candidates = dialogue.state.caller.appointments.filter((appointment) =>
+    date ? getSlotDate(appointment.slot) === date : appointment.serviceTypeId === serviceTypeId,
   );
-  const isNewSelection =
-    appointment && otherAppointments.length === 0 && appointment.id !== task.appointmentId;
-  if (isNewSelection) selectAppointment(dialogue, task, appointment);
+  return candidates.length === 1 ? candidates[0] : undefined;
 }
 
 /** Queues every appointment for cancellation. Each is read back and needs its own yes. */
@@ -161,6 +163,7 @@ function confirmCancellation(dialogue: Dialogue, task: ChangeTask, appointment: 
   const { serviceName: service, slot } = appointment;
   return createYesNoQuestion({
     isBinding: true,
+    confirmationTopic: 'cancellation',
     offeredSlots: [slot],
     prompts: [{ key: 'existingAppointment', values: { service, slot } }, { key: 'askCancel' }],
     onConfirm: () => cancelAppointment(dialogue, task, appointment),

@@ -1,9 +1,9 @@
 import { formatPhoneNumber, normalizePhoneNumber } from '../../utils/phoneNumbers.ts';
 import type { Dialogue } from '../dialogue.ts';
+import { FULL_PHONE_DIGIT_COUNT } from '../interpreter/extractors/phone.ts';
 import type { Prompt } from '../prompts/renderPrompts.ts';
 import { createYesNoQuestion, type Question } from '../question.ts';
 
-const NATIONAL_NUMBER_LENGTH = 10;
 const MAX_NAME_LENGTH = 60;
 
 /** Whether it is known which customer record is the caller's. */
@@ -17,7 +17,7 @@ export async function setCallerName(dialogue: Dialogue, spokenName: string): Pro
   const name = spokenName.slice(0, MAX_NAME_LENGTH);
   if (state.nameStep === 'onFile') return;
 
-  await dialogue.records.updateCaller(state.caller.customerId, { name });
+  await dialogue.records.storeCallerName(state.caller.customerId, name);
   state.caller.name = name;
   state.nameStep = 'collected';
 }
@@ -25,7 +25,7 @@ export async function setCallerName(dialogue: Dialogue, spokenName: string): Pro
 /** Stores the caller's language ahead of a write whose confirmation text depends on it. */
 export async function storeCallerLanguage({ state, records }: Dialogue): Promise<void> {
   if (!state.isLanguageConfirmed) return;
-  await records.updateCaller(state.caller.customerId, { preferredLanguage: state.language });
+  await records.storeCallerLanguage(state.caller.customerId, state.language);
 }
 
 export async function canTextCaller({ state, records }: Dialogue): Promise<boolean> {
@@ -46,11 +46,11 @@ export function submitPhoneDigits(dialogue: Dialogue): boolean {
 /** Collects a number that may arrive in parts. Returns false when it is complete but invalid. */
 export function addPhoneDigits(dialogue: Dialogue, digits: string): boolean {
   const { state } = dialogue;
-  const isRestart = state.phoneStep === 'confirm' || digits.length >= NATIONAL_NUMBER_LENGTH;
+  const isRestart = state.phoneStep === 'confirm' || digits.length >= FULL_PHONE_DIGIT_COUNT;
   state.phoneDigits = isRestart ? digits : state.phoneDigits + digits;
   state.phoneStep = 'collect';
 
-  const expectedLength = NATIONAL_NUMBER_LENGTH + (state.phoneDigits.startsWith('1') ? 1 : 0);
+  const expectedLength = FULL_PHONE_DIGIT_COUNT + (state.phoneDigits.startsWith('1') ? 1 : 0);
   return state.phoneDigits.length < expectedLength || submitPhoneDigits(dialogue);
 }
 

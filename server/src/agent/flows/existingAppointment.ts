@@ -3,7 +3,7 @@ import type { BookingTask, CallerAppointment } from '../dialogueState.ts';
 import { createYesNoQuestion, type Question } from '../question.ts';
 import { hasExactTime, isUnrestricted, matchesFilter } from './slotSelection.ts';
 
-function fitsVehicle({ vehicle }: BookingTask, { vehicleId }: CallerAppointment): boolean {
+export function fitsVehicle({ vehicle }: BookingTask, { vehicleId }: CallerAppointment): boolean {
   return !vehicle || vehicle.id === vehicleId;
 }
 

@@ -88,20 +88,3 @@ export function tellDuration(dialogue: Dialogue, utterance: string): void {
   dialogue.say('serviceDuration', { minutes: String(serviceType.durationMin) });
   dialogue.addSummary('questionAnswered', { text: utterance });
 }
-
-/** No phrase list covers every emergency, so a hint of one gets the advice once, and the call goes on. */
-export function giveSafetyAdvice(dialogue: Dialogue): void {
-  if (!dialogue.state.hasGivenSafetyAdvice) dialogue.say('safetyAdvice');
-  dialogue.state.hasGivenSafetyAdvice = true;
-}
-
-export function reportDanger(dialogue: Dialogue, utterance: string): void {
-  dialogue.state.hasGivenSafetyAdvice = true;
-  dialogue.state.unrecognizedRequest = null;
-  dialogue.say('emergency');
-  if (dialogue.dealership.dealershipNumber.startsWith('+1')) dialogue.say('emergencyNumber');
-  dialogue.say('emergencyFlagged');
-
-  dialogue.addSummary('emergency', { text: utterance });
-  forwardRequest(dialogue, 'emergency');
-}

@@ -7,6 +7,7 @@ import { tellHours } from './hours.ts';
 import { askWhoIsCalling } from './identification.ts';
 import { listLanguageOptions } from './language.ts';
 import { requestPerson } from './inquiries.ts';
+import { askIfEveryoneIsSafe } from './safety.ts';
 import { advanceTask, startAppointmentChange, startBooking } from './tasks.ts';
 import { askAboutUnrecognizedRequest } from './unrecognizedRequest.ts';
 
@@ -51,7 +52,7 @@ function askForRequest(dialogue: Dialogue): Question {
   }
   return {
     expectedAnswer: 'request',
-    prompts: [{ key: dialogue.hasSaid('emergencyFlagged') ? 'askIfSafe' : 'askAnythingElse' }],
+    prompts: [{ key: dialogue.hasSaid('emergencyFlagged') ? 'askAnythingElseIfSafe' : 'askAnythingElse' }],
     keypad: { prompts: [{ key: 'keyHangUp' }], options },
     onConfirm: () => {
       dialogue.acknowledge('sure');
@@ -65,6 +66,7 @@ function askForRequest(dialogue: Dialogue): Question {
 /** Moves the dialogue on to the next thing that it needs from the caller. */
 export async function getNextQuestion(dialogue: Dialogue): Promise<Question> {
   return (
+    askIfEveryoneIsSafe(dialogue) ??
     askWhoIsCalling(dialogue) ??
     (await advanceTask(dialogue)) ??
     (await advanceFollowUp(dialogue)) ??

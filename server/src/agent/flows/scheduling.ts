@@ -6,7 +6,13 @@ import { createKeyMenu, type Question } from '../question.ts';
 import { getSlotDate, getSlotDates, getSlotTime } from '../slots.ts';
 import { takeMessage } from './followUp.ts';
 import { searchSlots, type SlotSearch } from './slotSearch.ts';
-import { acceptsAnyTime, createSlotFilter, matchesFilter, mergePreference } from './slotSelection.ts';
+import {
+  acceptsAnyTime,
+  createSlotFilter,
+  matchesFilter,
+  mergePreference,
+  resolveOffset,
+} from './slotSelection.ts';
 
 export function createSchedule(): Schedule {
   return { filter: createSlotFilter(), needsPreference: false, offer: null, selectedSlot: null };
@@ -50,7 +56,11 @@ export function applyPreference(
     : (offer?.slots ?? (appointmentSlot ? [appointmentSlot] : []));
   const isTimeChange = appointmentSlot && !offer && !selectedSlot && preference.time;
   const impliedDates = isTimeChange ? [getSlotDate(appointmentSlot)] : schedule.filter.dates;
-  const filter = mergePreference({ ...schedule.filter, dates: impliedDates }, preference, currentSlots);
+  const filter = mergePreference(
+    { ...schedule.filter, dates: impliedDates },
+    resolveOffset(preference, currentSlots),
+    currentSlots,
+  );
   const isRestatement = selectedSlot && !needsPreference && matchesFilter(selectedSlot, filter);
   if (isRestatement) return;
 

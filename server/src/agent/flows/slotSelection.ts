@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
+import { uniqBy } from 'es-toolkit';
+import { Temporal } from 'temporal-polyfill';
 import type { Slot, SlotFilter } from '../dialogueState.ts';
 import type { SchedulePreference } from '../interpreter/types.ts';
-import { getSlotDate, getSlotDates, getSlotTime } from '../slots.ts';
+import { getSlotDate, getSlotDates, getSlotTime, parseTime } from '../slots.ts';
 
 export function createSlotFilter(fields: Partial<SlotFilter> = {}): SlotFilter {
   return {
@@ -28,17 +30,18 @@ export function hasExactTime(filter: SlotFilter): boolean {
   return filter.earliestTime !== null && filter.earliestTime === filter.latestTime;
 }
 
-function toMinutes(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+function getMinuteOfDay(time: string): number {
+  const { hour, minute } = parseTime(time);
+  return hour * 60 + minute;
 }
 
 /** Returns how many minutes the slot lies outside the filter's time range. */
 export function getTimeDistance(slot: Slot, { earliestTime, latestTime }: SlotFilter): number {
-  const minutes = toMinutes(getSlotTime(slot));
+  const minutes = getMinuteOfDay(getSlotTime(slot));
   return Math.max(
     0,
-    toMinutes(earliestTime ?? '00:00') - minutes,
-    minutes - toMinutes(latestTime ?? '23:59'),
+    getMinuteOfDay(earliestTime ?? '00:00') - minutes,
+    minutes - getMinuteOfDay(latestTime ?? '23:59'),
   );
 }
 
@@ -60,6 +63,20 @@ export function matchesFilter(slot: Slot, filter: SlotFilter): boolean {
 /** "Any time is fine" or "whenever", which name no day. */
 export function acceptsAnyTime({ time, dates, excludedDates, shift }: SchedulePreference): boolean {
   return time !== undefined && !time.from && !time.to && !dates?.length && !excludedDates && !shift;
+}
+
+/** Turns "an hour later" into a day and a time. Of several `currentSlots`, it counts from the nearest. */
+export function resolveOffset(preference: SchedulePreference, currentSlots: Slot[]): SchedulePreference {
+  const { offsetMinutes: minutes } = preference;
+  const slot = minutes && currentSlots.at(minutes > 0 ? -1 : 0);
+  if (!slot) return preference;
+
+  const start = Temporal.PlainDateTime.from(slot).add({ minutes });
+  return {
+    dates: [start.toPlainDate()],
+    time: { from: start.toPlainTime(), to: start.toPlainTime() },
+    ...preference,
+  };
 }
 
 function applyShift(
@@ -115,10 +132,6 @@ export function selectMatchingSlots(openSlots: Slot[], filter: SlotFilter, count
   return daySlots.filter((_slot, index) => index % stride === 0).sort();
 }
 
-function keepFirstSlotPerDate(slots: Slot[]): Slot[] {
-  return getSlotDates(slots).flatMap((date) => slots.find((slot) => getSlotDate(slot) === date) ?? []);
-}
-
 /**
  * Picks the nearest alternatives when nothing matches. An exact time gets its neighbors on that
  * day. A part of the day gets the nearest time that day, then the same part of the nearest days.
@@ -135,7 +148,10 @@ export function selectNearestSlots(openSlots: Slot[], filter: SlotFilter, count:
   );
 
   const sameDaySlots = rankedSlots.filter((slot) => matchesDates(slot, filter));
-  const otherDaySlots = keepFirstSlotPerDate(rankedSlots.filter((slot) => !matchesDates(slot, filter)));
+  const otherDaySlots = uniqBy(
+    rankedSlots.filter((slot) => !matchesDates(slot, filter)),
+    getSlotDate,
+  );
   const sameDayCount = hasExactTime(filter) || otherDaySlots.length === 0 ? count : 1;
   return [...sameDaySlots.slice(0, sameDayCount), ...otherDaySlots].slice(0, count).sort();
 }

@@ -6,10 +6,11 @@ import type { Question } from '../question.ts';
 import {
   advanceAppointmentChange,
   correctCancellation,
+  findNamedAppointment,
   inferAppointment,
   keepAppointment,
   selectAllAppointments,
-  selectAppointmentByService,
+  selectAppointment,
   tellAppointments,
 } from './appointmentChange.ts';
 import { abortBooking, advanceBooking, clearBookingField, createBookingTask } from './booking.ts';
@@ -31,7 +32,7 @@ const INQUIRY_COMMANDS: Command['type'][] = [
 export function startBooking(dialogue: Dialogue): void {
   const { state } = dialogue;
   if (state.task?.type === 'book') state.task.isRequested = true;
-  else state.task = createBookingTask(true);
+  else state.task = state.unrecognizedRequest?.booking ?? createBookingTask(true);
 }
 
 export function startAppointmentChange(dialogue: Dialogue, type: ChangeTask['type']): void {
@@ -46,7 +47,8 @@ export function startAppointmentChange(dialogue: Dialogue, type: ChangeTask['typ
     return type === 'cancel' ? abortBooking(dialogue) : clearBookingField(dialogue, task, 'schedule');
 
   const appointmentId = task && task.type !== 'book' ? task.appointmentId : null;
-  state.task = { type, appointmentId, schedule: { ...createSchedule(), needsPreference: true } };
+  const schedule = state.unrecognizedRequest?.booking?.schedule ?? createSchedule();
+  state.task = { type, appointmentId, schedule: { ...schedule, needsPreference: true } };
 }
 
 export function abortTask(dialogue: Dialogue): void {
@@ -140,12 +142,14 @@ function applyChangeDetails(dialogue: Dialogue, task: ChangeTask, commands: Comm
     correctCancellation(dialogue, task, preference?.dates?.map(String) ?? []);
   }
   if (hasCommand(commands, 'changeField')) task.schedule.needsPreference = true;
-  if (preference)
-    applyPreference(dialogue, task.schedule, preference, inferAppointment(dialogue, task)?.slot);
 
-  const serviceTypeId = (findCommand(commands, 'setService') ?? findCommand(commands, 'startFlow'))
-    ?.serviceTypeId;
-  if (serviceTypeId) selectAppointmentByService(dialogue, task, serviceTypeId);
+  const request = findCommand(commands, 'startFlow');
+  const serviceTypeId = findCommand(commands, 'setService')?.serviceTypeId ?? request?.serviceTypeId;
+  const namedAppointment = findNamedAppointment(dialogue, serviceTypeId, request?.date?.toString());
+  const appointment = namedAppointment ?? inferAppointment(dialogue, task);
+  if (preference) applyPreference(dialogue, task.schedule, preference, appointment?.slot);
+  if (namedAppointment && namedAppointment.id !== task.appointmentId)
+    selectAppointment(dialogue, task, namedAppointment);
   if (task.type === 'cancel' && hasCommand(commands, 'selectAllAppointments'))
     selectAllAppointments(dialogue, task);
 }

@@ -1,10 +1,11 @@
 import { findCommand, hasCommand } from '../commands.ts';
 import { isCompleteAnswer } from './completeness.ts';
+import { lacksRequest } from './coverage.ts';
 import { extractCommands } from './extractCommands.ts';
 import { hasIntent } from './extractors/intents.ts';
 import { detectLanguage, hasLanguageEvidence, listLikelyReadings } from './languageDetection.ts';
 import { BUILT_IN_LANGUAGES, PHRASEBOOKS } from './phrasebooks.ts';
-import { isPossibleEmergency } from './safety.ts';
+import { assessRisk } from './safety.ts';
 import type { Interpretation, Interpreter, InterpreterContext } from './types.ts';
 import { createUtterance } from './utterance.ts';
 
@@ -19,7 +20,8 @@ function detectShortRequestLanguage(text: string, context: InterpreterContext): 
     const { commands } = extractCommands(utterance, context);
     return (
       hasIntent(utterance, 'nativeGreeting') ||
-      hasCommand(commands, 'startFlow', 'askHours', 'askRepairStatus')
+      hasCommand(commands, 'startFlow', 'askHours', 'askRepairStatus', 'askAppointment', 'optOut') ||
+      hasIntent(utterance, 'sales')
     );
   });
   return phrasebook && otherPhrasebooks.length === 0 ? phrasebook.language : null;
@@ -37,27 +39,28 @@ export function interpretUtterance(rawText: string, context: InterpreterContext)
     best.commands.length === 0 && !best.isHedged && result.commands.length > 0 ? result : best,
   );
 
-  const language = hasLanguageEvidence(text, commands)
-    ? detectLanguage(utterance, readings)
-    : detectShortRequestLanguage(text, context);
+  const language =
+    (hasLanguageEvidence(text, commands) ? detectLanguage(utterance, readings) : null) ??
+    detectShortRequestLanguage(text, context);
   // Words that another language shares with a built-in one give unreliable commands, but danger is never dropped.
   if (language && !BUILT_IN_LANGUAGES.includes(language) && !hasCommand(commands, 'reportDanger')) {
-    return { commands: [], language, isUnsure: true, needsSafetyAdvice: false, isComplete: false };
+    return { commands: [], language, isUnsure: true, risk: 'none', isComplete: false };
   }
 
   // An unmatched question may be a rewording of one that the manager has answered.
   const isUnmatchedQuestion =
     commands.length === 1 && findCommand(commands, 'requestStaff')?.reason === 'question';
-  const needsSafetyAdvice = isPossibleEmergency(utterance, commands, context);
+  const risk = assessRisk(utterance, commands, context);
   const isUnsure =
-    needsSafetyAdvice ||
+    risk !== 'none' ||
+    lacksRequest(utterance, commands, context) ||
     isUnmatchedQuestion ||
     (commands.length === 0 && context.expectedAnswer !== 'message');
   return {
     commands,
     language,
     isUnsure,
-    needsSafetyAdvice,
+    risk,
     isComplete: !isHedged && isCompleteAnswer(utterance, commands, context),
   };
 }

@@ -1,6 +1,6 @@
 import { FULL_PHONE_DIGIT_COUNT } from './extractors/phone.ts';
 import type { Command, InterpreterContext } from './types.ts';
-import { tokenizeText, type Utterance } from './utterance.ts';
+import { isUnfinished, type Utterance } from './utterance.ts';
 
 /** Tests whether callers usually stop after `command`. A bare "no" or a first name tends to be continued. */
 function endsTurn(command: Command, { expectedAnswer }: InterpreterContext): boolean {
@@ -36,6 +36,5 @@ export function isCompleteAnswer(
   commands: Command[],
   context: InterpreterContext,
 ): boolean {
-  if (utterance.phrasebook.vocabulary.unfinishedEnding.test(tokenizeText(utterance.original))) return false;
-  return commands.some((command) => endsTurn(command, context));
+  return !isUnfinished(utterance) && commands.some((command) => endsTurn(command, context));
 }

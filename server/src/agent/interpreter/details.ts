@@ -9,7 +9,7 @@ import { chooseVehicle } from './extractors/vehicleChoice.ts';
 import { maskSpan } from './patterns.ts';
 import type { Requests } from './requests.ts';
 import type { Command, InterpreterContext } from './types.ts';
-import { normalizeName, type Utterance } from './utterance.ts';
+import { maskPhrase, normalizeName, type Utterance } from './utterance.ts';
 
 /**
  * Extracts the details of a booking. Each detail is removed before the next is read, so that "Mercedes Domingo" is
@@ -20,17 +20,11 @@ export function extractDetails(
   context: InterpreterContext,
   requests: Requests,
 ): Command[] {
-  const utterance = { ...fullUtterance };
-  const commands: (Command | null)[] = [];
-
   const isNameExpected =
-    context.expectedAnswer === 'name' && requests.commands.length === 0 && !findControlIntent(utterance);
-  const name = findName(utterance, isNameExpected);
-  if (name) {
-    commands.push(createNameCommand(name, context.customers));
-    utterance.text = utterance.text.replace(normalizeName(name), '_');
-    utterance.numericText = utterance.numericText.replace(normalizeName(name), '_');
-  }
+    context.expectedAnswer === 'name' && requests.commands.length === 0 && !findControlIntent(fullUtterance);
+  const name = findName(fullUtterance, isNameExpected);
+  const commands: (Command | null)[] = name ? [createNameCommand(name, context.customers)] : [];
+  const utterance = name ? maskPhrase(fullUtterance, normalizeName(name)) : { ...fullUtterance };
 
   const phoneNumber = findPhoneNumber(utterance.numericText, context.expectedAnswer === 'phone');
   if (phoneNumber) {

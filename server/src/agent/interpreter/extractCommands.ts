@@ -1,6 +1,12 @@
 import { findCommand, hasCommand } from '../commands.ts';
+import { impliesBooking } from './coverage.ts';
 import { extractDetails } from './details.ts';
-import { type Answer, classifyAnswer, classifyBareAnswer } from './extractors/answer.ts';
+import {
+  type Answer,
+  classifyAnswer,
+  classifyBareAnswer,
+  classifyConfirmation,
+} from './extractors/answer.ts';
 import { findControlIntent, hasIntent } from './extractors/intents.ts';
 import { findRequestedLanguage } from './extractors/languageRequest.ts';
 import { findServiceTypeId } from './extractors/service.ts';
@@ -8,7 +14,7 @@ import { splitWords, TextScanner } from './patterns.ts';
 import { extractRequests } from './requests.ts';
 import { reportsDanger } from './safety.ts';
 import type { Command, InterpreterContext } from './types.ts';
-import { hasOnlyPhrases, getContentWords, type Utterance } from './utterance.ts';
+import { getContentWords, hasOnlyPhrases, maskPhrase, type Utterance } from './utterance.ts';
 
 interface ExtractedCommands {
   commands: Command[];
@@ -29,9 +35,11 @@ const FIELD_INTENTS = [
 
 /** Tests whether `commands` alter the slot, service or vehicle that the agent has just offered or read back. */
 export function changesOffer(commands: Command[], context: InterpreterContext): boolean {
+  // "Yes, the oil change" only repeats the service. The flow discards the yes if the service differs.
+  const addsService = findCommand(commands, 'setService')?.isAdditional === true;
   return (
     hasCommand(commands, 'changeField') ||
-    (context.offeredSlots.length > 0 && hasCommand(commands, 'setSchedule', 'setService', 'setVehicle'))
+    (context.offeredSlots.length > 0 && (addsService || hasCommand(commands, 'setSchedule', 'setVehicle')))
   );
 }
 
@@ -87,7 +95,8 @@ function extractFallbackCommand(utterance: Utterance, context: InterpreterContex
   if (hasOnlyPhrases(text, courtesies, phrasebook)) return { type: 'greet' };
   if (!isOpenPrompt) return null;
 
-  if (schedule.existingAppointment.test(numericText)) return { type: 'askAppointment' };
+  if (hasOnlyPhrases(numericText, [schedule.existingAppointment], phrasebook))
+    return { type: 'askAppointment' };
   const hasSubject =
     getContentWords(text, phrasebook).length > 0 || splitWords(text).length >= MIN_QUESTION_WORD_COUNT;
   const isQuestion = hasIntent(utterance, 'question') && hasSubject;
@@ -95,11 +104,14 @@ function extractFallbackCommand(utterance: Utterance, context: InterpreterContex
 }
 
 function getAnswer(utterance: Utterance, context: InterpreterContext, commands: Command[]): Answer | null {
+  const { expectedAnswer, confirmationTopic } = context;
   // The negation in "do not text me" rejects no offer.
   if (hasCommand(commands, 'optOut')) return null;
-  if (context.expectedAnswer === 'confirmation') return classifyAnswer(utterance);
+  if (expectedAnswer === 'confirmation') return classifyConfirmation(utterance, confirmationTopic);
   if (commands.length > 0) return null;
-  return context.expectedAnswer === 'slot' ? classifyAnswer(utterance) : classifyBareAnswer(utterance);
+  if (expectedAnswer === 'slot') return classifyAnswer(utterance);
+  const isGuessAccepted = confirmationTopic === 'clarification' && classifyAnswer(utterance) === 'yes';
+  return isGuessAccepted ? 'yes' : classifyBareAnswer(utterance);
 }
 
 function selectsAllAppointments(
@@ -117,7 +129,11 @@ function selectsAllAppointments(
 }
 
 /** Turns an utterance in one language into commands. */
-export function extractCommands(utterance: Utterance, context: InterpreterContext): ExtractedCommands {
+export function extractCommands(fullUtterance: Utterance, context: InterpreterContext): ExtractedCommands {
+  const utterance =
+    context.confirmationTopic === 'cancellation'
+      ? maskPhrase(fullUtterance, fullUtterance.phrasebook.answers.cancellationReason)
+      : fullUtterance;
   if (reportsDanger(utterance)) return { commands: [{ type: 'reportDanger' }], isHedged: false };
   if (context.expectedAnswer === 'message') {
     const command =
@@ -126,8 +142,7 @@ export function extractCommands(utterance: Utterance, context: InterpreterContex
   }
 
   const requests = extractRequests(utterance, context);
-  const details = extractDetails(utterance, context, requests);
-  const commands = [...requests.commands, ...details];
+  const commands = [...requests.commands, ...extractDetails(utterance, context, requests)];
   const isOpenPrompt = context.expectedAnswer === 'request';
   const isOnlyAnswer = commands.length === 0;
 
@@ -140,9 +155,13 @@ export function extractCommands(utterance: Utterance, context: InterpreterContex
     return { commands: [{ type: 'goodbye' }], isHedged: false };
   }
 
-  const impliesBooking = isOpenPrompt && hasCommand(details, 'setService');
-  if (impliesBooking && !hasCommand(commands, 'startFlow') && !requests.isServiceInquiry)
+  if (
+    !hasCommand(commands, 'startFlow') &&
+    !requests.isServiceInquiry &&
+    impliesBooking(utterance, commands, context)
+  ) {
     commands.push({ type: 'startFlow', flow: 'book' });
+  }
 
   const answer = getAnswer(utterance, context, commands);
   if (answer === 'yes' && !changesOffer(commands, context)) commands.push({ type: 'confirm' });

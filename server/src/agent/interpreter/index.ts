@@ -14,6 +14,7 @@ function warmUpPhrasebooks(): void {
     offeredSlots: [now],
     serviceTypes: [],
     vehicles: [],
+    hasAppointments: true,
     customers: [],
     questions: [],
   };

@@ -1,4 +1,5 @@
 import type { Rewrite } from './patterns.ts';
+import type { RiskSignal } from './riskSignals.ts';
 
 /** Everything that the built-in interpreter knows about one language. patterns.ts describes the pattern syntax. */
 export interface Phrasebook {
@@ -28,8 +29,10 @@ export interface Vocabulary {
 
 export type Intent =
   | 'book'
+  /** Makes a named service a request for it: "I need", "is due for". */
+  | 'need'
   | 'reschedule'
-  /** "Can I push it to eleven?" While a booking is under way, this only asks for another slot. */
+  /** "Can I push it to eleven?" It counts only at an open question, from a caller who has an appointment. */
   | 'impliedReschedule'
   | 'cancel'
   /** "Both", "all of them". */
@@ -48,6 +51,8 @@ export type Intent =
   | 'assistantIdentity'
   | 'person'
   | 'message'
+  /** Buying or ordering a part, as opposed to having it fitted. */
+  | 'parts'
   /** A statement that is itself the message for staff: "I am running late", "I was charged twice". */
   | 'notice'
   | 'optOut'
@@ -58,9 +63,6 @@ export type Intent =
   | 'serviceOffer'
   /** A question that names a service but needs an advisor: "what kind of oil does it take?". */
   | 'advice'
-  | 'danger'
-  /** A word that often accompanies danger but does not prove it: "smoke", "highway". */
-  | 'hazard'
   | 'repeat'
   | 'wait'
   | 'greeting'
@@ -83,6 +85,8 @@ export interface AnswerPhrases {
   acknowledgement: RegExp;
   /** A no to "anything else?" that would be a yes to an offer: "that is it". */
   dismissal: RegExp;
+  /** A no and a thank-you, with any few words between them: "no, you have been great, thanks". */
+  politeRefusal: RegExp;
   /** Approval that counts as a yes only in reply to an offer: "sounds good". */
   approval: RegExp;
   /** Agreement that contains a negative word: "no problem". */
@@ -90,6 +94,8 @@ export interface AnswerPhrases {
   no: RegExp;
   /** Any other negative word. It rules out a yes. */
   negation: RegExp;
+  /** What callers add to a yes when they cancel. In reply to an offer it would be a refusal: "I can not make it". */
+  cancellationReason: RegExp;
   hedge: RegExp;
   /** Makes a yes conditional: "but", "only if". */
   condition: RegExp;
@@ -112,7 +118,7 @@ export interface DatePhrases {
   relativeDays: [pattern: RegExp, dayOffset: number][];
   /** Optional groups: `nextWeek` or `weekAfterNext`, and `early`, `late`, `workweek` or `weekend`. */
   weeks: RegExp[];
-  /** Groups: `month` or `nextMonth`. */
+  /** Optional groups: `month` or `nextMonth`, and `late`. */
   wholeMonth: RegExp;
 }
 
@@ -153,6 +159,8 @@ export interface SchedulePhrases {
   sameDay: RegExp;
   sameTime: RegExp;
   weekAfter: RegExp;
+  /** "An hour later". Groups: `halfHour`, `minutes`, `hours`, `days` or `weeks`, and optionally `count` and `earlier`. */
+  slotOffsets: RegExp[];
   /** Groups: `position` (from 1), `middle` or `last`. A match with no group is the first option. */
   options: RegExp[];
 }
@@ -205,35 +213,12 @@ export interface TopicPhrases {
   pastServicePrefix: RegExp;
 }
 
-/** One element of an emergency. safety.ts lists the combinations that amount to one. */
-export type DangerSignal =
-  /** The caller is moving, in traffic or without shelter now: "I am doing sixty", "in the tunnel". */
-  | 'exposure'
-  | 'breakdown'
-  /** The steering, the brakes or a pedal. */
-  | 'control'
-  | 'unresponsive'
-  /** The vehicle moves without the driver's input. */
-  | 'runaway'
-  | 'injury'
-  | 'bodyPart'
-  | 'fumes'
-  | 'illness'
-  /** What precedes a fire: "melting", "sparks". */
-  | 'heat'
-  | 'fireSource'
-  | 'impact';
-
 export interface SafetyPhrases {
-  signals: Record<DangerSignal, RegExp>;
-  /** Marks an incident that is over: "yesterday". */
-  pastEvent: RegExp;
-  /** A symptom that need not be about a vehicle: "a problem with my bill". */
-  complaint: RegExp;
-  /** Asks for work on a part and reports nothing about it: "replace". */
-  workRequest: RegExp;
-  /** One word of an everyday fault report: "squeaks", "radio", "lately". */
-  routineWord: RegExp;
+  /** States an emergency outright: "on fire". */
+  danger: RegExp;
+  signals: Record<RiskSignal, RegExp>;
+  /** A yes to "Is everyone safe?", whatever negative words surround it: "no, nobody is hurt". */
+  reassurance: RegExp;
 }
 
 export interface IdentityPhrases {

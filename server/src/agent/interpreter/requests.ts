@@ -3,11 +3,13 @@ import { extractFeatures } from './extractors/features.ts';
 import { hasIntent } from './extractors/intents.ts';
 import { findRequestedLanguage } from './extractors/languageRequest.ts';
 import { findQuestion } from './extractors/question.ts';
-import { extractDate } from './extractors/schedule.ts';
+import { extractAppointmentDate, extractDate } from './extractors/schedule.ts';
 import { findServiceTypeId } from './extractors/service.ts';
 import type { QuestionTopic } from './phrasebook.ts';
 import type { Command, InterpreterContext } from './types.ts';
 import type { Utterance } from './utterance.ts';
+
+type Flow = CommandOfType<'startFlow'>['flow'];
 
 export interface Requests {
   commands: Command[];
@@ -21,8 +23,7 @@ export interface Requests {
   claimsVehicle: boolean;
 }
 
-/** In order of precedence: "cancel and rebook" is a reschedule, and "talk to sales" is sales interest. */
-const FLOWS = ['reschedule', 'cancel', 'book'] as const;
+/** In order of precedence: "talk to sales" is sales interest. */
 const STAFF_REASONS = ['sales', 'person', 'message', 'notice', 'price'] as const;
 
 /** Staff must arrange these, so "I need a tow" counts like "can you tow it?". */
@@ -31,14 +32,28 @@ const ARRANGEMENT_TOPICS: string[] = ['shuttle', 'loaner', 'towing'] satisfies Q
 /** The intents whose command has no fields. */
 const PLAIN_INTENTS = [
   ['repairStatus', 'askRepairStatus'],
-  ['appointmentQuery', 'askAppointment'],
   ['assistantIdentity', 'askAssistantIdentity'],
   ['optOut', 'optOut'],
 ] as const;
 
-function findFlow(utterance: Utterance, context: InterpreterContext): (typeof FLOWS)[number] | undefined {
-  const isImplied = context.expectedAnswer === 'request' && hasIntent(utterance, 'impliedReschedule');
-  return FLOWS.find((flow) => hasIntent(utterance, flow)) ?? (isImplied ? 'reschedule' : undefined);
+/** Tests in order of precedence: "cancel and rebook" is a reschedule. */
+function findFlow(utterance: Utterance, context: InterpreterContext): Flow | undefined {
+  if (hasIntent(utterance, 'reschedule')) return 'reschedule';
+  if (hasIntent(utterance, 'cancel')) return 'cancel';
+  const canImplyReschedule = context.expectedAnswer === 'request' && context.hasAppointments;
+  if (canImplyReschedule && hasIntent(utterance, 'impliedReschedule')) return 'reschedule';
+
+  // "When am I supposed to bring the car in?" and "schedule a test drive" ask for no service visit.
+  const isOtherRequest =
+    hasIntent(utterance, 'appointmentQuery') ||
+    (hasIntent(utterance, 'sales') && extractFeatures(utterance).serviceConcepts.length === 0);
+  return hasIntent(utterance, 'book') && !isOtherRequest ? 'book' : undefined;
+}
+
+function createFlowCommand(flow: Flow, utterance: Utterance, context: InterpreterContext): Command {
+  if (flow === 'book') return { type: 'startFlow', flow };
+  const serviceTypeId = findServiceTypeId(utterance, context);
+  return { type: 'startFlow', flow, serviceTypeId, date: extractAppointmentDate(utterance, context) };
 }
 
 /** `isAnswered` means that the manager has written an answer, which staff then need not give. */
@@ -48,7 +63,9 @@ function findStaffReason(
   isAnswered: boolean,
 ): CommandOfType<'requestStaff'>['reason'] | undefined {
   if (hasIntent(utterance, 'assistantIdentity')) return undefined;
-  const reason = STAFF_REASONS.find((name) => hasIntent(utterance, name));
+  const isPartsOrder = hasIntent(utterance, 'parts') && !hasIntent(utterance, 'book');
+  const reason =
+    STAFF_REASONS.find((name) => hasIntent(utterance, name)) ?? (isPartsOrder ? 'notice' : undefined);
   if (isAnswered) return reason === 'price' ? undefined : reason;
   const asksAboutTopic = extractFeatures(utterance).questionTopics.some(
     (topic) => ARRANGEMENT_TOPICS.includes(topic) || hasIntent(utterance, 'question'),
@@ -70,10 +87,10 @@ export function extractRequests(utterance: Utterance, context: InterpreterContex
   const commands: Command[] = PLAIN_INTENTS.filter(([intent]) => hasIntent(utterance, intent)).map(
     ([, type]) => ({ type }),
   );
+  // A move or a cancellation reads the appointment out anyway.
+  if (!flow && hasIntent(utterance, 'appointmentQuery')) commands.push({ type: 'askAppointment' });
   if (language) commands.push({ type: 'switchLanguage', language });
-  if (flow === 'book') commands.push({ type: 'startFlow', flow });
-  else if (flow)
-    commands.push({ type: 'startFlow', flow, serviceTypeId: findServiceTypeId(utterance, context) });
+  if (flow) commands.push(createFlowCommand(flow, utterance, context));
   if (reason) commands.push({ type: 'requestStaff', reason });
   if (question) commands.push({ type: 'askQuestion', questionId: question.id });
   if (!question && hasIntent(utterance, 'hours'))

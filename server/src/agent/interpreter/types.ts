@@ -19,6 +19,12 @@ export type ExpectedAnswer =
   /** Free text for staff. Apart from danger, an opt-out and a service, a command must be the whole utterance. */
   | 'message';
 
+/**
+ * What a yes/no question is about, where that changes how its answer is read. A `clarification` guesses at a request,
+ * which the caller may restate in place of a yes or no.
+ */
+export type ConfirmationTopic = 'cancellation' | 'safety' | 'clarification';
+
 export interface VehicleDescription {
   year: number | null;
   make: string | null;
@@ -32,11 +38,13 @@ export interface InterpreterContext {
   /** Wall-clock time at the dealership, like every date and time in this module. */
   now: Temporal.PlainDateTime;
   expectedAnswer: ExpectedAnswer;
+  confirmationTopic?: ConfirmationTopic;
   /** Start times in the last prompt, in spoken order. In a read-back, the one slot being confirmed. */
   offeredSlots: Temporal.PlainDateTime[];
   serviceTypes: { id: string; name: string }[];
   /** The caller's vehicles on file, in spoken order. */
   vehicles: (VehicleDescription & { id: string })[];
+  hasAppointments: boolean;
   /** The customers who share the caller's number. */
   customers: { id: string; name: string }[];
   /** The manager's questions. `phrasings` holds the question in each language that it was written in. */
@@ -61,11 +69,18 @@ export interface SchedulePreference {
   time?: TimeRange;
   /** A request relative to `offeredSlots`: "anything later?", "another day". */
   shift?: 'earlier' | 'later' | 'otherDay';
+  /** An exact distance from the slot under discussion: "half an hour earlier" is -30. */
+  offsetMinutes?: number;
 }
 
 export type Command =
-  /** `serviceTypeId` tells which appointment to move or cancel: "cancel the oil change". */
-  | { type: 'startFlow'; flow: 'book' | 'reschedule' | 'cancel'; serviceTypeId?: string }
+  /** `serviceTypeId` and `date` tell which appointment to move or cancel: "move my Tuesday oil change". */
+  | {
+      type: 'startFlow';
+      flow: 'book' | 'reschedule' | 'cancel';
+      serviceTypeId?: string;
+      date?: Temporal.PlainDate;
+    }
   /** An unconditional yes. "Yes, but make it ten" gives only `setSchedule`. */
   | { type: 'confirm' }
   | { type: 'deny' }
@@ -114,15 +129,17 @@ export type Command =
   | { type: 'greet' }
   | { type: 'goodbye' };
 
+/** Short of `reportDanger`: the words hint at danger, or describe a problem that nothing shows to be routine. */
+export type Risk = 'none' | 'unknown' | 'hinted';
+
 export interface Interpretation {
   /** At most one command of each type, in no particular order. Empty when nothing was understood. */
   commands: Command[];
   /** The utterance's language, enabled or not. Null when it cannot be told, as for "OK" or a name. */
   language: string | null;
-  /** True when nothing was understood, or only that some question was asked, or when danger is not ruled out. */
+  /** True when the request or answer was not understood, or when danger is not ruled out. */
   isUnsure: boolean;
-  /** True when the words hint at danger, or describe a vehicle problem that is not positively routine. */
-  needsSafetyAdvice: boolean;
+  risk: Risk;
   /** True when the utterance answers the prompt and does not stop mid-sentence, so an early reply is safe. */
   isComplete: boolean;
 }

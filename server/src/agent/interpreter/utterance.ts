@@ -50,11 +50,22 @@ export function createUtterance(original: string, phrasebook: Phrasebook): Utter
   return { phrasebook, original, text, numericText };
 }
 
+/** Returns `utterance` without the first occurrence of `phrase`, so that later patterns skip it. */
+export function maskPhrase(utterance: Utterance, phrase: RegExp | string): Utterance {
+  const { text, numericText } = utterance;
+  return { ...utterance, text: text.replace(phrase, '_'), numericText: numericText.replace(phrase, '_') };
+}
+
 /** Returns the words of `text` that carry meaning: no stop words, punctuation or masked spans. */
 export function getContentWords(text: string, phrasebook: Phrasebook): string[] {
   return splitWords(text).filter(
     (word) => /^[\p{L}\d]/u.test(word) && !phrasebook.vocabulary.stopWords.has(word),
   );
+}
+
+/** Tests whether the caller stopped in the middle of a sentence. */
+export function isUnfinished({ original, phrasebook }: Utterance): boolean {
+  return phrasebook.vocabulary.unfinishedEnding.test(tokenizeText(original));
 }
 
 /** Tests for a stop word, a number, a weekday or a month. */

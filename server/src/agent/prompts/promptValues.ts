@@ -5,8 +5,7 @@ import { DAY_MS } from '../../utils/durations.ts';
 import { formatPhoneNumber } from '../../utils/phoneNumbers.ts';
 import type { Slot } from '../dialogueState.ts';
 import type { VehicleDescription } from '../interpreter/types.ts';
-import { getSlotDate, getSlotTime } from '../slots.ts';
-import type { TimeOfDay } from './locale.ts';
+import { getSlotDate, getSlotTime, parseTime } from '../slots.ts';
 import { getSpokenFormats } from './locales.ts';
 
 /** The data behind a template's placeholders. It is put into words only when the language is known. */
@@ -48,10 +47,6 @@ const getDateFormat = memoize(
 function formatDatePart(date: Date, partType: 'weekday' | 'month', language: string): string {
   const parts = getDateFormat(language).formatToParts(date);
   return parts.find((part) => part.type === partType)?.value ?? '';
-}
-
-function parseTime(time: string): TimeOfDay {
-  return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
 }
 
 function formatDate(isoDate: string, language: string): string {

@@ -24,15 +24,11 @@ export interface RepairStatus {
   promisedSlot: Slot | null;
 }
 
-export interface CallerChanges {
-  name?: string;
-  preferredLanguage?: string;
-}
-
 /** Everything that flows read and write. A live call uses the services, and a rehearsal writes nothing. */
 export interface AgentRecords {
   loadCaller(customerId: string): Promise<Caller>;
-  updateCaller(customerId: string, changes: CallerChanges): Promise<void>;
+  storeCallerName(customerId: string, name: string): Promise<void>;
+  storeCallerLanguage(customerId: string, language: string): Promise<void>;
   /** Stores a number that the caller spoke. Returns false, and stores nothing, when another customer has it. */
   storeCallerPhone(customerId: string, phone: string): Promise<boolean>;
   /** Returns the new vehicle's id. */

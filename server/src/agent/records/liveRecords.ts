@@ -6,7 +6,7 @@ import { findOpenSlots } from '../../services/appointments/slots.ts';
 import { SlotUnavailableError } from '../../services/appointments/validateSlot.ts';
 import type { ServiceContext } from '../../services/context.ts';
 import { findOrCreatePhoneConversation } from '../../services/conversations/phoneConversations.ts';
-import { getCustomerRow } from '../../services/customers/customerRecords.ts';
+import { getCustomerRow, setPreferredLanguage } from '../../services/customers/customerRecords.ts';
 import { getCustomer, updateCustomer } from '../../services/customers/customers.ts';
 import { findCustomersByContact } from '../../services/customers/matchCustomer.ts';
 import { findRepairStatuses } from '../../services/repairOrders/repairStatus.ts';
@@ -65,8 +65,12 @@ export function createLiveRecords(
       };
     },
 
-    async updateCaller(customerId, changes) {
-      await updateCustomer(context, dealershipId, customerId, changes);
+    async storeCallerName(customerId, name) {
+      await updateCustomer(context, dealershipId, customerId, { name });
+    },
+
+    async storeCallerLanguage(customerId, language) {
+      await db.transaction((tx) => setPreferredLanguage(tx, customerId, language));
     },
 
     async storeCallerPhone(customerId, phone) {

@@ -3,7 +3,7 @@ import { asyncNoop } from 'es-toolkit';
 import type { AgentRecords } from './agentRecords.ts';
 
 /** Offers the dealership's real open slots to a caller who has no records, and writes nothing. */
-export function createRehearsalRecords(liveRecords: AgentRecords): AgentRecords {
+export function createRehearsalRecords(liveRecords: Pick<AgentRecords, 'findOpenSlots'>): AgentRecords {
   return {
     findOpenSlots: (query) => liveRecords.findOpenSlots(query),
     loadCaller: (customerId) =>
@@ -17,7 +17,8 @@ export function createRehearsalRecords(liveRecords: AgentRecords): AgentRecords 
     rescheduleAppointment: () => Promise.resolve(true),
     cancelAppointment: asyncNoop,
     addAppointmentNote: asyncNoop,
-    updateCaller: asyncNoop,
+    storeCallerName: asyncNoop,
+    storeCallerLanguage: asyncNoop,
     sendText: asyncNoop,
   };
 }

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { findCommand, hasCommand } from '../commands.ts';
+import { findCommand, hasCommand, hasOnlyCommands } from '../commands.ts';
 import type { Dialogue } from '../dialogue.ts';
 import type { DialogueState } from '../dialogueState.ts';
 import { addPhoneDigits, isCallerIdentified, setCallerName } from '../flows/callerDetails.ts';
@@ -10,10 +10,8 @@ import { abortTask, applyTaskCommands } from '../flows/tasks.ts';
 import type { Command } from '../interpreter/types.ts';
 import type { Question } from '../question.ts';
 
-const COURTESY_COMMANDS: Command['type'][] = ['confirm', 'deny', 'abort', 'greet', 'goodbye'];
-
 function isCourtesyOnly(commands: Command[]): boolean {
-  return commands.every(({ type }) => COURTESY_COMMANDS.includes(type));
+  return hasOnlyCommands(commands, 'confirm', 'deny', 'abort', 'greet', 'goodbye');
 }
 
 async function applyCallerCommands(dialogue: Dialogue, commands: Command[]): Promise<void> {

@@ -1,19 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Temporal } from 'temporal-polyfill';
 import type { AgentTextTurn } from '../agentSession.ts';
-import { findCommand, hasCommand } from '../commands.ts';
+import { findCommand, hasCommand, hasOnlyCommands } from '../commands.ts';
 import type { Dialogue } from '../dialogue.ts';
 import { extendMessage, recordMessage } from '../flows/followUp.ts';
 import { switchLanguage, takeMessageInOtherLanguage } from '../flows/language.ts';
-import { giveSafetyAdvice, reportDanger } from '../flows/inquiries.ts';
 import { optOutOfTexts } from '../flows/optOut.ts';
+import { reportDanger, startSafetyCheck } from '../flows/safety.ts';
 import { offerBookingFromMessage } from '../flows/tasks.ts';
+import { startClarification } from '../flows/unrecognizedRequest.ts';
 import { splitWords } from '../interpreter/patterns.ts';
 import type { Command, Interpretation, InterpreterContext } from '../interpreter/types.ts';
 import type { Question } from '../question.ts';
 import { applyCommands } from './applyCommands.ts';
 import { handleFailure, waitForCaller } from './recovery.ts';
-import { isUnrecognized, recordUnrecognizedWords } from './unrecognizedWords.ts';
+import { isUnrecognized, quoteUncoveredWords } from './unrecognizedWords.ts';
 
 const MIN_MESSAGE_WORD_COUNT = 3;
 
@@ -24,9 +25,11 @@ export function buildInterpreterContext(dialogue: Dialogue, question: Question):
     enabledLanguages: dealership.aiLanguages,
     now: Temporal.PlainDateTime.from(dialogue.now),
     expectedAnswer: question.expectedAnswer,
+    confirmationTopic: question.confirmationTopic,
     offeredSlots: (question.offeredSlots ?? []).map((slot) => Temporal.PlainDateTime.from(slot)),
     serviceTypes: dealership.serviceTypes,
     vehicles: state.caller.vehicles.flatMap(({ id, ...description }) => (id ? { id, ...description } : [])),
+    hasAppointments: state.caller.appointments.length > 0,
     customers: state.candidateCustomers,
     questions: dealership.aiQuestions.map(({ id, translations }) => ({
       id,
@@ -65,6 +68,16 @@ async function tryCommands(
   return isGreeting || dialogue.statements.length > 0 || !isDeepStrictEqual(dialogue.state, previousState);
 }
 
+function finishUnderstoodTurn(dialogue: Dialogue, text: string, commands: Command[]): void {
+  const { state } = dialogue;
+  // Words are getting through, so the key menus are no longer needed.
+  state.canTranscribe = true;
+  state.usesKeypad = false;
+  const isNewRequest = !hasOnlyCommands(commands, 'confirm', 'deny', 'selectCustomer', 'switchLanguage');
+  if (isNewRequest) state.unrecognizedRequest = null;
+  quoteUncoveredWords(dialogue, text, commands);
+}
+
 export async function handleText(
   dialogue: Dialogue,
   question: Question,
@@ -83,11 +96,13 @@ export async function handleText(
   if (isLanguageEnabled && !state.unsupportedLanguage) switchLanguage(dialogue, language);
 
   if (hasCommand(commands, 'reportDanger')) return reportDanger(dialogue, text);
-  if (interpretation.needsSafetyAdvice) giveSafetyAdvice(dialogue);
+  startSafetyCheck(dialogue, text, interpretation.risk);
   if (hasCommand(commands, 'optOut')) await optOutOfTexts(dialogue, text);
   if (hasCommand(commands, 'repeat')) return dialogue.repeatStatements();
   if (hasCommand(commands, 'wait') && commands.length === 1) return waitForCaller(dialogue);
-  if (state.followUp?.step === 'message' && !hasCommand(commands, 'deny', 'abort', 'switchLanguage')) {
+  const isMessage =
+    question.expectedAnswer === 'message' && !hasCommand(commands, 'deny', 'abort', 'switchLanguage');
+  if (isMessage && state.followUp) {
     recordMessage(dialogue, state.followUp, text);
     return offerBookingFromMessage(dialogue, commands);
   }
@@ -97,22 +112,21 @@ export async function handleText(
 
   const hasEffect = await tryCommands(dialogue, question, commands, text);
   const isLanguageChange = state.language !== previousLanguage || hasCommand(commands, 'switchLanguage');
-  const hasUnrecognizedWords = isUnrecognized(question, text, commands);
+  const hasUnrecognizedWords = isUnrecognized(question, text, { ...interpretation, commands });
+  const isOpenPrompt = question.expectedAnswer === 'request';
   const canExtendMessage = openTopic === 'message' || (isContinuation && state.followUp !== null);
-  if ((hasEffect || isLanguageChange) && !hasUnrecognizedWords) {
-    // Words are getting through, so the key menus are no longer needed.
-    state.canTranscribe = true;
-    state.usesKeypad = false;
-    state.unrecognizedRequest = null;
-    recordUnrecognizedWords(dialogue, question, text, commands);
-  } else if (canExtendMessage && splitWords(text).length >= MIN_MESSAGE_WORD_COUNT) {
-    extendMessage(dialogue, text);
-  } else if (hasUnrecognizedWords && question.onUnrecognized) {
-    question.onUnrecognized(text);
-  } else {
-    recordUnrecognizedWords(dialogue, question, text, commands);
-    if (isContinuation) return dialogue.repeatStatements();
-    state.failureCount = failureCount;
-    await handleFailure(dialogue, question);
+  if ((hasEffect || isLanguageChange) && !hasUnrecognizedWords)
+    return finishUnderstoodTurn(dialogue, text, commands);
+  if (canExtendMessage && splitWords(text).length >= MIN_MESSAGE_WORD_COUNT) {
+    // A day or a vehicle in the rest of a message asks for no booking.
+    if (isOpenPrompt) state.task = null;
+    return extendMessage(dialogue, text);
   }
+  if (hasUnrecognizedWords && question.onUnrecognized) return question.onUnrecognized(text);
+
+  if (hasUnrecognizedWords && isOpenPrompt) await startClarification(dialogue, text);
+  else quoteUncoveredWords(dialogue, text, commands);
+  if (isContinuation) return dialogue.repeatStatements();
+  state.failureCount = failureCount;
+  await handleFailure(dialogue, question);
 }

@@ -84,7 +84,7 @@ describe('a question', () => {
 });
 
 describe('"Is my car ready?"', () => {
-  async function askAboutRepair(orderFields) {
+  async function askAboutRepair(orderFields, utterances = ['Is my car ready?']) {
     const { call, dealership, customer } = await startKnownCustomerCall(server);
     await server.db.insert(repairOrders).values({
       dealershipId: dealership.id,
@@ -98,7 +98,7 @@ describe('"Is my car ready?"', () => {
       importedAt: new Date(TEST_NOW),
       ...orderFields,
     });
-    const { text } = await call.sendTurns('Is my car ready?');
+    const { text } = await call.sendTurns(...utterances);
     return { text, attentionReason: call.session.getOutcome().attentionReason };
   }
 
@@ -122,6 +122,15 @@ describe('"Is my car ready?"', () => {
       text: expect.stringContaining(expectedText),
       attentionReason,
     });
+  });
+
+  it('is the first guess at an unrecognized request', async () => {
+    const { text } = await askAboutRepair({ sourceStatus: 'Ready' }, [
+      'I was wondering about the verdict',
+      'yes',
+    ]);
+
+    expect(text).toContain('your vehicle is ready for pickup');
   });
 });
 
@@ -210,40 +219,4 @@ it('flags a sales lead', async () => {
   await call.sendTurns('I am interested in buying a new Pilot');
 
   expect(call.session.getOutcome().attentionReason).toBe('salesLead');
-});
-
-describe('danger', () => {
-  it.each([
-    ['I just had a crash', 'call emergency services'],
-    ['Mi carro se está incendiando', 'servicios de emergencia'],
-    ['Mes freins ont lâché sur la route', 'services d’urgence'],
-  ])('in "%s" is answered first, without barge-in', async (utterance, expectedText) => {
-    const { call } = await startKnownCustomerCall(server);
-
-    const { replies } = await call.sendTurns(utterance);
-
-    expect(replies[0]).toMatchObject({
-      text: expect.stringContaining(expectedText),
-      isUninterruptible: true,
-    });
-  });
-
-  it('that is only hinted at gets the advice, and the booking goes on', async () => {
-    const { call } = await startKnownCustomerCall(server);
-
-    const { text } = await call.sendTurns('There is a burning smell from the dashboard');
-
-    expect(text).toMatch(/^If this is an emergency.*Is it for your 2022 Honda Accord\?$/);
-  });
-
-  it('outranks an earlier reason for attention', async () => {
-    const { call } = await startKnownCustomerCall(server);
-
-    await call.sendTurns('I want to leave a message', 'my car is on fire');
-
-    expect(call.session.getOutcome()).toMatchObject({
-      attentionReason: 'emergency',
-      summary: expect.stringMatching(/^Urgent/),
-    });
-  });
 });

@@ -20,6 +20,11 @@ describe('the time', () => {
       ['Tuesday at nine', 'no', 'the time', 'Thursday at two'],
       'on Thursday, January 14 at 2 PM. Shall I book it?',
     ],
+    [['Tuesday at nine', 'half an hour later'], 'on Tuesday, January 12 at 9:30 AM. Shall I book it?'],
+    [
+      ['Monday at nine', 'not this Monday, the following one'],
+      'on Monday, January 18 at 9 AM. Shall I book it?',
+    ],
     [['whenever'], 'on Saturday, January 9 at 8 AM. Shall I book it?'],
     [['March 15th at nine'], 'on Monday, March 15 at 9 AM. Shall I book it?'],
   ])('follows %j', async (utterances, expectedText) => {
@@ -71,13 +76,16 @@ describe('the time', () => {
 });
 
 describe('the yes', () => {
-  it.each(["I'm not sure", 'maybe', 'no', 'hold on'])('is not heard in "%s"', async (utterance) => {
-    const { call } = await startKnownCustomerCall(server);
+  it.each(["I'm not sure", 'maybe', 'no', 'hold on', 'yes, the tire rotation'])(
+    'is not heard in "%s"',
+    async (utterance) => {
+      const { call } = await startKnownCustomerCall(server);
 
-    await call.sendTurns(FULL_REQUEST, utterance);
+      await call.sendTurns(FULL_REQUEST, utterance);
 
-    expect(await call.listAppointments()).toEqual([]);
-  });
+      expect(await call.listAppointments()).toEqual([]);
+    },
+  );
 
   it('does not count before the caller has heard the read-back', async () => {
     const { call } = await startKnownCustomerCall(server);

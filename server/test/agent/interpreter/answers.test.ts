@@ -13,6 +13,7 @@ describe('the reply to a read-back', () => {
     'yes, book it right away',
     'yeah that works for me thanks',
     'Tuesday at nine is perfect',
+    "let's go with that",
     'sí',
     'si por favor',
     'claro, cómo no',
@@ -50,6 +51,8 @@ describe('the reply to a read-back', () => {
     'okay hold on',
     'okay, bye',
     'good question',
+    "Fine, I'll go somewhere else",
+    'yes, assuming my ride comes through',
     "I'm good",
     "yeah I'll get back to you",
     "yeah I'll call back later",
@@ -82,9 +85,12 @@ describe('the reply to a read-back', () => {
 });
 
 describe('the reply to an open question', () => {
-  it.each(['no thanks', "that's it", "I'm good", 'non merci'])('denies on "%s"', (text) => {
-    expect(getCommands(text)).toEqual([{ type: 'deny' }]);
-  });
+  it.each(['no thanks', 'not at the moment, thank you', "that's it", "I'm good", 'non merci'])(
+    'denies on "%s"',
+    (text) => {
+      expect(getCommands(text)).toEqual([{ type: 'deny' }]);
+    },
+  );
 
   it('does not deny on a request that contains a negation', () => {
     expect(getCommand('deny', 'the doohickey is not doing its thing')).toBeUndefined();

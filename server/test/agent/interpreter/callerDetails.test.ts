@@ -87,6 +87,8 @@ describe('vehicles', () => {
     ['a 94 chevy Silverado', 1994, 'Chevrolet', 'Silverado'],
     ['ford f one fifty with 2000 miles', null, 'Ford', 'F-150'],
     ['2022 Polestar 2', 2022, 'Polestar', '2'],
+    ['2019 Mazda 3', 2019, 'Mazda', '3'],
+    ['Chrysler 300, 2012', 2012, 'Chrysler', '300'],
     ['a 2018 Accord', 2018, 'Honda', 'Accord'],
     ['un Nissan Sentra dos mil dieciocho', 2018, 'Nissan', 'Sentra'],
     ['une Corolla deux mille vingt', 2020, 'Toyota', 'Corolla'],

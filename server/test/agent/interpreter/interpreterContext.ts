@@ -29,6 +29,7 @@ export function createInterpreterContext(overrides = {}) {
       { id: 'diagnostic', name: 'Diagnostic' },
     ],
     vehicles: [],
+    hasAppointments: true,
     customers: [],
     questions: [],
     ...overrides,

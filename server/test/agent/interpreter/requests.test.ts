@@ -74,6 +74,7 @@ describe('intents', () => {
     ['I want to cancel my oil change', 'cancel'],
     ["I don't want to cancel, just move my appointment", 'reschedule'],
     ["I can't make it", 'reschedule'],
+    ['cancel it and book me another day', 'reschedule'],
     ['quiero cambiar mi cita', 'reschedule'],
     ['je dois annuler mon rendez-vous', 'cancel'],
   ])('starts a flow for "%s"', (text, flow) => {
@@ -108,12 +109,32 @@ describe('intents', () => {
     ["I'm running late", 'notice'],
     ['you scratched my door', 'notice'],
     ['me cobraron de más', 'notice'],
+    ['I need to cancel my extended warranty', 'notice'],
+    ['quiero comprar un filtro de aceite', 'notice'],
+    ["I'd like to schedule a test drive", 'sales'],
     ['I need a tow', 'question'],
     ['I want to test drive a Civic', 'sales'],
     ['do you have loaners', 'question'],
     ['do you sell floor mats', 'question'],
   ])('passes "%s" to staff', (text, reason) => {
     expect(getCommands(text)).toEqual([{ type: 'requestStaff', reason }]);
+  });
+
+  it.each([
+    'Carlos did a great job on my brakes',
+    'do you have wiper blades',
+    'avez-vous des essuie-glaces',
+    'is there a fee if I cancel',
+  ])('starts no flow for "%s"', (text) => {
+    expect(getCommand('startFlow', text)).toBeUndefined();
+  });
+
+  it('reads "I can\'t come Monday" as part of a booking when the caller has no appointment', () => {
+    const command = getCommand('startFlow', "I need an oil change but I can't come Monday", {
+      hasAppointments: false,
+    });
+
+    expect(command.flow).toBe('book');
   });
 
   it('starts no booking for a price question', () => {
@@ -152,37 +173,6 @@ describe('an opt-out', () => {
     "I'll stop by at five",
   ])('is not found in "%s"', (text) => {
     expect(getCommand('optOut', text)).toBeUndefined();
-  });
-});
-
-describe('danger', () => {
-  it.each([
-    'my brakes failed',
-    'I was just in an accident',
-    'smoke is coming from the hood',
-    'someone just hit us',
-    'I had an accident five minutes ago',
-    'my baby is locked in the car',
-    'we slid off the road',
-    'acabo de chocar',
-    'se me fueron los frenos',
-    'ma voiture a pris feu',
-  ])('is reported for "%s"', (text) => {
-    expect(getCommands(text)).toEqual([{ type: 'reportDanger' }]);
-  });
-
-  it.each([
-    'my brakes are squeaking',
-    "the brakes don't work very well",
-    'I called by accident',
-    'I had an accident last month',
-    'the engine has a misfire',
-    'I got a recall letter about a fire risk',
-    "my parking brake doesn't work",
-    'the screen crashed again',
-    "it's not on fire",
-  ])('is not reported for "%s"', (text) => {
-    expect(getCommand('reportDanger', text)).toBeUndefined();
   });
 });
 

@@ -1,5 +1,6 @@
 import { findMatch, splitWords, TextScanner } from '../patterns.ts';
 import type { Phrasebook } from '../phrasebook.ts';
+import type { ConfirmationTopic } from '../types.ts';
 import { getContentWords, isKnownWord, type Utterance } from '../utterance.ts';
 
 export type Answer = 'yes' | 'no' | 'unsure';
@@ -46,13 +47,30 @@ export function classifyAnswer({ text, phrasebook }: Utterance): Answer | null {
   return hasYes || hasNegativeIdiom || isApproval(statement, phrasebook) ? 'yes' : null;
 }
 
+/** Classifies the reply to a yes/no question about `topic`. */
+export function classifyConfirmation(
+  utterance: Utterance,
+  topic: ConfirmationTopic | undefined,
+): Answer | null {
+  const { text, phrasebook } = utterance;
+  if (topic === 'safety' && phrasebook.safety.reassurance.test(text)) return 'yes';
+
+  const answer = classifyAnswer(utterance);
+  // After a yes, a negative statement may be the reason for cancelling, or more about the breakdown.
+  const isAmbiguous = topic && answer === 'no' && findMatch(text, phrasebook.answers.yes)?.start === 0;
+  return isAmbiguous ? 'unsure' : answer;
+}
+
 /** Classifies the reply to an open question, where "my horn does not work" is a request and not a no. */
 export function classifyBareAnswer({ text, phrasebook }: Utterance): Answer | null {
   const { answers, intents } = phrasebook;
   if (answers.hedge.test(text)) return 'unsure';
 
   const scanner = new TextScanner(text);
-  scanner.consume(answers.negativeIdiom, intents.patterns.goodbye, intents.patterns.greeting);
+  scanner.consume(answers.negativeIdiom, intents.patterns.goodbye);
+  if (answers.politeRefusal.test(scanner.remainder) && !answers.condition.test(text)) return 'no';
+
+  scanner.consume(intents.patterns.greeting);
   const hasNo = scanner.consume(answers.no, answers.dismissal).length > 0;
   scanner.consume(answers.acknowledgement);
   const hasYes = scanner.consume(answers.yes).length > 0;

@@ -22,6 +22,8 @@ type DayRange = Pick<DayRangeMention, 'from' | 'to'>;
 
 /** An offer this close, such as Monday on a Friday, is the soonest opening and not a choice of week. */
 const MAX_NEARBY_OFFER_DAYS = 3;
+/** The first day of "the end of the month". */
+const LATE_MONTH_DAY = 24;
 const ISO_DATE = matchAny(`(?<year>20[0-9]{2})/${MONTH_NUMBER}/${DAY}`);
 
 export function isBefore(date: Temporal.PlainDate, otherDate: Temporal.PlainDate): boolean {
@@ -129,7 +131,9 @@ export function consumeDates(
     mentions.push({ kind: 'dayRange', start, end, ...resolveWeek(groups, today) });
   }
   for (const { start, end, groups } of scanner.consume(phrases.wholeMonth)) {
-    const [from] = listCandidateMonths(groups, phrases, today);
+    const from = listCandidateMonths(groups, phrases, today)[0]?.with({
+      day: groups.late ? LATE_MONTH_DAY : 1,
+    });
     if (from) mentions.push({ kind: 'dayRange', start, end, from, to: from.with({ day: from.daysInMonth }) });
   }
   for (const { start, end, groups } of scanner.consume(phrases.weekday)) {

@@ -1,14 +1,16 @@
 import type { Temporal } from 'temporal-polyfill';
-import { TextScanner } from '../patterns.ts';
+import { findMatch, TextScanner } from '../patterns.ts';
 import type { SchedulePhrases } from '../phrasebook.ts';
 import type { Command, InterpreterContext, SchedulePreference } from '../types.ts';
 import type { Utterance } from '../utterance.ts';
 import { getDatePreference } from './datePreference.ts';
+import { hasIntent } from './intents.ts';
 import { findBareNumberIndex, findOptionIndex } from './options.ts';
 import { consumeScheduleClauses } from './scheduleClauses.ts';
 import { getTimePreference, isInTimeRange } from './timePreference.ts';
 
 const SHIFTS = ['otherDay', 'later', 'earlier'] as const;
+const MINUTES_BY_UNIT = { minutes: 1, halfHour: 30, hours: 60, days: 24 * 60, weeks: 7 * 24 * 60 };
 
 /** Consumes phrases that are relative to an offered slot: "same time", "the week after". */
 function consumeSlotReferences(
@@ -24,10 +26,14 @@ function consumeSlotReferences(
   return preference;
 }
 
-function extractPreference(
-  { numericText, phrasebook }: Utterance,
-  context: InterpreterContext,
-): SchedulePreference {
+function consumeOffsetMinutes(scanner: TextScanner, phrases: SchedulePhrases): number | undefined {
+  const groups = scanner.consume(...phrases.slotOffsets)[0]?.groups ?? {};
+  const [, unitMinutes] = Object.entries(MINUTES_BY_UNIT).find(([unit]) => groups[unit]) ?? [];
+  return unitMinutes && unitMinutes * Number(groups.count ?? 1) * (groups.earlier ? -1 : 1);
+}
+
+function extractPreference(utterance: Utterance, context: InterpreterContext): SchedulePreference {
+  const { numericText, phrasebook } = utterance;
   const phrases = phrasebook.schedule;
   const scanner = new TextScanner(numericText);
   scanner.consume(phrases.ignored);
@@ -36,6 +42,10 @@ function extractPreference(
     scanner.consume(phrases.earliest).length > 0 && context.expectedAnswer !== 'confirmation';
   const [offeredSlot] = context.offeredSlots;
   const slotReferences = offeredSlot && consumeSlotReferences(scanner, phrases, offeredSlot);
+  // Without a slot under discussion, "an hour later" is part of a story.
+  const hasReferenceSlot =
+    offeredSlot || hasIntent(utterance, 'reschedule') || hasIntent(utterance, 'impliedReschedule');
+  const offsetMinutes = hasReferenceSlot && consumeOffsetMinutes(scanner, phrases);
   const clauses = consumeScheduleClauses(scanner, phrasebook, context);
 
   const preference: SchedulePreference = {
@@ -44,6 +54,7 @@ function extractPreference(
   };
   const time = getTimePreference(clauses);
   if (time) preference.time = time;
+  if (offsetMinutes) return { ...preference, offsetMinutes };
 
   const shift = SHIFTS.find((name) => phrases[name].test(scanner.remainder));
   if (shift && offeredSlot && !preference.dates && !time) return { ...preference, shift };
@@ -91,4 +102,15 @@ export function extractSchedule(utterance: Utterance, context: InterpreterContex
 export function extractDate(utterance: Utterance, context: InterpreterContext): Temporal.PlainDate | null {
   const { dates, excludedDates } = extractPreference(utterance, context);
   return dates?.[0] ?? excludedDates?.[0] ?? null;
+}
+
+/** Returns the day of the appointment that the caller already has: "move my Thursday appointment to Friday". */
+export function extractAppointmentDate(
+  utterance: Utterance,
+  context: InterpreterContext,
+): Temporal.PlainDate | undefined {
+  const mention = findMatch(utterance.numericText, utterance.phrasebook.schedule.existingAppointment);
+  return mention
+    ? extractPreference({ ...utterance, numericText: mention.text }, context).dates?.[0]
+    : undefined;
 }

@@ -1,7 +1,9 @@
 import {
+  findMatch,
   maskSpan,
   matchAny,
   matchEnd,
+  matchStart,
   type PatternMatch,
   type Span,
   splitWords,
@@ -54,6 +56,7 @@ export function isVehicleName(text: string): boolean {
 const FULL_YEAR = matchAny('19 ?[3-9][0-9]', '20 ?(0 ?|[1-9])[0-9]');
 /** One word may intervene, which is usually a misheard make. */
 const YEAR_PREFIX = matchEnd('(19|20) ?[0-9]{2}( [a-z]+)?');
+const MODEL_NUMBER = matchStart('[1-9]([0-9]{2})?(?! ([ap] ?m|oclock|h|[0-5][0-9](?! [0-9]))( |$))');
 const SHORT_YEAR = matchAny('(0 ?|[1-9])[0-9]');
 
 function findYear(
@@ -147,6 +150,13 @@ export function findVehicle(utterance: Utterance, context: InterpreterContext): 
   const year = yearMatch?.year ?? null;
   const listedModel = modelMatch && MODELS.get(getVehicleKey(modelMatch.text));
   if (listedModel) return { vehicle: { year, ...listedModel }, remainder };
+
+  // A number right after the make is the model and no time of day: "Mazda 3".
+  const modelNumber = make && findMatch(numericText.slice(lastMatch.end), MODEL_NUMBER);
+  if (modelNumber) {
+    const span = { start: lastMatch.end, end: lastMatch.end + modelNumber.end };
+    return { vehicle: { year, make, model: modelNumber.text.trim() }, remainder: maskSpan(remainder, span) };
+  }
 
   const unlistedWords = isExpected ? takeUnlistedWords(remainder.slice(lastMatch.end), utterance) : [];
   const [resolvedMake = null, ...modelWords] = make ? [make, ...unlistedWords] : unlistedWords;

@@ -71,7 +71,7 @@ async function requestInterpretation(
   chatClient: ChatClient,
   utterance: string,
   context: InterpreterContext,
-): Promise<Omit<Interpretation, 'needsSafetyAdvice'>> {
+): Promise<Omit<Interpretation, 'risk'>> {
   const output = await chatClient.complete({
     instructions: INTERPRETER_INSTRUCTIONS,
     input: buildInput(utterance, context),
@@ -109,7 +109,7 @@ export function createLlmInterpreter(chatClient: ChatClient, logger: Logger): In
         );
         // A symptom in which the model finds nothing, danger included, is still booked.
         if (llmResult.isUnsure && hasCommand(builtInResult.commands, 'setService')) return builtInResult;
-        return { ...llmResult, needsSafetyAdvice: builtInResult.needsSafetyAdvice };
+        return { ...llmResult, risk: builtInResult.risk };
       } catch (error) {
         logger.warn({ err: error }, 'LLM interpretation failed');
         return builtInResult;

@@ -17,6 +17,7 @@ export const prompts: Locale['prompts'] = {
   great: 'Parfait.',
   thanks: 'Merci.',
   noProblem: 'Pas de problème.',
+  gladToHear: 'Tant mieux.',
   myPleasure: 'Avec plaisir.',
   checking: 'Je vérifie.',
   canHelp: 'Je m’en occupe.',
@@ -32,7 +33,8 @@ export const prompts: Locale['prompts'] = {
   emergencyNumber: 'Le numéro est le 9 1 1.',
   emergencyFlagged: 'Ne conduisez pas le véhicule. J’ai signalé cet appel comme urgent à notre équipe.',
   safetyAdvice: 'En cas d’urgence, raccrochez et appelez les services d’urgence.',
-  askIfSafe: 'Si vous êtes en sécurité, que puis-je faire d’autre pour vous ?',
+  askIfEveryoneIsSafe: 'Avant tout, est-ce que tout le monde est en sécurité ?',
+  askAnythingElseIfSafe: 'Si vous êtes en sécurité, que puis-je faire d’autre pour vous ?',
   unsupportedLanguage:
     'Je suis désolé, je ne parle pas cette langue, mais vous pouvez l’utiliser pour laisser un message.',
 
@@ -47,6 +49,9 @@ export const prompts: Locale['prompts'] = {
   confirmPhone: 'J’ai noté le {phone}. C’est bien ça ?',
 
   offerBooking: 'Voulez-vous prendre rendez-vous pour cela ?',
+  askIfAboutRepair: 'Appelez-vous au sujet du véhicule qui est dans notre atelier ?',
+  askIfAboutAppointment: 'Est-ce au sujet du rendez-vous prévu {slots} ?',
+  askAppointmentAction: 'Voulez-vous le déplacer, l’annuler ou le garder ?',
   askIfServiceVisit: 'Pour être sûr, souhaitez-vous un rendez-vous à l’atelier pour cela ?',
   offerSecondBooking: 'Voulez-vous un deuxième rendez-vous en plus ?',
   canBookService: 'Planifions votre {service}, et je note les détails pour votre conseiller.',
@@ -143,6 +148,7 @@ export const prompts: Locale['prompts'] = {
   keyBook: 'Pour prendre rendez-vous, faites le {digit}.',
   keyReschedule: 'Pour déplacer votre rendez-vous, faites le {digit}.',
   keyCancel: 'Pour l’annuler, faites le {digit}.',
+  keyKeep: 'Pour le garder, faites le {digit}.',
   keyRepairStatus: 'Pour suivre une réparation, faites le {digit}.',
   keyHours: 'Pour nos heures d’ouverture, faites le {digit}.',
   keyStaff: 'Pour joindre notre équipe, faites le {digit}.',

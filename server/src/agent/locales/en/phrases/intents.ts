@@ -1,28 +1,36 @@
 import { matchAny, matchEnd } from '../../../interpreter/patterns.ts';
 import type { IntentPhrases } from '../../../interpreter/phrasebook.ts';
 
-const VEHICLE = '(car|truck|vehicle|van|suv)';
+const VEHICLE = '(car|truck|vehicle|(mini)?van|suv|sedan)';
 const APPOINTMENT = '(appointment|booking|reservation|visit)';
 const STAFF =
   '(person|human|people|agent|representative|rep|operator|receptionist|advis[eo]r|manager|supervisor|mechanic|technician)';
 const MACHINE = '(robot|bot|chatbot|machine|computer|recording|ai|a i|automated|artificial|virtual)';
-/** An incident that is over calls for a repair and not for emergency services. */
-const NOT_IN_PAST =
-  '(?!( [^ ,]+){0,4} (last (night|week|weekend|month|year|[a-z]+day)|ago(?<!(minutes?|seconds?|moments?) ago)|yesterday|the other day|a while back))';
 const TEXTS = '(texts|(text )?messages|(text )?reminders|sms|texting)';
+const WORK = '(work|repairs?|service|job|oil change|brakes|tires|alignment|inspection|recall)';
+/** What a caller may cancel or change at a dealership, besides a service appointment. */
+const OTHER_BUSINESS =
+  '(warranty|parts?|order|subscription|plan|contract|insurance|coverage|lease|loan|payment|autopay|purchase|deposit|test drive|loaner|rental|shuttle|ride|tow|texts|reminders|emails)';
 const OTHER = '(different|another|other|wrong)';
 
 export const intents: IntentPhrases = {
   patterns: {
     book: matchAny(
-      `(check|look at|fix|service) (my|the|our) ${VEHICLE}`,
+      `(check|look at|fix) (my|the|our) ${VEHICLE}|service (my|our)`,
       '(?<!(my|your|the) )(book|schedule|reserve)',
       `(make|set up|get|need|want|like|for|arrange|about|request) (an?|another)( [a-z]+){0,2} ${APPOINTMENT}`,
-      `^(an? |new |service )*${APPOINTMENT}`,
-      `(bring|get|take) (it|her|(my|the|our) [a-z]+) in|bring (in )?(my|the|our) ${VEHICLE}`,
-      '(can i|could i|to) (come|get) in|(fit|squeeze|get) me in',
-      'openings?|availability|any (slots?|spots?|appointment)|anything (open|available)',
+      `^((yes|hi|hello|,|an?|new|service) )*${APPOINTMENT}`,
+      `(bring|get|take) (it|her|(my|the|our) [a-z]+) (in|by|over)|bring (in )?(my|the|our) ${VEHICLE}`,
+      '((can|could) (i|we)|to|i could) ((come|get) in|(swing|stop|come) by(?! ... (pick|get|grab)))|(fit|squeeze|get|work|pencil) (me|us|it) in',
+      'set (something|one|a time) up|get on (the|your) (books|schedule|calendar)',
+      'openings?|availability|any (slots?|spots?|appointment)|anything (open|available)|(have|got|is there) (anything|something|(any |a )?(room|time|space|spot|slot))',
       `${VEHICLE} (serviced|looked at|checked|fixed|repaired)|(needs?|for) (a |some )?(service|servicing|repairs?)`,
+    ),
+    need: matchAny(
+      '(?<!do (i|you) )(need|needs|needed|want|wanted|wanting|like|looking|hoping|trying)(?! to (say|know|ask|tell|thank|let|find out|complain)| (this|that|it is))(?<!(sounds|feels|looks|smells|seems) like)',
+      '(over)?due|time for|(get|have|getting) ... (done|checked|changed|replaced|rotated|fixed|looked|installed|inspected|aligned|tested|flushed|put on)',
+      '(can|could|would) (you|someone|somebody|i|we)( guys)?( also| please| just)? (do|get|have|check|look|fix|change|replace|patch|rotate|put|install|test|add|take a look)|able to do|how (far out|soon)|calling (for|to get)',
+      '(letter|notice|postcard|email) ... (recall|campaign)|recall (letter|notice)',
     ),
     reschedule: matchAny(
       '^move it$',
@@ -32,18 +40,25 @@ export const intents: IntentPhrases = {
       `${APPOINTMENT} .*((move|change|push|switch) (it|that)|moved|can not make it)`,
       `(can not|not (be able|going) to) make (it to )?(my|the) ... ${APPOINTMENT}`,
       `instead .*my ${APPOINTMENT}|my ${APPOINTMENT} .*instead`,
+      'cancel .*((and|then|but) (come|do it|make (it|a new)|book|schedule|set up|get (a|another))|instead)',
     ),
     impliedReschedule: matchAny(
-      '(move|push|bump|switch|change) (it|that|the [a-z]+ option)',
+      '(move|push|bump|switch|(?<!oil )change) (it|that|me|the [a-z]+ option)',
       '(can not|not (be able|going) to) (make it|come|get there|be there)',
       'something (has )?(came|come) up|(have|got) a conflict',
+      '(come( in)?|need|find|pick|do|for) (on |at )?(an? )?(different|another|other|new) (day|time|date)',
+      `${APPOINTMENT} .*not (going to )?work|([a-z]*day|tomorrow|time) (is|does|will) (not|no longer) (going to )?(work|good)|no longer works for me`,
+      '(come|bring it|do|make it) ... instead',
+      '(booked|picked|scheduled) the wrong (day|time|date)',
+      '(switch|change|move) to|(need|get|have) an? (later|earlier) (time|slot|day)',
     ),
     duration: matchAny('how long(?! are you| have)', 'how much time'),
     cancel: matchAny(
-      'cancel(l?ed|l?ing)?|^(a )?cancellation$',
+      `(?<!(if (i|we)|was|were|got|been|is|you|you guys|they|noise) )cancel(l?ed|l?ing)?(?! (my|the|our|an?|that|those)( [a-z]+){0,2} ${OTHER_BUSINESS}(?! appointment))|^(a )?cancellation$`,
       'call (it )?off',
-      `(no longer need|not (need|be needing|be keeping)|delete|remove|scrap) (my|the|that) ${APPOINTMENT}`,
-      'take (me|it) off the (schedule|books|calendar)',
+      `(no longer need|not (need|be needing|be keeping)|delete|remove|scrap|drop|kill) (my|the|that)( [a-z]+){0,2} ${APPOINTMENT}`,
+      '(take|scratch|cross) (me|it|my name) off( (of )?(the|your) (schedule|books|calendar)|(?=$| ,| for| please))',
+      '(not be|no longer|not going to be) (coming|bringing)|not coming (in )?(anymore|after all)',
     ),
     allAppointments: matchAny(
       'both|all (of )?(them|my|those|three|four)|them all|(?<=cancel )(all|everything)|^all$',
@@ -77,11 +92,17 @@ export const intents: IntentPhrases = {
     correction: matchAny('^no|actually|instead|rather|forget|meant?|sorry|(make|change) (it|that)'),
     hours: matchAny(
       '(your|the|business|opening|service|store|holiday|weekend|[a-z]+day|what) hours|^hours',
-      '(you|you guys|y all|yall|they|shop|dealership|department|service)( are| be| still| stay)* (open|close|closed)',
+      '(you|you guys|y all|yall|they|shop|dealership|department|service)( are| be| still| stay)* (open|close|closed|closing|opening|(shut down|lock up|working|work)(?= (on )?([a-z]+days?|today|tomorrow|weekends)))',
       '(opening|closing) times?|how (late|early) are you',
+      '(anybody|anyone|someone|somebody) (be )?(there|in|working) (on|tomorrow|[a-z]+days?)|how (early|late) can i|what time ... (doors|open|close)',
     ),
     repairStatus: matchAny(
       `(is|if|whether|when will) (my|our|the|[a-z]+ s) ... (be |is )?(ready|finished|good to go)`,
+      `(done|finished|through) (with|working on) (my|the|our) ${WORK}|${WORK} ((is|are|has|have|been|all|get|got) )+(done|finished|completed?)`,
+      '(word|news|updates?|eta|e t a) (on|about|for|yet)|any (word|news|updates?)',
+      `(?<!(can|could|would|will) )(you|you guys|they)( still)? (have|got) (my|our) (?!appointment|number|name|info|message|email|phone|address|file|card)[a-z]+`,
+      `(brought|left|took|towed) (it|(my|the|our) [a-z]+) (in|there|by|with you)( [a-z]+)? (today|yesterday|earlier)`,
+      '(ready|available) (for|to be) (pick ?up|picked up)',
       `(is|if|whether|when will) (my|our|the) (${VEHICLE}|[a-z]+) ((be|is|has|been) )*(done|fixed)`,
       '(is it|it is|will it be) (ready|done|finished)(?=$| ,| yet| for| to)',
       `(status|update|progress|news) (of|on|about|with) (my|our|the)|(repair|${VEHICLE}|order) status|^status`,
@@ -91,10 +112,11 @@ export const intents: IntentPhrases = {
       `(going on|happening|the (word|story|deal|latest)) (with|on) (my|our) ${VEHICLE}`,
       '(did|have) (you|they)( guys)? (finish|finished|fix|fixed|figured? out|find|found|(get|had) a chance)',
       `(i|we) dropped (off|... off)|(${VEHICLE}|it) (is|has been) (in (the|your) shop|there|with you)`,
-      `parts? ... (come|came) in|(get|have) my ${VEHICLE} back|is my ${VEHICLE} all set`,
+      `parts? ... (come|came) in(?!.* (schedule|book|appointment))|(get|have) my ${VEHICLE} back|is my ${VEHICLE} all set`,
       'where (things|we|it) stands?|(has|did) (anybody|anyone|someone|somebody) (look|looked|check|checked|start|started)',
       '(told me|said|supposed to) ... be (done|ready|finished)|not heard (anything|back)',
-      `how is it (coming|going) (with|on|along)|(${VEHICLE}|it) (going )?to be (done|ready|finished)`,
+      `how (is it|it is|things are|are things) (coming|going) (with|on|along)|(${VEHICLE}|it) (going )?to be (done|ready|finished)`,
+      `follow(ing)? up on (my|our|the)|(you|you guys|they) are working on|(my|the) ${VEHICLE} is (ready|done)|(has|s) been (there|in the shop)`,
     ),
     appointmentQuery: matchAny(
       `(when|what time|what day) (is |was )?(my|our) ... ${APPOINTMENT}`,
@@ -103,6 +125,11 @@ export const intents: IntentPhrases = {
       '(when|what time) (am i|i am) (booked|scheduled|supposed to|coming)',
       `about my ${APPOINTMENT}$|(forgot|remember|know) (what time|when) (it is|i am)`,
       '(am i|are we) still (on|booked|scheduled|good)',
+      '(have|got) me (down|booked|scheduled|on the)|(am i|i am) (still )?(on the (books|schedule|calendar)|down for)',
+      '(to|just|am) (confirm|confirming)(?! (that )?(you|your|the (price|address)))',
+      '(make|making) sure( that)? (i am (still|booked|scheduled|down)|we are (still|on)|(i have an|my) appointment)|double check(ing)? (my|the time|when|what time)',
+      `(my|the) ${APPOINTMENT} (was|got|is|has been|still) (cancel[a-z]*|still|on|stands?)`,
+      '(when|what time|what day|what date) did (i|we) (book|schedule|make|set)',
     ),
     assistantIdentity: matchAny(
       `(are you|you are|is this|you sound like|am i (talking|speaking) (to|with))( (an?|really|actually|just|not|real|actual|live))* (${MACHINE}|person|human|real)`,
@@ -112,10 +139,10 @@ export const intents: IntentPhrases = {
       '(speak|talk|speaking|chat) (to|with) (?!me|you|ya)[a-z]+',
       `(get|give|want|need|like|reach|have)( me)? (an?|the|my|your)( [a-z]+){0,2} ${STAFF}(?! to (look|check|fix|take a look))`,
       `(real|live|actual) ${STAFF}|^(an? )?(service )?${STAFF}( being)?(?=$| ,| please| now| ${STAFF})|representative|operator`,
-      '(transfer|connect) me|put me through|customer service|(parts|finance|billing) (department|counter)|front desk|(order|need|buy) (a part|parts)',
-      '(?<!hello (, )?)(is|get me)( there)? (someone|somebody|anyone|anybody)( there| available| else|$)',
-      'is (?!it |that |any|some)[a-z]+ (there|around|(in|working) today)(?=$| ,| please| today)',
-      `(do not want to|tired of|hate) (talk|speak)(ing)? (to|with)( [a-z]+){0,2} ${MACHINE}s?`,
+      '(transfer|connect) me|put me through|customer service|(parts|finance|billing) (department|counter)|front desk|^(the )?(parts|finance|billing|accounting|body shop|cashier)(?=$| ,| please)',
+      '(?<!hello (, )?)(is|get me)( there)? (someone|somebody|anyone|anybody)( there(?! (on|tomorrow|[a-z]+days?))| available| else|$)',
+      'is (?!it |that |any|some)[a-z]+ (there|around|(in|working) today)(?=$| ,| please| today)|^is [a-z]+ in$',
+      `(not want|not like|tired of|hate|not (talking|dealing))( [a-z]+){0,6} ${MACHINE}s?`,
     ),
     message: matchAny(
       '(leave|take|pass on|pass along) ... (message|voicemail|note)',
@@ -123,6 +150,11 @@ export const intents: IntentPhrases = {
       '(someone|somebody) (to )?(call|contact|get back to) me',
       'returning (your|a|his|her) call|(you|someone|somebody) (just )?called me|missed call',
       '(have|make|file) a complaint|to complain',
+      'give me a (ring|buzz|shout)',
+    ),
+    parts: matchAny(
+      `(order|buy|purchase|price out) (an?|some|the|two)(?!( [a-z]+){0,3} (tires?|battery|oil change|${VEHICLE}))(?!.* (install|put (it |them )?(on|in))[a-z]*)`,
+      '(order|need|buy|for) (a part|parts)|over the counter|(it|them|this) myself|you (carry|stock)',
     ),
     notice: matchAny(
       '(running|be|am)( (a|an|bit|little|few|about|like|half|hour|[0-9]+|five|ten|fifteen|twenty|thirty|minutes))* (late|behind)',
@@ -138,6 +170,9 @@ export const intents: IntentPhrases = {
       '(call|text) me (if|when)|wait ?(ing )?list',
       'approve|authorize|(called|texted) me about|(the|an) invoice|claim number|adjuster',
       '(husband|wife|son|daughter|friend|someone else) (will be|will|is) (dropping|drop|bringing|bring|picking|pick)',
+      `(cancel|change|return) (my|the|our|an?|that)( [a-z]+){0,2} ${OTHER_BUSINESS}(?! appointment)(?<!texts|reminders)`,
+      `(i|we) (will|am going to) ((come|swing|stop|be) [^,]*)?((pick|grab|get) (it|(the|my) ${VEHICLE}))(?! (in|done|fixed|checked|looked))`,
+      '(email|fax|mail|send) me (the|my|a copy)(?! confirmation| reminder| text)',
     ),
     optOut: matchAny(
       '(?<!did you )(stop|quit)( calling (and|or))? (texting|messaging|contacting)',
@@ -152,14 +187,17 @@ export const intents: IntentPhrases = {
       `(buy|buying|purchase|purchasing|lease|leasing|shopping for|looking for|interested in|in the market for|sell|selling) (an?|my|another)( [a-z]+){0,2} ${VEHICLE}(?! wash)`,
       '(buy|buying|lease|leasing|interested in) (an?|the) (new|used|20[0-9]{2})(?! (tire|battery|key))',
       'test drive|trade in|trade (my|it)|sales(man|person)?|inventory|for sale|pre owned|on (the|your) lot',
-      `(new|used) ${VEHICLE}s`,
+      `(new|used|look at( some| your)?) ${VEHICLE}s`,
       '(saw|seen|about|at|for|have)( (an?|the|that|any))? (used|certified)(?! (oil|tires?|parts?|mechanic|technician))',
       'to (buy|lease) (an?|another)(?!( new)? (tire|battery|key|part|set|filter|warranty))|my lease|lease (is|ends|return)',
       '(thinking (about|of)|interested in|looking at) (getting|buying|leasing) (an?|the) (new|used)(?! (tire|battery|key|set))|my trade',
+      '(saw|seen|looking at|interested in|found|about) (an?|the|that) ... (on (your|the) (web ?site|site)|online|advertised|listed)(?<!(coupon|special|offer|price) .*)',
+      `lease (deals?|specials?|offers?|options|an?)|(${VEHICLE}|it) is worth|appraisal|apprais(e|ed)|msrp|sticker price`,
     ),
     price: matchAny(
       'how much(?! time| longer)|(the|a|your|what|best) (price|prices|rate|rates|quote|fee)|prices? (of|for|on)',
       'an estimate|pricing|costs?|you charge|how expensive|i owe|my (bill|invoice)',
+      '(does|would|will) (that|it) run|(the|my) total|ballpark',
     ),
     question: matchAny(
       '(do|does|did|are) (you|they)',
@@ -171,31 +209,8 @@ export const intents: IntentPhrases = {
     advice: matchAny(
       'what (kind|type|size|brand|weight)|how often|(any|open) recalls|is there a recall',
       'is (it|that|this) (safe|normal|covered|okay to)|when (is|was) (my|the) (next|last) (?!appointment|available|opening)[a-z]+|(am i|is it) due',
-    ),
-    danger: matchAny(
-      '(this|it) is an emergency|^emergency$|ambulance|call 911',
-      `(on|caught|catching|a) fire(?! (risk|hazard|recall|extinguisher))|flames|(${VEHICLE}|engine|hood) is burning(?! (oil|through|a lot|too))`,
-      '(is|started|keeps) smoking|smoke (is )?(coming|pouring|billowing|everywhere|from|under)|(filling|filled|full) (up )?(with|of) (smoke|water|fumes)',
-      `((an|car|bad) accident|(a|car) crash|(i|we|he|she|they|${VEHICLE}|just|someone|somebody) crashed|crashed (into|my|the)|a wreck|wrecked|a collision(?! (warning|alert|sensor|center|shop))|rear ended|t boned|side ?swiped|rolled over|flipped (over|the|my))${NOT_IN_PAST}`,
-      `((hit|struck|clipped|(ran|slammed|smashed|plowed|swerved|slid) into) (me|us)|(got|been) hit(?! with)|pile ?up|upside down|on (its|it is) (side|roof)|hit and run|(hit|ran over) (an?|the) (deer|moose|tree|pole|wall|guard ?rail|median|pedestrian|cyclist|person|child|kid)|(hit|(ran|backed) over) (someone|somebody)|spun out)${NOT_IN_PAST}`,
-      `((slid|ran|went|spun|skidded|drove) off the road|(in|into) (a|the) ditch|air ?bags? (just )?(went off|deployed))${NOT_IN_PAST}`,
-      '(?<!(parking|emergency|hand) )brakes? (have |has |just |completely |are |is |totally )*(failed|failing|gone|went out|gave out|stopped working|quit|(do |does |will |did )?not (work|respond|catch|grab|hold|engag)(e|ing)?(?! (very |that |as |so )?(well|good|right|properly)))',
-      '(have|got|with) no (brakes|steering)|^no brakes$|lost (my |the |all )?(brakes|steering|control)|brake failure|pedal ... to the floor',
-      `${VEHICLE} (will|does|can) not (stop|slow down)(?! [a-z]+ing)|i can not (stop|steer|brake|slow)( down)?(?=$| ,| it( down)?$| the ${VEHICLE})`,
-      'steering( wheel)? (just |is |has )?(locked|froze|seized) ... (driving|highway|road)|wheel (just )?(came|fell|flew) off',
-      '(gas pedal|accelerator|throttle) (is |got )?(stuck|jammed)|accelerat(es|ed|ing) (by itself|on its own|on it is own)',
-      '(smell|smells|smelling|leaking|pouring)( like| of)? (gas|gasoline|fuel)|(gas|gasoline|fuel) (is )?(leak|leaking|smell|pouring)|fumes|carbon monoxide',
-      '(is|am|are|got|someone|somebody)( (badly|really|seriously))? (hurt|injured|bleeding|unconscious|trapped)|passed out|collapsed|fainted|a seizure|a stroke|not (breathe|breathing)|chest pains?|heart attack',
-      '(baby|child|kids?|toddler|son|daughter|dog) (is |are |got )?(locked|stuck) in(side)?|locked .*(baby|child|kids?|toddler|dog) (is |are )?(still )?in(side)?',
-      `(stuck|stranded|stalled|broke down|broken down|died|dead|shut (off|down)|lost power|blew out|blowout|shoulder)( [^ ,]+){0,6} (highway|freeway|interstate|expressway|turnpike|tracks|intersection|(middle|left|right|fast|center) lane|middle of the (road|street))${NOT_IN_PAST}`,
-      '(press|pressing|push|pushing|pump|pumping|step|stepping|hit|hitting)( on)? the brakes? ... (nothing|not (stop|stopping|slow|slowing))',
-    ),
-    hazard: matchAny(
-      'smoke|smoking|sparks|sparking|burning(?! (oil|through))|explo(ded|sion)|blew up',
-      '(am|are|stopped|stuck|sitting) (on|at) (the )?(highway|freeway|interstate|expressway|shoulder|side of the road|i [0-9]+)|stranded|pulled over',
-      'blood|dizzy|scared|police|danger|dangerous|oh (my )?god|^help help|can not (see|breathe|get out)(?=$| ,| i| the road| anything)|out of control',
-      'hurts?|hurting|pain|injur[a-z]+|hit (my|our)|flood(ed|ing)?|sinking|rising water|oncoming|wrong way',
-      'fender bender|other driver|(is|are) (still )?inside',
+      'how (do|can) i (reset|turn|pair|connect|open|use|program|set (the|my))',
+      `(need|have|get) (it|(the|my) ${VEHICLE}) back (by|before)`,
     ),
     repeat: matchAny(
       '(what (time|day)|when) (was|is) that',
@@ -230,7 +245,7 @@ export const intents: IntentPhrases = {
     ),
   },
   negationPrefix: matchEnd(
-    '(not|never|without|forget|skip|instead of|rather than|(is|was|see) no|nobody|no one)( (want|need|like|wish|trying|looking|calling|going|really|speak|understand|to|for|in|about|an?|any|the|my))*',
+    '(not|never|without|forget|skip|keep(?= (the|my))|instead of|rather than|(is|was|see) no|(nobody|no one)( is| was| got)?)( (want|need|like|wish|trying|looking|calling|going|really|speak|understand|to|for|in|about|an?|any|the|my))*',
   ),
   languageCue: matchEnd(
     '(speak|speaks|speaking|talk|in|into|use|using|prefer|know|understand)( (any|some|only))?',

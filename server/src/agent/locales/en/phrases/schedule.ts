@@ -53,7 +53,10 @@ export const dates: DatePhrases = {
     matchAny(`(${WEEK_PART} )?(this|(?<nextWeek>next|the following|the coming)) week`),
     matchAny(`${WEEK_PART} (in )?the week`),
   ],
-  wholeMonth: matchAny(`in ${MONTH}`, '(?<nextMonth>next) month'),
+  wholeMonth: matchAny(
+    `(in|(?<late>end of|late in)) (${MONTH}|(the|this) month)`,
+    '(?<nextMonth>next) month',
+  ),
 };
 
 const MERIDIEM = '( (?<am>a ?m|in the morning)| (?<pm>p ?m|in the (afternoon|evening)|at night))';
@@ -101,18 +104,25 @@ export const times: TimePhrases = {
 };
 
 const RECENT_DAY = `(today|yesterday|${WEEKDAY}|(the|this) (weekend|week))( ${DAY_PERIOD})?`;
+const DURATION =
+  '((?<halfHour>(a )?half( an)? hour)|(an?|(?<count>[0-9]{1,2})) ((?<minutes>minutes)|(?<hours>hours?)|(?<days>days?)|(?<weeks>weeks?)))';
 const FILLER = '( (on|at|in|for|the|this|about|around|like))*';
 
 export const schedule: SchedulePhrases = {
   ignored: matchAny(
     `(good|nice|great) (${DAY_PERIOD}|weekend)|are you( doing)? today`,
     `(since|last|every|this past|earlier|yesterday) (${RECENT_DAY}|${DAY_PERIOD})`,
-    `(started|began|noticed|came on|happened|broke|died|dropped|left|bought|would not start)( (?!and|can|so|need)[a-z]+){0,4}? ${RECENT_DAY}`,
+    `(started|began|noticed|came on|happened|broke|died|dropped|left|bought|brought|was (there|in|here)|came in|would not start)( (?!and|can|so|need)[a-z]+){0,4}? ${RECENT_DAY}`,
     `(start|starting|starts|squeals|squeaks|stalls|noise|cold) (in the|at) ${DAY_PERIOD}s?`,
+    `keep (the |my )?(option on )?${WEEKDAY}`,
+    '[0-9]+( [0-9]+)? (dollars|bucks|miles)',
+    `${WEEKDAY}(?=.* cancel the other)`,
+    '(it|car|truck) back (by|before) [0-9:]+( [0-9]+)?( [ap] ?m| oclock)?',
   ),
   existingAppointment: matchAny(
     `(my|(?<!(can|could|may) )i have an?) ((today|tomorrow|${WEEKDAY}|${DAY_PERIOD}|[0-9:]+|oclock|[ap]m) )+appointment`,
     `(?<!(can|could|may) )i have an appointment( (on|at|for|next|today|tomorrow|${WEEKDAY}|${DAY_PERIOD}|[0-9:]+|oclock|[ap]m))+`,
+    `(?<=(move|change|switch|push|reschedule) )((my |the )?${WEEKDAY} (?!to|at|morning|afternoon)[a-z]+|(my|the) ([a-z]+ ){1,2}on ${WEEKDAY}(?= (to|at .* to) ))`,
   ),
   afterPrefix: matchEnd(`(after|past|(?<!no )later than)${FILLER}`),
   beforePrefix: matchEnd(`(before|(?<!no )(earlier|sooner) than)${FILLER}`),
@@ -125,12 +135,13 @@ export const schedule: SchedulePhrases = {
   negationPrefix: matchEnd(
     `(not|except|other than|instead of|rather than|besides|(anything|any day|any ?time) but)${FILLER}`,
     `not (do|make|come|want|be there|be able to [a-z]+|available|free)( it)?${FILLER}`,
-    `(busy|unavailable|away|out of town|i work|i am working|i am at work|have (to )?work|no good)${FILLER}`,
+    `(busy|unavailable|away|out of town|i work|i am working|i am at work|have (to )?work|no good|on vacation|traveling|gone|tied up)${FILLER}`,
+    `have (an? )?(meetings?|class|school|court|church|practice|(doctor|dentist)( s)? appointment)${FILLER}`,
     `(move|change|switch|reschedule|push) ... from${FILLER}`,
   ),
   negationSuffix: matchStart(
     '((does|do|will|would|is|are) )not( (be|going to|really))*( (work|good|great|possible|okay|ideal|do|suit))?',
-    '(is|are) (no good|bad|out|impossible|too (early|late|soon|far))',
+    '(is|are) (no good|bad|out|impossible|(too|a (little|bit)( too)?|kind of|pretty) (early|late|soon|far))',
     'i (can not|am busy|am not (free|available)|work|am working|have to work)(?=$| ,| but| how| what)',
   ),
   conjunctions: new Set(['or', 'and', 'nor']),
@@ -155,7 +166,15 @@ export const schedule: SchedulePhrases = {
   ),
   sameDay: matchAny('same (day|date)'),
   sameTime: matchAny('same time'),
-  weekAfter: matchAny('(the|a) week (after(?! next)|later)', 'the following week'),
+  weekAfter: matchAny(
+    '(the|a) week (after(?! next)|later)',
+    'the following week',
+    `not (this|that) (${WEEKDAY}|week|option) (, )?(but )?the (following|next|option after)( [a-z]+)?|the ${WEEKDAY} after( that)?$`,
+  ),
+  slotOffsets: [
+    matchAny(`${DURATION} (later|back|out|(?<earlier>earlier|sooner))`),
+    matchAny(`((?<!(call|come|be) )back|out|(?<earlier>up)|(it|appointment) by)( by)? ${DURATION}`),
+  ],
   options: [
     matchAny('#(?<position>[1-9]) (option|choice|slot|time|appointment|car|vehicle)'),
     matchAny(
@@ -163,6 +182,7 @@ export const schedule: SchedulePhrases = {
     ),
     matchAny('(number|option|choice) (?<position>[1-9])'),
     matchAny('the (?<last>last|later|latest|latter)(?! (time|week|name))'),
+    matchAny('(?<=early .*)the (?<last>other) option'),
     matchAny('(?<last>last) option', '(?<middle>middle)(?! of)'),
     matchAny('the (earlier|earliest|former|soonest)', 'either( option)?(?=$| ,| is| works)', 'whichever'),
   ],

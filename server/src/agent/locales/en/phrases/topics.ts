@@ -29,12 +29,12 @@ export const topics: TopicPhrases = {
     glass: matchAny('windshield|windscreen|glass'),
     exhaust: matchAny('exhaust|muffler|catalytic converter'),
     suspension: matchAny('suspension|shocks|struts?'),
-    recall: matchAny('(?<!(not|i) )recalls?( notice)?'),
+    recall: matchAny('(?<!(not|i) )recalls?( notice)?|(safety|service) campaign'),
     detailing: matchAny('detail|detailed|detailing|wash|washed|wax|(a|and|to) polish|cleaning|cleaned'),
     bodywork: matchAny('body ?(work|shop)|dents?|bumper|fender|scratch(es|ed)?(?! that)'),
     inspection: matchAny('inspections?|inspect|inspected|smog|emissions?|safety check|check ?up'),
     maintenance: matchAny(
-      '((scheduled|regular|routine) )?maintenance|tune ?up|(mile|k|regular|routine|annual|yearly|scheduled|general|basic|full|normal|usual) service|spark ?plugs|fluids|wrench|thousand miles?|service (light|reminder|is due)',
+      '((scheduled|regular|routine) )?maintenance|tune ?up|the usual|(mile|k|regular|routine|annual|yearly|scheduled|general|basic|full|normal|usual) service|spark ?plugs|fluids|wrench|thousand miles?|at( [a-z]+){1,2} thousand|service (light|reminder|is due)',
     ),
   },
   questions: {
@@ -45,7 +45,7 @@ export const topics: TopicPhrases = {
       'loaners?|rentals?|(courtesy|loan|replacement) (cars?|vehicles?)|borrow|lend|rent|(car|something) to (use|drive)',
     ),
     dropOff: matchAny(
-      '(key|night|early bird) drop|drop ?box|(drop|leave) .*(overnight|after hours|night before|before you open|after you close|keys?)|after hours drop',
+      '(key|night|early bird) drop|drop ?box|(drop|leave) .*(overnight|after hours|night before|[a-z]+day night|before you open|after you close|keys?)|after hours drop',
     ),
     location: matchAny(
       '(?<!(my|email) )address|located|location|directions|where (are you|you are|is (the|your) (dealership|shop|store))|how ... (get|find) (there|to you|you$)',
@@ -66,8 +66,8 @@ export const topics: TopicPhrases = {
   symptom: matchAny(
     '(grind|squeak|squeal|screech|knock|click|clunk|tick|hiss|thump|leak|stall|jerk|shudder|lurch|overheat|sputter|smell|pull|veer|drift|flicker)(s|ed|ing|y)?',
     '(rattl|shak|vibrat|wobbl|whin|scrap|hesitat|misfir|surg)(e|es|ed|ing|ion)|humming|dripping|slipping|slips',
-    'noises?|noisy|(a|weird|strange|funny|loud|odd)( [a-z]+)? sound|act(s|ing)? (up|funny|weird)|messed up|rough|spongy|soft|sluggish|smoke',
-    'not (even )?(start|starting|turn|turning|crank|shift|shifting|work|working|blow|blowing|cold|cooling|charging|run|running|lock|roll|go (up|down))',
+    'noises?|noisy|(a|weird|strange|funny|loud|odd)( [a-z]+)? sound|act(s|ing)? (up|funny|weird)|(?<!(i|we|you|they) )messed up|rough|spongy|soft|sluggish|smoke',
+    '(?<!(site|website|app|link|phones?) (is|was|does|did|would) )not (even )?(start|starting|turn|turning|crank|shift|shifting|work|working|blow|blowing|cold|cooling|charging|run|running|lock|roll|go (up|down))',
     '(it|car|truck) will not [a-z]+|will not (open|close|move)|stopped working|(hard|slow) (time )?(to )?start(ing)?|losing|(keeps|is) dying',
     'lights? (is |are |came |comes |turned |went |stays |keeps |that are )+(on|out|flashing|blinking|coming)',
     'broken|broke|cracked|damaged|dead|died|dies|stuck|flat|worn|loose|nail|blowing (hot|warm|cold)',
@@ -75,6 +75,7 @@ export const topics: TopicPhrases = {
     'engine|motor|steering|axle|bearing|airbags?|doors?|window|sunroof|mirror|trunk|horn|seat|seat ?belt|gauge|sensor',
     'dashboard|dash|lights?|signal|radio|camera|pump|belt|hose|starter|thermostat|fluid|liquid|puddle',
     'screen|display|infotainment|bluetooth|navigation|speakers?|cruise control|hood|tailgate|hatch|ignition|pedal|speedometer',
+    '(gas|fuel) (mileage|economy)|turn(s|ing)? over|not (feel|sound|drive|driving|seem|running) right',
     'warning|indicator|alarm|error|keeps [a-z]+ing',
     '(?<!(no|not a) )(problems?|issues?|trouble)|wrong with|(look|looked) at',
   ),

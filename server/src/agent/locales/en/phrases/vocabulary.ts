@@ -40,6 +40,7 @@ export const vocabulary: Vocabulary = {
     "(do|does|did|is|are|was|were|has|have|would|could|should)n'?t": '$1 not',
     "i'?m": 'i am',
     "(it|that|what|there|where|when|how|who)'?s": '$1 is',
+    "(today|tomorrow|[a-z]+day)'s(?= appointment| oil| service| visit)": '$1',
     "(name|car|truck|number|today|tomorrow|[a-z]+day|morning|afternoon|nothing)'s": '$1 is',
     "([0-9:]+|two|three|four|five|seven|eight|nine|ten|eleven|noon|thirty)'s": '$1 is',
     "let'?s": 'let us',
@@ -109,14 +110,14 @@ export const vocabulary: Vocabulary = {
   }),
   stopWords: new Set(
     splitWords(`
-      a about actually after afternoon again all already alright also am an and another any anything appointment are
+      a about actually after afternoon again all already alright also am an and another answer any anything appointment are
       around as at available back be because been before better book both bring but by call called calling can cancel
       car cars cell change changed check checked come could day dealership did do does doing done during either else everything totally completely quite
-      fine first fix fixed for forget from full get getting give go going good got great guys had hang has have having
+      fine first fix fixed for forget from full get getting give go going good got great guess guys had hang has have having
       he hello help her here hey hi him his hold how i if in instead into is it job just kind know last let like look
       looking make maybe me mean might mine mobile more morning much my name need needs never new next no none not
       nothing now number of off offer oh okay on one only option or other our out over phone please possible prefer
-      provide put rather really repair repairs replace replaced replacement right said same say schedule see service
+      provide put rather really repair repairs replace replaced replacement response right said same say schedule see service
       services serviced she should so some something sorry sort speak speaking spelled still sure take talk telephone
       tell than thank thanks that the their them then there these they thing think this those time to today tomorrow
       too truck trucks try under up urgent us vehicle vehicles very wait want wanted was we week well were what when where
@@ -134,6 +135,7 @@ export const identity: IdentityPhrases = {
     '(my|the|first|last|full|^|,) ?name (is|would be|will be)( under)?',
     '(first|last) name(?! is)',
     'surname( is)?',
+    '(?<=(hi|hello|hey|morning|afternoon|evening)( there)? (, )?)this is(?! [a-z]+(ing|ous|able|ent|ant|ly)( |$))',
   ),
   weakNameIntroduction: matchAny(
     'this is',

@@ -9,17 +9,26 @@ export const answers: AnswerPhrases = {
   ),
   acknowledgement: matchAny('okay|vale|bueno|ya veo|entiendo'),
   dismissal: matchAny('asi (esta|estoy|estamos) bien|con eso'),
+  politeRefusal: matchAny('^(no|nada)( [^ ]+){0,8} (gracias|muy amable)'),
   approval: matchAny(
     '^(cancel[ea]la|muevala|cambiela)',
     'correcto|exacto|exactamente|cierto|asi es|eso es|confirm(o|ado|ada|ela)|acepto|adelante|listo|hecho|^va$|^por favor$',
     'bien|bueno|perfect[oa]|excelente|genial|estupendo|me (sirve|funciona|conviene|parece|gusta|queda)|(agend|reserv|apart)[ea]l[ao]|hagalo',
-    '(es[ea]|el|la) (mism[oa]|mer[oa])',
+    '(es[ea]|el|la) (mism[oa]|mer[oa])|(ahi|alli|alla) (estare|estoy|llego)',
   ),
-  negativeIdiom: matchAny('como no|por que no|no hay (problema|inconveniente)|sin problema|no esta mal'),
+  negativeIdiom: matchAny(
+    'como no|por que no|no hay (problema|inconveniente)|sin problema|no esta mal|(ese dia no trabajo|no trabajo ese dia)(?<=(si|bien|perfecto) .*)',
+  ),
   no: matchAny(
     'no|negativo|incorrecto|equivocad[oa]|ningun[oa]|nunca|tampoco|para nada|imposible|(esta|queda|viene) mal|(muy|demasiado) (tarde|temprano)',
+    '(mantener|mantenga|conservar|dejar|deje)la|la (mantengo|dejo)',
   ),
   negation: matchAny('ni|nada|nadie|ocupad[oa]|lamentablemente'),
+  cancellationReason: matchAny(
+    'no (puedo|podre|voy a( poder)?|alcanzo a) (ir|llegar|asistir|llevarl[oa])( ese dia| hoy| manana| el [a-z]+)?',
+    'ya no l[oa] (necesito|ocupo|tengo|voy a (necesitar|ocupar))(?! cancelar)',
+    '((luego|despues) (llamo|marco)|(llamo|marco) (luego|despues))(?<=si .*)|lamentablemente',
+  ),
   hedge: matchAny(
     'no (lo )?se(?=$| ,| si| que| cual| cuando| todavia| bien| la| dej[ea]me| tengo| voy| mire| es que| senor[a-z]*)|no (estoy|sabria)( muy| tan)? (segur[oa]|decir[a-z]*)|ni idea|no (me acuerdo|recuerdo)',
     'tal ?vez|quizas?|a lo mejor|puede (ser|que)|depende|posiblemente|probablemente|(tengo|tendria) que (ver|revisar|checar|preguntar|pensar)[a-z]*',

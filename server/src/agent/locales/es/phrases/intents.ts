@@ -5,10 +5,10 @@ const APPOINTMENT = '(cita|turno|reserva|reservacion|appointment)';
 const STAFF =
   '(persona|humano|agente|representante|operadora?|recepcionista|asesora?|gerente|encargad[oa]|mecanico)';
 const MACHINE = '(robot|bot|maquina|computadora|grabacion|inteligencia artificial)';
-/** An incident that is over calls for a repair and not for emergency services. */
-const NOT_IN_PAST =
-  '(?!( [^ ,]+){0,4} (pasad[oa]|ayer|anoche|antier|el otro dia|hace( [^ ]+)? (dias|semanas?|mes|meses|anos?|tiempo)))';
 const TEXTS = '(mensajes|mensajitos|textos|recordatorios|sms)';
+/** What a caller may cancel at a dealership, besides a service appointment. */
+const OTHER_BUSINESS =
+  '(garantia|piezas?|partes?|refaccion(es)?|pedido|orden|suscripcion|plan|contrato|seguro|pago|compra|deposito|grua|transporte|mensajes)';
 const CHANGE = '(otr[oa]|cambiar (el|la|de)|^el|^la|^)';
 
 export const intents: IntentPhrases = {
@@ -20,23 +20,31 @@ export const intents: IntentPhrases = {
       '(llevar|traer|revisar|revisen|arreglar) (mi|el|la) carro|llevarl[oa]|traerl[oa]',
       'disponibilidad|(tienen?|hay) (espacio|lugar|cupo|citas?)|necesita (un )?servicio',
     ),
+    need: matchAny(
+      '(necesit|ocup|quier|quisier|queri|gustari|requier)[a-z]*(?! (saber|decir[a-z]*|preguntar|agradecer[a-z]*|ver como))|(le|me) (toca|hace falta|urge)|hace falta|(es|seria|era|hablo|llamo) para(?! saber| preguntar)',
+      '(pueden?|podrian?|puedo)( [a-z]+)? (hacer|chec|revis|cambi|arregl|pon|rot|aline|instal|repar|agreg)[a-z]*',
+      '(carta|aviso) ... (recall|campana)',
+    ),
     reschedule: matchAny(
       '^(muevala|cambiela)$',
       '(reprogram|reagend|aplaz)[a-z]+|posponer(la)?',
-      `(cambiar|mover|pasar|adelantar|atrasar|modificar)( (el dia|la hora|la fecha) de)? (mi|la|una|el) ${APPOINTMENT}`,
+      `(cambi|mov|muev|pas|adelant|atras|retras|recorr|modific)(ar|er|arme|erme|a|e|an|en)( (el dia|la hora|la fecha) de)? (mi|la|una|el) ${APPOINTMENT}`,
       `${APPOINTMENT} .*(cambiarla|moverla|pasarla)`,
       `no (puedo|podre|alcanzo|voy a) ... (a|para) (mi|la) ${APPOINTMENT}`,
+      '(cancel|anul)[a-z]+ .*(y|pero) (hacer|pasar|poner|agendar|sacar|ir|venir|llevar)(l[oa])?',
     ),
     impliedReschedule: matchAny(
-      '(cambiar|mover|pasar)la|la (puedo|puede|podemos) (cambiar|mover|pasar)',
+      '(cambiar|mover|pasar|recorrer|adelantar|atrasar)(me)?la|la (puedo|puede|podemos) (cambiar|mover|pasar)',
       'no (puedo|podre|voy a poder) (ir|llegar|asistir)',
       'me (surgio|salio) (algo|un)|se me (complico|presento)',
+      `tengo (una )?${APPOINTMENT} .*(pero (no|me|ya no|tengo)|mejor|en (vez|lugar))|(ir|llevarl[oa]) otro dia`,
+      '(la (podemos|puedo|puede) dejar|dejarla|ponerla) para',
     ),
     duration: matchAny('cuanto (tiempo|(se )?(tardan?|demoran?|dura))'),
     cancel: matchAny(
-      '(cancel|anul)(ar|arlas?|a|e|elas?|alas?|en|acion)',
+      `(cancel|anul)(ar|arme|arlas?|a|e|eme|elas?|alas?|en|acion)(?! (mis?|el|la|l[oa]s|una?) ${OTHER_BUSINESS})(?<!(cobran|cargo|multa|politica) (por|de) [a-z]+)`,
       `(ya no (voy a )?(necesit|quier|ocup)(o|ar)|elimin(ar|e|a)|quit(ar|e)) (la|mi) ${APPOINTMENT}`,
-      'ya no (l[oa] )?voy a (llevar|traer|ir)',
+      'ya no (l[oa] )?(voy a|necesito|ocupo) (llevar|traer|ir)(l[oa])?|(quit|borr)(eme|arme) de la agenda',
     ),
     allAppointments: matchAny('amb[oa]s|(?<!(a|de) )l[oa]s dos|tod[oa]s|(?<=(cancelar|cancele|anular) )todo'),
     abort: matchAny(
@@ -56,20 +64,26 @@ export const intents: IntentPhrases = {
     correction: matchAny('^no|mejor|mas bien|en (vez|lugar|realidad)|perdon|olvid[a-z]+|quise decir'),
     hours: matchAny(
       '(su|sus|el|que|los) horarios?(?! (tienen? )?disponibles?)|^horarios?|horas de atencion',
-      'abren|cierran|abre el taller|(estan?|estaran) (abiert|cerrad)os?|hasta que hora|(trabajan|atienden) (el|los|hoy|manana)',
+      'abren|cierran|abre el taller|(estan?|estaran) (abiert|cerrad)os?|hasta que horas?|que horas? (empiezan|comienzan|entran|salen)|(trabajan|atienden) (el|los|hoy|manana|este)|(hoy|manana|sabados?|domingos?) (si )?(trabajan|atienden)|van a (abrir|cerrar|trabajar|estar abiertos)',
     ),
     repairStatus: matchAny(
       '(esta|estara|quedo|va a estar|este) (list[oa]|terminad[oa]|arreglad[oa])',
       'ya (terminaron|acabaron|quedo|esta mi carro)|como (va|esta|sigue) (lo de )?(mi|el|la) (carro|reparacion)',
       '(estado|estatus|noticias|avance) de (mi|la) (carro|reparacion|orden)',
-      'puedo (pasar a |ir a )?(recoger|buscar|retirar)(l[oa])?|puedo pasar por (mi|el) carro',
+      'puedo (pasar a |ir a )?(recoger|buscar|retirar)(l[oa])?|puedo (pasar|ir|venir) por (mi|el) carro',
       'que (pasa|paso|ha pasado) con (mi|el|la) carro|(les )?deje (mi|el|la) carro|(llego|llegaron) (la|las|el|los) (piezas?|partes?|refaccion(es)?|repuestos?)',
       'cuando me (l[oa] )?(entregan|dan|van a entregar)|ya (l[oa] )?(revisaron|arreglaron|checaron)',
+      '(preguntar|preguntando|pregunto|saber|hablo|llamo) (por|de|sobre) mi carro|(noticias|novedad(es)?|razon) del? (mi |la )?carro|(tienen|esta) (mi carro|(ahi )?con ustedes|en (el|su) taller)',
+      '(lleve|traje|llevamos) (mi|el|la) carro (hoy|ayer|antier|(en|por) la manana|temprano)|ya (estuvo|salio) (mi|el|la) carro|que le (encontraron|hallaron)',
+      'como van( con)?|ya saben que',
     ),
     appointmentQuery: matchAny(
       `(cuando|que hora|que dia) (es|era|tengo) (mi|la) ${APPOINTMENT}`,
       `(confirmar|verificar) mi ${APPOINTMENT}`,
       `saber si tengo (una )?${APPOINTMENT}`,
+      '(para|quiero|queria|quisiera) confirmar(?! (su|el precio|la direccion))|sigue en pie|me tienen? (anotad|agendad|apuntad)[oa]',
+      '(cuando|que hora|que dia) (quede|quedamos|me toca|tengo que (ir|llevar|estar))',
+      'para (cuando|que dia|que hora) (quedo|es|agende|hice) (mi|la|el)',
     ),
     assistantIdentity: matchAny(
       `(eres|es usted|usted es|^es|hablo con|hablando con)( una?)? (${MACHINE}|persona|human[oa]|real)`,
@@ -78,13 +92,17 @@ export const intents: IntentPhrases = {
     person: matchAny(
       '(hablar|comunicarme|platicar) con|se encuentra (el|la) senor[a-z]*|(pas[ea]me|comuniqueme|comunicame|(me )?(pasa|pasar|pasarme|comunica|comunicar)) (con|a un|al)|transfier[a-z]+',
       `(quiero|necesito|quisiera|con)( a)? (una?|el|la|al|mi) ${STAFF}|persona (real|de verdad)|^(una? )?${STAFF}`,
-      '(servicio|atencion) al cliente|hay alguien|departamento de (partes|refacciones|repuestos)',
+      '(servicio|atencion) al cliente|hay alguien|(departamento de|^con|^) ?(partes|refacciones|repuestos)(?=$| ,| por favor)|^(esta|se encuentra) [a-z]+( por ahi|(?<=encuentra [a-z]+))',
       `no quiero hablar con una? ${MACHINE}`,
     ),
     message: matchAny(
       '(dejar|dejarle|tomar) (un )?(mensaje|recado)',
       'me (llamen?|marquen?|devuelvan? la llamada|regresen? la llamada)|(pueden?|podrian?) llamarme|me pueden? llamar',
       'me llamaron|llamada perdida|queja|quejarme|reclamo',
+    ),
+    parts: matchAny(
+      '(comprar|pedir|ordenar|encargar) (una?|unos|unas|dos)(?! (cita|turno|carro|grua|cambio|servicio|cotizacion|presupuesto|favor))(?!.* (instal|pong|pon)[a-z]+)',
+      '(busco|necesito|ocupo) una (pieza|parte|refaccion)',
     ),
     notice: matchAny(
       '(voy|llegare|llego|voy a llegar) ... (tarde|retrasad[oa])(?<!(la|mas) tarde)',
@@ -96,6 +114,8 @@ export const intents: IntentPhrases = {
       'en existencia|numero de parte',
       '(dejen de|no me) (llam(ar|arme|en)|(mand|envi)(ar|arme|en) ... (correos?|cartas))',
       'autoriz(ar|o)|aprobar|lista de espera|(manden|mandar|envien|enviar) la factura',
+      `(cancelar|devolver|regresar) (mis?|el|la|l[oa]s|una?) ${OTHER_BUSINESS}(?<!mensajes)`,
+      '(paso|voy|pasare|ire) ... (a recogerl[oa]|por (el|ella|el carro)$)',
     ),
     optOut: matchAny(
       `((deje|dejen|dejar|paren) de|no me) (mand|envi)(ar|arme|e|en) ... ${TEXTS}`,
@@ -106,6 +126,7 @@ export const intents: IntentPhrases = {
     sales: matchAny(
       '(comprar|arrendar|vender|busco|buscando|interesa|interesad[oa] en) (una?|mi|otr[oa]) carro',
       'comprar una? [a-z]+ (nuev|usad)o|prueba de manejo|ventas|vendedora?|en venta|inventario|seminuevos?|carros (nuev|usad)[oa]s',
+      'vi (una?|el|la) ... en (su|la|el) (pagina|sitio|anuncio|lote)|vi (una?|el|la) ... en (internet|linea|facebook)|enganche|a cuenta|cuanto me dan por',
     ),
     price: matchAny(
       'cuanto (me )?(cuestan?|costaria|cobran|sale|saldria|vale|es|seria|debo|va a costar)',
@@ -118,25 +139,6 @@ export const intents: IntentPhrases = {
     serviceOffer: matchAny('(^|, |si |ustedes )(hacen|ofrecen|venden|arreglan|reparan|instalan)'),
     advice: matchAny(
       'que (tipo|clase|medida|marca) de|que aceite|cada cuanto|es (seguro|normal|peligroso)|lo cubre|algun recall',
-    ),
-    danger: matchAny(
-      'es una emergencia|^emergencia$|auxilio|socorro|ambulancia',
-      'fuego|(?<!(riesgo|peligro) de )incendi[a-z]+|en llamas|salen llamas|lumbre|se (me )?esta quemando|(sale|saliendo|echa|echando|llen[a-z]+ de)( mucho)? humo',
-      `((?<!por )accidente|accidentamos|choque|chocar|chocaron|chocamos|choco|(volc|volte|estrell|atropell)(o|e|amos|ar|aron)|(me|nos) (acaban de pegar|pegaron))${NOT_IN_PAST}`,
-      `((sali|salio|salimos) (de la carretera|del camino)|en (una|la) (zanja|cuneta))${NOT_IN_PAST}`,
-      'sin frenos|no (tengo|tiene) frenos|no frena(?! bien)|no puedo (frenar|parar)|no se detiene|piso el freno y (nada|no)|frenos no (funcionan|responden|sirven|agarran)(?! (muy )?bien)',
-      '(fallaron|fueron|no (me )?(funcionan|responden|sirven|agarran)) los frenos|frenos fallaron',
-      'acelera sol[oa]|se (me )?(pego|atoro|trabo) el (acelerador|volante)|perdi el control|se (me |le )?(salio|zafo) (la|una) (llantas|rueda)',
-      '(huele|olor)( mucho| fuerte)? a gasolina|(fuga de|tirando) gasolina',
-      'herid[oa]s?|lesionad[oa]s?|lastimad[oa]s?|sangrando|inconsciente|se desmayo|no (respira|puede respirar|puedo respirar)',
-      '(bebe|nin[oa]s?|hij[oa]s?|perr[oa]) ... ((encerrad|atrapad)[oa]s?|se quedo a?dentro)',
-      `((varad|tirad|parad|atrapad)[oa]s?|se (me )?(apago|paro|descompuso))( [^ ,]+){0,6} (autopista|carretera|freeway|vias|medio de la calle)${NOT_IN_PAST}`,
-    ),
-    hazard: matchAny(
-      'humo|chispas|a quemado|explot[a-z]+|revento',
-      '(estoy|estamos) (en|a un lado de|a la orilla de) (la|el) (autopista|carretera|freeway|acotamiento)|varad[oa]s?',
-      'sangre|maread[oa]|miedo|policia|peligro|dios mio',
-      'duele|dolor|me peg(o|aron)|sac(o|aron) (del camino|de la carretera)|inund[a-z]+|ayud(eme|enme)',
     ),
     repeat: matchAny(
       'repetir(lo|me)?|repit[ae](lo|me|melo)?',
@@ -161,7 +163,7 @@ export const intents: IntentPhrases = {
     ),
   },
   negationPrefix: matchEnd(
-    '(no( (la|lo|le|se))?( (quiero|necesito|deseo|es|fue|hay|hubo|esta|hablo|entiendo|voy a|vaya a))+|no (la|lo)|nadie( esta)?|sin|en (vez|lugar) del?)( (un|una|el|la|los|mi|para|cambio de|bien|mucho))*',
+    '(no( (la|lo|le|se))?( (quiero|necesito|deseo|es|fue|hay|hubo|esta|hablo|entiendo|voy a|vaya a))+|no (la|lo)|nadie( esta)?|sin|(mantener|mantenga|deje)(?= (el cambio|la cita))|en (vez|lugar) del?)( (un|una|el|la|los|mi|para|cambio de|bien|mucho))*',
   ),
   languageCue: matchEnd(
     'en|habla|hablas|hablan|hablo|hablar|hable|prefiero|entiendo|(cambiar|cambie|cambia|pasar) al?',

@@ -44,7 +44,7 @@ export const dates: DatePhrases = {
     matchAny(`(${WEEK_PART} (la )?)?(esta semana|(?<nextWeek>${NEXT_WEEK}))`),
     matchAny(`${WEEK_PART} (la )?semana`),
   ],
-  wholeMonth: matchAny(`en ${MONTH}`, NEXT_MONTH),
+  wholeMonth: matchAny(`(en|(?<late>(fin|fines|finales) del?)) (${MONTH}|(este )?mes)`, NEXT_MONTH),
 };
 
 const MERIDIEM = '( (?<am>a ?m|(de|por|en) la (manana|madrugada))| (?<pm>p ?m|(de|por|en) la (tarde|noche)))';
@@ -80,6 +80,8 @@ export const times: TimePhrases = {
 };
 
 const RECENT_DAY = `(hoy|ayer|(el )?${WEEKDAY}|(el )?fin de semana)( (por|en) la (manana|tarde|noche))?`;
+const DURATION =
+  '((?<halfHour>media hora)|(una|(?<count>[0-9]{1,2})) ((?<minutes>minutos)|(?<hours>horas?)|(?<days>dias?)|(?<weeks>semanas?)))';
 const FILLER = '( (el|la|los|a|en|por|para|este|como|eso de))*';
 
 export const schedule: SchedulePhrases = {
@@ -97,12 +99,12 @@ export const schedule: SchedulePhrases = {
   untilPrefix: matchEnd(`(hasta|a mas tardar)${FILLER}`),
   negationPrefix: matchEnd(
     `(menos|excepto|salvo|en (vez|lugar) del?|que no sea|ni|(,|pero|y|_) no)${FILLER}`,
-    `(no (puedo|podre|podria|quiero|me (sirve|conviene|queda bien))( ir| venir)?|(?<!del )trabajo|estoy ocupad[oa])${FILLER}`,
+    `(no (puedo|podre|podria|quiero|me (sirve|conviene|queda bien))( ir| venir)?|(?<!(del|no) )trabajo|(estoy|ando|estare) (ocupad[oa]|de viaje|fuera|de vacaciones)|tengo (una? )?(junta|reunion|clases?|doctor|dentista))${FILLER}`,
   ),
   negationSuffix: matchStart(
-    'no( (puedo|podre|podria|me (sirve|conviene|queda|viene|funciona)))?(?! (hay|tienen?|se|importa|esta mal))',
+    'no( (puedo|podre|podria|me (sirve|conviene|queda|viene|funciona)))?(?! (trabajo|hay|tienen?|se|importa|esta mal))',
     '(es )?imposible',
-    'es (muy|demasiado) (tarde|temprano)',
+    '(es|esta|se me hace) (muy|demasiado|un poco|algo) (tarde|temprano)',
     '(, )?sino',
     '(trabajo|estoy ocupad[oa])(?! hasta)',
   ),
@@ -119,17 +121,25 @@ export const schedule: SchedulePhrases = {
   later: matchAny(
     '(?<!llamo )mas (tarde|tardecito)|(algo|poco|nada|^) ?despues|(muy|demasiado|tan) temprano|otras (horas|opciones)|otros horarios',
   ),
-  otherDay: matchAny('otro dia|otros dias|otra fecha|dia siguiente|mas adelante|ese dia no'),
+  otherDay: matchAny('otro dia|otros dias|otra fecha|dia siguiente|mas adelante|ese dia no(?! trabajo)'),
   sameDay: matchAny('mismo dia'),
   sameTime: matchAny('misma hora'),
-  weekAfter: matchAny('semana (despues|siguiente)', 'siguiente semana'),
+  weekAfter: matchAny(
+    'semana (despues|siguiente)',
+    'siguiente semana',
+    `((este|ese) ${WEEKDAY} no|no (este|ese) ${WEEKDAY}) (, )?(sino )?el (otro|siguiente|proximo|que sigue)`,
+  ),
+  slotOffsets: [
+    matchAny(`${DURATION} (mas tarde|despues|(?<earlier>mas temprano|antes))(?! de)`),
+    matchAny(`((?<earlier>adelant)|atras|retras|recorr|pospon|aplaz|mov)[a-z]+( (mi|la) cita)? ${DURATION}`),
+  ],
   options: [
     matchAny('#(?<position>[1-9])(?! (de|hora|que|disponible))'),
     matchAny('(numero|opcion) (?<position>[1-9])'),
     matchAny(
       '(el|la) (?<last>ultim[oa])(?! vez)',
       'del? (en )?(?<middle>medio|enmedio)',
-      'cualquiera',
+      'cualquiera|(el|la) que sea',
       '(el|la) mas tempran[oa]',
     ),
   ],

@@ -21,7 +21,7 @@ export const topics: TopicPhrases = {
     keys: matchAny('((pila|bateria) de la )?llaves?|control remoto'),
     battery: matchAny('baterias?|pila|acumulador|alternador'),
     filter: matchAny('filtros?( de (aire|cabina))?'),
-    climate: matchAny('aire( acondicionado)?|clima|calefaccion|no enfria'),
+    climate: matchAny('(?<!(bolsas?|presion) de |pierde )aire( acondicionado)?|clima|calefaccion|no enfria'),
     coolant: matchAny('anticongelante|refrigerante|radiador'),
     wipers: matchAny('limpiaparabrisas|limpiadores|plumillas|escobillas'),
     glass: matchAny('parabrisas|cristal'),
@@ -34,7 +34,7 @@ export const topics: TopicPhrases = {
     bodywork: matchAny('carroceria|hojalateria|abolladuras?|rayon(es)?|defensa|parachoques'),
     inspection: matchAny('inspeccion(ar)?|revision|verificacion|emisiones|chequeo'),
     maintenance: matchAny(
-      'mantenimiento( programado)?|afinacion|le toca (el|su) servicio|servicio (general|de rutina|regular|completo)|tune ?up|bujias|servicio de (los|las) ... (millas|kilometros)',
+      'mantenimiento( programado)?|afinacion|lo de siempre|le toca (el|su) servicio|servicio (general|de rutina|regular|completo)|tune ?up|bujias|servicio de (los|las) ... (millas|kilometros)',
     ),
   },
   questions: {
@@ -64,6 +64,7 @@ export const topics: TopicPhrases = {
     'se (me )?(esta )?(apaga|apago|apagando|calienta|calentando|sobrecalienta|prendio|encendio|descompuso|descargo|poncho|rompio)',
     '(rot|descompuest|danad|quebrad|ponchad|pinchad|gastad|fundid|muert|prendid|encendid|estrellad|descargad)[oa]s?',
     'motor|volante|puertas?|ventanas?|vidrio|espejo|cajuela|claxon|bocina|asiento|cinturon|sensor|tablero|bomba|banda|manguera|liquido',
+    '(batalla|tarda|le cuesta)( para| en)? (arrancar|prender|encender)|(gasta|consume) much[oa]|zumba|zumbido|bolsas? de aire',
     'luz|lucecita|testigo|alarma|pantalla|radio|camara|cofre|pedal|marcha|charco',
     '(?<!(no hay|sin) )problemas?|averia|algo (raro|mal)|clavo',
   ),

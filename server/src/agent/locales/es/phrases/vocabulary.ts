@@ -78,7 +78,7 @@ export const vocabulary: Vocabulary = {
       bueno buenos cambiar cambio cancelar carro carros celular cita claro como con cual cuando cuanto de del desde
       despues dia dias dice disculpe donde el ella en entonces es esa ese eso esta estan este esto estoy favor gracias
       gustaria ha habla hablar hablo hace hacen hacer hacerle hasta hay hola hora hoy la las le les llamo llevar lo los
-      manana mas me mejor mi mientras mis momento mucho muchas muy nada necesita necesito ni no noches nombre nos nuevo
+      manana mas me mejor mes mi mientras mis momento mucho muchas muy nada necesita necesito ni no noches nombre nos nuevo
       nuevas numero o ofrecen okay otra otro para pero perdon podria por porque prefiero pueda puede pueden puedo que
       queria quien quiero quisiera reparacion reparar revisar saber se sea semana senor senora ser seria servicio si
       sin sobre solo son soy su sus tambien tarde tardes te telefono tengo tiene tienen todo tu un una unas uno unos
@@ -97,6 +97,7 @@ export const identity: IdentityPhrases = {
     'a nombre de',
     '(mi|el) apellido es',
     'me apellido',
+    '(?<=(hola|dias|tardes|noches) (, )?)(le )?habla(?! espanol| ingles| frances)',
   ),
   weakNameIntroduction: matchAny('soy', '(?<=^|, |hola |le )habla'),
   nameAnswerPrefix: matchAny('^(si (, )?)?(es|con)', 'pongala? (a|como)'),

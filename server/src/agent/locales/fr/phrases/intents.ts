@@ -4,10 +4,10 @@ import type { IntentPhrases } from '../../../interpreter/phrasebook.ts';
 const STAFF =
   '(personne|humain|agent|conseill(er|ere)|representante?|receptionniste|prepose|responsable|gerante?|directeur|mecanicien)';
 const MACHINE = '(robot|bot|machine|ordinateur|repondeur|ia|intelligence artificielle)';
-/** An incident that is over calls for a repair and not for emergency services. */
-const NOT_IN_PAST =
-  '(?!( [^ ,]+){0,4} (dernier|derniere|passee?|hier|l autre jour|il y a [^ ]+ (jours|semaines?|mois|ans?)))';
 const TEXTS = '(textos?|sms|messages)';
+/** What a caller may cancel at a dealership, besides a service appointment. */
+const OTHER_BUSINESS =
+  '(garantie|pieces?|commande|abonnement|contrat|assurance|location|paiement|prelevement|achat|essai|navette|voiture de (courtoisie|pret))';
 const CHANGE = '(autre|mauvaise?|changer (le|la|l|de|d)|^le|^la|^l|^)';
 
 export const intents: IntentPhrases = {
@@ -19,20 +19,31 @@ export const intents: IntentPhrases = {
       '(amener|apporter|emmener|faire (voir|verifier|reparer|reviser)) (ma|mon|la) voiture',
       'disponibilites?|(de la|une) place|un creneau',
     ),
+    need: matchAny(
+      '(voudrais|veux|aimerais|voulais|souhaite|souhaiterais)(?! savoir| dire| demander| vous (dire|remercier))|besoin|faut|faudrait|dois|doit|due? pour|(c est|serait|c etait|j appelle) pour(?! savoir)|faire [a-z]+(er|re)',
+      '(pouvez|pourriez|peut|peux)( vous| on)?( aussi)? (faire|me prendre|regarder|verifier|changer|reparer|poser|remplacer|ajouter)',
+      '(lettre|courrier|avis) ... rappel',
+    ),
     reschedule: matchAny(
       '^deplacez le$',
       'reprogrammer|replanifier',
       '(deplacer|changer|reporter|decaler|modifier|repousser|avancer|remettre)( (l heure|la date|le jour) de)? (mon|le|un|notre) rendezvous',
       'rendezvous .*le (deplacer|changer|reporter|decaler|repousser)',
       '(peux|pourrai) pas ... (a mon|au) rendezvous',
+      'annule[rz] .*((et|mais) (venir|passer|le mettre|en prendre|reprendre)|a la place)',
     ),
     impliedReschedule: matchAny(
       'le (deplacer|changer|reporter|decaler|repousser)',
       '(peux|pourrai) (pas|plus) (venir|etre la)',
       'un (empechement|imprevu|contretemps)',
+      'rendezvous .*((arrange|convient|va|possible) (pas|plus)|(pas|plus) possible|plutot|a la place)|venir un autre (jour|moment)',
+      '(mettre|remettre|faire|deplacer|decaler) ca',
     ),
     duration: matchAny('combien de temps|c est long'),
-    cancel: matchAny('annul(er|ez|e|ation)|decommander|canceller', 'plus besoin (du|de mon) rendezvous'),
+    cancel: matchAny(
+      `(?<!(si j|ete|avez|est|frais d) )(annul(er|ez|e|ation)|decommander|canceller)(?! (mon|ma|mes|le|la|les|l|une?) ${OTHER_BUSINESS})`,
+      '(plus besoin (du|de mon)|(supprim|enlev|retir|effac)e[rz] (le|mon)) rendezvous|(viendrai|viendrons) (finalement )?(pas|plus)',
+    ),
     allAppointments: matchAny('(tous )?(les|mes) deux|tous|(?<=(annuler|annulez) )tout|tout(?= annuler)'),
     abort: matchAny(
       'laisse[z]? (tomber|faire)|oublie[z]? (ca|cela)|tant pis|je (vais )?rappell?er(ai)?|je rappelle plus tard|recommencer',
@@ -50,22 +61,28 @@ export const intents: IntentPhrases = {
     correction: matchAny('^non|plutot|en fait|finalement|au lieu|pardon|oublie[z]?|voulais dire'),
     hours: matchAny(
       '(vos|les|quels) horaires|^horaires|vos heures|heures d ouverture',
-      'ouvrez|fermez|(etes|vous|c est|garage est|serez) (ouverts?|fermes?)|jusqu a quelle heure',
+      'ouvrez|fermez|(etes|vous|c est|garage est|serez) (ouverts?|fermes?)|jusqu a quelle heure|travaillez( vous)? (le|les|demain|ce|[a-z]+di|dimanche)|(ca|garage|atelier) (ouvre|ferme) (a|le|quand)',
     ),
     repairStatus: matchAny(
-      '(est|sera)( t)?( elle| il)? (prete?|terminee?|finie?|reparee?)',
-      'ou en (est|sont|etes)|avez (vous )?(fini|termine)',
+      '(est|sera|sont|seront)( t)?( elles?| ils?)?( deja| bientot)? (pret|termine|fini|repare)e?s?',
+      'ou (ca )?en (est|etait|sont|etes)|avez (vous )?(fini|termine)',
       '(etat|statut|nouvelles|avancement) (de (ma|mon|la)|des) (voiture|reparations?|travaux)',
       '(peux|puis|pourrai)( je)?( venir| passer)?(( la| le)? (recuperer|chercher|reprendre)| la prendre)',
       'j ai (depose|laisse) (ma|mon) voiture|vous ai (depose|laisse)|se passe avec (ma|mon) voiture',
       'pieces? (est|sont)( elles?)? arrivees?|recu (la|les) pieces?|avez (vous )?trouve',
       'eu le temps de (regarder|voir)',
+      '(est|se trouve) (chez vous|(dans votre|a l) atelier|au garage)|vous avez (ma|mon) voiture|du nouveau|ca avance|ca en est ou',
+      '(amene|apporte|emmene)e? ((ma|mon|la) voiture )?(aujourdhui|hier)(?<=ai .*)',
+      '(avez|aviez) (vous )?(pu|deja|commence)',
     ),
     appointmentQuery: matchAny(
-      '(quand|quelle heure|quel jour) ... mon rendezvous',
+      '(quand|quelle heure|quel jour|rappeler (l heure|la date|le jour)) ... mon rendezvous',
       'mon rendezvous (, )?(c )?est (quand|a quelle heure)',
       '(confirmer|verifier) mon rendezvous',
       '(est ce que j ai|ai je|si j ai) (bien )?(un )?rendezvous',
+      '(pour|voulais|voudrais) confirmer(?! (votre|le prix|l adresse))|(tient|est) toujours( bon| maintenu|(?<=tient toujours))',
+      '(c est bien|quand|quelle heure|quel jour) ... (je dois|dois je|je suis censee?) (venir|passer|amener|apporter)',
+      'oublie (la date|l heure|le jour)',
     ),
     assistantIdentity: matchAny(
       `(etes vous|vous etes|es tu|tu es|c est|je parle a)( une?)?( vraie?)? (${MACHINE}|personne|humaine?|reel)`,
@@ -74,13 +91,17 @@ export const intents: IntentPhrases = {
     person: matchAny(
       '(parler|discuter) (a|au|avec)|passez moi|me passer|transfere[rz]',
       `(veux|voudrais|joindre|avoir|besoin d) (une?|le|la|mon) ${STAFF}|vraie? ${STAFF}|^(une? )?${STAFF}(?=$| ,| svp)`,
-      'service (a la )?client(ele)?|(y a t il|il y a) quelqu un|service des pieces',
+      'service (a la )?client(ele)?|(y a t il|il y a) quelqu un|(service|comptoir|departement) des pieces|^(les |aux )?pieces(?=$| ,| svp)|est ce que [a-z]+ est (la|disponible)$',
       `veux pas parler a une? ${MACHINE}`,
     ),
     message: matchAny(
       '(laisser|prendre|transmettre) un message',
-      'me rappel(er|le|iez)|rappelez moi|etre rappelee?',
+      'me rappel(er|le|iez)(?! (l heure|la date|le jour|quand|a quelle))|rappelez moi|etre rappelee?',
       'vous m avez appelee?|appel manque|retourne votre appel|plainte|me plaindre|reclamation',
+    ),
+    parts: matchAny(
+      '(commander|acheter) (une?|des|deux|de l)(?! (nouvelle |autre )?voiture)(?!.* (install|pos|mont)er)',
+      '(cherche|besoin d|faut) une piece',
     ),
     notice: matchAny(
       '(serai|etre|suis|arriver|arriverai) ... (en|de) retard|(aurai|avoir) ... retard',
@@ -92,6 +113,8 @@ export const intents: IntentPhrases = {
       'en stock|numero de piece',
       '(arretez|cessez) de m (appeler|envoyer ... (courriels|mails|courrier))',
       'autoriser?|mon accord|liste d attente|envoyer la facture',
+      `(annuler|resilier|retourner) (mon|ma|mes|le|la|les|l|une?) ${OTHER_BUSINESS}`,
+      '(passerai|viendrai|vais (passer|venir)|passe|viens) ... (la|le) (chercher|recuperer|prendre)',
     ),
     optOut: matchAny(
       `(arrete|cesse)[rz]? (de (m ecrire|me texter)|(de m envoyer )?(des|les|vos|ces) ${TEXTS})`,
@@ -101,6 +124,8 @@ export const intents: IntentPhrases = {
     sales: matchAny(
       '(acheter|vendre|echanger|cherche|interessee? par) (une?|ma|mon)( nouvelle| nouveau| autre)? voiture',
       'acheter une? [a-z]+ (neuve|d occasion)|essai routier|ventes?|vendeur|a vendre|inventaire|voitures (neu(f|ve)s|d occasion|usagee?s)',
+      'vu (une?|le|la) ... (sur (votre|le) site|en ligne|sur internet|dans (votre|l) annonce)|reprise de|votre annonce',
+      'magasine',
     ),
     price: matchAny(
       'combien(?! de temps)( (ca|cela))?( (coute|coutent|couterait))?',
@@ -115,26 +140,6 @@ export const intents: IntentPhrases = {
     ),
     advice: matchAny(
       'quel(le)? (type|sorte|taille|marque|huile)|quelle frequence|(c est|est ce) (dangereux|normal|couvert)|des rappels',
-    ),
-    danger: matchAny(
-      'c est une urgence|^urgence$|au secours|a l aide(?! d)|ambulance',
-      '(en|pris|prend|prendre) feu|^au feu$|y a (le|du) feu|(?<!risque d )incendie|flammes|(moteur|voiture) brule(?! de)',
-      'fumee( [a-z]+)? (qui )?(sort|sous|partout)|(moteur|capot|voiture|ca) fume|pleine? de fumee',
-      `((?<!par )accident|(?<!(anti|de) )collision|percute[a-z]*|accrochage|tonneaux?|s est retournee?|rentree? dedans|rentrer dedans|(frappe|heurte|renverse)r? (un|une|quelqu))${NOT_IN_PAST}`,
-      `(dans (le|un) fosse|(sortie?s? de( la)?|quitte la) route)${NOT_IN_PAST}`,
-      '(plus|pas) de freins?|sans freins?|pedale( [^ ,]+){0,5} (au plancher|dans le vide)|freine plus|(peux|arrive) (plus|pas) (a )?(freiner|m arreter)',
-      'freins? (ont |a |viennent de )?(lache|lacher|lachent)|freins (ne )?(fonctionnent|marchent|repondent) (plus|pas)(?! (tres )?bien)',
-      'accelere toute? seule?|accelerateur (est )?(bloque|coince)|perdu (le controle|une roue)',
-      '(sent( tres)?( fort)? l|odeur d|fuite d) essence|monoxyde',
-      'blessee?s?|saigne|inconsciente?|evanouie?|respire (plus|pas)',
-      '(bebe|enfants?|fils|fille|chien) ... (enferme|embarre|coince)e?s?',
-      `(panne|bloquee?|coincee?|arretee?)( [^ ,]+){0,6} (autoroute|voie ferree|peripherique|milieu de la route)${NOT_IN_PAST}`,
-    ),
-    hazard: matchAny(
-      'fumee|etincelles|le brule|explos[a-z]+|eclate',
-      '(suis|sommes|on est) (sur l autoroute|sur l accotement|au bord de la route|sur la bande)',
-      'sang|etourdie?|peur|police|danger|mon dieu',
-      '(ai|a) (tres )?mal (au|a la|aux)|douleur|inond[a-z]+|sur le toit|aidez moi',
     ),
     repeat: matchAny(
       'repete[rz]?|redire|encore une fois',
@@ -159,7 +164,7 @@ export const intents: IntentPhrases = {
     ),
   },
   negationPrefix: matchEnd(
-    '(pas|jamais|sans|aucune?|personne n est|au lieu)( (besoin|envie|de|d|du|une?|la|le|l|les|ma|mon|pour|bien|tres|changement))*',
+    '(pas|jamais|sans|aucune?|personne n est|au lieu|garde[rz]?)( (besoin|envie|de|d|du|une?|la|le|l|les|ma|mon|pour|bien|tres|changement))*',
     'n',
   ),
   languageCue: matchEnd(

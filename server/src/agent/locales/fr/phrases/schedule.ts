@@ -44,7 +44,10 @@ export const dates: DatePhrases = {
     ),
     matchAny(`${WEEK_PART} (la )?semaine`),
   ],
-  wholeMonth: matchAny(`en ${MONTH}`, '(?<nextMonth>mois prochain)'),
+  wholeMonth: matchAny(
+    `(en|(?<late>fin( du| de)?)) (${MONTH}|mois(?! prochain))`,
+    '(?<nextMonth>mois prochain)',
+  ),
 };
 
 const MERIDIEM = '( (?<am>a ?m|(du|le) matin)| (?<pm>p ?m|(de |de l )?apresmidi|(du|le) soir))';
@@ -61,7 +64,7 @@ export const times: TimePhrases = {
   periods: {
     earlyAfternoon: matchAny('(debut (d|de|de l)|tot (en|dans|dans l)) apresmidi'),
     earlyMorning: matchAny(
-      '((?<!(plus|trop|si) )tot|#1 heure|de bonne heure)( le matin)?',
+      '((?<!(plus|trop|si|peu) )tot|#1 heure|de bonne heure)( le matin)?',
       'debut de (matin|journee)',
       'a l ouverture',
       'avant le travail',
@@ -79,6 +82,8 @@ export const times: TimePhrases = {
 };
 
 const RECENT_DAY = `(aujourdhui|hier|${WEEKDAY}|ce week ?end)( (matin|apresmidi|soir))?`;
+const DURATION =
+  '((?<halfHour>une demie? heure)|(un|(?<count>[0-9]{1,2})) ((?<minutes>minutes)|(?<hours>h)|(?<days>jours?)|(?<weeks>semaines?)))';
 const FILLER = '( (le|la|l|les|a|au|en|de|d|du|pour|ce|vers))*';
 
 export const schedule: SchedulePhrases = {
@@ -88,18 +93,18 @@ export const schedule: SchedulePhrases = {
     '(demarre (pas|mal)|demarrer|grince|bruit) le (matin|soir)',
   ),
   existingAppointment: matchAny(
-    `((mon|le) rendezvous (de|du|d)|j ai (un )?rendezvous)( le)? (aujourdhui|demain|${WEEKDAY}|[0-9]+)( matin| apresmidi)?( a [0-9]+ h( [0-9]+)?)?`,
+    `((mon|le) rendezvous (de|du|d)|j ai (un )?rendezvous)( le)? (aujourdhui|demain|${WEEKDAY}|(?![123] (h|jours?|semaines?))[0-9]+)( matin| apresmidi)?( a [0-9]+ h( [0-9]+)?)?`,
   ),
   afterPrefix: matchEnd(`apres${FILLER}`),
   beforePrefix: matchEnd(`(?<!(pneus?|freins?|roues?|l) )avant${FILLER}`),
   fromPrefix: matchEnd(`(a partir|des|je (finis|termine)( le travail)?)${FILLER}`),
   untilPrefix: matchEnd(`(jusqu|d ici|au plus tard)${FILLER}`),
   negationPrefix: matchEnd(
-    `(pas( (venir|possible|disponible|libre))?|sauf|ni|au lieu|plutot que|a part|je travaille|suis (occupee?|prise?))${FILLER}`,
+    `((?<!travaille )pas( (venir|possible|disponible|libre))?|sauf|ni|au lieu|plutot que|a part|je travaille|(suis|serai) (occupee?|prise?|absente?|en (deplacement|vacances|voyage|reunion))|j ai (une reunion|un cours|cours|le dentiste))${FILLER}`,
   ),
   negationSuffix: matchStart(
     '(, )?((je|ca|ce|c|ne|n|me|m) )*(peux|pourrai|va|convient|marche|arrange|est|suis) pas(?! mal| avant| apres)',
-    '(, )?(c )?est (impossible|trop (tot|tard|loin))',
+    '(, )?(c )?est (impossible|(trop|un peu( trop)?) (tot|tard|loin))',
     '(non|je travaille)(?=$| ,| mais| plutot)',
   ),
   conjunctions: new Set(['ou', 'et', 'ni']),
@@ -115,12 +120,24 @@ export const schedule: SchedulePhrases = {
   later: matchAny(
     '(?<!(a|rappelle) )plus tard|trop tot|(chose|rien|^) ?apres|autres (heures|horaires|creneaux|choix)',
   ),
-  otherDay: matchAny('autre (jour|journee|date|semaine)|jour (suivant|d apres)|lendemain|pas ce jour'),
+  otherDay: matchAny(
+    'autre (jour|journee|date|semaine)|jour (suivant|d apres)|lendemain|(?<!travaille )pas ce jour',
+  ),
   sameDay: matchAny('meme (jour|journee)'),
   sameTime: matchAny('meme heure'),
-  weekAfter: matchAny('semaine (d apres|suivante|plus tard)'),
+  weekAfter: matchAny(
+    'semaine (d apres|suivante|plus tard)',
+    `pas ce ${WEEKDAY}( ci| la)? (, )?(mais )?(le suivant|le prochain|l autre|celui d apres)`,
+  ),
+  slotOffsets: [
+    matchAny(`(?<!(a|vers) )${DURATION} (plus tard|(?<earlier>plus tot))`),
+    matchAny(
+      `((?<earlier>avance|devance)|decale|repousse|reporte|retarde|deplace)[rz]( (mon|le) rendezvous)? (d|de) ${DURATION}(?! [0-9]| a )`,
+    ),
+  ],
   options: [
     matchAny(`#(?<position>[1-9])(?! (${months.join('|')}|heure|du))`),
+    matchAny('(?<=tot .*)l (?<last>autre)'),
     matchAny('(numero|option|choix) (?<position>[1-9])'),
     matchAny(
       '(le|la) (?<last>dernier|derniere)(?! fois)',

@@ -56,7 +56,7 @@ export const topics: TopicPhrases = {
   symptom: matchAny(
     '(grinc|couin|siffl|claqu|cogn|vibr|trembl|frott|patin|cal|brout|chauff|surchauff|clignot|coul|tir)(e|ent|ement|ements)',
     'bruits?|vibrations?|fuites?|fuit|perd|odeur|fumee|a coups',
-    '(demarre|marche|fonctionne|allume|ouvre|ferme|refroidit|charge|accelere)(nt)? (pas|plus|mal)|(mal a|veut (pas|plus)) demarrer',
+    '(demarre|marche|fonctionne|allume|ouvre|ferme|refroidit|charge|accelere)(nt)? (pas|plus|mal)|((mal|misere|peine) a|veut (pas|plus)) (demarrer|partir)|consomme|bourdonne',
     '(cass|bris|crev|us|fissur|grill|brul|allum|coinc|degonfl|decharg)ee?s?|morte|a plat|panne',
     'moteur|volant|portieres?|vitres?|retroviseur|coffre|klaxon|siege|ceinture|capteur|pompe|courroie|demarreur|roulement|liquide',
     'lumiere|alarme|alerte|ecran|radio|camera|capot|pedale|tableau de bord|flaque',

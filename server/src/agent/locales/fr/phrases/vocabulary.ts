@@ -106,6 +106,7 @@ export const identity: IdentityPhrases = {
     'je me nomme',
     'mon (nom( de famille)?|prenom) (, )?(c )?est',
     'au nom de',
+    '(?<=(bonjour|bonsoir) (, )?)ici',
   ),
   weakNameIntroduction: matchAny(
     'je suis',
