@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { blockServer, sendReply, typeReply } from './support/actions';
+import { blockServer, sendReply } from './support/actions';
 import { expect, signInOnPage, test } from './support/fixtures';
-import { getButton, getInboxRow, getVisibleText } from './support/locators';
+import { getButton, getComposer, getInboxRow, getVisibleText } from './support/locators';
 import { CUSTOMER_PHONE, FORMATTED_CUSTOMER_PHONE } from './support/records';
 
 const CUSTOMER_TEXT = 'Any news on the brakes?';
@@ -52,7 +52,7 @@ test.describe('in an open text conversation', () => {
     await signInOnPage(colleaguePage, dealership.advisor);
     await openConversation(colleaguePage);
 
-    await typeReply(colleaguePage, REPLY);
+    await getComposer(colleaguePage).fill(REPLY);
 
     await expect(page.getByText('Sam is replying')).toBeVisible();
     await colleaguePage.close();
@@ -87,6 +87,18 @@ test.describe('in a conversation of 90 texts', () => {
     await scrollUntilVisible(page, 'Text 1', -600);
 
     await expect(getButton(page, 'Go to the latest message')).toBeVisible();
+  });
+
+  test('the composer keeps the focus while a reply wraps', async ({ page }) => {
+    const longReply = `${REPLY} `.repeat(4);
+    const composer = getComposer(page);
+    await openConversation(page);
+    await expect(getVisibleText(page, 'Text 89')).toBeInViewport();
+
+    await composer.click();
+    await page.keyboard.type(longReply, { delay: 5 });
+
+    await expect(composer).toHaveValue(longReply);
   });
 
   test('a search result opens at its match and pages forward', async ({ page }) => {

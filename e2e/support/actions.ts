@@ -1,16 +1,12 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton, getInboxRow } from './locators';
+import { getButton, getComposer, getInboxRow } from './locators';
 
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
 
-export async function typeReply(page: Page, body: string) {
-  await page.getByRole('textbox', { name: 'Message', exact: true }).fill(body);
-}
-
 export async function sendReply(page: Page, body: string) {
-  await typeReply(page, body);
+  await getComposer(page).fill(body);
   await getButton(page, 'Send').click();
 }
 

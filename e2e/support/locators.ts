@@ -20,3 +20,7 @@ export function getNotification(page: Page) {
 export function getCallTimer(page: Page) {
   return page.getByText(/^\d\d:\d\d$/);
 }
+
+export function getComposer(page: Page) {
+  return page.getByRole('textbox', { name: 'Message', exact: true });
+}
