@@ -97,8 +97,12 @@ scene('colleague', async ({ app, dealership, requestAsManager, simulator }) => {
   await app.captureState('customer-deleted');
 });
 
-scene('sales lead', async ({ app, dealership, simulator }) => {
-  await simulator.sendEmail(SALES_LEAD_EMAIL);
+scene('sales lead', async ({ app, dealership, request }) => {
+  await request.post('/api/dev/emails', {
+    params: { to: dealership.inboundEmailAddress },
+    headers: { 'Content-Type': 'message/rfc822' },
+    data: SALES_LEAD_EMAIL,
+  });
   await app.signIn(dealership.advisor);
   await app.captureStateAfter('sales-lead', 'Owen Park');
 });
