@@ -25,10 +25,9 @@ export function CallTranscript({ call }: Props): ReactElement {
   const isLargeText = useIsLargeText();
   const { shortName } = useCaller(call);
   const { height, fontScale } = useWindowDimensions();
-  const startsCollapsed = !!call.summary && height / fontScale < PREVIEW_MIN_WINDOW_HEIGHT;
-  const [display, setDisplay] = useState<'collapsed' | 'preview' | 'full'>(
-    startsCollapsed ? 'collapsed' : 'preview',
-  );
+  const [chosenDisplay, setChosenDisplay] = useState<'collapsed' | 'preview' | 'full'>();
+  const isCollapsedByDefault = !!call.summary && height / fontScale < PREVIEW_MIN_WINDOW_HEIGHT;
+  const display = chosenDisplay ?? (isCollapsedByDefault ? 'collapsed' : 'preview');
   const isExpanded = display !== 'collapsed';
   const turns = display === 'full' ? call.turns : getPreviewTurns(call.turns);
 
@@ -36,7 +35,7 @@ export function CallTranscript({ call }: Props): ReactElement {
     <View style={styles.transcript}>
       <PressableScale
         aria-expanded={isExpanded}
-        onPress={() => setDisplay(isExpanded ? 'collapsed' : 'preview')}
+        onPress={() => setChosenDisplay(isExpanded ? 'collapsed' : 'preview')}
         style={styles.header}
       >
         <View style={styles.title}>
@@ -72,7 +71,7 @@ export function CallTranscript({ call }: Props): ReactElement {
           {turns.length < call.turns.length && (
             <TextButton
               label={t('transcript.showAll', { turnCount: call.turns.length })}
-              onPress={() => setDisplay('full')}
+              onPress={() => setChosenDisplay('full')}
               style={styles.showAll}
             />
           )}

@@ -48,7 +48,8 @@ export function DraftPhotoStrip({ uris, onRemove }: Props): ReactElement {
 
 const useStyles = createThemedStyles(({ colors, radius, sizes, spacing }) => ({
   strip: { gap: spacing.sm },
-  thumbnail: { width: 84, height: 84 },
+  // At this size, part of the next photo shows that the strip scrolls.
+  thumbnail: { width: 76, height: 76 },
   removeButton: {
     position: 'absolute',
     top: 0,
