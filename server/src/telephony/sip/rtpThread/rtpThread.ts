@@ -10,8 +10,6 @@ interface StreamListener {
 
 /** The extension is `.ts` when running from source and `.js` in the build. */
 const WORKER_URL = new URL(`./rtp.worker${extname(import.meta.url)}`, import.meta.url);
-/** Every packet allocates buffers. A small young generation keeps each collection shorter than a frame. */
-const YOUNG_GENERATION_MB = 3;
 
 const listenersByStreamId = new Map<number, StreamListener>();
 let worker: Worker | undefined;
@@ -22,10 +20,7 @@ let worker: Worker | undefined;
  */
 export function startRtpThread(): Worker {
   if (!worker) {
-    worker = new Worker(WORKER_URL, { resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB } }).on(
-      'message',
-      dispatchEvent,
-    );
+    worker = new Worker(WORKER_URL).on('message', dispatchEvent);
     worker.unref();
   }
   return worker;
