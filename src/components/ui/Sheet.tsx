@@ -146,7 +146,7 @@ const useStyles = createThemedStyles(({ colors, isDark, radius }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
     // A dark sheet needs an edge to stand out from the dimmed screen.
-    boxShadow: isDark ? `0 -1px 0 ${colors.border}` : undefined,
+    boxShadow: isDark ? `0 0 0 1px ${colors.border}` : undefined,
   },
   handle: {
     alignSelf: 'center',
