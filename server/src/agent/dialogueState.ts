@@ -125,8 +125,9 @@ export const DialogueStateSchema = z.object({
   /** What the next words may continue: the message just taken, or the hours just given ("and tomorrow?"). */
   openTopic: z.enum(['message', 'hours']).nullable(),
   hasRungStaff: z.boolean(),
-  hasCheckedSafety: z.boolean(),
-  /** The words that hinted at danger, until the caller says whether everyone is safe. */
+  /** How far the call has gone in ruling out an emergency. Each step happens once. */
+  safetyStep: z.enum(['none', 'advised', 'asked']),
+  /** The words that may describe an emergency, until the caller's reply rules that out. */
   safetyConcern: z.string().nullable(),
   failureCount: z.int(),
   silenceCount: z.int(),
@@ -175,7 +176,7 @@ export function createDialogueState(details: CallDetails): DialogueState {
     hasCompletedRequest: false,
     openTopic: null,
     hasRungStaff: false,
-    hasCheckedSafety: false,
+    safetyStep: 'none',
     safetyConcern: null,
     failureCount: 0,
     silenceCount: 0,

@@ -53,8 +53,10 @@ export function getOutcome(dialogue: Dialogue): AgentOutcome {
   }
   const unfinishedReason = state.safetyConcern ? 'possibleEmergency' : 'abandoned';
 
+  // The words of a safety concern are quoted once.
+  const concernQuote = dialogue.formatSummary('unrecognized', { text: state.safetyConcern ?? '' }).text;
   const sentences = sortBy(
-    [...state.summarySentences, ...unfinishedSentences],
+    [...state.summarySentences.filter(({ text }) => text !== concernQuote), ...unfinishedSentences],
     [({ key }) => SUMMARY_RANKS[key] ?? DEFAULT_SUMMARY_RANK],
   );
   if (sentences.length === 0) sentences.push(dialogue.formatSummary('noRequest'));

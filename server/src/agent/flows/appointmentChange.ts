@@ -1,14 +1,17 @@
 import type { Dialogue } from '../dialogue.ts';
 import type { CallerAppointment, ChangeTask, Slot } from '../dialogueState.ts';
-import { createKeyMenu, createYesNoQuestion, type Question } from '../question.ts';
+import { createYesNoQuestion, type Question } from '../question.ts';
 import { getSlotDate } from '../slots.ts';
+import {
+  askWhichAppointment,
+  inferAppointment,
+  MAX_LISTED_APPOINTMENTS,
+  selectAppointment,
+} from './appointmentSelection.ts';
 import { storeCallerLanguage } from './callerDetails.ts';
 import { apologizeForTakenSlot, completeAppointmentTask } from './confirmation.ts';
 import { abandonTask, takeMessage } from './followUp.ts';
-import { advanceSchedule, resetSchedule } from './scheduling.ts';
-import { createSlotFilter, isUnrestricted, matchesFilter } from './slotSelection.ts';
-
-export const MAX_LISTED_APPOINTMENTS = 4;
+import { advanceSchedule } from './scheduling.ts';
 
 export function keepAppointment(dialogue: Dialogue): void {
   dialogue.acknowledge('noProblem');
@@ -41,50 +44,6 @@ export function tellAppointments(dialogue: Dialogue): void {
   dialogue.addSummary('appointmentChecked');
 }
 
-export function selectAppointment(
-  dialogue: Dialogue,
-  task: ChangeTask,
-  appointment: CallerAppointment,
-): void {
-  task.appointmentId = appointment.id;
-  if (task.type === 'cancel') return;
-
-  const { schedule } = task;
-  // In "move my Tuesday appointment", the day names the appointment and not its new time.
-  if (matchesFilter(appointment.slot, schedule.filter)) {
-    const dates = schedule.filter.dates.filter((date) => date !== getSlotDate(appointment.slot));
-    resetSchedule(schedule, dates.length > 0 ? { ...schedule.filter, dates } : createSlotFilter());
-  }
-  // "I can't make it Tuesday" rules out a day and proposes none.
-  schedule.needsPreference = isUnrestricted({ ...schedule.filter, excludedDates: [] });
-  dialogue.say('existingAppointment', { service: appointment.serviceName, slot: appointment.slot });
-}
-
-/** Returns the appointment that the caller must mean: their only one, or the only one on a day that they named. */
-export function inferAppointment(dialogue: Dialogue, task: ChangeTask): CallerAppointment | undefined {
-  const { appointments } = dialogue.state.caller;
-  const dates = [...task.schedule.filter.dates, ...task.schedule.filter.excludedDates];
-  const candidates =
-    appointments.length === 1
-      ? appointments
-      : appointments.filter(({ slot }) => dates.includes(getSlotDate(slot)));
-  return (
-    dialogue.findAppointment(task.appointmentId) ?? (candidates.length === 1 ? candidates[0] : undefined)
-  );
-}
-
-/** Returns the caller's only appointment on `date` or, when they named no day, for `serviceTypeId`. */
-export function findNamedAppointment(
-  dialogue: Dialogue,
-  serviceTypeId: string | undefined,
-  date: string | undefined,
-): CallerAppointment | undefined {
-  const candidates = dialogue.state.caller.appointments.filter((appointment) =>
-    date ? getSlotDate(appointment.slot) === date : appointment.serviceTypeId === serviceTypeId,
-  );
-  return candidates.length === 1 ? candidates[0] : undefined;
-}
-
 /** Queues every appointment for cancellation. Each is read back and needs its own yes. */
 export function selectAllAppointments(dialogue: Dialogue, task: ChangeTask): void {
   const appointmentIds = dialogue.state.caller.appointments.map(({ id }) => id);
@@ -115,27 +74,6 @@ export function correctCancellation(dialogue: Dialogue, task: ChangeTask, dates:
   );
   if (otherAppointment) task.appointmentId = otherAppointment.id;
   else task.type = 'reschedule';
-}
-
-function askWhichAppointment(dialogue: Dialogue, task: ChangeTask): Question {
-  const appointments = dialogue.state.caller.appointments.slice(0, MAX_LISTED_APPOINTMENTS);
-  const slots = appointments.map(({ slot }) => slot);
-  const selectIndex = (index: number): void => {
-    const appointment = appointments[index];
-    if (appointment) selectAppointment(dialogue, task, appointment);
-  };
-  return {
-    expectedAnswer: 'slot',
-    offeredSlots: slots,
-    prompts: [{ key: 'askWhichAppointment', values: { slots } }],
-    keypad: createKeyMenu(
-      slots.map((slot, index) => ({
-        prompt: { key: 'keyAppointment', values: { slots: [slot] } },
-        onSelect: () => selectIndex(index),
-      })),
-    ),
-    onSelectSlot: selectIndex,
-  };
 }
 
 async function cancelAppointment(

@@ -7,7 +7,7 @@ import { forwardRequest } from './followUp.ts';
 export function reportDanger(dialogue: Dialogue, utterance: string): void {
   const { state } = dialogue;
   const text = uniq([state.safetyConcern ?? utterance, utterance]).join(' ');
-  state.hasCheckedSafety = true;
+  state.safetyStep = 'asked';
   state.safetyConcern = null;
   state.unrecognizedRequest = null;
   dialogue.say('emergency');
@@ -18,21 +18,31 @@ export function reportDanger(dialogue: Dialogue, utterance: string): void {
   forwardRequest(dialogue, 'emergency');
 }
 
-/** No phrase list covers every emergency, so the caller is asked, once: after a hint, or an unknown first request. */
-export function startSafetyCheck(dialogue: Dialogue, utterance: string, risk: Risk): void {
+/**
+ * No phrase list covers every emergency. A hint of one gets the advice and a question, and a first request in
+ * unfamiliar words gets the advice alone. A hang-up after either may mean that the caller has followed it.
+ */
+export function respondToRisk(dialogue: Dialogue, utterance: string, risk: Risk): void {
   const { state } = dialogue;
-  const isNeeded = risk === 'hinted' || (risk === 'unknown' && !state.hasCompletedRequest);
-  if (!isNeeded || state.hasCheckedSafety) return;
-  state.hasCheckedSafety = true;
+  const needsQuestion = risk === 'hinted' && state.safetyStep !== 'asked';
+  const needsAdvice = risk === 'unknown' && state.safetyStep === 'none' && !state.hasCompletedRequest;
+  if (!needsQuestion && !needsAdvice) return;
+
+  if (state.safetyStep === 'none') dialogue.say('safetyAdvice');
+  state.safetyStep = needsQuestion ? 'asked' : 'advised';
   state.safetyConcern = utterance;
-  dialogue.say('safetyAdvice');
+}
+
+/** A caller who carries on after the advice alone has no emergency. */
+export function dismissAdvisedConcern({ state }: Dialogue): void {
+  if (state.safetyStep === 'advised') state.safetyConcern = null;
 }
 
 /** Only a yes dismisses the concern. A no, or no usable answer, makes the call urgent. */
 export function askIfEveryoneIsSafe(dialogue: Dialogue): Question | null {
   const { state } = dialogue;
   const { safetyConcern } = state;
-  if (!safetyConcern) return null;
+  if (!safetyConcern || state.safetyStep !== 'asked') return null;
 
   const reportConcern = (): void => {
     // The description was read as a symptom, which started a booking.

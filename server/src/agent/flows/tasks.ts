@@ -6,13 +6,11 @@ import type { Question } from '../question.ts';
 import {
   advanceAppointmentChange,
   correctCancellation,
-  findNamedAppointment,
-  inferAppointment,
   keepAppointment,
   selectAllAppointments,
-  selectAppointment,
   tellAppointments,
 } from './appointmentChange.ts';
+import { findNamedAppointment, inferAppointment, selectAppointment } from './appointmentSelection.ts';
 import { abortBooking, advanceBooking, clearBookingField, createBookingTask } from './booking.ts';
 import { isCallerIdentified } from './callerDetails.ts';
 import { tellRepairStatus } from './repairStatus.ts';

@@ -29,12 +29,12 @@ function listProperNameWords(commands: Command[], context: InterpreterContext): 
   return splitWords(normalizeName(names.join(' ')));
 }
 
-/** Tests for a content word that is no part of a greeting, a name, a vehicle, a service, a day or a time. */
-export function hasUnexplainedWords(
+/** Lists the content words that are no part of a greeting, a name, a vehicle, a service, a day or a time. */
+export function listUnexplainedWords(
   { numericText, phrasebook }: Utterance,
   commands: Command[],
   context: InterpreterContext,
-): boolean {
+): string[] {
   const { answers, dates, intents, schedule, times, topics } = phrasebook;
   const scanner = new TextScanner(numericText);
   scanner.consume(
@@ -48,7 +48,7 @@ export function hasUnexplainedWords(
     intents.patterns.greeting,
   );
   const properNameWords = listProperNameWords(commands, context);
-  return getContentWords(scanner.remainder, phrasebook).some(
+  return getContentWords(scanner.remainder, phrasebook).filter(
     (word) => !/\d/.test(word) && !isKnownWord(word, phrasebook) && !properNameWords.includes(word),
   );
 }
@@ -63,7 +63,7 @@ export function impliesBooking(
   if (hasIntent(utterance, 'need') || utterance.phrasebook.topics.symptom.test(utterance.text)) return true;
   // From a caller who has an appointment, a day may be that appointment's.
   if (hasCommand(commands, 'setSchedule') && !context.hasAppointments) return true;
-  return !hasIntent(utterance, 'question') && !hasUnexplainedWords(utterance, commands, context);
+  return !hasIntent(utterance, 'question') && listUnexplainedWords(utterance, commands, context).length === 0;
 }
 
 /** Tests for a reply to an open question in which details were found, but not what the caller wants. */
@@ -77,6 +77,8 @@ export function lacksRequest(
     hasOnlyCommands(commands, 'setVehicle', 'selectVehicle') &&
     splitWords(utterance.numericText).length > MAX_BARE_VEHICLE_WORD_COUNT;
   return (
-    hasCommand(commands, 'setService') || isAboutVehicle || hasUnexplainedWords(utterance, commands, context)
+    hasCommand(commands, 'setService') ||
+    isAboutVehicle ||
+    listUnexplainedWords(utterance, commands, context).length > 0
   );
 }

@@ -217,6 +217,8 @@ export interface SafetyPhrases {
   /** States an emergency outright: "on fire". */
   danger: RegExp;
   signals: Record<RiskSignal, RegExp>;
+  /** One word of an everyday fault report that is no signal of its own: "rear", "several". */
+  harmlessWord: RegExp;
   /** A yes to "Is everyone safe?", whatever negative words surround it: "no, nobody is hurt". */
   reassurance: RegExp;
 }
@@ -226,6 +228,8 @@ export interface IdentityPhrases {
   nameIntroduction: RegExp;
   /** Precedes a name if the agent asked for one or the next word is capitalized: "this is". */
   weakNameIntroduction: RegExp;
+  /** Precedes a name even in a transcript that has no capitals: "hi this is". */
+  greetingNameIntroduction: RegExp;
   /** Precedes a name only if the agent asked for one: "it is". */
   nameAnswerPrefix: RegExp;
   /** Reduce spelling aids to letters and drop titles: "d as in David" becomes "d". */

@@ -31,6 +31,7 @@ export type RiskSignal =
   /** "I was wondering", "I would like". */
   | 'calmRequest'
   | 'pastEvent'
+  /** Names a service or a day for a visit. */
   | 'workRequest';
 
 export const SEVERE_SIGNALS: RiskSignal[] = [

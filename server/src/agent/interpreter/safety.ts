@@ -1,14 +1,16 @@
 import { sumBy } from 'es-toolkit';
 import { findCommand, hasOnlyCommands } from '../commands.ts';
-import { DETAIL_COMMANDS, hasUnexplainedWords } from './coverage.ts';
+import { DETAIL_COMMANDS, listUnexplainedWords } from './coverage.ts';
 import { hasUnnegatedMatch } from './extractors/intents.ts';
-import { splitWords } from './patterns.ts';
+import { splitWords, TextScanner } from './patterns.ts';
 import { type RiskSignal, SEVERE_SIGNALS, SIGNALS_BY_WEIGHT } from './riskSignals.ts';
 import type { Command, InterpreterContext, Risk } from './types.ts';
 import { isUnfinished, type Utterance } from './utterance.ts';
 
 /** A severe signal and one more that supports it. */
 const MIN_DANGER_SCORE = 4;
+/** Each unfamiliar word weighs 1, up to this total, so that a long but plainly routine story gets no advice. */
+const MAX_UNFAMILIAR_WORD_WEIGHT = 2;
 /** Fewer words are more likely a recognizer error or a bare answer than a description. */
 const MIN_DESCRIPTION_WORD_COUNT = 4;
 
@@ -35,9 +37,25 @@ function mayDescribeProblem(utterance: Utterance, commands: Command[], context: 
   return (
     (context.expectedAnswer === 'request' || context.expectedAnswer === 'service') &&
     splitWords(utterance.text).length >= MIN_DESCRIPTION_WORD_COUNT &&
-    hasOnlyCommands(commands, 'startFlow', ...DETAIL_COMMANDS) &&
+    hasOnlyCommands(commands, 'startFlow', 'requestStaff', ...DETAIL_COMMANDS) &&
+    (findCommand(commands, 'requestStaff')?.reason ?? 'question') === 'question' &&
     (findCommand(commands, 'startFlow')?.flow ?? 'book') === 'book'
   );
+}
+
+function countUnfamiliarWords(
+  utterance: Utterance,
+  commands: Command[],
+  context: InterpreterContext,
+): number {
+  const { safety, topics } = utterance.phrasebook;
+  const routineSignals = SIGNALS_BY_WEIGHT.flatMap(([weight, signals]) => (weight < 0 ? signals : []));
+  const scanner = new TextScanner(utterance.numericText);
+  scanner.consume(topics.symptom, ...routineSignals.map((signal) => safety.signals[signal]));
+  const remainingWords = splitWords(scanner.remainder);
+  return listUnexplainedWords(utterance, commands, context).filter(
+    (word) => remainingWords.includes(word) && !safety.harmlessWord.test(word),
+  ).length;
 }
 
 /** Ordinary faults have a small vocabulary and emergencies do not, so a description must show that it is routine. */
@@ -48,7 +66,8 @@ export function assessRisk(utterance: Utterance, commands: Command[], context: I
 
   const score = getRiskScore(utterance);
   if (score > 0) return 'hinted';
-  const isUnknown =
-    score === 0 && !isUnfinished(utterance) && hasUnexplainedWords(utterance, commands, context);
-  return isUnknown ? 'unknown' : 'none';
+  if (isUnfinished(utterance)) return 'none';
+
+  const unfamiliarWordCount = countUnfamiliarWords(utterance, commands, context);
+  return score + Math.min(unfamiliarWordCount, MAX_UNFAMILIAR_WORD_WEIGHT) > 0 ? 'unknown' : 'none';
 }

@@ -129,7 +129,7 @@ export type Command =
   | { type: 'greet' }
   | { type: 'goodbye' };
 
-/** Short of `reportDanger`: the words hint at danger, or describe a problem that nothing shows to be routine. */
+/** Short of `reportDanger`: the words hint at danger, or are too unfamiliar to rule it out. */
 export type Risk = 'none' | 'unknown' | 'hinted';
 
 export interface Interpretation {

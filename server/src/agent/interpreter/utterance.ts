@@ -21,7 +21,7 @@ function foldText(text: string): string {
 }
 
 /** Applies the language-neutral part of normalization. Apostrophes inside words are kept. */
-export function tokenizeText(text: string): string {
+function tokenizeText(text: string): string {
   const spacedText = foldText(text)
     .replace(/(?<=\p{L})[’`´"](?=\p{L})/gu, "'")
     .replace(/\b(\d{4})-(\d\d)-(\d\d)\b/g, '$1/$2/$3') // An ISO date stays one token.

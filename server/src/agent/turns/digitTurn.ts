@@ -1,6 +1,7 @@
 import type { Dialogue } from '../dialogue.ts';
 import { addPhoneDigits, submitPhoneDigits } from '../flows/callerDetails.ts';
 import { requestPerson } from '../flows/inquiries.ts';
+import { dismissAdvisedConcern } from '../flows/safety.ts';
 import type { Question } from '../question.ts';
 import { handleFailure } from './recovery.ts';
 
@@ -19,6 +20,7 @@ async function handlePhoneDigit(dialogue: Dialogue, question: Question, digit: s
 /** Besides the question's own options, 0 asks for a person, and * and # repeat the question. */
 export async function handleDigit(dialogue: Dialogue, question: Question, digit: string): Promise<void> {
   const { state } = dialogue;
+  dismissAdvisedConcern(dialogue);
   if (question.expectedAnswer === 'phone') return handlePhoneDigit(dialogue, question, digit);
   if (digit === '*' || digit === '#') return;
 

@@ -6,7 +6,7 @@ import type { Dialogue } from '../dialogue.ts';
 import { extendMessage, recordMessage } from '../flows/followUp.ts';
 import { switchLanguage, takeMessageInOtherLanguage } from '../flows/language.ts';
 import { optOutOfTexts } from '../flows/optOut.ts';
-import { reportDanger, startSafetyCheck } from '../flows/safety.ts';
+import { dismissAdvisedConcern, reportDanger, respondToRisk } from '../flows/safety.ts';
 import { offerBookingFromMessage } from '../flows/tasks.ts';
 import { startClarification } from '../flows/unrecognizedRequest.ts';
 import { splitWords } from '../interpreter/patterns.ts';
@@ -96,7 +96,8 @@ export async function handleText(
   if (isLanguageEnabled && !state.unsupportedLanguage) switchLanguage(dialogue, language);
 
   if (hasCommand(commands, 'reportDanger')) return reportDanger(dialogue, text);
-  startSafetyCheck(dialogue, text, interpretation.risk);
+  if (!isContinuation) dismissAdvisedConcern(dialogue);
+  respondToRisk(dialogue, text, interpretation.risk);
   if (hasCommand(commands, 'optOut')) await optOutOfTexts(dialogue, text);
   if (hasCommand(commands, 'repeat')) return dialogue.repeatStatements();
   if (hasCommand(commands, 'wait') && commands.length === 1) return waitForCaller(dialogue);

@@ -32,7 +32,7 @@ describe('danger', () => {
   });
 });
 
-describe('a possible emergency', () => {
+describe('a hint of danger', () => {
   const DESCRIPTION = 'The engine is spewing green stuff';
 
   it('gets the advice and the question whether everyone is safe', async () => {
@@ -87,5 +87,31 @@ describe('a possible emergency', () => {
     const { text } = await call.sendTurns(DESCRIPTION, 'yes', 'and there were sparks');
 
     expect(text).not.toContain('emergency');
+  });
+});
+
+describe('a first request in unfamiliar words', () => {
+  const DESCRIPTION = 'The car is filling with some kind of fog';
+
+  it('gets the advice and no question about safety', async () => {
+    const { call } = await startKnownCustomerCall(server);
+
+    expect((await call.sendTurns(DESCRIPTION)).text).toMatch(/^If this is an emergency.*visit for that\?$/);
+  });
+
+  it('is possibly urgent when the caller hangs up after the advice', async () => {
+    const { call } = await startKnownCustomerCall(server);
+
+    await call.sendTurns(DESCRIPTION);
+
+    expect(call.session.getOutcome().attentionReason).toBe('possibleEmergency');
+  });
+
+  it('is not urgent when the caller carries on', async () => {
+    const { call } = await startKnownCustomerCall(server);
+
+    await call.sendTurns(DESCRIPTION, 'yes');
+
+    expect(call.session.getOutcome().attentionReason).toBe('abandoned');
   });
 });

@@ -11,6 +11,7 @@ describe('names', () => {
     ['An Nguyen', 'An Nguyen'],
     ['Domingo Pérez', 'Domingo Pérez'],
     ['Henry Ford', 'Henry Ford'],
+    ['Roger', 'Roger'],
     ['Tom French', 'Tom French'],
     ['me llamo Juan de la Cruz', 'Juan de la Cruz'],
     ["je m'appelle Jean-Luc Tremblay", 'Jean-Luc Tremblay'],
@@ -27,6 +28,10 @@ describe('names', () => {
     expect(getCommand('setName', text, namePrompt).name).toBe(name);
   });
 
+  it('finds a name after a greeting in a transcript without capitals', () => {
+    expect(getCommand('setName', 'hi this is tom baker i need an oil change').name).toBe('Tom Baker');
+  });
+
   it('finds a full name beside a phone number in an answer with no known introduction', () => {
     expect(getCommand('setName', 'You can call Ann Lee at 312-555-0142', namePrompt).name).toBe('Ann Lee');
   });
@@ -38,12 +43,14 @@ describe('names', () => {
     },
   );
 
-  it.each(['this is ridiculous', "it's for March", 'I am calling about my Honda Civic, 312 555 0117'])(
-    'finds no unprompted name in "%s"',
-    (text) => {
-      expect(getCommand('setName', text)).toBeUndefined();
-    },
-  );
+  it.each([
+    'this is ridiculous',
+    'hi this is regarding my car',
+    "it's for March",
+    'I am calling about my Honda Civic, 312 555 0117',
+  ])('finds no unprompted name in "%s"', (text) => {
+    expect(getCommand('setName', text)).toBeUndefined();
+  });
 });
 
 describe('a shared number', () => {

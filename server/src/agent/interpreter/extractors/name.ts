@@ -126,7 +126,10 @@ function findNameWords(utterance: Utterance, isNameExpected: boolean): string[] 
         bareName,
         ...volunteeredNames,
       ]
-    : volunteeredNames;
+    : [
+        ...volunteeredNames,
+        ...findIntroducedNames(text, phrasebook.identity.greetingNameIntroduction, phrasebook),
+      ];
   return candidates.find((words) => words && !isOtherAnswer(words, phrasebook)) ?? [];
 }
 

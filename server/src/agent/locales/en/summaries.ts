@@ -28,7 +28,7 @@ export const summaries = {
   callbackRequested: 'Wants a call back.',
   optedOut: 'Opted out of texts: “{text}”',
   emergency: 'Urgent: “{text}” Told to call emergency services.',
-  possibleEmergency: 'Possibly urgent: “{text}” Did not say whether everyone is safe.',
+  possibleEmergency: 'Possibly urgent: “{text}”',
   unrecognized: 'Said: “{text}”',
   notUnderstood: 'The AI could not understand the caller.',
   unsupportedLanguage: 'Needs help in {language}: “{text}”',

@@ -29,7 +29,7 @@ export const summaries: Locale['summaries'] = {
   callbackRequested: 'Quiere que le devuelvan la llamada.',
   optedOut: 'Se dio de baja de los mensajes de texto: “{text}”',
   emergency: 'Urgente: “{text}” Se le indicó llamar a emergencias.',
-  possibleEmergency: 'Posible urgencia: “{text}” No dijo si todos están a salvo.',
+  possibleEmergency: 'Posible urgencia: “{text}”',
   unrecognized: 'Dijo: “{text}”',
   notUnderstood: 'La IA no pudo entender a quien llamó.',
   unsupportedLanguage: 'Necesita atención en {language}: “{text}”',

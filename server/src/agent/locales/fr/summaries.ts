@@ -29,7 +29,7 @@ export const summaries: Locale['summaries'] = {
   callbackRequested: 'Demande un rappel.',
   optedOut: 'Ne veut plus de textos : « {text} »',
   emergency: 'Urgent : « {text} » Consigne donnée d’appeler les services d’urgence.',
-  possibleEmergency: 'Urgence possible : « {text} » N’a pas dit si tout le monde est en sécurité.',
+  possibleEmergency: 'Urgence possible : « {text} »',
   unrecognized: 'A dit : « {text} »',
   notUnderstood: 'L’IA n’a pas compris la personne.',
   unsupportedLanguage: 'A besoin d’aide en {language} : « {text} »',

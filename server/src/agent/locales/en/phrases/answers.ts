@@ -5,7 +5,7 @@ export const answers: AnswerPhrases = {
   yes: matchAny(
     'that is (correct|right|true|the truth|fine|perfect)|that works|i agree|^agreed',
     'yes|(?<!make )sure|(?<!(i am|we are) )(okay|alright)|absolutely|definitely|certainly|of course|affirmative|indeed|you bet(cha)?|^ya',
-    'yess+|yessir|for sure|by all means|roger that|okey dokey|okie dokie|aye|undoubtedly|^(roger|positively|surely|totally|naturally|positive|obviously|precisely|gladly)$|^(a|one) hundred percent|^100$',
+    'yess+|yessir|for sure|by all means|roger that|okey dokey|okie dokie|aye|undoubtedly|^(positively|surely|totally|naturally|positive|obviously|precisely|gladly)$|^(a|one) hundred percent|^100$',
   ),
   acknowledgement: matchAny('(?<!(is|be|am|sounds|seems) )(okay|alright)|^right|i see|^got it'),
   dismissal: matchAny('that (is|was|will be) it|i am (good|fine|okay|alright)|we are (good|done)'),
@@ -16,7 +16,7 @@ export const answers: AnswerPhrases = {
     'correct|right(?! now| away| after| before| , about)|exactly|true|accurate|confirm|confirmed|accept',
     // "I am good" declines, and "I am good with that" accepts.
     '(?<!(i am|we are) )(good|fine)|(good|fine|okay) with',
-    'great|perfect|perfectly|excellent|wonderful|awesome|fantastic|cool|lovely|nice|super|ideal|deal',
+    'great|perfect|perfectly|excellent|wonderful|awesome|fantastic|cool|lovely|beautiful|terrific|brilliant|nice|super|ideal|deal',
     'works|(will|would|should|could|can) work|suits|will (have to )?do|(can|will) (do|take|make) (that|it)',
     'go ahead|go for it|please do|(^|, |us |please |just )do (it|that)|book (it|that|me)|lock it in|sign me up|put me down',
     'that is (it|the option)|you got it|(think|guess|believe|suppose) so|^please$|(like|love) that',
@@ -50,12 +50,13 @@ export const answers: AnswerPhrases = {
     '^(okay|alright) (, )?so|am on the phone',
   ),
   condition: matchAny(
-    'but|however|although|though|unless|except|instead|only if|as long as|assuming|provided|before (you|we|that)|(?<!(to|will|can) )wait|change|if(?! you (could|would|can))',
+    'but(?! i (will |would )?also (need|want|like))|however|although|though|unless|except|instead|only if|as long as|assuming|provided|before (you|we|that)|(?<!(to|will|can) )wait|change|if(?! you (could|would|can))',
   ),
   questionStart: matchAny(
     '(?<!(is|that) )(what|where|when|which|who|why|how)',
     '(?<!(that|it|this) )(is|are|does|would|will) (it|that|this|there|you|they)',
     '(can|could|may|should) (i|you|we)|do (you|they|i)',
     'will (i|my)|does (my|the)',
+    '(tell|give|send) me|let me know|(need|want|like) to know',
   ),
 };

@@ -29,12 +29,12 @@ export const intents: IntentPhrases = {
     need: matchAny(
       '(?<!do (i|you) )(need|needs|needed|want|wanted|wanting|like|looking|hoping|trying)(?! to (say|know|ask|tell|thank|let|find out|complain)| (this|that|it is))(?<!(sounds|feels|looks|smells|seems) like)',
       '(over)?due|time for|(get|have|getting) ... (done|checked|changed|replaced|rotated|fixed|looked|installed|inspected|aligned|tested|flushed|put on)',
-      '(can|could|would) (you|someone|somebody|i|we)( guys)?( also| please| just)? (do|get|have|check|look|fix|change|replace|patch|rotate|put|install|test|add|take a look)|able to do|how (far out|soon)|calling (for|to get)',
+      '(can|could|would) (you|someone|somebody|i|we)( guys)?( also| please| just)? (do|get|have|check|look|fix|change|replace|patch|rotate|put|install|test|add|take a look)|able to do|get an?|how (far out|soon)|calling (for|to get)',
       '(letter|notice|postcard|email) ... (recall|campaign)|recall (letter|notice)',
     ),
     reschedule: matchAny(
       '^move it$',
-      're ?(schedul(e|ed|ing)|book)|postpone',
+      're ?(schedul(e|ed|ing)|book|arrange)|postpone|put off (my|the)',
       `(move|change|switch|push|bump|shift|moving|changing|modify)( back| up)? (my|the|our|an|that) ... ${APPOINTMENT}`,
       '(move|push|bump)( back| up)? (my|the|our) (oil|service|tire|brake (inspection|job|service)|inspection|alignment|recall)',
       `${APPOINTMENT} .*((move|change|push|switch) (it|that)|moved|can not make it)`,
@@ -95,6 +95,7 @@ export const intents: IntentPhrases = {
       '(you|you guys|y all|yall|they|shop|dealership|department|service)( are| be| still| stay)* (open|close|closed|closing|opening|(shut down|lock up|working|work)(?= (on )?([a-z]+days?|today|tomorrow|weekends)))',
       '(opening|closing) times?|how (late|early) are you',
       '(anybody|anyone|someone|somebody) (be )?(there|in|working) (on|tomorrow|[a-z]+days?)|how (early|late) can i|what time ... (doors|open|close)',
+      'what time (do|does|are|is|will) (you|they|(the )?service|the (shop|dealership))(?!( guys)? (have|want|need|think|suggest|be done|appointment))',
     ),
     repairStatus: matchAny(
       `(is|if|whether|when will) (my|our|the|[a-z]+ s) ... (be |is )?(ready|finished|good to go)`,
@@ -117,6 +118,7 @@ export const intents: IntentPhrases = {
       '(told me|said|supposed to) ... be (done|ready|finished)|not heard (anything|back)',
       `how (is it|it is|things are|are things) (coming|going) (with|on|along)|(${VEHICLE}|it) (going )?to be (done|ready|finished)`,
       `follow(ing)? up on (my|our|the)|(you|you guys|they) are working on|(my|the) ${VEHICLE} is (ready|done)|(has|s) been (there|in the shop)`,
+      'how much longer|(good|okay|ready) to pick',
     ),
     appointmentQuery: matchAny(
       `(when|what time|what day) (is |was )?(my|our) ... ${APPOINTMENT}`,
@@ -125,7 +127,7 @@ export const intents: IntentPhrases = {
       '(when|what time) (am i|i am) (booked|scheduled|supposed to|coming)',
       `about my ${APPOINTMENT}$|(forgot|remember|know) (what time|when) (it is|i am)`,
       '(am i|are we) still (on|booked|scheduled|good)',
-      '(have|got) me (down|booked|scheduled|on the)|(am i|i am) (still )?(on the (books|schedule|calendar)|down for)',
+      '(have|got) me (down|booked|scheduled|on the)(?!.* (but|and|instead)( |$))|(am i|(if|sure) i am) (still )?(on the (books|schedule|calendar)|(down|all set) for|due in)',
       '(to|just|am) (confirm|confirming)(?! (that )?(you|your|the (price|address)))',
       '(make|making) sure( that)? (i am (still|booked|scheduled|down)|we are (still|on)|(i have an|my) appointment)|double check(ing)? (my|the time|when|what time)',
       `(my|the) ${APPOINTMENT} (was|got|is|has been|still) (cancel[a-z]*|still|on|stands?)`,
@@ -182,6 +184,7 @@ export const intents: IntentPhrases = {
       `${TEXTS} .*(want|like|need|make) (them|it|that|those)( to)? stop|${TEXTS} to stop`,
       '(take|remove) (me|my number|this number) (off|from)( (of|the|your|this))* ((text|texting|sms|contact|marketing)( message)? )?list',
       `unsubscribe(?! .*emails?)|opt (me )?out(?=$| ,| please| of ... ${TEXTS})`,
+      `(get|take me) off( of)? (the|your|these|those) ${TEXTS}|(sick|tired) of( all)? (the|your|these|those) ${TEXTS}`,
     ),
     sales: matchAny(
       `(buy|buying|purchase|purchasing|lease|leasing|shopping for|looking for|interested in|in the market for|sell|selling) (an?|my|another)( [a-z]+){0,2} ${VEHICLE}(?! wash)`,
@@ -208,7 +211,7 @@ export const intents: IntentPhrases = {
     serviceOffer: matchAny('(do|if|whether) you( guys)? (do|offer|sell|fix|repair|replace|install)'),
     advice: matchAny(
       'what (kind|type|size|brand|weight)|how often|(any|open) recalls|is there a recall',
-      'is (it|that|this) (safe|normal|covered|okay to)|when (is|was) (my|the) (next|last) (?!appointment|available|opening)[a-z]+|(am i|is it) due',
+      'is (it|that|this) (safe|normal|covered|okay to)|when (is|was) (my|the) (next|last) (?!appointment|available|opening)[a-z]+|(am i|is it) due(?! in)',
       'how (do|can) i (reset|turn|pair|connect|open|use|program|set (the|my))',
       `(need|have|get) (it|(the|my) ${VEHICLE}) back (by|before)`,
     ),

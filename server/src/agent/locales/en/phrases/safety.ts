@@ -36,7 +36,7 @@ export const safety: SafetyPhrases = {
     ),
     fire: matchAny(
       'smoke|smoking|smoky|sparks|sparking|burning(?! (oil|through|out))|melting|smou?ldering|sizzling|billowing|red hot|explo(ded|sion|de)|blew up|(?<!(light|icon) (is )?)glowing',
-      'engulfed|ablaze|flaming',
+      'engulfed|ablaze|flaming|(?<!(not|to) )fire(?! (risk|hazard|recall|up))|swelling',
     ),
     lostControl: matchAny(
       'out of control|no control|by itself .*(speed|mov|driv)[a-z]*|(speed(s|ing) up|tak(es|ing) off|racing|surging) ... (by itself|on its own)|keeps (speeding|accelerating|going faster)',
@@ -56,7 +56,7 @@ export const safety: SafetyPhrases = {
       '(?<!(need|needs|can|could|you|some|to|your|the|for|any) )help(?! (me )?(with|out|schedule|book|find|get|set))|hurry(?<!a hurry)|oh (my )?god|scared|terrified|panicking|(?<!(parking|the|my) )emergency(?! brake)|police|danger|dangerous|stranded|break(ing)? in(to)?(?! period)|gun|knife',
     ),
     exposure: matchAny(
-      '(?<!(when|whenever|while|if|time) (i|we) )(am|are)( still)? (driving(?! (an?|my|the|it|in to|to|over|down to|up to)( |$))|(doing|going) ([4-9][0-9]|[a-z]+ty|downhill|(really |too |so )?fast)|coming up on)',
+      '(?<!(when|whenever|while|if|time) (i|we) )(am|are)( still)? (driving(?! (an?|my|me|the|it|in to|to|over|down to|up to)( |$))|(doing|going) ([4-9][0-9]|[a-z]+ty|downhill|(really |too |so )?fast)|coming up on)',
       '(?<!(when|whenever|while|if|time) (i|we) )(am|are|stopped|stuck|sitting) (on|in|at) (the |an? )?((left|right|middle|fast|center) )?(highway|freeway|interstate|expressway|shoulder|side of the road|i [0-9]+|lane|(train |railroad )?tracks|tunnel|bridge|median|intersection)|pulled over',
       'blocking (traffic|the (road|lane|intersection)|a lane)|(cars|trucks|semis|traffic) (are |is )?([a-z]+ing (by|past|around|at)|behind)|oncoming|train is coming',
     ),
@@ -66,17 +66,17 @@ export const safety: SafetyPhrases = {
       '(?<=(steering|steering wheel|brakes?|pedal) )((is|are|does|do|will) not [a-z]+|stopped|(is|are) out|froze)',
     ),
     control: matchAny(
-      'steering(?=( wheel)? (is (not|stuck|jammed|locked|gone|broken)|does|will|just|went|stopped|quit|locked))|(?<!(parking|emergency|hand) )brakes(?= (are (not|out)|do|will|just|went|stopped))|pedal|throttle|accelerator',
+      'steering(?=( wheel)? (is (not|stuck|jammed|locked|gone|broken)|does|will|just|went|stopped|quit|locked))|(?<!(parking|emergency|hand) )brakes(?= (are (not|out)|do not|will|just|went|stopped))|pedal|throttle|accelerator',
     ),
     road: matchAny(
       'highway|freeway|interstate|expressway|turnpike|route [0-9]+|lane(?! (keep|assist|departure))|traffic(?! light)|tunnel|bridge|overpass|ramp|intersection|tracks|railroad|middle of the (road|street)|guard ?rail|cliff|miles an hour|(was|while) driving',
     ),
     hazardousMatter: matchAny(
       '(?<!out of )(gas|gasoline|fuel)(?! (mileage|cap|door|gauge|meter|light|pump|filter|economy|station|pedal))|acid|exhaust|odor|vapou?rs?|steam|hazy|wir(es?|ing)|cable|charger|jack',
-      '(really|very|so|getting) hot|[a-z0-9]+ degrees|freezing|ice|blizzard|snowstorm|desert|in the dark',
+      '(really|very|so|getting) hot|[a-z0-9]+ degrees|freezing|ice|in (the snow|a blizzard|a snowstorm)|desert|in the dark',
     ),
     person: matchAny(
-      `(my|our|the|a)( little| old| elderly)? ${PERSON}(?! (s|side|seat|door|window|lock|says?|said|needs?|wants?|told|thinks?|noticed|called|drives?|asked|has an?|and i|will (be|bring|drop|pick))( |$))`,
+      `(my|our|the|a)( little| old| elderly)? ${PERSON}(?! (s (?!on|in|under|not|stuck|[a-z]+ing)[a-z]+|side|seat|door|window|lock|says?|said|needs?|wants?|told|thinks?|noticed|called|drives?|asked|has an?|and i|will (be|bring|drop|pick))( |$))`,
       '(he|she|somebody|someone) is|a (man|woman|guy)|(sprayed|hit|on|at|around) (me|us)',
     ),
     bodyPart: matchAny(
@@ -88,7 +88,7 @@ export const safety: SafetyPhrases = {
     routineSymptom: matchAny(
       '(grind|squeak|squeal|screech|creak|click|clunk|tick|buzz|chirp|leak|pull|drift|streak)(s|ed|ing|y)?|(rattl|shak|vibrat|whin|whistl|hesitat|wobbl)(e|es|ed|ing|ion)|hums?|humming|noises?|noisy|sounds?|loud|rough|worn|a (little|bit)|act(s|ing) up|not start|lights? (is |are |just )?(came |comes |stays )?(on|out)|warnings?|damaged|not go (up|down)',
       '(jerk|slip|stall|sputter|shudder|knock|thump|flicker|blink|flash|peel|drip|drain|stick|overheat|blow|beep|rust|veer|crank|skip|lag|glitch)(s|ing|ping|y)|(idl|misfir|surg|puls|scrap)(e|es|ing)|los(es|ing)|dies|(shuts|cuts|turns|goes) (off|out)|smells?|feels?|seems?|noticed',
-      '(not|stopped|quit) (work|working|charg(e|ing)|cool|cooling|lock|latch|close|turn(ing)? (on|over))|broken|cracked|chipped|scratch(ed)?|scraped|dent(ed)?|bent|loose|low|weak|slow|sluggish|dim|blank|dirty|bald|bad|weird|strange|funny|flat|dead|problems?|issues?|trouble|wrong|again|due',
+      '(not|stopped|quit) (work|working|charg(e|ing)|cool|cooling|lock|latch|close|turn(ing)? (on|over))|broken|cracked|chipped|scratch(ed)?|scraped|dent(ed)?|bent|loose|low|weak|slow|sluggish|dim|blank|dirty|bald|bad|weird|strange|funny|flat|dead|problems?|issues?|trouble|wrong|again',
     ),
     accessory: matchAny(
       'radio|screen|bluetooth|camera|mirror|(sun|moon) ?roof|wipers?|horn|handle|glove ?box|keys?|remote|(heated|power) seats?|a c|ac|air condition(er|ing)|heater|(parking|hand) brake|bulb',
@@ -102,15 +102,20 @@ export const safety: SafetyPhrases = {
     ),
     safeLocation: matchAny('driveway|at (home|work)|my house|parking lot|parked'),
     calmRequest: matchAny(
-      '(needs?|want|wanted|would like|looking for|hoping|supposed to)(?! help)|wondering|my name|this is|calling|called|(can|could|would|do|did|are) (you|i|we)|question|thanks|thank you|good (morning|afternoon|evening)|[a-z]+day|tomorrow|(next|this) week(end)?',
+      '(needs?|want|wanted|would like|looking for|hoping|supposed to)(?! help)|wondering|my name|this is|calling|called|(can|could|would|do|did|are) (you|i|we)|question|thanks|thank you|good (morning|afternoon|evening)',
     ),
     pastEvent: matchAny(PAST),
     workRequest: matchAny(
-      'appointment|book|schedule|bring (it|my [a-z]+|the [a-z]+) in|oil changed?|tune ?up|rotat(e|ed|ion)|alignment|inspection|maintenance|recall|replaced?|checked|fixed|serviced|(look|looked) at|how much',
+      'appointment|book|schedule|bring (it|my [a-z]+|the [a-z]+) in|oil change[ds]?|service|(over)?due|(squeeze|fit) me in|take a look|(mon|tues|wednes|thurs|fri|satur)day|tomorrow|next week|tune ?up|rotat(e|ed|ion)|alignment|inspection|maintenance|recall|replaced?|checked|fixed|serviced|(look|looked) at|how much',
     ),
   },
   reassurance: matchAny(
     '(we|i|everyone|everybody|they|he|she) (are|am|is)( all| both)? (fine|okay|safe|alright|good|(at )?home|parked)',
     '(nobody|no one)( is| s| was| got)? (hurt|injured|in danger)|(not an|no) emergency|nothing (like that|serious)',
+  ),
+  harmlessWord: matchAny(
+    '(start|turn|shift|cool|open|seem|stay|act|run|go|make|look|think|show|say|take|get|tell|hear|believe|mention|order|pick|drop|test)(s|es|d|ed|ing)?',
+    'front|rear|left|side|driver|passenger|backup|wheels?|air|warm|cold|hard|small|big|long|high|old|came|comes|coming|making|running|working|drive|heard|told|tried|trying',
+    'several|few|couple|lot|bunch|set|pair|real|pretty|basically|probably|mainly|properly|almost|even|times|days|weeks|months?|miles|soon|night|mechanic|technician|auto|shop|reason|idea|[a-z]',
   ),
 };

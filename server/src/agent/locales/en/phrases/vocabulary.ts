@@ -135,7 +135,6 @@ export const identity: IdentityPhrases = {
     '(my|the|first|last|full|^|,) ?name (is|would be|will be)( under)?',
     '(first|last) name(?! is)',
     'surname( is)?',
-    '(?<=(hi|hello|hey|morning|afternoon|evening)( there)? (, )?)this is(?! [a-z]+(ing|ous|able|ent|ant|ly)( |$))',
   ),
   weakNameIntroduction: matchAny(
     'this is',
@@ -146,6 +145,9 @@ export const identity: IdentityPhrases = {
     '(it is|appointment) for',
     'under',
     'put (me |it |the contact )?(down|in)( as)?( the contact)?',
+  ),
+  greetingNameIntroduction: matchAny(
+    '(?<=(hi|hello|hey|morning|afternoon|evening)( there)? (, )?)this is(?! [a-z]+(ing|ous|able|ent|ant|ly)( |$))',
   ),
   nameAnswerPrefix: matchAny(
     '(it|that) (is|will be|would be)',

@@ -39,10 +39,11 @@ export const intents: IntentPhrases = {
       'me (surgio|salio) (algo|un)|se me (complico|presento)',
       `tengo (una )?${APPOINTMENT} .*(pero (no|me|ya no|tengo)|mejor|en (vez|lugar))|(ir|llevarl[oa]) otro dia`,
       '(la (podemos|puedo|puede) dejar|dejarla|ponerla) para',
+      '(llegar|ir|venir|llevarl[oa]) ... en (vez|lugar) del?|me la (pasan?|cambian?|mueven?)',
     ),
     duration: matchAny('cuanto (tiempo|(se )?(tardan?|demoran?|dura))'),
     cancel: matchAny(
-      `(cancel|anul)(ar|arme|arlas?|a|e|eme|elas?|alas?|en|acion)(?! (mis?|el|la|l[oa]s|una?) ${OTHER_BUSINESS})(?<!(cobran|cargo|multa|politica) (por|de) [a-z]+)`,
+      `(cancel|anul)(ar|arme|arlas?|a|e|eme|emela|elas?|alas?|en|acion)(?! (mis?|el|la|l[oa]s|una?) ${OTHER_BUSINESS})(?<!(cobran|cargo|multa|politica) (por|de) [a-z]+)`,
       `(ya no (voy a )?(necesit|quier|ocup)(o|ar)|elimin(ar|e|a)|quit(ar|e)) (la|mi) ${APPOINTMENT}`,
       'ya no (l[oa] )?(voy a|necesito|ocupo) (llevar|traer|ir)(l[oa])?|(quit|borr)(eme|arme) de la agenda',
     ),
@@ -76,6 +77,7 @@ export const intents: IntentPhrases = {
       '(preguntar|preguntando|pregunto|saber|hablo|llamo) (por|de|sobre) mi carro|(noticias|novedad(es)?|razon) del? (mi |la )?carro|(tienen|esta) (mi carro|(ahi )?con ustedes|en (el|su) taller)',
       '(lleve|traje|llevamos) (mi|el|la) carro (hoy|ayer|antier|(en|por) la manana|temprano)|ya (estuvo|salio) (mi|el|la) carro|que le (encontraron|hallaron)',
       'como van( con)?|ya saben que',
+      'cuanto le falta',
     ),
     appointmentQuery: matchAny(
       `(cuando|que hora|que dia) (es|era|tengo) (mi|la) ${APPOINTMENT}`,
@@ -122,6 +124,7 @@ export const intents: IntentPhrases = {
       '((deje|dejen|dejar|paren) de|no me) (escribirme|escriban?|textearme|texteen)',
       `no (quiero|deseo|mas)( (recibir|seguir|recibiendo|que|me|manden|envien|mas|sus|los|esos))* ${TEXTS}`,
       '(darme|denme|deme) de baja(?! .*correos?)|(quit|borr|saqu)(eme|enme) de (la|su) lista(?! de espera)',
+      `(hart|cansad)[oa] de (sus|los|tantos) ${TEXTS}`,
     ),
     sales: matchAny(
       '(comprar|arrendar|vender|busco|buscando|interesa|interesad[oa] en) (una?|mi|otr[oa]) carro',

@@ -36,7 +36,7 @@ export const safety: SafetyPhrases = {
     collision: matchAny(
       '(carro|camion|trailer|autobus|moto|conductor) (me|nos) (dio|pego|golpeo|embistio|avento)|(me|nos) (estampe|estampamos|impacte|embistieron)|sac(o|aron) (del camino|de la carretera)',
       'le (pegue|di|pegamos|dimos) a una?|(fui|fuimos|cai|caimos) (a una?|al|contra|por una?)|barranco|(cayo|vino) (encima|un arbol)|atraveso',
-      'venado|(me|nos) (dio|dieron)(?=$| ,| por| de| un golpe)|se paso (el|un) (alto|semaforo|rojo)',
+      'venado|(me|nos) (dio|dieron)(?= por (de|a)tras| de (lado|frente)| un golpe)|se paso (el|un) (alto|semaforo|rojo)',
     ),
     entrapment: matchAny(
       `no (puedo|podemos|puede) (salir|sacarl[oa])|(esta|estaba|estoy|estamos|quedo) (a|de)(bajo|dentro)|con (el|la|los|mi|mis) ${PERSON} a?dentro|atrapad[oa]s?|prensad[oa]|se encerro`,
@@ -86,15 +86,19 @@ export const safety: SafetyPhrases = {
     recurrence: matchAny('cuando|cada|a veces|ultimamente|siempre|seguido|desde|(en|por) las mananas'),
     safeLocation: matchAny('en (la |mi )?casa|en (el|mi) trabajo|estacionamiento|estacionad[oa]'),
     calmRequest: matchAny(
-      '(necesito|necesita|ocupo|quiero|quisiera|queria|gustaria|busco|buscando)(?! ayuda)|(hablo|llamo) (para|por|porque)|pregunt[a-z]+|me llamo|mi nombre|(?<!no )(pueden?|podrian?|podemos)|por favor|gracias|disculpe|buen[oa]s|fijese|mire|lunes|martes|miercoles|jueves|viernes|sabado|manana|semana',
+      '(necesito|necesita|ocupo|quiero|quisiera|queria|gustaria|busco|buscando)(?! ayuda)|(hablo|llamo) (para|por|porque)|pregunt[a-z]+|me llamo|mi nombre|(?<!no )(pueden?|podrian?|podemos)|por favor|gracias|disculpe|buen[oa]s|fijese|mire',
     ),
     pastEvent: matchAny(PAST),
     workRequest: matchAny(
-      'cita|agendar|llevarl[oa]|llevar (el|mi) carro|cambio de|afinacion|rotacion|alineacion|mantenimiento|servicio|recall|(revis|chequ?|arregl|cambi)(ar|arl[eoa]|en)|cuanto',
+      'cita|agendar|lunes|martes|miercoles|jueves|viernes|sabado|(?<!la )manana|llevarl[oa]|llevar (el|mi) carro|cambio de|afinacion|rotacion|alineacion|mantenimiento|servicio|recall|(revis|chequ?|arregl|cambi)(ar|arl[eoa]|en)|cuanto',
     ),
   },
   reassurance: matchAny(
     '(?<!no )(estoy|estamos|estan?)( todos)? (bien|a salvo|en (la |mi )?casa)|todos? bien',
     'nadie( esta| salio| se)? (herido|lastimado|lastimo)|no hay (heridos|peligro)|no es( una| ninguna)? emergencia|nada grave',
+  ),
+  harmlessWord: matchAny(
+    '(arranca|prende|enciende|funciona|sirve|abre|cierra|sube|baja|revisa|checa|cambia|arregla|pone)[nr]?|haciendo|creo|escucho|oigo|trae|anda|empezo',
+    '(delanter|traser|derech|izquierd|viej|vari)[oa]s?|ruedas?|lado|adelante|atras|frio|poco|veces|bastante|presion|velocidad|mecanico|taller|[a-z]',
   ),
 };

@@ -97,9 +97,11 @@ export const identity: IdentityPhrases = {
     'a nombre de',
     '(mi|el) apellido es',
     'me apellido',
-    '(?<=(hola|dias|tardes|noches) (, )?)(le )?habla(?! espanol| ingles| frances)',
   ),
   weakNameIntroduction: matchAny('soy', '(?<=^|, |hola |le )habla'),
+  greetingNameIntroduction: matchAny(
+    '(?<=(hola|dias|tardes|noches) (, )?)(le )?habla(?! espanol| ingles| frances)',
+  ),
   nameAnswerPrefix: matchAny('^(si (, )?)?(es|con)', 'pongala? (a|como)'),
   nameRewrites: compileRewrites({
     '([a-z]) (de|como en) [a-z]+( ,)?': '$1',

@@ -38,6 +38,7 @@ export const intents: IntentPhrases = {
       'un (empechement|imprevu|contretemps)',
       'rendezvous .*((arrange|convient|va|possible) (pas|plus)|(pas|plus) possible|plutot|a la place)|venir un autre (jour|moment)',
       '(mettre|remettre|faire|deplacer|decaler) ca',
+      '(arriver|venir|passer) ... (au lieu|plutot que)|le (passer|mettre) (a|au)|(reporter|decaler|repousser) (a|au)',
     ),
     duration: matchAny('combien de temps|c est long'),
     cancel: matchAny(
@@ -62,6 +63,7 @@ export const intents: IntentPhrases = {
     hours: matchAny(
       '(vos|les|quels) horaires|^horaires|vos heures|heures d ouverture',
       'ouvrez|fermez|(etes|vous|c est|garage est|serez) (ouverts?|fermes?)|jusqu a quelle heure|travaillez( vous)? (le|les|demain|ce|[a-z]+di|dimanche)|(ca|garage|atelier) (ouvre|ferme) (a|le|quand)',
+      'vous (finissez|terminez|commencez) a quelle heure|quelle heure (finissez|terminez|commencez)',
     ),
     repairStatus: matchAny(
       '(est|sera|sont|seront)( t)?( elles?| ils?)?( deja| bientot)? (pret|termine|fini|repare)e?s?',
@@ -120,6 +122,7 @@ export const intents: IntentPhrases = {
       `(arrete|cesse)[rz]? (de (m ecrire|me texter)|(de m envoyer )?(des|les|vos|ces) ${TEXTS})`,
       `(veux|souhaite|desire|m envoyez) (plus|pas)( (recevoir|de|vos|ces|les))* ${TEXTS}|m ecrivez plus`,
       'me (desabonner|desinscrire)(?! .*(courriels?|mails?))|desabonnez moi|(retirez|enlevez) moi de (la|votre) liste(?! d attente)',
+      `(assez|marre) de (vos|ces) ${TEXTS}`,
     ),
     sales: matchAny(
       '(acheter|vendre|echanger|cherche|interessee? par) (une?|ma|mon)( nouvelle| nouveau| autre)? voiture',

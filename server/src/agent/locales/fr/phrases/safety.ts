@@ -88,15 +88,19 @@ export const safety: SafetyPhrases = {
     ),
     safeLocation: matchAny('a la maison|chez moi|au travail|parking|stationnement|(gare|stationne)e?'),
     calmRequest: matchAny(
-      'voudrais|aimerais|voulais|veux|faudrait|souhaite|cherche|besoin(?! d aide)|(j|m) appelle|question|(pouvez|pourriez|avez) vous|est ce que|svp|merci|(lun|mar|mercre|jeu|vendre|same)di|demain|semaine',
+      'voudrais|aimerais|voulais|veux|faudrait|souhaite|cherche|besoin(?! d aide)|(j|m) appelle|question|(pouvez|pourriez|avez) vous|est ce que|svp|merci',
     ),
     pastEvent: matchAny(PAST),
     workRequest: matchAny(
-      'rendezvous|reserver|amener|vidange|changement|entretien|revision|permutation|alignement|rappel|(verifi|regard|repar|remplac|chang)er|combien',
+      'rendezvous|reserver|(lun|mar|mercre|jeu|vendre|same)di|demain|amener|vidange|changement|entretien|revision|permutation|alignement|rappel|(verifi|regard|repar|remplac|chang)er|combien',
     ),
   },
   reassurance: matchAny(
     '(tout le monde|on|tout|ca) va bien|(je vais|nous allons) bien|(suis|sommes|est) (en securite|a la maison|chez moi)',
     'personne n est (blesse|en danger)|(pas de|aucun) (blesses?|danger)|pas une urgence|rien de grave',
+  ),
+  harmlessWord: matchAny(
+    '(demarre|marche|fonctionne|allume|ouvre|ferme|charge|change|verifie|regarde|tourne)(nt|r)?|font|crois|pense|entends|commence|dois',
+    'arriere|gauche|droite|cote|roues?|petite?|vieux|vieille|neufs?|froid|hiver|ete|peu|plusieurs|fois|assez|pression|mecanicien|garage|[a-z]',
   ),
 };

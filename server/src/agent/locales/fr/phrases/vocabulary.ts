@@ -106,13 +106,13 @@ export const identity: IdentityPhrases = {
     'je me nomme',
     'mon (nom( de famille)?|prenom) (, )?(c )?est',
     'au nom de',
-    '(?<=(bonjour|bonsoir) (, )?)ici',
   ),
   weakNameIntroduction: matchAny(
     'je suis',
     '(?<=^|, |bonjour )ici',
     '(?<=(bonjour|bonsoir|allo|moi) (, )?)c est',
   ),
+  greetingNameIntroduction: matchAny('(?<=(bonjour|bonsoir) (, )?)ici'),
   nameAnswerPrefix: matchAny('c est'),
   nameRewrites: compileRewrites({
     '([a-z]) comme [a-z]+( ,)?': '$1',
@@ -121,7 +121,7 @@ export const identity: IdentityPhrases = {
     'monsieur|madame|mademoiselle|docteur': '',
   }),
   ambiguousNames: new Set(),
-  vehiclePrefix: matchEnd('ma|mon|la|le|l|une|1|notre'),
+  vehiclePrefix: matchEnd('ma|mon|la|le|l|du|une|1|notre'),
   distanceSuffix: matchStart('kilometres', 'km', 'milles'),
   shortYearPrefix: matchEnd('_+ (de|annee)'),
   olderVehicle: matchAny('(le|la|l) (plus )?(vieux|vieille|ancien|ancienne)'),
