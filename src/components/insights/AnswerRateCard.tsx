@@ -72,5 +72,11 @@ const useStyles = createThemedStyles(({ colors, radius, sizes, spacing }) => ({
   ai: { backgroundColor: colors.primaryMuted },
   missed: { backgroundColor: colors.warningOnSolid },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.row },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 5, minHeight: sizes.touchTarget },
+  legendItem: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 6,
+  },
 }));

@@ -21,6 +21,7 @@ export function InsightFigures({ insights }: Props): ReactElement {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const { from, to, calls, callsByDay, aiBookedCount, medianFirstReplySec, waiting, staffReplies } = insights;
+  const hasCalls = Object.values(calls).some((count) => count > 0);
 
   function openFigure(figure: InsightFigure, staffId?: string): void {
     navigation.navigate('FigureConversations', { figure, from, to, staffId });
@@ -51,7 +52,7 @@ export function InsightFigures({ insights }: Props): ReactElement {
           </View>
         </Column>
       </Columns>
-      {callsByDay.length > 1 && <CallsByDayChart days={callsByDay} />}
+      {hasCalls && callsByDay.length > 1 && <CallsByDayChart days={callsByDay} />}
       <TeamFigures waiting={waiting} staffReplies={staffReplies} onOpenFigure={openFigure} />
     </>
   );

@@ -10,6 +10,9 @@ interface Props extends Pick<Insights, 'waiting' | 'staffReplies'> {
   onOpenFigure: (figure: InsightFigure, staffId?: string) => void;
 }
 
+/** `nowMs` advances once a minute, so a shorter wait cannot be measured. */
+const MIN_WAIT_SEC = 60;
+
 export function TeamFigures({ waiting, staffReplies, onOpenFigure }: Props): ReactElement {
   const { t } = useTranslation('insights');
   const nowMs = useCurrentMinute();
@@ -23,7 +26,7 @@ export function TeamFigures({ waiting, staffReplies, onOpenFigure }: Props): Rea
             tone="warning"
             title={t('waiting', { count: waiting.count })}
             subtitle={t('longestWait', {
-              wait: formatWait((nowMs - Date.parse(waiting.longestSince)) / 1000),
+              wait: formatWait(Math.max(MIN_WAIT_SEC, (nowMs - Date.parse(waiting.longestSince)) / 1000)),
             })}
             onPress={() => onOpenFigure('waiting')}
           />

@@ -3,11 +3,12 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getChannels } from '../../api/channels';
 import { useServerData } from '../../hooks/useServerData';
-import { ListItem, Tag } from '../ui';
+import { ListItem, Tag, useIsLargeText } from '../ui';
 
 export function ChannelsItem(): ReactElement {
   const { t } = useTranslation(['settings', 'channels']);
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { data: overview, reload } = useServerData(getChannels);
   useFocusEffect(useCallback(() => void reload(), [reload]));
 
@@ -24,7 +25,11 @@ export function ChannelsItem(): ReactElement {
       tone="info"
       title={t('channels:title')}
       aria-label={overview ? `${t('channels:title')}, ${status}` : t('channels:title')}
-      trailing={overview && <Tag label={status} tone={disconnectedCount > 0 ? 'warning' : 'success'} />}
+      subtitle={overview && isLargeText ? status : undefined}
+      trailing={
+        overview &&
+        !isLargeText && <Tag label={status} tone={disconnectedCount > 0 ? 'warning' : 'success'} />
+      }
       onPress={() => navigation.navigate('Channels')}
     />
   );

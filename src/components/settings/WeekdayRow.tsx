@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { BusinessHours } from '../../api/generated';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { FieldError, Text, Toggle } from '../ui';
 import { TimeButton } from './TimeButton';
 import { formatWeekday } from './weekdays';
@@ -29,41 +29,45 @@ export function WeekdayRow({ weekday, hours, closedLabel, onToggle, onChange }: 
   const isStacked = width / fontScale < MIN_INLINE_WIDTH;
   const day = formatWeekday(weekday, 'dddd');
 
-  const times = hours ? (
-    <>
-      <TimeButton
-        label={t('hours.opensAt', { day })}
-        time={hours.open}
-        onChange={(open) => onChange({ ...hours, open })}
-      />
-      <Text aria-hidden variant="small" color="textMuted">
-        –
-      </Text>
-      <TimeButton
-        label={t('hours.closesAt', { day })}
-        time={hours.close}
-        onChange={(close) => onChange({ ...hours, close })}
-      />
-    </>
-  ) : (
-    <Text variant="small" color="textMuted">
-      {closedLabel}
-    </Text>
-  );
-
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
-        <Text aria-label={day} variant="headline" weight="medium" style={styles.weekday}>
+      <View style={!isStacked && styles.row}>
+        <Text
+          aria-label={day}
+          variant="headline"
+          weight="medium"
+          style={isStacked ? styles.stackedWeekday : styles.weekday}
+        >
           {isStacked ? day : formatWeekday(weekday, 'ddd')}
         </Text>
-        <View style={[styles.times, styles.inlineTimes]}>
-          {!isStacked && times}
-          <View style={styles.spacer} />
+        <View style={[styles.times, !isStacked && styles.inlineTimes]}>
+          {hours ? (
+            <>
+              <TimeButton
+                label={t('hours.opensAt', { day })}
+                time={hours.open}
+                onChange={(open) => onChange({ ...hours, open })}
+              />
+              <Text aria-hidden variant="small" color="textMuted">
+                –
+              </Text>
+              <TimeButton
+                label={t('hours.closesAt', { day })}
+                time={hours.close}
+                onChange={(close) => onChange({ ...hours, close })}
+              />
+              {!isStacked && <View style={styles.spacer} />}
+            </>
+          ) : (
+            <Text variant="small" color="textMuted">
+              {closedLabel}
+            </Text>
+          )}
         </View>
-        <Toggle label={t('hours.isOpen', { day })} isOn={hours !== undefined} onChange={onToggle} />
+        <View style={isStacked && styles.cornerToggle}>
+          <Toggle label={t('hours.isOpen', { day })} isOn={hours !== undefined} onChange={onToggle} />
+        </View>
       </View>
-      {isStacked && <View style={styles.times}>{times}</View>}
       {hours && !isValidHours(hours) && <FieldError message={t('hours.invalidRange')} />}
     </View>
   );
@@ -75,5 +79,7 @@ const styles = StyleSheet.create({
   weekday: { minWidth: '14%' },
   times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   inlineTimes: { flex: 1 },
+  stackedWeekday: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  cornerToggle: { position: 'absolute', top: 0, end: 0 },
   spacer: { flexGrow: 2 },
 });

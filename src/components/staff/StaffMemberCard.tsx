@@ -17,17 +17,17 @@ export function StaffMemberCard({ staffMember: { name, email, role }, onOpenProf
   const roleName = t(`roles.${role}.name`);
 
   // The button is a summary; the profile that it opens shows the texts in full.
-  const maxLineCount = onOpenProfile ? 2 : undefined;
+  const lineLimits = onOpenProfile && { name: 2, email: 1 };
 
   const card = (
     <Card accessible={!onOpenProfile} style={styles.card}>
       <Avatar name={name} size={sizes.control} />
       <View style={styles.details}>
         <View style={styles.texts}>
-          <Text variant="headline" numberOfLines={maxLineCount}>
+          <Text variant="headline" numberOfLines={lineLimits?.name}>
             {name}
           </Text>
-          <Text variant="footnote" color="textMuted" numberOfLines={maxLineCount}>
+          <Text variant="footnote" color="textMuted" numberOfLines={lineLimits?.email}>
             {addEmailBreakPoint(email)}
           </Text>
         </View>
