@@ -1,5 +1,5 @@
 import { and, eq, ne, notExists } from 'drizzle-orm';
-import type { Queryable, Transaction } from '../../db/database.ts';
+import type { Queryable } from '../../db/database.ts';
 import { calls } from '../../db/schema/calls.ts';
 import type { ConversationRow } from '../../db/schema/conversations.ts';
 import type { DealershipRow } from '../../db/schema/dealerships.ts';

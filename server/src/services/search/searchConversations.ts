@@ -19,11 +19,12 @@ interface SearchScope {
   limit: number;
 }
 
-/** How many of the newest conversations are tested one by one, before the index is considered. */
-const FIRST_WINDOW_SIZE = 500;
-const LATER_WINDOW_SIZE = 1500;
-/** From this share of matches in a window, testing more conversations is faster than reading the index. */
-const MIN_FREQUENT_MATCH_RATIO = 0.01;
+/**
+ * A window is a run of conversations that are tested one by one. From about 1% of matches, testing another
+ * window is faster than reading the index. The first asks for less, because it is a small sample.
+ */
+const FIRST_WINDOW = { windowSize: 500, minMatchCount: 3 };
+const LATER_WINDOW = { windowSize: 1500, minMatchCount: 15 };
 
 /** Returns the newest conversations that match `clauses`, or if there are none, those of similar names. */
 export async function searchConversations(
@@ -44,7 +45,7 @@ async function findNewestMatches(
   db: Queryable,
   scope: SearchScope,
   termCondition: SQL,
-  windowSize = FIRST_WINDOW_SIZE,
+  { windowSize, minMatchCount } = FIRST_WINDOW,
 ): Promise<InboxPosition[]> {
   const recentMatches = await scanRecentConversations(db, scope, termCondition, windowSize);
   if (recentMatches.length === scope.limit) return recentMatches;
@@ -55,8 +56,8 @@ async function findNewestMatches(
     filter: and(scope.filter, oldestMatch && isOlderThan(oldestMatch)),
     limit: scope.limit - recentMatches.length,
   };
-  if (recentMatches.length >= windowSize * MIN_FREQUENT_MATCH_RATIO) {
-    const olderMatches = await findNewestMatches(db, remainingScope, termCondition, LATER_WINDOW_SIZE);
+  if (recentMatches.length >= minMatchCount) {
+    const olderMatches = await findNewestMatches(db, remainingScope, termCondition, LATER_WINDOW);
     return [...recentMatches, ...olderMatches];
   }
   // With a narrow filter, the index would return every conversation that has a common word, to no purpose.

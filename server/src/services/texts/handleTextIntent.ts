@@ -7,7 +7,7 @@ import type { ServiceContext } from '../context.ts';
 import { updateConversation } from '../conversations/conversationRecords.ts';
 import { getDealershipRow } from '../dealerships/getDealership.ts';
 import type { LockedMessage } from '../delivery/sendState.ts';
-import { appendMessage, appendSystemEntry } from '../messages/appendMessage.ts';
+import { appendMessage } from '../messages/appendMessage.ts';
 import { changeConsent } from './changeConsent.ts';
 import { classifyText, type TextIntent } from './classifyText.ts';
 import { getConsentTexts } from './consentTexts.ts';
