@@ -138,7 +138,7 @@ export function CallScreenLayout({
           </View>
         </ScrollView>
         {secondaryAction}
-      </MaxFontScaleContext>{' '}
+      </MaxFontScaleContext>
       <View style={styles.controls}>{controls}</View>
       {children}
     </Gradient>
