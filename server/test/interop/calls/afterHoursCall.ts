@@ -13,6 +13,8 @@ export async function callAfterHours(networkOptions = {}) {
   const { phone, callId } = await network.callDealership({ number: CUSTOMER_PHONE });
   await phone.waitForEvent('CALL_RTPESTAB');
   let turnCount = 0;
+  /** The position in the phone's recording after which the latest prompt starts. */
+  let promptSampleOffset = 0;
 
   async function waitForReply() {
     const { turns } = await network.waitForCall(
@@ -32,7 +34,8 @@ export async function callAfterHours(networkOptions = {}) {
   }
 
   async function speakUtterance(utterance) {
-    await expect.poll(() => hasPromptEnded(phone), WAIT_OPTIONS).toBe(true);
+    await expect.poll(() => hasPromptEnded(phone, promptSampleOffset), WAIT_OPTIONS).toBe(true);
+    promptSampleOffset = (await phone.readReceivedAudio()).length;
     await phone.playAudio(encodeSpeech(utterance));
     await waitForReply();
   }
@@ -43,8 +46,8 @@ export function countAudibleSamples(samples) {
   return samples.filter((sample) => Math.abs(sample) >= MIN_AUDIBLE_AMPLITUDE).length;
 }
 
-/** True when the phone has heard speech, followed by one second of silence. */
-async function hasPromptEnded(phone) {
-  const samples = await phone.readReceivedAudio();
+/** True when the phone has heard speech after `sampleOffset`, followed by one second of silence. */
+async function hasPromptEnded(phone, sampleOffset) {
+  const samples = (await phone.readReceivedAudio()).subarray(sampleOffset);
   return countAudibleSamples(samples) > 0 && countAudibleSamples(samples.subarray(-SAMPLE_RATE_HZ)) === 0;
 }
