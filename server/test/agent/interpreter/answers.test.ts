@@ -6,6 +6,7 @@ describe('the reply to a read-back', () => {
     'yes',
     'OK',
     'uh huh',
+    'ten four',
     "that's the truth",
     'sounds good',
     "okay I'm good with that",

@@ -30,7 +30,7 @@ const PRONOUN_ONE = 'one(?! (oclock|p ?m|fifteen|thirty|forty|fifty)( |$))';
 
 export const vocabulary: Vocabulary = {
   rewrites: compileRewrites({
-    'uh huh|mm+ hmm+|mhm+|yea|yeah|yeap|yep|yup|yah': 'yes',
+    'uh huh|mm+ hmm+|mhm+|yea|yeah|yeap|yep|yup|yah|^(10|ten) (4|four)$': 'yes',
     '^(uh uh|nuh uh)$|nope|nah|naw|nay': 'no',
     '^no (, )?yes(?! (, )?no)': 'yes',
     '(, )?(um+|uh+|erm?|h?mm+|ah+)( ,)?': '',
