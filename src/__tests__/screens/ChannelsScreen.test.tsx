@@ -71,7 +71,7 @@ it('lists a website after it is added', async () => {
 
   await addWebsite('https://parts.example/tires');
 
-  expect(await screen.findByText('parts.example')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Remove parts.example' })).toBeOnTheScreen();
 });
 
 it('keeps a refused address in its field, with the cause', async () => {

@@ -41,7 +41,8 @@ export function ChatOriginsSection({ origins, onAdded, onRemoved }: Props): Reac
             key={origin}
             icon="web"
             tone="neutral"
-            title={formatOrigin(origin)}
+            // Zero-width spaces let a long host name wrap before a dot.
+            title={formatOrigin(origin).replace(/\./g, '\u200B.')}
             trailing={
               <IconButton
                 icon="trash-can-outline"

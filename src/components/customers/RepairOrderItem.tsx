@@ -7,6 +7,7 @@ import { createThemedStyles } from '../../theme';
 import { formatDate, formatRelativeDay, formatTime } from '../../utils/dates';
 import { formatCents } from '../../utils/money';
 import { formatShortVehicleName } from '../../utils/vehicles';
+import { useIsNarrowRow } from '../common/useIsNarrowRow';
 import { Icon, PressableScale, Tag, Text, useIsLargeText } from '../ui';
 
 interface Props {
@@ -19,12 +20,13 @@ export function RepairOrderItem({ order, vehicle }: Props): ReactElement {
   const { t } = useTranslation('customers');
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrowRow = useIsNarrowRow();
   const isOpen = order.status === 'open';
   const [isExpanded, setIsExpanded] = useState(isOpen);
 
   const statusLabel = isOpen ? t(order.isReady ? 'order.ready' : 'order.open') : null;
   const detail = isExpanded ? vehicle && formatShortVehicleName(vehicle) : order.lines[0]?.description;
-  const subtitle = [formatDate(order.openedAt), detail].filter(Boolean).join(' · ');
+  const subtitle = [formatDate(order.openedAt), detail].filter(Boolean).join(isNarrowRow ? '\n' : ' · ');
   const total = formatCents(order.totalCents);
   const totalText = <Text variant="headline">{total}</Text>;
 

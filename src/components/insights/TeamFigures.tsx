@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { InsightFigure, Insights } from '../../api/generated';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { sizes } from '../../theme';
-import { Avatar, ListCard, ListItem, Section } from '../ui';
+import { Avatar, ListCard, ListItem, Section, useIsLargeText } from '../ui';
 import { formatWait } from './formatFigures';
 
 interface Props extends Pick<Insights, 'waiting' | 'staffReplies'> {
@@ -16,6 +16,7 @@ const MIN_WAIT_SEC = 60;
 export function TeamFigures({ waiting, staffReplies, onOpenFigure }: Props): ReactElement {
   const { t } = useTranslation('insights');
   const nowMs = useCurrentMinute();
+  const isLargeText = useIsLargeText();
 
   return (
     <>
@@ -40,7 +41,7 @@ export function TeamFigures({ waiting, staffReplies, onOpenFigure }: Props): Rea
             {staffReplies.map(({ id, name, replyCount, medianFirstReplySec }) => (
               <ListItem
                 key={id}
-                leading={<Avatar name={name} size={sizes.iconTile} />}
+                leading={!isLargeText && <Avatar name={name} size={sizes.iconTile} />}
                 title={name}
                 subtitle={t('team.replies', { count: replyCount })}
                 value={medianFirstReplySec === null ? undefined : formatWait(medianFirstReplySec)}

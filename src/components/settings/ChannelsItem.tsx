@@ -3,12 +3,13 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getChannels } from '../../api/channels';
 import { useServerData } from '../../hooks/useServerData';
-import { ListItem, Tag, useIsLargeText } from '../ui';
+import { useIsNarrowRow } from '../common/useIsNarrowRow';
+import { ListItem, Tag } from '../ui';
 
 export function ChannelsItem(): ReactElement {
   const { t } = useTranslation(['settings', 'channels']);
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
+  const isNarrowRow = useIsNarrowRow();
   const { data: overview, reload } = useServerData(getChannels);
   useFocusEffect(useCallback(() => void reload(), [reload]));
 
@@ -25,10 +26,10 @@ export function ChannelsItem(): ReactElement {
       tone="info"
       title={t('channels:title')}
       aria-label={overview ? `${t('channels:title')}, ${status}` : t('channels:title')}
-      subtitle={overview && isLargeText ? status : undefined}
+      subtitle={overview && isNarrowRow ? status : undefined}
       trailing={
         overview &&
-        !isLargeText && <Tag label={status} tone={disconnectedCount > 0 ? 'warning' : 'success'} />
+        !isNarrowRow && <Tag label={status} tone={disconnectedCount > 0 ? 'warning' : 'success'} />
       }
       onPress={() => navigation.navigate('Channels')}
     />

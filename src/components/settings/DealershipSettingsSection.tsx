@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSavedReplies } from '../../hooks/useSavedReplies';
 import { useDealership, useSessionStore } from '../../hooks/useSession';
+import { useIsNarrowRow } from '../common/useIsNarrowRow';
 import { ListCard, ListItem, Section } from '../ui';
 import { ChannelsItem } from './ChannelsItem';
 import { summarizeOpenDays } from './weekdays';
@@ -10,12 +11,18 @@ import { summarizeOpenDays } from './weekdays';
 export function DealershipSettingsSection(): ReactElement {
   const { t } = useTranslation(['settings', 'account', 'common']);
   const navigation = useNavigation();
+  const isNarrowRow = useIsNarrowRow();
   const { aiEnabled, businessHours, serviceTypes } = useDealership();
   const { data: savedReplies } = useSavedReplies();
   const staffCount = useSessionStore(
     'staff',
     (state) => state.staffMembers.filter(({ active }) => active).length,
   );
+
+  /** In a narrow row the value wraps below the title, where a bare number would be unclear. */
+  function formatCount(listName: 'services' | 'savedReplies', count: number): string {
+    return isNarrowRow ? t(`${listName}.count`, { count }) : String(count);
+  }
 
   return (
     <Section title={t('account.dealershipSettings')}>
@@ -37,7 +44,7 @@ export function DealershipSettingsSection(): ReactElement {
           icon="wrench-outline"
           tone="warning"
           title={t('services.title')}
-          value={String(serviceTypes.length)}
+          value={formatCount('services', serviceTypes.length)}
           onPress={() => navigation.navigate('Services')}
         />
         <ListItem
@@ -50,7 +57,7 @@ export function DealershipSettingsSection(): ReactElement {
         <ListItem
           icon="text-box-outline"
           title={t('savedReplies.title')}
-          value={savedReplies?.length.toString()}
+          value={savedReplies && formatCount('savedReplies', savedReplies.length)}
           onPress={() => navigation.navigate('SavedReplies')}
         />
         <ChannelsItem />
