@@ -17,7 +17,6 @@ import {
   Icon,
   ListCard,
   ListItem,
-  LiveIndicator,
   PressableScale,
   Pulse,
   Sheet,
@@ -125,8 +124,7 @@ function LiveCallItem({ call, onPress }: CallProps): ReactElement {
     <ListItem
       leading={<Avatar name={name} size={sizes.iconTile} />}
       title={title}
-      subtitle={formatLastUtterance(call)}
-      trailing={<LiveIndicator label={duration} />}
+      subtitle={[duration, formatLastUtterance(call)].filter(Boolean).join(' · ')}
       onPress={onPress}
     />
   );
