@@ -17,6 +17,7 @@ sampleScene('list, filters and search', async ({ app, dealership }) => {
   await app.captureState('search-empty');
   await app.setOffline(true);
   await app.fillField('Search conversations', 'Marcus');
+  await app.waitForText('1 conversation');
   await app.captureState('search-offline');
   await app.captureStateAfter('offline', 'Cancel');
 });

@@ -159,6 +159,16 @@ describe('search and filters', () => {
     expect(screen.queryByText('Dana Whitfield')).toBeNull();
   });
 
+  it('reports no matches only for a query that has been searched', async () => {
+    const { api } = await renderInbox();
+    api.setHandler('GET /conversations', () => buildInboxPage([]));
+    await searchInbox('zeppelin');
+
+    fireEvent.changeText(screen.getByLabelText('Search conversations'), 'Marcus');
+
+    expect(screen.getByText('No matches for “zeppelin”')).toBeOnTheScreen();
+  });
+
   it('offers to clear filters that match nothing', async () => {
     await renderInbox();
     fireEvent.press(screen.getByLabelText('Email'));

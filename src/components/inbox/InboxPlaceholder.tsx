@@ -33,7 +33,8 @@ export function InboxPlaceholder(): ReactElement {
     return (
       <EmptyState
         tiles={SEARCH_TILES}
-        message={t('search.noMatches', { query })}
+        // While the user types, the result still belongs to the previous query.
+        message={t('search.noMatches', { query: inbox.result?.query || query })}
         detail={t(filterCount > 0 ? 'search.filteredHint' : 'search.hint')}
         action={filterCount > 0 ? clearFiltersAction : undefined}
       />
