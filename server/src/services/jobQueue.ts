@@ -11,12 +11,14 @@ export interface JobPayloads {
   insertCustomerTerms: { customerIds: string[] };
 }
 
-interface JobOptions {
+export interface JobOptions {
   /** Measured on the database's clock, which also decides when a job is due. */
   delayMs?: number;
   maxAttempts?: number;
   /** A pending job with the same key is replaced. */
   jobKey?: string;
+  /** With "preserve_run_at", the replacement is due when the pending job was. */
+  jobKeyMode?: 'replace' | 'preserve_run_at';
   /** Jobs in the same queue run one at a time. */
   queueName?: string;
   /** Among due jobs, the lowest number runs first. The default is 0. */
@@ -36,6 +38,7 @@ export async function enqueueJob<Name extends keyof JobPayloads>(
     run_at => now() + make_interval(secs => ${(options.delayMs ?? 0) / 1000}),
     max_attempts => ${options.maxAttempts ?? null},
     job_key => ${options.jobKey ?? null},
+    job_key_mode => ${options.jobKeyMode ?? 'replace'},
     queue_name => ${options.queueName ?? null},
     priority => ${options.priority ?? null}
   )`);

@@ -30,7 +30,11 @@ export async function deliverQueuedMessages(
     const outbound = await findOldestQueuedMessage(context, job.conversationId);
     if (!outbound) return;
     const { id: messageId, attempts } = outbound.message;
-    if (attempts > 0 && messageId !== job.messageId) return;
+    if (attempts > 0 && messageId !== job.messageId) {
+      // Restores the retry's job if it has already run, held back by an older message that staff retried.
+      await enqueueDelivery(context.db, outbound.message, { jobKeyMode: 'preserve_run_at' });
+      return;
+    }
 
     const result = await dispatchMessage(context, outbound);
     // If the job failed here, its next run would send the message again.
@@ -95,6 +99,6 @@ async function recordAttempt(
     return { willRetry: false };
   }
   await updateMessage(tx, conversation, messageId, { attempts });
-  await enqueueDelivery(tx, message, retryDelayMs);
+  await enqueueDelivery(tx, message, { delayMs: retryDelayMs });
   return { willRetry: true };
 }

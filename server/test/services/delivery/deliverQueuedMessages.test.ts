@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { DeliveryError } from '../../../src/channels/gateway.ts';
@@ -78,6 +79,18 @@ describe('delivering a text', () => {
     expect(fixture.listSentTexts().map((text) => text.body[0])).toEqual(['1', '2', '3']);
   });
 
+  it('keeps the delay of a retry when a later text is sent', async () => {
+    sms.failNextSend(TEMPORARY_ERROR);
+    await deliverReply({ body: '1' });
+    await server.db.execute(
+      sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now() + interval '1 hour')`,
+    );
+
+    await deliverReply({ body: '2' });
+
+    expect(fixture.listSentTexts()).toEqual([]);
+  });
+
   it('keeps one job for a text that fails during the job of an earlier text', async () => {
     vi.spyOn(sms, 'sendSms').mockResolvedValueOnce([]).mockRejectedValueOnce(TEMPORARY_ERROR);
     const { id: messageId, conversationId } = (await fixture.sendReply()).body;
@@ -87,6 +100,20 @@ describe('delivering a text', () => {
     await deliverQueuedMessages(server.context, { messageId, conversationId });
 
     expect(await server.countJobs()).toBe(jobCount);
+  });
+
+  it('sends a text whose retry fell due while staff were retrying an earlier one', async () => {
+    sms.failNextSend(PERMANENT_ERROR);
+    const { id, conversationId } = await deliverReply({ body: '1' });
+    sms.failNextSend(TEMPORARY_ERROR);
+    await deliverReply({ body: '2' });
+    sms.failNextSend(TEMPORARY_ERROR);
+    await fixture.dealership.manager.api.post(`/conversations/${conversationId}/messages/${id}/retry`);
+    await server.runJobs();
+
+    await server.runDelayedJobs();
+
+    expect(fixture.listSentTexts().map((text) => text.body[0])).toEqual(['1', '2']);
   });
 
   it('fails after seven temporary failures', async () => {
