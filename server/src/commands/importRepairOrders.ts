@@ -38,7 +38,7 @@ function addColumn(pair: string, mapping: ColumnMapping | undefined): ColumnMapp
 
 async function readImportFile(filePath: string): Promise<Buffer> {
   const rejectFile = ({ code }: NodeJS.ErrnoException): never => {
-    throw new ImportFileError(`Cannot read ${filePath} (${code}).`);
+    throw new ImportFileError(`Cannot read ${path.resolve(filePath)} (${code}).`);
   };
   const { size } = await stat(filePath).catch(rejectFile);
   if (size > MAX_IMPORT_MEGABYTES * 2 ** 20)

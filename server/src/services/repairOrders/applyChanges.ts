@@ -63,7 +63,7 @@ async function storeOrders(
     // Unchanged details keep their match, which staff may have edited beyond recognition since.
     const keepsOwner = stored?.customerId && stored.ownerHash === content.ownerHash;
     const { customerId, vehicleId } = keepsOwner
-      ? stored
+      ? matcher.keepMatch(order, stored)
       : matcher.matchOrder(order, stored?.customerId ?? null);
     return { id: stored?.id ?? createOrderedId(), customerId, vehicleId, ...content, ...importColumns };
   });

@@ -206,4 +206,10 @@ describe('date order', () => {
       '2/5/2024 in row 2 could be month first or day first',
     );
   });
+
+  it('refuses a file with as many dates of each order when there is no setting', async () => {
+    await expect(
+      parseFile(createDatedCsv('21/5/2024', '5/21/2024'), { defaultDateOrder: null }),
+    ).rejects.toThrow('both month-first and day-first dates');
+  });
 });

@@ -84,6 +84,15 @@ describe('matching', () => {
     expect(await target.listVehicles()).toMatchObject([{ vin: VIN, year: 2003, mileage: 138410 }]);
   });
 
+  it('gives the vehicle a mileage that its order gets at closing', async () => {
+    const target = await createImportTarget(server);
+    await target.importRows({ Status: 'Open' });
+
+    await target.importRows({ Status: 'Closed', Mileage: '138,410' });
+
+    expect(await target.listVehicles()).toMatchObject([{ mileage: 138410 }]);
+  });
+
   it('rejects an order that nothing could match', async () => {
     const target = await createImportTarget(server);
 

@@ -68,6 +68,14 @@ export class OwnerMatcher {
     return { customerId: customer.id, vehicleId: this.matchVehicle(customer.id, order) };
   }
 
+  /** Keeps the match of an earlier import. Its vehicle gets what `order` adds, such as the mileage at closing. */
+  keepMatch(order: ImportedOrder, match: OwnerIds): OwnerIds {
+    const ownedVehicles = this.vehiclesByCustomerId.get(match.customerId ?? '');
+    const vehicle = ownedVehicles?.find(({ id }) => id === match.vehicleId);
+    if (vehicle && isSameVehicle(vehicle, order.vehicle)) this.completeVehicle(vehicle, order.vehicle);
+    return match;
+  }
+
   private findCustomer(details: CustomerDetails, owners: Owner[]): Owner | undefined {
     const contactMatches = [...details.phones, ...details.emails].flatMap(
       (contact) => this.customersByContact.get(contact) ?? [],
@@ -102,6 +110,14 @@ export class OwnerMatcher {
       ownedVehicles.find((owned) => isSameVehicle(owned, details));
     const vehicle = storedVehicle ?? { id: createOrderedId(), customerId, lastOrderDate: null, ...details };
 
+    if (storedVehicle) this.completeVehicle(vehicle, details);
+    else this.trackChangedVehicle(vehicle);
+    if (openedAt > (vehicle.lastOrderDate ?? '')) vehicle.lastOrderDate = openedAt;
+    return vehicle.id;
+  }
+
+  /** Adds what the vehicle lacks and raises its mileage. */
+  private completeVehicle(vehicle: OwnedVehicle, details: VehicleDetails): void {
     const completed = {
       vin: vehicle.vin ?? details.vin,
       year: vehicle.year ?? details.year,
@@ -109,12 +125,13 @@ export class OwnerMatcher {
       model: vehicle.model || details.model,
       mileage: (details.mileage ?? 0) > (vehicle.mileage ?? 0) ? details.mileage : vehicle.mileage,
     };
-    if (!storedVehicle || !isEqual(completed, pick(vehicle, ['vin', 'year', 'make', 'model', 'mileage']))) {
-      this.changedVehicles.add(Object.assign(vehicle, completed));
-      this.indexVehicle(vehicle);
-    }
-    if (openedAt > (vehicle.lastOrderDate ?? '')) vehicle.lastOrderDate = openedAt;
-    return vehicle.id;
+    if (isEqual(completed, pick(vehicle, ['vin', 'year', 'make', 'model', 'mileage']))) return;
+    this.trackChangedVehicle(Object.assign(vehicle, completed));
+  }
+
+  private trackChangedVehicle(vehicle: OwnedVehicle): void {
+    this.changedVehicles.add(vehicle);
+    this.indexVehicle(vehicle);
   }
 
   private indexCustomer(customer: Owner): void {

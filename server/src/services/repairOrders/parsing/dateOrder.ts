@@ -11,6 +11,7 @@ const DATE_FIELDS = ['openedAt', 'closedAt', 'promisedAt', 'promisedTime'] as co
  */
 export function decideDateOrder(drafts: OrderDraft[], defaultOrder: DateOrder | null): DateOrder {
   let monthFirstLead = 0;
+  let hasVotes = false;
   let ambiguousExample: string | undefined;
   for (const { cells, rowNumber } of drafts) {
     for (const field of DATE_FIELDS) {
@@ -20,13 +21,17 @@ export function decideDateOrder(drafts: OrderDraft[], defaultOrder: DateOrder | 
       const fitsMonthFirst = first <= 12 && second <= 31;
       const fitsDayFirst = second <= 12 && first <= 31;
       monthFirstLead += Number(fitsMonthFirst) - Number(fitsDayFirst);
+      hasVotes ||= fitsMonthFirst !== fitsDayFirst;
       if (first !== second) ambiguousExample ??= `${match[0]} in row ${rowNumber}`;
     }
   }
 
   if (monthFirstLead !== 0) return monthFirstLead > 0 ? 'monthFirst' : 'dayFirst';
   if (defaultOrder || !ambiguousExample) return defaultOrder ?? 'monthFirst';
+  const cause = hasVotes
+    ? 'The file has both month-first and day-first dates.'
+    : `The date ${ambiguousExample} could be month first or day first.`;
   throw new ImportFileError(
-    `The date ${ambiguousExample} could be month first or day first. Choose the date order in the dealership's settings, or give it with the import.`,
+    `${cause} Choose the date order in the dealership's settings, or give it with the import.`,
   );
 }

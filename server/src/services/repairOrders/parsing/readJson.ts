@@ -1,3 +1,4 @@
+import { StringDecoder } from 'node:string_decoder';
 import { JSONParser } from '@streamparser/json';
 import { z } from 'zod';
 import { getNumberKey } from '../importedOrder.ts';
@@ -69,7 +70,7 @@ function rejectRepeatedNumbers(drafts: OrderDraft[]): void {
 
 function refuseInvalidJson(): never {
   throw new ImportFileError(
-    'The file is not valid JSON in UTF-8. It must hold one record, an array of records, or a record on each line.',
+    'The file is not valid JSON. It must hold one record, an array of records, or a record on each line.',
   );
 }
 
@@ -80,9 +81,11 @@ async function* readRecords(content: Buffer, isArray: boolean): AsyncGenerator<u
   parser.onValue = ({ value }) => records.push(value);
   parser.onError = refuseInvalidJson;
 
+  // Given bytes, the parser fails on invalid UTF-8. Decoding first leaves `parseOrder` to reject only that record.
+  const decoder = new StringDecoder();
   let recordByteCount = 0;
   for await (const chunk of splitIntoChunks(content)) {
-    parser.write(chunk);
+    parser.write(decoder.write(chunk));
     recordByteCount = records.length > 0 ? 0 : recordByteCount + chunk.length;
     if (recordByteCount > MAX_ROW_BYTES)
       throw new ImportFileError(
