@@ -83,6 +83,8 @@ export interface AnswerPhrases {
   yes: RegExp;
   /** A word that may only mean "I heard you": "okay, how much is it?". */
   acknowledgement: RegExp;
+  /** Approval without a subject or a verb. Before a question it is an acknowledgement: "nice, how much is it?". */
+  interjection: RegExp;
   /** A no to "anything else?" that would be a yes to an offer: "that is it". */
   dismissal: RegExp;
   /** A no and a thank-you, with any few words between them: "no, you have been great, thanks". */

@@ -48,6 +48,10 @@ describe('the reply to a read-back', () => {
 
   it.each([
     'is that the right time',
+    'Tuesday, correct?',
+    'great did you say nine',
+    'Bien, ¿es el martes?',
+    'Ah bon ?',
     'okay how much is it',
     'okay hold on',
     'okay, bye',
@@ -65,6 +69,26 @@ describe('the reply to a read-back', () => {
     'yes and also rotate the tires',
   ])('does not confirm on "%s"', (text) => {
     expect(getCommand('confirm', text, READ_BACK)).toBeUndefined();
+  });
+
+  it.each([
+    'Nice, what about the price',
+    'okay great how long does it take',
+    'Oh, very good. Do you have a shuttle?',
+    'Perfecto, ¿cuánto cuesta?',
+    'Parfait, combien ça coûte ?',
+  ])('does not confirm on the interjection before the question in "%s"', (text) => {
+    expect(getCommand('confirm', text, READ_BACK)).toBeUndefined();
+  });
+
+  it.each([
+    'Yes, what about the price',
+    'Great, book it. How long does it take?',
+    'That works, where are you?',
+    'Sí, perfecto, ¿cuánto cuesta?',
+    'Ça me va, combien ça coûte ?',
+  ])('confirms on the agreement before the question in "%s"', (text) => {
+    expect(getCommand('confirm', text, READ_BACK)).toBeDefined();
   });
 
   it.each(['yes, but make it ten', 'yes at ten', 'sí pero a las diez', 'oui mais à dix heures'])(

@@ -171,6 +171,10 @@ describe('an opt-out', () => {
     'you never text me',
     'take me off the waiting list',
     "I'll stop by at five",
+    'turn off these messages on my dashboard',
+    'no dejen de mandarme mensajes',
+    'no quiero esos mensajes en el tablero',
+    'je ne veux plus ces messages sur le tableau de bord',
   ])('is not found in "%s"', (text) => {
     expect(getCommand('optOut', text)).toBeUndefined();
   });

@@ -24,7 +24,7 @@ function isApproval(statement: string, phrasebook: Phrasebook): boolean {
  * Classifies the reply to an offer or a yes/no question. A false yes books an unwanted appointment, while a missed
  * one only repeats the question, so any doubt, negation or condition rules out a yes.
  */
-export function classifyAnswer({ text, phrasebook }: Utterance): Answer | null {
+export function classifyAnswer({ original, text, phrasebook }: Utterance): Answer | null {
   const { answers, intents } = phrasebook;
   if (answers.hedge.test(text)) return 'unsure';
 
@@ -37,14 +37,18 @@ export function classifyAnswer({ text, phrasebook }: Utterance): Answer | null {
   scanner.consume(intents.patterns.greeting);
   const question = findMatch(scanner.remainder, answers.questionStart);
   const wordCount = splitWords(scanner.remainder.replace(/[,_]/g, '')).length;
-  if (question || isGoodbye || wordCount > MAX_ACKNOWLEDGEMENT_WORD_COUNT)
+  // Without a question word, every word may belong to the question: "nine, right?".
+  const isWholeQuestion = !question && original.includes('?');
+  if (question || isWholeQuestion || isGoodbye || wordCount > MAX_ACKNOWLEDGEMENT_WORD_COUNT)
     scanner.consume(answers.acknowledgement);
+  if (question) scanner.consume(answers.interjection);
   const statement = scanner.remainder.slice(0, question?.start);
 
   const hasYes = (findMatch(scanner.remainder, answers.yes)?.start ?? Infinity) < statement.length;
   if (answers.negation.test(statement)) return hasYes ? 'unsure' : 'no';
   if (answers.condition.test(statement)) return null;
-  return hasYes || hasNegativeIdiom || isApproval(statement, phrasebook) ? 'yes' : null;
+  const hasApproval = !isWholeQuestion && isApproval(statement, phrasebook);
+  return hasYes || hasNegativeIdiom || hasApproval ? 'yes' : null;
 }
 
 /** Classifies the reply to a yes/no question about `topic`. */

@@ -8,6 +8,9 @@ export const answers: AnswerPhrases = {
     'yess+|yessir|for sure|by all means|roger that|okey dokey|okie dokie|aye|undoubtedly|^(positively|surely|totally|naturally|positive|obviously|precisely|gladly)$|^(a|one) hundred percent|^100$',
   ),
   acknowledgement: matchAny('(?<!(is|be|am|sounds|seems) )(okay|alright)|^right|i see|^got it'),
+  interjection: matchAny(
+    '(?<=^|[,_] )((oh|ah|well|very|really) )*(good|fine|great|perfect|excellent|wonderful|awesome|fantastic|cool|lovely|beautiful|terrific|brilliant|nice|super|ideal)',
+  ),
   dismissal: matchAny('that (is|was|will be) it|i am (good|fine|okay|alright)|we are (good|done)'),
   politeRefusal: matchAny('^(no|not|nothing)( [^ ]+){0,8} (thanks|thank you|appreciate it)'),
   approval: matchAny(
@@ -54,7 +57,7 @@ export const answers: AnswerPhrases = {
   ),
   questionStart: matchAny(
     '(?<!(is|that) )(what|where|when|which|who|why|how)',
-    '(?<!(that|it|this) )(is|are|does|would|will) (it|that|this|there|you|they)',
+    '(?<!(that|it|this) )(is|are|was|does|did|would|will) (it|that|this|there|you|they)',
     '(can|could|may|should) (i|you|we)|do (you|they|i)',
     'will (i|my)|does (my|the)',
     '(tell|give|send) me|let me know|(need|want|like) to know',

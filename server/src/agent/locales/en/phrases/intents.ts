@@ -6,7 +6,9 @@ const APPOINTMENT = '(appointment|booking|reservation|visit)';
 const STAFF =
   '(person|human|people|agent|representative|rep|operator|receptionist|advis[eo]r|manager|supervisor|mechanic|technician)';
 const MACHINE = '(robot|bot|chatbot|machine|computer|recording|ai|a i|automated|artificial|virtual)';
-const TEXTS = '(texts|(text )?messages|(text )?reminders|sms|texting)';
+/** Excludes the messages that a vehicle displays. */
+const TEXTS =
+  '(texts|(text )?messages|(text )?reminders|sms|texting)(?! (on|in) (my|the) (dash|screen|display|car))';
 const WORK = '(work|repairs?|service|job|oil change|brakes|tires|alignment|inspection|recall)';
 /** What a caller may cancel or change at a dealership, besides a service appointment. */
 const OTHER_BUSINESS =

@@ -8,6 +8,7 @@ export const answers: AnswerPhrases = {
     'claro|okay|vale|dale|sale|por supuesto|desde luego|de acuerdo|andale|orale|afirmativo',
   ),
   acknowledgement: matchAny('okay|vale|bueno|ya veo|entiendo'),
+  interjection: matchAny('(?<=^|[,_] )((ah|pues|muy|que) )*(bien|bueno|perfecto|excelente|genial|estupendo)'),
   dismissal: matchAny('asi (esta|estoy|estamos) bien|con eso'),
   politeRefusal: matchAny('^(no|nada)( [^ ]+){0,8} (gracias|muy amable)'),
   approval: matchAny(

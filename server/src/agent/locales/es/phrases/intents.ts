@@ -5,7 +5,9 @@ const APPOINTMENT = '(cita|turno|reserva|reservacion|appointment)';
 const STAFF =
   '(persona|humano|agente|representante|operadora?|recepcionista|asesora?|gerente|encargad[oa]|mecanico)';
 const MACHINE = '(robot|bot|maquina|computadora|grabacion|inteligencia artificial)';
-const TEXTS = '(mensajes|mensajitos|textos|recordatorios|sms)';
+/** Excludes the messages that a vehicle displays. */
+const TEXTS =
+  '(mensajes|mensajitos|textos|recordatorios|sms)(?! (en|de|del)( el| la| mi)? (tablero|pantalla))';
 /** What a caller may cancel at a dealership, besides a service appointment. */
 const OTHER_BUSINESS =
   '(garantia|piezas?|partes?|refaccion(es)?|pedido|orden|suscripcion|plan|contrato|seguro|pago|compra|deposito|grua|transporte|mensajes)';
@@ -120,8 +122,8 @@ export const intents: IntentPhrases = {
       '(paso|voy|pasare|ire) ... (a recogerl[oa]|por (el|ella|el carro)$)',
     ),
     optOut: matchAny(
-      `((deje|dejen|dejar|paren) de|no me) (mand|envi)(ar|arme|e|en) ... ${TEXTS}`,
-      '((deje|dejen|dejar|paren) de|no me) (escribirme|escriban?|textearme|texteen)',
+      `((?<!\\bno )(deje|dejen|dejar|paren) de|no me) (mand|envi)(ar|arme|e|en) ... ${TEXTS}`,
+      '((?<!\\bno )(deje|dejen|dejar|paren) de|no me) (escribirme|escriban?|textearme|texteen)',
       `no (quiero|deseo|mas)( (recibir|seguir|recibiendo|que|me|manden|envien|mas|sus|los|esos))* ${TEXTS}`,
       '(darme|denme|deme) de baja(?! .*correos?)|(quit|borr|saqu)(eme|enme) de (la|su) lista(?! de espera)',
       `(hart|cansad)[oa] de (sus|los|tantos) ${TEXTS}`,

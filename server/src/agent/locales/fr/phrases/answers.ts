@@ -6,6 +6,9 @@ export const answers: AnswerPhrases = {
     'oui|okay|daccord|bien sur|absolument|tout a fait|certainement|volontiers|entendu|effectivement|affirmatif',
   ),
   acknowledgement: matchAny('okay|daccord|^bon|je vois'),
+  interjection: matchAny(
+    '(?<=^|[,_] )((ah|oh|eh|tres) )*(bien|bon|parfait|super|excellent|genial|impeccable|nickel)',
+  ),
   dismissal: matchAny('ca (ira|va aller)|c est (bon|beau)'),
   politeRefusal: matchAny('^(non|pas|rien)( [^ ]+){0,8} (merci|remercie)'),
   approval: matchAny(

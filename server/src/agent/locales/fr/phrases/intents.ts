@@ -4,7 +4,8 @@ import type { IntentPhrases } from '../../../interpreter/phrasebook.ts';
 const STAFF =
   '(personne|humain|agent|conseill(er|ere)|representante?|receptionniste|prepose|responsable|gerante?|directeur|mecanicien)';
 const MACHINE = '(robot|bot|machine|ordinateur|repondeur|ia|intelligence artificielle)';
-const TEXTS = '(textos?|sms|messages)';
+/** Excludes the messages that a vehicle displays. */
+const TEXTS = '(textos?|sms|messages)(?! (sur|du|de|au)( le| l| mon)? (tableau|ecran))';
 /** What a caller may cancel at a dealership, besides a service appointment. */
 const OTHER_BUSINESS =
   '(garantie|pieces?|commande|abonnement|contrat|assurance|location|paiement|prelevement|achat|essai|navette|voiture de (courtoisie|pret))';
