@@ -35,6 +35,8 @@ sampleScene('text thread', async ({ app, dealership, page }) => {
   await app.setOffline(true);
   await app.fillField('Message', 'It will be ready by 3 PM.');
   await app.captureStateAfter('offline', 'Send');
+  await app.captureStateAfter('assign-offline', 'Assign');
+  await app.closeSheet();
   await app.longPressText('Will do.');
   await app.captureState('unsent-menu');
   await app.captureStateAfter('unsent-delete', 'Delete');

@@ -20,6 +20,8 @@ sampleScene('list, filters and search', async ({ app, dealership }) => {
   await app.waitForText('1 conversation');
   await app.captureState('search-offline');
   await app.captureStateAfter('offline', 'Cancel');
+  await app.longPressText('Dana Whitfield');
+  await app.captureState('row-menu-offline');
 });
 
 sampleScene('row actions', async ({ app, dealership, page }) => {

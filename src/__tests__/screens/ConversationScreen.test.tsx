@@ -6,6 +6,7 @@ import { pressControl } from '../support/pressControl';
 import { renderScreen } from '../support/render';
 import { renderConversation } from '../support/renderConversation';
 import { appendMessage, createConversationApi } from '../support/timelineRecords';
+import { setWindowSize } from '../support/windowSize';
 
 const READ_ROUTE = 'POST /conversations/:id/read';
 const colleague = buildStaffMember({ name: 'Sam Ortiz' });
@@ -148,6 +149,23 @@ describe('header', () => {
     await pressControl('Close conversation');
 
     expect(screen.getByText('Text · Closed · Unassigned')).toBeOnTheScreen();
+  });
+
+  it('omits the channel in a narrow window', async () => {
+    setWindowSize({ width: 320, height: 640 });
+
+    await renderConversation();
+
+    expect(screen.getByText('Open · Unassigned')).toBeOnTheScreen();
+  });
+
+  it.each(['Close conversation', 'Assign'])('explains why "%s" is unavailable offline', async (label) => {
+    const { platform } = await renderConversation();
+    act(() => platform.setOnline(false));
+
+    await pressControl(label);
+
+    expect(screen.getByText('You’re offline. Reconnect to change this conversation.')).toBeOnTheScreen();
   });
 
   it('restores the status and the attention flag on Undo', async () => {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StaffMember } from '../../api/generated';
-import { useIsManager, useProfile, useSessionStore } from '../../hooks/useSession';
+import { useIsManager, useIsOffline, useProfile, useSessionStore } from '../../hooks/useSession';
 import { sizes } from '../../theme';
+import { OfflineBanner } from '../common/OfflineBanner';
 import { Avatar, OptionSheet, Text, type Option } from '../ui';
 
 interface Props {
@@ -14,9 +15,10 @@ interface Props {
 
 /** A manager assigns anyone. An advisor takes an unassigned conversation or releases their own. */
 export function AssignSheet({ assigneeId, ...sheetProps }: Props): ReactElement {
-  const { t } = useTranslation(['conversation', 'account']);
+  const { t } = useTranslation(['conversation', 'account', 'inbox']);
   const profile = useProfile();
   const isManager = useIsManager();
+  const isOffline = useIsOffline();
   const staffMembers = useSessionStore('staff', (state) => state.staffMembers);
   const colleagues = staffMembers.filter(({ id, active }) => active && id !== profile.id);
   const canAssign = isManager || assigneeId === null || assigneeId === profile.id;
@@ -40,7 +42,13 @@ export function AssignSheet({ assigneeId, ...sheetProps }: Props): ReactElement 
   }
 
   return (
-    <OptionSheet {...sheetProps} title={t('assign.title')} options={listOptions()} selectedValue={assigneeId}>
+    <OptionSheet
+      {...sheetProps}
+      title={t('assign.title')}
+      options={listOptions().map((option) => ({ ...option, isDisabled: isOffline }))}
+      selectedValue={assigneeId}
+    >
+      <OfflineBanner message={t('inbox:actions.offline')} />
       {!isManager && (
         <Text variant="small" color="textMuted" align="center">
           {t(canAssign ? 'assign.advisorHint' : 'assign.managerOnly')}

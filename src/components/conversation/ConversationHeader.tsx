@@ -17,13 +17,15 @@ interface Props {
   conversation: Conversation;
 }
 
-const MIN_WIDTH_WITH_AVATAR = 370;
+/** Below this window width, relative to the text size, the avatar and the channel are omitted. */
+const MIN_REGULAR_WIDTH = 370;
 
 /** The customer's name and the conversation's actions. */
 export function ConversationHeader({ conversation }: Props): ReactElement {
   const { t } = useTranslation(['conversation', 'inbox', 'common']);
   const { userId } = useSession();
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   const showError = useErrorToast();
   const { id, channel, status, assigneeId } = conversation;
   const assignee = useSessionStore('staff', (state) =>
@@ -53,13 +55,13 @@ export function ConversationHeader({ conversation }: Props): ReactElement {
         onPress={() => setOpenSheet('customer')}
         style={[styles.row, conversation.customer.isDeleted && styles.inert]}
       >
-        {width / fontScale >= MIN_WIDTH_WITH_AVATAR && <Avatar name={conversation.customer.name} size={38} />}
+        {!isNarrow && <Avatar name={conversation.customer.name} size={38} />}
         <View style={styles.titles}>
           <Text role="heading" variant="headline" numberOfLines={1}>
             {formatConversationTitle(conversation)}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {[t(`channels.${channel}`), t(`inbox:statuses.${status}`), getAssigneeLabel()]
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {[!isNarrow && t(`channels.${channel}`), t(`inbox:statuses.${status}`), getAssigneeLabel()]
               .filter(Boolean)
               .join(' · ')}
           </Text>

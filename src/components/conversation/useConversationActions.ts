@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Conversation, ConversationChanges } from '../../api/generated';
 import { useErrorToast } from '../../hooks/useErrorToast';
-import { useIsManager, useSession } from '../../hooks/useSession';
+import { useIsManager, useIsOffline, useSession } from '../../hooks/useSession';
 import type { Tone } from '../../theme';
 import { formatConversationTitle } from '../../utils/names';
 import { useToast, type IconName } from '../ui';
@@ -10,7 +10,7 @@ export interface ConversationAction {
   label: string;
   icon: IconName;
   tone: Tone;
-  /** Reports its outcome in a toast, with Undo after a success. Never rejects. */
+  /** Reports its outcome in a toast, with Undo after a success. Sends no request offline. Never rejects. */
   runAction: () => Promise<void>;
 }
 
@@ -39,6 +39,7 @@ export function useConversationActions(conversation: Conversation): Conversation
   const showError = useErrorToast();
   const { stores, userId } = useSession();
   const isManager = useIsManager();
+  const isOffline = useIsOffline();
   const store = stores.conversations.getState();
   const { id, status, assigneeId, needsAttention, messageCount, unreadCount } = conversation;
 
@@ -55,7 +56,10 @@ export function useConversationActions(conversation: Conversation): Conversation
     return {
       ...ACTION_STYLES[name],
       label: t(`actions.${name}.label`),
-      runAction: () => applyChange().then(showConfirmation, showError),
+      async runAction() {
+        if (isOffline) showToast({ message: t('actions.offline'), isError: true });
+        else await applyChange().then(showConfirmation, showError);
+      },
     };
   }
 

@@ -1,10 +1,13 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { memo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useIsOffline } from '../../hooks/useSession';
 import { usePlatform } from '../../platform';
 import type { InboxEntry } from '../../store/inboxEntries';
 import type { TimelineTarget } from '../../store/timelines';
 import { formatConversationTitle } from '../../utils/names';
+import { OfflineBanner } from '../common/OfflineBanner';
 import { useConversationActions, type ConversationAction } from '../conversation/useConversationActions';
 import { OptionSheet } from '../ui';
 import { ConversationRow } from './ConversationRow';
@@ -32,7 +35,9 @@ export const InboxRow = memo(function InboxRow({
   onDeselect,
   onSwipeChange,
 }: Props): ReactElement {
+  const { t } = useTranslation('inbox');
   const { haptics } = usePlatform();
+  const isOffline = useIsOffline();
   const { readAction, statusAction, assignmentAction } = useConversationActions(conversation);
   const actions = [assignmentAction, readAction, statusAction].filter((action) => action !== null);
   const [isMenuOpen, setIsMenuOpen] = useRecyclingState(false, [conversation.id]);
@@ -86,10 +91,18 @@ export const InboxRow = memo(function InboxRow({
         <OptionSheet
           isOpen
           title={formatConversationTitle(conversation)}
-          options={actions.map(({ label, icon, tone }) => ({ value: label, label, icon, tone }))}
+          options={actions.map(({ label, icon, tone }) => ({
+            value: label,
+            label,
+            icon,
+            tone,
+            isDisabled: isOffline,
+          }))}
           onSelect={handleActionLabel}
           onClose={() => setIsMenuOpen(false)}
-        />
+        >
+          <OfflineBanner message={t('actions.offline')} />
+        </OptionSheet>
       )}
     </SwipeableRow>
   );

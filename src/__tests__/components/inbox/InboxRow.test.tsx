@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Conversation } from '../../../api/generated';
 import { InboxScreen } from '../../../screens/InboxScreen';
 import { buildProfile, createUuid } from '../../support/factories';
@@ -14,8 +14,9 @@ async function renderRow(overrides: Partial<Conversation> = {}) {
     profile: advisor,
     conversations: [buildInboxConversation('Dana Whitfield', overrides)],
   });
-  await renderScreen(InboxScreen, { api });
+  const { platform } = await renderScreen(InboxScreen, { api });
   return {
+    platform,
     row: screen.getByLabelText(/^Dana Whitfield,/),
     listChanges: () => api.getRequests('PATCH /conversations/:id').map(({ body }) => body),
   };
@@ -40,6 +41,15 @@ it("does not offer an advisor a colleague's conversation", async () => {
 
   expect(screen.getByRole('button', { name: 'Close conversation' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Assign to me' })).toBeNull();
+});
+
+it('disables the actions of the menu while offline', async () => {
+  const { row, platform } = await renderRow();
+  act(() => platform.setOnline(false));
+
+  fireEvent(row, 'longPress');
+
+  expect(screen.getByRole('button', { name: 'Close conversation' })).toBeDisabled();
 });
 
 it('hides the toast of an action when a conversation opens', async () => {
