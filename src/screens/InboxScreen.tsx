@@ -1,11 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { DetailPane } from '../components/inbox/DetailPane';
 import { InboxPane } from '../components/inbox/InboxPane';
+import { SplitLayout } from '../components/inbox/SplitLayout';
 import { useIsWideLayout, useToast } from '../components/ui';
 import type { TabScreenProps } from '../navigation/types';
 import type { TimelineTarget } from '../store/timelines';
-import { sizes } from '../theme';
 
 /** A conversation opens beside the list in a wide window, and as a screen of its own otherwise. */
 export function InboxScreen({ navigation }: TabScreenProps<'Inbox'>): ReactElement {
@@ -24,21 +23,12 @@ export function InboxScreen({ navigation }: TabScreenProps<'Inbox'>): ReactEleme
   const clearSelection = useCallback(() => setSelection(null), []);
 
   return (
-    <View style={styles.panes}>
-      <View style={isWideLayout ? styles.listPane : styles.onlyPane}>
-        <InboxPane
-          selectedConversationId={isWideLayout ? selection?.conversationId : undefined}
-          onSelect={isWideLayout ? setSelection : openConversationScreen}
-          onDeselect={clearSelection}
-        />
-      </View>
-      {isWideLayout && <DetailPane target={selection} onTargetChange={setSelection} />}
-    </View>
+    <SplitLayout detailPane={<DetailPane target={selection} onTargetChange={setSelection} />}>
+      <InboxPane
+        selectedConversationId={isWideLayout ? selection?.conversationId : undefined}
+        onSelect={isWideLayout ? setSelection : openConversationScreen}
+        onDeselect={clearSelection}
+      />
+    </SplitLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
-  listPane: { width: sizes.listPaneWidth },
-  onlyPane: { flex: 1 },
-});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { SignOutButton } from '../components/account/SignOutButton';
+import { SplitLayout } from '../components/inbox/SplitLayout';
 import { ErrorState, ScreenLayout, Skeleton, SkeletonList } from '../components/ui';
 import { useIsOffline, useSession } from '../hooks/useSession';
 import { useSubmit } from '../hooks/useSubmit';
@@ -30,11 +31,13 @@ export function SessionLoadingScreen(): ReactElement {
   }
 
   return (
-    <ScreenLayout>
-      <Skeleton width="30%" height={typography.display.lineHeight} />
-      <Skeleton height={sizes.touchTarget} borderRadius={radius.pill} />
-      <SkeletonList rowCount={7} leadingSize={sizes.avatar} />
-    </ScreenLayout>
+    <SplitLayout>
+      <ScreenLayout>
+        <Skeleton width="30%" height={typography.display.lineHeight} />
+        <Skeleton height={sizes.touchTarget} borderRadius={radius.pill} />
+        <SkeletonList rowCount={7} leadingSize={sizes.avatar} />
+      </ScreenLayout>
+    </SplitLayout>
   );
 }
 

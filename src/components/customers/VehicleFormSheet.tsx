@@ -64,7 +64,6 @@ export function VehicleFormSheet({ customerId, vehicle, onSaved, onClose }: Prop
         name="vin"
         label={t('vehicle.vin')}
         hint={t('vehicle.vinHint')}
-
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="next"

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, spacing } from '../../theme';
+import { useBottomInset, useIsWideLayout } from '../ui';
+
+interface Props {
+  /** The list, which fills a narrow window. */
+  children: ReactNode;
+  /** Rendered only in a wide window, in a card beside the list. */
+  detailPane?: ReactNode;
+}
+
+export function SplitLayout({ children, detailPane }: Props): ReactElement {
+  const styles = useStyles();
+  const isWideLayout = useIsWideLayout();
+  const insets = useSafeAreaInsets();
+  const cardMargins = {
+    marginTop: insets.top + spacing.sm,
+    marginRight: insets.right + spacing.lg,
+    marginBottom: useBottomInset(),
+  };
+
+  return (
+    <View style={styles.panes}>
+      <View style={isWideLayout ? styles.listPane : styles.onlyPane}>{children}</View>
+      {isWideLayout && <View style={[styles.card, cardMargins]}>{detailPane}</View>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radius, sizes }) => ({
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  listPane: { width: sizes.listPaneWidth },
+  onlyPane: { flex: 1 },
+  card: {
+    flex: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));
