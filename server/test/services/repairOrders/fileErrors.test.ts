@@ -86,6 +86,12 @@ describe('refused files', () => {
     await expect(parseFile(content)).rejects.toThrow(cause);
   });
 
+  it('refuses another encoding for a file that is UTF-8', async () => {
+    await expect(parseFile(createCsv({ Customer: 'Lucía' }), { encoding: 'windows-1252' })).rejects.toThrow(
+      'The file is UTF-8, not windows-1252',
+    );
+  });
+
   it('names a mapped column that is missing', async () => {
     await expect(parseFile(createCsv({}), { columnMapping: { total: 'Net' } })).rejects.toThrow(
       'no column "Net" for total',

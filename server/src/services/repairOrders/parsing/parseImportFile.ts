@@ -1,3 +1,4 @@
+import { isAscii, isUtf8 } from 'node:buffer';
 import { setImmediate } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
 import iconv from 'iconv-lite';
@@ -48,12 +49,19 @@ export interface ParsedFile {
   batches: AsyncGenerator<ParsedBatch>;
 }
 
+/** Refuses a file that is already UTF-8, because later imports would not correct the names that this garbles. */
+function convertToUtf8(content: Buffer, encoding: ImportEncoding): Buffer {
+  if (isUtf8(content) && !isAscii(content))
+    throw new ImportFileError(`The file is UTF-8, not ${encoding}. Import it without an encoding.`);
+  return Buffer.from(iconv.decode(content, encoding));
+}
+
 async function readDrafts(content: Buffer, { encoding, columnMapping }: FileSettings): Promise<DraftFile> {
   if (content.length === 0) throw new ImportFileError('The file is empty.');
   const start = content.toString('utf8', 0, 1024);
   if (start.startsWith(ZIP_SIGNATURE)) return readFirstTable(await convertWorkbook(content), columnMapping);
 
-  const text = encoding ? Buffer.from(iconv.decode(content, encoding)) : content;
+  const text = encoding ? convertToUtf8(content, encoding) : content;
   const isJsonArray = /^\s*\[\s*[{\]]/.test(start);
   return isJsonArray || /^\s*\{/.test(start)
     ? readJson(text, isJsonArray)
