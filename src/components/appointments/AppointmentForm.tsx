@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Appointment } from '../../api/generated';
 import { useCustomer } from '../../hooks/useCustomer';
 import { useDealership, useIsOffline, useSessionStore } from '../../hooks/useSession';
@@ -17,7 +18,6 @@ import {
   ScreenHeader,
   ScreenLayout,
   Section,
-  useIsWideLayout,
   useUnsavedChangesGuard,
 } from '../ui';
 import { AiBookingBanner } from './AiBookingBanner';
@@ -42,11 +42,14 @@ interface Props {
   appointment?: Appointment;
 }
 
+/** At the default text size, a window of this height shows a day's slots and the line below them. */
+const INLINE_ERROR_MIN_HEIGHT = 1100;
+
 export function AppointmentForm({ baseValues, appointment }: Props): ReactElement {
   const { t } = useTranslation('appointments');
   const dealership = useDealership();
   const isOffline = useIsOffline();
-  const isWideLayout = useIsWideLayout();
+  const { height, fontScale } = useWindowDimensions();
   // A stored appointment starts without its slots, which would push the notes and Cancel off the screen.
   const [isSlotGridOpen, setIsSlotGridOpen] = useState(!appointment);
   const updateAppointment = useSessionStore('appointments', (state) => state.updateAppointment);
@@ -89,7 +92,8 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
     leaveScreen();
   }
 
-  // On a phone a day's slots can fill the screen, so the error is pinned above the button.
+  // In a shorter window the slots can fill the screen, so the error is pinned above the button.
+  const isErrorPinned = height / fontScale < INLINE_ERROR_MIN_HEIGHT;
   const formError = <AppointmentFormError form={form} slots={slotsQuery.slots ?? []} submitError={error} />;
 
   return (
@@ -104,7 +108,7 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
       }
       footer={
         <>
-          {!isWideLayout && formError}
+          {isErrorPinned && formError}
           <Button
             label={t(appointment ? 'form.save' : 'form.book')}
             isLoading={isSubmitting}
@@ -142,7 +146,7 @@ export function AppointmentForm({ baseValues, appointment }: Props): ReactElemen
           }
         />
       )}
-      {isWideLayout && formError}
+      {!isErrorPinned && formError}
       {appointment && <StatusField form={form} appointment={appointment} />}
       <Section title={t('form.notes')}>
         <FormField
