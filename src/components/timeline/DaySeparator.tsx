@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { spacing } from '../../theme';
@@ -6,8 +7,9 @@ import { formatRelativeDay } from '../../utils/dates';
 import { Text } from '../ui';
 
 export function DaySeparator({ instant }: { instant: string }): ReactElement {
-  // Rows are memoized, so without this subscription "Today" would outlast midnight.
+  // Rows are memoized, so without these subscriptions "Today" would outlast midnight or a language change.
   useCurrentMinute();
+  useTranslation();
 
   return (
     <Text role="heading" variant="tag" color="textMuted" align="center" style={styles.separator}>
