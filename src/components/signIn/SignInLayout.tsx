@@ -18,6 +18,8 @@ interface Props {
 /** Keeps the focused field's error and the submit button above the keyboard. */
 const KEYBOARD_CLEARANCE = 150;
 const COMPACT_WINDOW_HEIGHT = 720;
+/** The card has margins of its own, so it needs a taller window than the panel. */
+const CARD_COMPACT_WINDOW_HEIGHT = 900;
 const CARD_WIDTH = 440;
 
 /** The frame of the sign-in and unlock screens: a panel below the brand, or a card on a tablet. */
@@ -26,7 +28,8 @@ export function SignInLayout({ title, footnote, needsMoreSpace = false, children
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isCard = useIsWideLayout();
-  const isCompact = useIsLargeText() || height < COMPACT_WINDOW_HEIGHT || needsMoreSpace;
+  const isShortWindow = height < (isCard ? CARD_COMPACT_WINDOW_HEIGHT : COMPACT_WINDOW_HEIGHT);
+  const isCompact = useIsLargeText() || isShortWindow || needsMoreSpace;
   const Header = isCard ? View : Gradient;
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.sm) + spacing.sm };
 
