@@ -14,6 +14,7 @@ import { useSessionManager } from '../hooks/useAppStores';
 import type { RootScreenProps } from '../navigation/types';
 import { createQueryStore } from '../store/queryStore';
 import { radius, sizes } from '../theme';
+import { addEmailBreakPoint } from '../utils/addEmailBreakPoint';
 
 export function AcceptInviteScreen({ route }: RootScreenProps<'AcceptInvite'>): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
@@ -27,7 +28,11 @@ export function AcceptInviteScreen({ route }: RootScreenProps<'AcceptInvite'>): 
   if (invite) {
     return (
       <SignInLayout title={t('invite.title', { dealership: invite.dealershipName })}>
-        <SignInNotice icon="email-check-outline" title={invite.email} message={t(`invite.${invite.role}`)} />
+        <SignInNotice
+          icon="email-check-outline"
+          title={addEmailBreakPoint(invite.email)}
+          message={t(`invite.${invite.role}`)}
+        />
         {session && <CurrentAccountBanner />}
         <InviteAcceptanceForm token={token} />
         <ReturnButton />

@@ -7,6 +7,7 @@ import { useLinkRequest } from '../components/signIn/useLinkRequest';
 import { Button, FieldError } from '../components/ui';
 import { useCountdown } from '../hooks/useCountdown';
 import type { RootScreenProps } from '../navigation/types';
+import { addEmailBreakPoint } from '../utils/addEmailBreakPoint';
 
 const RESEND_DELAY_SEC = 30;
 
@@ -18,7 +19,11 @@ export function CheckEmailScreen({ route }: RootScreenProps<'CheckEmail'>): Reac
 
   return (
     <SignInLayout title={t('link.sentTitle')} footnote={t('link.forgottenPassword')}>
-      <SignInNotice icon="email-fast-outline" title={email} message={t('link.sentMessage')} />
+      <SignInNotice
+        icon="email-fast-outline"
+        title={addEmailBreakPoint(email)}
+        message={t('link.sentMessage')}
+      />
       <FieldError message={errorMessage} />
       <Button
         variant="secondary"

@@ -79,7 +79,7 @@ function SpeakingIndicator(): ReactElement {
   return (
     <View style={styles.speaking}>
       <Pulse>
-        <Icon name="waveform" size={14} color="primary" />
+        <Icon isInline name="waveform" size={14} color="primary" />
       </Pulse>
       <Text variant="caption" color="textMuted">
         {t('live.speaking')}

@@ -4,7 +4,7 @@ import type { StaffMember } from '../../api/generated';
 import { useIsManager, useIsOffline, useProfile, useSessionStore } from '../../hooks/useSession';
 import { sizes } from '../../theme';
 import { OfflineBanner } from '../common/OfflineBanner';
-import { Avatar, OptionSheet, Text, type Option } from '../ui';
+import { Avatar, IconTile, OptionSheet, Text, type Option } from '../ui';
 
 interface Props {
   isOpen: boolean;
@@ -37,7 +37,11 @@ export function AssignSheet({ assigneeId, ...sheetProps }: Props): ReactElement 
     const candidates = isManager ? [profile, ...colleagues] : [profile];
     return [
       ...candidates.map(createOption),
-      { value: null, label: t('assign.unassigned'), icon: 'account-off-outline', tone: 'neutral' },
+      {
+        value: null,
+        label: t('assign.unassigned'),
+        leading: <IconTile icon="account-off-outline" tone="neutral" />,
+      },
     ];
   }
 

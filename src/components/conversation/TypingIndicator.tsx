@@ -46,7 +46,7 @@ export function TypingIndicator({ conversationId }: Props): ReactElement | null 
   return (
     <View aria-live="polite" style={styles.indicator}>
       <Pulse>
-        <Icon name="dots-horizontal" size={18} color="primary" />
+        <Icon isInline name="dots-horizontal" size={18} color="primary" />
       </Pulse>
       <Text variant="caption" color="textMuted">
         {t('typing', { name: getFirstName(colleague.name) })}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Conversation } from '../../api/generated';
-import { createThemedStyles } from '../../theme';
+import { contentColumn, createThemedStyles } from '../../theme';
 import { formatMileage, formatShortVehicleName } from '../../utils/vehicles';
 import { Icon, PressableScale, Tag, Text } from '../ui';
 import { CustomerPanel } from './CustomerPanel';
@@ -63,16 +63,14 @@ export function VehicleBar({ conversation }: { conversation: Conversation }): Re
 const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface },
   button: {
+    ...contentColumn,
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'center',
     gap: spacing.sm,
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
     minHeight: sizes.touchTarget,
     paddingStart: spacing.lg,
     paddingEnd: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   link: { flexDirection: 'row', alignItems: 'center' },

@@ -22,6 +22,9 @@ interface Props {
   onClose: () => void;
 }
 
+/** Keeps all 17 characters in view. */
+const VIN_MAX_FONT_SCALE = 1.6;
+
 export function VehicleFormSheet({ customerId, vehicle, onSaved, onClose }: Props): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
   const { http } = useSession();
@@ -64,6 +67,7 @@ export function VehicleFormSheet({ customerId, vehicle, onSaved, onClose }: Prop
         name="vin"
         label={t('vehicle.vin')}
         hint={t('vehicle.vinHint')}
+        maxFontSizeMultiplier={VIN_MAX_FONT_SCALE}
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="next"

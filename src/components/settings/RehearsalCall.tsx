@@ -94,6 +94,7 @@ export function RehearsalCall({ opening, onRestart }: Props): ReactElement {
           </Section>
         )}
       </ScrollView>
+      <Divider />
       <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
         <FieldError message={errorMessage} />
         {hasEnded ? (

@@ -39,7 +39,7 @@ export function InviteItem({
     const isConfirmed = await requestConfirmation({
       icon: 'email-remove-outline',
       title: t('invites.revoke.title'),
-      message: t('invites.revoke.message', { email }),
+      message: t('invites.revoke.message', { email: addEmailBreakPoint(email) }),
       confirmLabel: t('invites.revoke.confirm'),
       isDestructive: true,
     });

@@ -36,8 +36,8 @@ export function MessageCaption({ item }: Props): ReactElement {
 
   return (
     <View style={styles.caption}>
-      {message.authorType === 'ai' && <Icon name="creation" size={14} color="primary" />}
-      {outboxMessage && <Icon name="clock-outline" size={14} />}
+      {message.authorType === 'ai' && <Icon isInline name="creation" size={14} color="primary" />}
+      {outboxMessage && <Icon isInline name="clock-outline" size={14} />}
       <Text
         variant="caption"
         color="textMuted"
@@ -46,8 +46,8 @@ export function MessageCaption({ item }: Props): ReactElement {
       >
         {parts.filter(Boolean).join(' · ')}
       </Text>
-      {deliveryState === 'sent' && <Icon name="check" size={14} />}
-      {deliveryState === 'delivered' && <Icon name="check-all" size={14} color="primary" />}
+      {deliveryState === 'sent' && <Icon isInline name="check" size={14} />}
+      {deliveryState === 'delivered' && <Icon isInline name="check-all" size={14} color="primary" />}
     </View>
   );
 }

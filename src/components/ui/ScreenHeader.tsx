@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   wideSide: { minWidth: 80 },
   trailing: { alignItems: 'flex-end' },
   action: { paddingHorizontal: spacing.md },
-  title: { flex: 1, fontSize: 17 },
+  title: { flex: 1, paddingVertical: spacing.xs, fontSize: 17 },
 });
