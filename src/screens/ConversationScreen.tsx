@@ -10,7 +10,7 @@ export function ConversationScreen({ route, navigation }: RootScreenProps<'Conve
       target={route.params}
       onTargetChange={(target) => navigation.setParams(target)}
       insets={insets}
-      hasBackButton
+      onBack={() => navigation.goBack()}
     />
   );
 }

@@ -6,7 +6,10 @@ import { useIsWideLayout, useToast } from '../components/ui';
 import type { TabScreenProps } from '../navigation/types';
 import type { TimelineTarget } from '../store/timelines';
 
-/** A conversation opens beside the list in a wide window, and as a screen of its own otherwise. */
+/**
+ * A conversation opens beside the list in a wide window, and as a screen of its own otherwise. One that is open
+ * when the window narrows stays mounted, so that its forms keep their input.
+ */
 export function InboxScreen({ navigation }: TabScreenProps<'Inbox'>): ReactElement {
   const isWideLayout = useIsWideLayout();
   const showToast = useToast();
@@ -23,7 +26,16 @@ export function InboxScreen({ navigation }: TabScreenProps<'Inbox'>): ReactEleme
   const clearSelection = useCallback(() => setSelection(null), []);
 
   return (
-    <SplitLayout detailPane={<DetailPane target={selection} onTargetChange={setSelection} />}>
+    <SplitLayout
+      hasSelection={selection !== null}
+      detailPane={
+        <DetailPane
+          target={selection}
+          onTargetChange={setSelection}
+          onBack={isWideLayout ? undefined : clearSelection}
+        />
+      }
+    >
       <InboxPane
         selectedConversationId={isWideLayout ? selection?.conversationId : undefined}
         onSelect={isWideLayout ? setSelection : openConversationScreen}

@@ -3,7 +3,7 @@ import { createFakePermissions } from '../../../dev/fakes/permissions';
 import { NotificationsScreen } from '../../screens/NotificationsScreen';
 import { PasswordScreen } from '../../screens/PasswordScreen';
 import { ProfileScreen } from '../../screens/ProfileScreen';
-import { buildProfile, createUuid } from '../support/factories';
+import { createUuid } from '../support/factories';
 import { createFakeApi, FakeApiError } from '../support/fakeApi';
 import { pressControl } from '../support/pressControl';
 import { renderScreen } from '../support/render';

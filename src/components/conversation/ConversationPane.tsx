@@ -22,16 +22,12 @@ interface Props {
   onTargetChange: (target: TimelineTarget) => void;
   /** The safe area insets that overlap the pane. */
   insets: EdgeInsets;
-  hasBackButton?: boolean;
+  /** Adds a back button. */
+  onBack?: () => void;
 }
 
 /** The header, timeline and composer of one conversation. Key it by the conversation's id. */
-export function ConversationPane({
-  target,
-  onTargetChange,
-  insets,
-  hasBackButton = false,
-}: Props): ReactElement {
+export function ConversationPane({ target, onTargetChange, insets, onBack }: Props): ReactElement {
   const { conversationId, messageId } = target;
   const styles = useStyles();
   const conversation = useConversation(conversationId);
@@ -56,9 +52,9 @@ export function ConversationPane({
       <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
         <View style={[styles.headerBar, { paddingTop: Math.max(insets.top, spacing.sm) }]}>
           <View style={styles.headerRow}>
-            {hasBackButton && (
+            {onBack && (
               <View style={styles.backButton}>
-                <BackButton />
+                <BackButton onPress={onBack} />
               </View>
             )}
             {conversation && <ConversationHeader conversation={conversation} />}

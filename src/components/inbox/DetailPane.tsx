@@ -7,12 +7,13 @@ import { EmptyState } from '../ui';
 interface Props {
   target: TimelineTarget | null;
   onTargetChange: (target: TimelineTarget) => void;
+  onBack?: () => void;
 }
 
 const CARD_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 
 /** The selected conversation, beside the inbox list. */
-export function DetailPane({ target, onTargetChange }: Props): ReactElement {
+export function DetailPane({ target, onTargetChange, onBack }: Props): ReactElement {
   const { t } = useTranslation('inbox');
 
   if (!target) {
@@ -26,6 +27,7 @@ export function DetailPane({ target, onTargetChange }: Props): ReactElement {
       target={target}
       onTargetChange={onTargetChange}
       insets={CARD_INSETS}
+      onBack={onBack}
     />
   );
 }

@@ -5,13 +5,15 @@ import { createThemedStyles, spacing } from '../../theme';
 import { useBottomInset, useIsWideLayout } from '../ui';
 
 interface Props {
-  /** The list, which fills a narrow window. */
+  /** The list. */
   children: ReactNode;
-  /** Rendered only in a wide window, in a card beside the list. */
+  /** Rendered in a card beside the list. */
   detailPane?: ReactNode;
+  /** A narrow window has room for one pane: the detail pane with a selection, and otherwise the list. */
+  hasSelection?: boolean;
 }
 
-export function SplitLayout({ children, detailPane }: Props): ReactElement {
+export function SplitLayout({ children, detailPane, hasSelection = false }: Props): ReactElement {
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
   const insets = useSafeAreaInsets();
@@ -20,11 +22,12 @@ export function SplitLayout({ children, detailPane }: Props): ReactElement {
     marginRight: insets.right + spacing.lg,
     marginBottom: useBottomInset(),
   };
+  const narrowListStyle = hasSelection ? styles.hiddenPane : styles.onlyPane;
 
   return (
     <View style={styles.panes}>
-      <View style={isWideLayout ? styles.listPane : styles.onlyPane}>{children}</View>
-      {isWideLayout && <View style={[styles.card, cardMargins]}>{detailPane}</View>}
+      <View style={isWideLayout ? styles.listPane : narrowListStyle}>{children}</View>
+      {(isWideLayout || hasSelection) && <View style={[styles.card, cardMargins]}>{detailPane}</View>}
     </View>
   );
 }
@@ -33,6 +36,7 @@ const useStyles = createThemedStyles(({ colors, radius, sizes }) => ({
   panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   listPane: { width: sizes.listPaneWidth },
   onlyPane: { flex: 1 },
+  hiddenPane: { display: 'none' },
   card: {
     flex: 1,
     justifyContent: 'center',

@@ -16,27 +16,19 @@ interface Props {
   trailing?: ReactNode;
 }
 
-export function BackButton(): ReactElement {
+export function BackButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <IconButton
-      icon="chevron-left"
-      iconSize={30}
-      color="text"
-      label={t('back')}
-      onPress={() => navigation.goBack()}
-    />
-  );
+  return <IconButton icon="chevron-left" iconSize={30} color="text" label={t('back')} onPress={onPress} />;
 }
 
 /** The header of a pushed screen: back button, centered title and an optional action. */
 export function ScreenHeader({ title, action, trailing }: Props): ReactElement {
+  const navigation = useNavigation();
   return (
     <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
       <View style={styles.header}>
         <View style={[styles.side, action && styles.wideSide]}>
-          <BackButton />
+          <BackButton onPress={() => navigation.goBack()} />
         </View>
         <Text role="heading" variant="headline" align="center" numberOfLines={2} style={styles.title}>
           {title}
