@@ -51,3 +51,22 @@ it('deselects a conversation that is marked unread', async () => {
 
   expect(screen.getByText('Conversations open here.')).toBeOnTheScreen();
 });
+
+it('keeps the selected conversation open when the window narrows', async () => {
+  await selectConversationOnTablet();
+  const message = screen.getByText('I am outside.');
+
+  await act(() => setWindowSize({ width: 500 }));
+
+  expect(message).toBeOnTheScreen();
+});
+
+it('goes back to the list from a conversation that fills a narrowed window', async () => {
+  await selectConversationOnTablet();
+  await act(() => setWindowSize({ width: 500 }));
+
+  await pressControl('Back');
+
+  expect(screen.getByRole('button', { name: ROW_LABEL })).toBeOnTheScreen();
+  expect(screen.queryByText('I am outside.')).toBeNull();
+});
