@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     // Loading the server takes seconds, so the files of one worker share its modules.
     isolate: false,
+    // The default is one worker on 2 cores. More than 3 could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: 3,
     execArgv: ['--import', './dev/registerWorkerLoader.js'],
     restoreMocks: true,
     testTimeout: 30_000,
