@@ -1,4 +1,3 @@
-import { memoize } from 'es-toolkit';
 import { IMPORT_FIELDS, type ImportField } from '../../../schemas/repairOrders.ts';
 import { getNumberKey } from '../importedOrder.ts';
 import type { ColumnIndexes } from './columns.ts';
@@ -17,8 +16,6 @@ const CONSISTENT_FIELDS = ['openedAt', 'vin', 'total'] as const;
 export class DraftCollector {
   readonly drafts: OrderDraft[] = [];
   private readonly draftsByNumberKey = new Map<string, OrderDraft>();
-  /** Most values repeat from row to row, so sharing one string for each halves the memory of a large file. */
-  private readonly getCleanText = memoize(cleanCell);
   /** The file's fields that describe an order and not one of its lines. */
   private readonly orderFields: ImportField[];
   private previousDraft: OrderDraft | undefined;
@@ -54,7 +51,7 @@ export class DraftCollector {
   private readOrderCells(row: string[]): Cells {
     const cells: Cells = {};
     for (const field of this.orderFields) {
-      const text = this.getCleanText(this.getCell(row, field));
+      const text = cleanCell(this.getCell(row, field));
       if (text) cells[field] = text;
     }
     return cells;
@@ -68,14 +65,14 @@ export class DraftCollector {
     const descriptions = hasSingleAmount ? [descriptionCell] : descriptionCell.trim().split(LINE_SEPARATOR);
     return Array.from({ length: Math.max(descriptions.length, amounts.length) }, (_, index) => ({
       rowNumber,
-      description: this.getCleanText(descriptions[index] ?? ''),
-      amount: this.getCleanText(amounts[index] ?? ''),
+      description: cleanCell(descriptions[index] ?? ''),
+      amount: cleanCell(amounts[index] ?? ''),
     }));
   }
 
   /** Tests for what reports print between orders: blank rows, repeated headers, totals and footers. */
   private isLayoutRow(row: string[], cells: Cells): boolean {
-    if (cells.roNumber === this.getCleanText(this.getCell(this.headerCells, 'roNumber'))) return true;
+    if (cells.roNumber === cleanCell(this.getCell(this.headerCells, 'roNumber'))) return true;
     if (cells.vin || /\d/.test(cells.openedAt ?? '')) return false;
 
     const texts = row.map(cleanCell).filter((text) => text !== '');

@@ -21,8 +21,8 @@ import { readFirstTable } from './readTable.ts';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const BATCH_SIZE = 1000;
-/** Orders parsed between two turns of the event loop. */
-const YIELD_INTERVAL = 100;
+/** Orders parsed between two turns of the event loop. More would delay the queries that store the previous batch. */
+const YIELD_INTERVAL = 10;
 
 interface FileSettings {
   encoding?: ImportEncoding;
