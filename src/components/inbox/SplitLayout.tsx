@@ -19,6 +19,7 @@ export function SplitLayout({ children, detailPane, hasSelection = false }: Prop
   const insets = useSafeAreaInsets();
   const cardMargins = {
     marginTop: insets.top + spacing.sm,
+    marginLeft: isWideLayout ? 0 : insets.left + spacing.lg,
     marginRight: insets.right + spacing.lg,
     marginBottom: useBottomInset(),
   };
