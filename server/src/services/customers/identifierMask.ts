@@ -1,4 +1,4 @@
-import { escapeRegExp } from 'es-toolkit';
+import { escapeRegExp, uniq } from 'es-toolkit';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
 const MASK = '[removed]';
@@ -18,6 +18,10 @@ const NAME_PARTICLES = new Set([
   'the',
   'van',
 ]);
+const TITLE_OR_INITIAL_PATTERN = /^(?:mr|mrs|ms|miss|dr|sr|sra|mme|jr|ii|iii|\p{sc=Latin})\.?$/iu;
+/** A letter, then five digits or more, unlike a price, a mileage, a year or a fault code such as P0420. */
+const DISTINCT_ORDER_NUMBER_PATTERN = /^\p{L}(?:\D*\d){5}/u;
+const ORDER_LABEL = String.raw`(?<![\p{L}\p{M}])(?:ro|repair order)(?: number)?[\s#:-]{0,3}`;
 
 export type TextMask = (text: string) => string;
 
@@ -35,6 +39,7 @@ export function buildIdentifierPatterns(identifiers: CustomerIdentifiers): strin
     ...identifiers.emails.map(buildWordPattern),
     ...identifiers.vins.flatMap(buildVinPatterns),
     ...identifiers.phones.map(buildPhonePattern),
+    ...identifiers.roNumbers.map(buildOrderReferencePattern),
     ...identifiers.roNumbers.map(buildWordPattern),
     ...buildNamePatterns(identifiers.name ?? ''),
   ];
@@ -47,6 +52,12 @@ export function createMask(patterns: string[]): TextMask {
   return (text) => text.normalize('NFD').replace(expression, MASK).normalize('NFC');
 }
 
+/** Returns a function that tests a text as `createMask` matches it. `patterns` must not be empty. */
+export function createMatcher(patterns: string[]): (text: string) => boolean {
+  const expression = new RegExp(patterns.join('|'), 'iu');
+  return (text) => expression.test(text.normalize('NFD'));
+}
+
 /** Matches `name` as a whole, and each of its words. */
 export function buildNamePatterns(name: string): string[] {
   const words = name.match(/[\p{L}\p{M}]{2,}/gu) ?? [];
@@ -54,16 +65,50 @@ export function buildNamePatterns(name: string): string[] {
   return [name, ...words.filter((word) => !NAME_PARTICLES.has(word.toLowerCase()))].map(buildWordPattern);
 }
 
+/** Lists the words of `name` that are not titles, initials or particles. "Mary-Jo" is one word. */
+export function listSignificantNameWords(name: string): string[] {
+  return splitName(name).filter(
+    (word) =>
+      /\p{L}/u.test(word) && !TITLE_OR_INITIAL_PATTERN.test(word) && !NAME_PARTICLES.has(word.toLowerCase()),
+  );
+}
+
+/** Matches `name` only as a whole, with or without its titles and initials. */
+export function buildFullNamePattern(name: string): string {
+  const words = splitName(name);
+  const requiredWords = words.filter((word) => !TITLE_OR_INITIAL_PATTERN.test(word));
+  return uniq([words, requiredWords].map((form) => form.map(buildWordPattern).join('\\s+'))).join('|');
+}
+
+function splitName(name: string): string[] {
+  return name.trim().split(/\s+/);
+}
+
 /** Only Latin letters and digits continue a word, since some scripts put no spaces around a name. */
 function buildWordPattern(word: string): string {
   const baseCharacters = [...word.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '')];
-  const body = baseCharacters.map((character) => `${escapeRegExp(character)}\\p{M}*`).join('');
+  const body = baseCharacters
+    .map((character) => `${escapeRegExp(character).replace(/['’]/, "['’]")}\\p{M}*`)
+    .join('');
   return `(?<![\\p{sc=Latin}\\d]\\p{M}*)${body}(?![\\p{sc=Latin}\\p{M}\\d])`;
 }
 
 /** Staff quote a VIN whole, or by its last eight or six characters. */
 function buildVinPatterns(vin: string): string[] {
-  return [[...vin].join('[\\s-]?'), buildWordPattern(vin.slice(-8)), buildWordPattern(vin.slice(-6))];
+  return [buildFullVinPattern(vin), buildWordPattern(vin.slice(-8)), buildWordPattern(vin.slice(-6))];
+}
+
+export function buildFullVinPattern(vin: string): string {
+  return [...vin].join('[\\s-]?');
+}
+
+/** Matches `roNumber` only where it cannot be another number: by its form, or after a label such as "RO". */
+export function buildOrderReferencePattern(roNumber: string): string {
+  const start = DISTINCT_ORDER_NUMBER_PATTERN.test(roNumber)
+    ? '(?<![\\p{sc=Latin}\\d])'
+    : `(?<=${ORDER_LABEL})`;
+  // "10442-2" is another order.
+  return `${start}${escapeRegExp(roNumber)}(?![\\p{sc=Latin}\\d]|[.,-]\\d)`;
 }
 
 /** Matches the number with any punctuation, and with or without its country code and area code. */

@@ -9,52 +9,84 @@ import { reindexCustomers } from '../search/searchIndex.ts';
 import { parseSearchQuery } from '../search/searchQuery.ts';
 import { matchesClauses } from '../search/termConditions.ts';
 import { listVehicles } from '../vehicles/vehicles.ts';
-import { buildIdentifierPatterns, createMask, type CustomerIdentifiers } from './identifierMask.ts';
+import { findMentions } from './findMentions.ts';
+import {
+  buildIdentifierPatterns,
+  createMask,
+  type CustomerIdentifiers,
+  type TextMask,
+} from './identifierMask.ts';
 import { maskTimeline } from './maskTimeline.ts';
 import { findCustomersByContact } from './matchCustomer.ts';
 
 /**
- * Masks a deleted customer in the conversations of others: the thread of a shared phone or email, and those
- * that quote a contact that was theirs alone. An identifier that the conversation's own customer has is kept.
+ * Masks a deleted customer in the conversations of others. One that is linked to them by a phone or an email
+ * loses every identifier that its own customer does not share. Any other loses only unambiguous mentions.
  */
 export async function maskOtherConversations(
   tx: Transaction,
   deletedCustomer: CustomerRow,
   identifiers: CustomerIdentifiers,
 ): Promise<void> {
-  const rows = await lockOtherConversations(tx, deletedCustomer, identifiers);
-  const patterns = buildIdentifierPatterns(identifiers);
+  const linkedIds = await findLinkedConversationIds(tx, deletedCustomer.dealershipId, identifiers);
+  const mentions = await findMentions(tx, deletedCustomer.dealershipId, identifiers);
+  const rows = await lockOtherConversations(tx, deletedCustomer, [...linkedIds, ...mentions.conversationIds]);
+
+  const maskMentions = createMask(mentions.patterns);
   for (const { conversation, owner } of rows) {
-    const vins = compact((await listVehicles(tx, owner.id)).map(({ vin }) => vin));
-    const ownerPatterns = buildIdentifierPatterns({ ...owner, vins, roNumbers: [] });
-    await maskTimeline(tx, conversation, createMask(difference(patterns, ownerPatterns)));
+    const isLinked = linkedIds.includes(conversation.id);
+    const maskText = isLinked ? await createLinkedMask(tx, identifiers, owner) : maskMentions;
+    await maskTimeline(tx, conversation, maskText);
   }
   await reindexCustomers(tx, uniq(rows.map(({ owner }) => owner.id)));
 }
 
+async function createLinkedMask(
+  tx: Transaction,
+  identifiers: CustomerIdentifiers,
+  owner: CustomerRow,
+): Promise<TextMask> {
+  const vins = compact((await listVehicles(tx, owner.id)).map(({ vin }) => vin));
+  const ownerPatterns = buildIdentifierPatterns({ ...owner, vins, roNumbers: [] });
+  return createMask(difference(buildIdentifierPatterns(identifiers), ownerPatterns));
+}
+
 async function lockOtherConversations(
   tx: Transaction,
-  { id: customerId, dealershipId }: CustomerRow,
-  identifiers: CustomerIdentifiers,
+  deletedCustomer: CustomerRow,
+  conversationIds: string[],
 ): Promise<{ conversation: ConversationRow; owner: CustomerRow }[]> {
-  const quotingConversationIds = await findQuotingConversationIds(tx, dealershipId, identifiers);
   return tx
     .select({ conversation: conversations, owner: customers })
     .from(conversations)
     .innerJoin(customers, eq(customers.id, conversations.customerId))
+    .where(and(inArray(conversations.id, conversationIds), ne(conversations.customerId, deletedCustomer.id)))
+    .orderBy(asc(conversations.id))
+    .for('no key update', { of: conversations });
+}
+
+/** Finds the threads on a phone or an email of `identifiers`, and the conversations that quote one. */
+async function findLinkedConversationIds(
+  tx: Transaction,
+  dealershipId: string,
+  identifiers: CustomerIdentifiers,
+): Promise<string[]> {
+  const threads = await tx
+    .select({ id: conversations.id })
+    .from(conversations)
     .where(
       and(
         eq(conversations.dealershipId, dealershipId),
-        ne(conversations.customerId, customerId),
         or(
           inArray(conversations.phone, identifiers.phones),
           inArray(conversations.email, identifiers.emails),
-          inArray(conversations.id, quotingConversationIds),
         ),
       ),
-    )
-    .orderBy(asc(conversations.id))
-    .for('no key update', { of: conversations });
+    );
+  return [
+    ...threads.map(({ id }) => id),
+    ...(await findQuotingConversationIds(tx, dealershipId, identifiers)),
+  ];
 }
 
 /** Searches for each phone and email of `identifiers` that no remaining customer has. */

@@ -1,5 +1,6 @@
 import { or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { allowNameTypos, type QueryClause, type QueryTerm } from './searchQuery.ts';
+import { listWordTerms } from './tokenizer.ts';
 import { getExactNameTerm, getQueryTypoTerms } from './typoTerms.ts';
 
 function formatTerm({ term, isPrefix }: QueryTerm): string {
@@ -45,6 +46,15 @@ export function matchesClauses(terms: SQLWrapper, clauses: QueryClause[]): SQL {
 
   if (selectiveQuery === '' || selectiveQuery === fullQuery) return matchesInIndex(terms, fullQuery);
   return sql`${matchesInIndex(terms, selectiveQuery)} and ${matchesInRow(terms, fullQuery)}`;
+}
+
+/** The SQL condition that `terms` has every word of any one of `texts`, as whole words in any order. */
+export function matchesWholeWords(terms: SQLWrapper, texts: string[]): SQL {
+  const alternatives = texts
+    .map((text) => listWordTerms(text).map((term) => ({ term, isPrefix: false })))
+    .filter((queryTerms) => queryTerms.length > 0);
+  if (alternatives.length === 0) return sql`false`;
+  return matchesInIndex(terms, formatClauses([{ alternatives }]));
 }
 
 /** The SQL condition that `terms` matches every clause, at least one of them as a name with one typo. */

@@ -57,6 +57,11 @@ export function findBigrams(text: string): Token[] {
   return tokens.filter(({ term }) => term !== '');
 }
 
+/** Lists the terms of the single words of `text`, without compounds, suffixes and character pairs. */
+export function listWordTerms(text: string): string[] {
+  return findTokens(text, WORD_PATTERN).map(({ term }) => term);
+}
+
 /** Queries match term prefixes, so indexing the suffixes makes any part of an identifier searchable. */
 function getSuffixes({ source, start }: Token): Token[] {
   const tokens = Array.from(source.matchAll(/[\p{L}\p{N}]/gu), ({ index }) =>

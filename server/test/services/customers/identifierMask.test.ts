@@ -41,6 +41,10 @@ it.each([
   expect(maskText(text)).toBe(text);
 });
 
+it('masks an order number that is joined to its label', () => {
+  expect(maskText('About RO10442', { roNumbers: ['10442'] })).toBe('About RO[removed]');
+});
+
 it('masks a name in a script without spaces', () => {
   expect(maskText('我是王伟谢谢', { name: '王伟' })).toBe('我是[removed]谢谢');
 });
