@@ -19,12 +19,19 @@ import { findVinsInUse, isNameInUse } from './sharedIdentifiers.ts';
 export const MAX_MENTIONING_CUSTOMER_COUNT = 10;
 /** Conversations whose texts are matched in one turn of the event loop. */
 const BATCH_SIZE = 200;
-const NO_MENTIONS: Mentions = { conversationIds: [], patterns: [] };
 
-interface Mentions {
-  conversationIds: string[];
-  /** The regular expression sources to mask in those conversations. */
-  patterns: string[];
+interface MentionQuery {
+  /** A candidate has every word of any one of these. */
+  searchTexts: string[];
+  /** The regular expression source that matches a mention. */
+  pattern: string;
+  /** With mentions by more customers than this, the query has no result. */
+  maxCustomerCount?: number;
+}
+
+interface Mention {
+  conversationId: string;
+  pattern: string;
 }
 
 type MatchingConversation = Pick<ConversationRow, 'id' | 'customerId'>;
@@ -43,51 +50,57 @@ export async function findMentions(
   db: Queryable,
   dealershipId: string,
   identifiers: CustomerIdentifiers,
-): Promise<Mentions> {
-  const numberMentions = await findNumberMentions(db, dealershipId, identifiers);
-  const nameMentions = await findNameMentions(db, dealershipId, identifiers.name ?? '');
-  return {
-    conversationIds: [...numberMentions.conversationIds, ...nameMentions.conversationIds],
-    patterns: [...numberMentions.patterns, ...nameMentions.patterns],
-  };
+): Promise<Mention[]> {
+  const mentions: Mention[] = [];
+  // One expression for all the orders of a fleet would block the event loop for seconds.
+  for (const query of await buildMentionQueries(db, dealershipId, identifiers)) {
+    const matches = await findMatchingConversations(db, dealershipId, query);
+    mentions.push(...matches.map(({ id }) => ({ conversationId: id, pattern: query.pattern })));
+  }
+  return mentions;
 }
 
-async function findNumberMentions(
+async function buildMentionQueries(
   db: Queryable,
   dealershipId: string,
-  { vins, roNumbers }: CustomerIdentifiers,
-): Promise<Mentions> {
+  { name, vins, roNumbers }: CustomerIdentifiers,
+): Promise<MentionQuery[]> {
   const unsharedVins = difference(vins, await findVinsInUse(db, dealershipId, vins));
-  const patterns = [...unsharedVins.map(buildFullVinPattern), ...roNumbers.map(buildOrderReferencePattern)];
-  // A VIN that was typed with spaces is indexed in parts, the last of which ends with its serial number.
-  const serialNumbers = unsharedVins.map((vin) => vin.slice(-6));
-  const candidateIds = await findCandidateIds(db, dealershipId, [
-    ...unsharedVins,
-    ...serialNumbers,
-    ...roNumbers,
-  ]);
+  const queries: MentionQuery[] = [
+    // A VIN that was typed with spaces is indexed in parts, the last of which ends with its serial number.
+    ...unsharedVins.map((vin) => ({ searchTexts: [vin, vin.slice(-6)], pattern: buildFullVinPattern(vin) })),
+    ...roNumbers.map((roNumber) => ({
+      searchTexts: [roNumber],
+      pattern: buildOrderReferencePattern(roNumber),
+    })),
+  ];
+  if (!name) return queries;
 
-  const matches: MatchingConversation[] = [];
-  for (const idBatch of chunk(candidateIds, BATCH_SIZE)) {
-    matches.push(...(await filterConversations(db, idBatch, patterns)));
-  }
-  return { conversationIds: matches.map(({ id }) => id), patterns };
+  const nameWords = listSignificantNameWords(name);
+  const searchText = nameWords.join(' ');
+  if (nameWords.length < 2 || (await isNameInUse(db, dealershipId, searchText))) return queries;
+  return [
+    ...queries,
+    {
+      searchTexts: [searchText],
+      pattern: buildFullNamePattern(name),
+      maxCustomerCount: MAX_MENTIONING_CUSTOMER_COUNT,
+    },
+  ];
 }
 
-async function findNameMentions(db: Queryable, dealershipId: string, name: string): Promise<Mentions> {
-  const words = listSignificantNameWords(name);
-  const searchText = words.join(' ');
-  if (words.length < 2 || (await isNameInUse(db, dealershipId, searchText))) return NO_MENTIONS;
-
-  const patterns = [buildFullNamePattern(name)];
-  const candidateIds = await findCandidateIds(db, dealershipId, [searchText]);
+async function findMatchingConversations(
+  db: Queryable,
+  dealershipId: string,
+  { searchTexts, pattern, maxCustomerCount = Infinity }: MentionQuery,
+): Promise<MatchingConversation[]> {
+  const candidateIds = await findCandidateIds(db, dealershipId, searchTexts);
   const matches: MatchingConversation[] = [];
   for (const idBatch of chunk(candidateIds, BATCH_SIZE)) {
-    matches.push(...(await filterConversations(db, idBatch, patterns)));
-    const customerCount = uniqBy(matches, ({ customerId }) => customerId).length;
-    if (customerCount > MAX_MENTIONING_CUSTOMER_COUNT) return NO_MENTIONS;
+    matches.push(...(await filterConversations(db, idBatch, pattern)));
+    if (uniqBy(matches, ({ customerId }) => customerId).length > maxCustomerCount) return [];
   }
-  return { conversationIds: matches.map(({ id }) => id), patterns };
+  return matches;
 }
 
 /** The index stores no word positions, so a candidate may have the words of a search text far apart. */
@@ -108,13 +121,13 @@ async function findCandidateIds(
   return rows.map(({ id }) => id);
 }
 
-/** Returns the conversations whose subject, messages or transcripts match any of `patterns`. */
+/** Returns the conversations whose subject, messages or transcripts match `pattern`. */
 async function filterConversations(
   db: Queryable,
   conversationIds: string[],
-  patterns: string[],
+  pattern: string,
 ): Promise<MatchingConversation[]> {
-  const isMatching = createMatcher(patterns);
+  const isMatching = createMatcher(pattern);
   const { id, customerId, subject } = conversations;
   const rows = await db
     .select({ id, customerId, subject, timelineTexts })

@@ -33,14 +33,13 @@ export interface CustomerIdentifiers {
   roNumbers: string[];
 }
 
-/** Returns one regular expression source per identifier. Each precedes those that could match a part of it. */
+/** Returns regular expression sources for `identifiers`. Each precedes those that could match a part of it. */
 export function buildIdentifierPatterns(identifiers: CustomerIdentifiers): string[] {
   return [
     ...identifiers.emails.map(buildWordPattern),
     ...identifiers.vins.flatMap(buildVinPatterns),
     ...identifiers.phones.map(buildPhonePattern),
-    ...identifiers.roNumbers.map(buildOrderReferencePattern),
-    ...identifiers.roNumbers.map(buildWordPattern),
+    ...buildOrderNumberPatterns(identifiers.roNumbers),
     ...buildNamePatterns(identifiers.name ?? ''),
   ];
 }
@@ -52,9 +51,9 @@ export function createMask(patterns: string[]): TextMask {
   return (text) => text.normalize('NFD').replace(expression, MASK).normalize('NFC');
 }
 
-/** Returns a function that tests a text as `createMask` matches it. `patterns` must not be empty. */
-export function createMatcher(patterns: string[]): (text: string) => boolean {
-  const expression = new RegExp(patterns.join('|'), 'iu');
+/** Returns a function that tests a text for `pattern`, as `createMask` matches it. */
+export function createMatcher(pattern: string): (text: string) => boolean {
+  const expression = new RegExp(pattern, 'iu');
   return (text) => expression.test(text.normalize('NFD'));
 }
 
@@ -100,6 +99,13 @@ function buildVinPatterns(vin: string): string[] {
 
 export function buildFullVinPattern(vin: string): string {
   return [...vin].join('[\\s-]?');
+}
+
+/** The numbers share one pattern, because a fleet has thousands and each word boundary is slow to compile. */
+function buildOrderNumberPatterns(roNumbers: string[]): string[] {
+  if (roNumbers.length === 0) return [];
+  const alternatives = roNumbers.map(escapeRegExp).join('|');
+  return [`(?:(?<![\\p{sc=Latin}\\d])|(?<=${ORDER_LABEL}))(?:${alternatives})(?![\\p{sc=Latin}\\d])`];
 }
 
 /** Matches `roNumber` only where it cannot be another number: by its form, or after a label such as "RO". */

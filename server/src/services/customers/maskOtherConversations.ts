@@ -1,5 +1,5 @@
 import { and, asc, eq, inArray, ne, or } from 'drizzle-orm';
-import { compact, difference, uniq } from 'es-toolkit';
+import { compact, difference, union, uniq } from 'es-toolkit';
 import type { Transaction } from '../../db/database.ts';
 import { conversations, type ConversationRow } from '../../db/schema/conversations.ts';
 import { customers, type CustomerRow } from '../../db/schema/customers.ts';
@@ -10,12 +10,7 @@ import { parseSearchQuery } from '../search/searchQuery.ts';
 import { matchesClauses } from '../search/termConditions.ts';
 import { listVehicles } from '../vehicles/vehicles.ts';
 import { findMentions } from './findMentions.ts';
-import {
-  buildIdentifierPatterns,
-  createMask,
-  type CustomerIdentifiers,
-  type TextMask,
-} from './identifierMask.ts';
+import { buildIdentifierPatterns, createMask, type CustomerIdentifiers } from './identifierMask.ts';
 import { maskTimeline } from './maskTimeline.ts';
 import { findCustomersByContact } from './matchCustomer.ts';
 
@@ -30,25 +25,28 @@ export async function maskOtherConversations(
 ): Promise<void> {
   const linkedIds = await findLinkedConversationIds(tx, deletedCustomer.dealershipId, identifiers);
   const mentions = await findMentions(tx, deletedCustomer.dealershipId, identifiers);
-  const rows = await lockOtherConversations(tx, deletedCustomer, [...linkedIds, ...mentions.conversationIds]);
+  const mentioningIds = mentions.map(({ conversationId }) => conversationId);
+  const rows = await lockOtherConversations(tx, deletedCustomer, union(linkedIds, mentioningIds));
 
-  const maskMentions = createMask(mentions.patterns);
   for (const { conversation, owner } of rows) {
-    const isLinked = linkedIds.includes(conversation.id);
-    const maskText = isLinked ? await createLinkedMask(tx, identifiers, owner) : maskMentions;
-    await maskTimeline(tx, conversation, maskText);
+    const patterns = linkedIds.includes(conversation.id)
+      ? await listUnsharedPatterns(tx, identifiers, owner)
+      : mentions
+          .filter(({ conversationId }) => conversationId === conversation.id)
+          .map(({ pattern }) => pattern);
+    await maskTimeline(tx, conversation, createMask(patterns));
   }
   await reindexCustomers(tx, uniq(rows.map(({ owner }) => owner.id)));
 }
 
-async function createLinkedMask(
+async function listUnsharedPatterns(
   tx: Transaction,
   identifiers: CustomerIdentifiers,
   owner: CustomerRow,
-): Promise<TextMask> {
+): Promise<string[]> {
   const vins = compact((await listVehicles(tx, owner.id)).map(({ vin }) => vin));
   const ownerPatterns = buildIdentifierPatterns({ ...owner, vins, roNumbers: [] });
-  return createMask(difference(buildIdentifierPatterns(identifiers), ownerPatterns));
+  return difference(buildIdentifierPatterns(identifiers), ownerPatterns);
 }
 
 async function lockOtherConversations(

@@ -45,6 +45,12 @@ it('masks an order number that is joined to its label', () => {
   expect(maskText('About RO10442', { roNumbers: ['10442'] })).toBe('About RO[removed]');
 });
 
+it('masks an order number that starts with another', () => {
+  expect(maskText('R104421 and R10442', { roNumbers: ['R10442', 'R104421'] })).toBe(
+    '[removed] and [removed]',
+  );
+});
+
 it('masks a name in a script without spaces', () => {
   expect(maskText('我是王伟谢谢', { name: '王伟' })).toBe('我是[removed]谢谢');
 });

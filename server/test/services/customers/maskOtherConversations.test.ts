@@ -46,6 +46,16 @@ it.each(['Marcus Bell', VIN, 'R10442'])('leaves no search result for "%s"', asyn
   expect(await fixture.searchConversations(identifier)).toEqual([]);
 });
 
+it('masks several identifiers in one conversation', async () => {
+  const { importOrders, receiveOtherText, deleteCustomer, getLastBody } = await createMentionFixture();
+  await importOrders([{ ...ORDER, vin: VIN }]);
+  await receiveOtherText(`Marcus Bell, ${VIN}, R10442`);
+
+  await deleteCustomer();
+
+  expect(await getLastBody()).toBe('[removed], [removed], [removed]');
+});
+
 describe('a name', () => {
   it.each([
     ['Marcus Bell', "I have marcus bell's keys", "I have [removed]'s keys"],
