@@ -44,14 +44,21 @@ function createToken(source: string, start: number): Token {
   return { term: Array.from(term).slice(0, MAX_TERM_LENGTH).join(''), source, start };
 }
 
+/** `matchAll` copies `pattern` on each call, which takes longer than matching a short text. */
+function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
+  const matches = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+}
+
 export function findTokens(text: string, pattern: RegExp): Token[] {
-  const tokens = Array.from(text.matchAll(pattern), (match) => createToken(match[0], match.index));
+  const tokens = findMatches(text, pattern).map((match) => createToken(match[0], match.index));
   return tokens.filter(({ term }) => term !== '');
 }
 
 /** Scripts without spaces have no word boundaries, so they are indexed as overlapping character pairs. */
 export function findBigrams(text: string): Token[] {
-  const tokens = Array.from(text.matchAll(BIGRAM_PATTERN), ({ 0: character, 1: nextCharacter = '', index }) =>
+  const tokens = findMatches(text, BIGRAM_PATTERN).map(({ 0: character, 1: nextCharacter = '', index }) =>
     createToken(character + nextCharacter, index),
   );
   return tokens.filter(({ term }) => term !== '');
@@ -64,7 +71,7 @@ export function listWordTerms(text: string): string[] {
 
 /** Queries match term prefixes, so indexing the suffixes makes any part of an identifier searchable. */
 function getSuffixes({ source, start }: Token): Token[] {
-  const tokens = Array.from(source.matchAll(/[\p{L}\p{N}]/gu), ({ index }) =>
+  const tokens = findMatches(source, /[\p{L}\p{N}]/gu).map(({ index }) =>
     createToken(source.slice(index), start + index),
   );
   return tokens.filter(({ term }) => term.length >= MIN_SUFFIX_LENGTH);
@@ -80,7 +87,7 @@ function splitCompound({ source, start }: Token): Token[] {
 export function tokenizeText(text: string): Token[] {
   const compounds = findTokens(text, COMPOUND_PATTERN);
   const identifiers = compounds.filter(({ term }) => IDENTIFIER_PATTERN.test(term));
-  const symbols = Array.from(text.matchAll(SYMBOL_PATTERN), ({ 0: symbol, index }) => ({
+  const symbols = findMatches(text, SYMBOL_PATTERN).map(({ 0: symbol, index }) => ({
     term: symbol,
     source: symbol,
     start: index,

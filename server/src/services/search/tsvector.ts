@@ -6,25 +6,29 @@ const MAX_LITERAL_BYTES = 300_000;
 /** How many characters are tokenized before the event loop, which may be carrying calls, gets a turn. */
 const YIELD_INTERVAL_LENGTH = 2000;
 
-function listLexemes(text: SearchableText): string[] {
-  return tokenizeSearchableText(text).map(({ term }) => `'${term}' `);
+function formatLexeme(term: string): string {
+  return `'${term}' `;
 }
 
 /** Returns a tsvector literal of a few short `texts`, such as a customer's contact details. */
 export function formatTsvector(texts: SearchableText[]): string {
-  return [...new Set(texts.flatMap(listLexemes))].join('');
+  const terms = new Set<string>();
+  for (const text of texts) {
+    for (const { term } of tokenizeSearchableText(text)) terms.add(term);
+  }
+  return [...terms].map(formatLexeme).join('');
 }
 
 /** `formatTsvector` for any number of `texts`. Those after the first MAX_LITERAL_BYTES of terms are dropped. */
 export async function formatLargeTsvector(texts: SearchableText[]): Promise<string> {
-  const lexemes = new Set<string>();
+  const terms = new Set<string>();
   let byteCount = 0;
   let lengthSinceYield = 0;
 
   for (const searchableText of texts) {
-    for (const lexeme of listLexemes(searchableText)) {
-      if (!lexemes.has(lexeme)) byteCount += Buffer.byteLength(lexeme);
-      lexemes.add(lexeme);
+    for (const { term } of tokenizeSearchableText(searchableText)) {
+      if (!terms.has(term)) byteCount += Buffer.byteLength(formatLexeme(term));
+      terms.add(term);
     }
     if (byteCount > MAX_LITERAL_BYTES) break;
 
@@ -34,5 +38,5 @@ export async function formatLargeTsvector(texts: SearchableText[]): Promise<stri
       lengthSinceYield = 0;
     }
   }
-  return [...lexemes].join('');
+  return [...terms].map(formatLexeme).join('');
 }
