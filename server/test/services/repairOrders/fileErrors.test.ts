@@ -1,5 +1,6 @@
 import { zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
+import writeWorkbook from 'write-excel-file/node';
 import { createCsv } from './importFiles.ts';
 import { parseFile } from './parseFile.ts';
 
@@ -29,6 +30,12 @@ describe('bad rows', () => {
     expect((await parseFile('RO,Date,Amount\nR1,5/2/2024,1,204.10')).errors[0].message).toContain(
       'more cells',
     );
+  });
+
+  it('rejects an order with more than 500 lines', async () => {
+    const { errors } = await parseFile(createCsv(...Array(501).fill({})));
+
+    expect(errors).toEqual([{ row: 2, message: 'The order has more than 500 lines.' }]);
   });
 
   it('rejects a row whose text is not UTF-8', async () => {
@@ -84,6 +91,15 @@ describe('refused files', () => {
     ['an archive that is not a workbook', zipSync({ 'notes.txt': new Uint8Array(1) }), 'not XLSX'],
   ])('names the cause for %s', async (_description, content, cause) => {
     await expect(parseFile(content)).rejects.toThrow(cause);
+  });
+
+  it('names the row of a workbook that is too long', async () => {
+    const content = await writeWorkbook([
+      ['RO', 'Date'],
+      ['R1', 'x'.repeat(300_000)],
+    ]).toBuffer();
+
+    await expect(parseFile(content)).rejects.toThrow('Row 2 is longer than 256 kB');
   });
 
   it('refuses another encoding for a file that is UTF-8', async () => {

@@ -111,6 +111,28 @@ describe('formats', () => {
     ]);
   });
 
+  it("takes a cell that an order's first row leaves empty from a later row", async () => {
+    const { orders } = await parseFile(createCsv({ Mileage: '' }, { Mileage: '38,410' }));
+
+    expect(orders).toMatchObject([{ vehicle: { mileage: 38410 } }]);
+  });
+
+  it('reads a tab or a line break in a cell as a space', async () => {
+    const { orders } = await parseFile(
+      createCsv({ Customer: 'Marcus\tBell', Description: 'Oil\tand\nfilter' }),
+    );
+
+    expect(orders).toMatchObject([
+      { customer: { name: 'Marcus Bell' }, lines: [{ description: 'Oil and filter' }] },
+    ]);
+  });
+
+  it('keeps a quote that starts an unquoted cell', async () => {
+    const { orders } = await parseFile('RO\tDate\tDescription\nR1\t5/2/2024\t"Check engine" light');
+
+    expect(orders).toMatchObject([{ lines: [{ description: '"Check engine" light' }] }]);
+  });
+
   it('keeps a line whose description starts with "Total"', async () => {
     const { orders } = await parseFile(
       'RO,Date,Description,Amount\nR1,5/2/2024,Belt,100\n,,Total Care plan,50',

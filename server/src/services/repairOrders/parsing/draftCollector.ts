@@ -1,24 +1,28 @@
+import { range } from 'es-toolkit';
 import { IMPORT_FIELDS, type ImportField } from '../../../schemas/repairOrders.ts';
 import { getNumberKey } from '../importedOrder.ts';
 import type { ColumnIndexes } from './columns.ts';
-import { type Cells, cleanCell, type LineDraft, MAX_LINE_COUNT, type OrderDraft } from './orderDraft.ts';
+import { type Cells, cleanCell, type LineDraft } from './orderDraft.ts';
+import { packCells, type PackedDraft, packLines, unpackCells } from './packedDraft.ts';
 
 const TOTAL_LABEL = /^(\S+ )?(sub|grand)?totals?\b/i;
 /** Stricter, because the description of a line can also start with the word: "Total Care package". */
 const TOTAL_DESCRIPTION =
   /^(\S+ )?(sub|grand)?totals?( for .+| (labor|parts|due|sales?|amount|charges))?(:.*)?$/i;
 const LINE_SEPARATOR = /\||\r?\n/;
+const EXTRA_CELLS_MESSAGE =
+  'The row has more cells than the header. Put quotes around values that contain the delimiter.';
 
 /** Rows of one order must agree on these, or they are two orders with one number. */
 const CONSISTENT_FIELDS = ['openedAt', 'vin', 'total'] as const;
 
 /** Groups the rows below a header into orders, whether the file has one row per order or one per line. */
 export class DraftCollector {
-  readonly drafts: OrderDraft[] = [];
-  private readonly draftsByNumberKey = new Map<string, OrderDraft>();
+  readonly drafts: PackedDraft[] = [];
+  private readonly draftsByNumberKey = new Map<string, PackedDraft>();
   /** The file's fields that describe an order and not one of its lines. */
   private readonly orderFields: ImportField[];
-  private previousDraft: OrderDraft | undefined;
+  private previousDraft: PackedDraft | undefined;
 
   constructor(
     private readonly headerCells: string[],
@@ -33,14 +37,11 @@ export class DraftCollector {
     const cells = this.readOrderCells(row);
     if (this.isLayoutRow(row, cells)) return;
 
-    const draft = this.findDraft(cells) ?? this.addDraft(rowNumber, cells);
-    const defect = this.findDefect(row, cells, draft);
-    if (defect) draft.defect ??= { row: rowNumber, message: defect };
-    for (const field of this.orderFields) {
-      if (cells[field]) draft.cells[field] ??= cells[field];
-    }
-    if (draft.lines.length <= MAX_LINE_COUNT)
-      draft.lines = draft.lines.concat(this.readLines(rowNumber, row));
+    const packedCells = packCells(cells);
+    const draft = this.findDraft(cells) ?? this.addDraft(rowNumber, cells.roNumber, packedCells);
+    if (this.hasExtraCells(row)) draft.defect ??= { row: rowNumber, message: EXTRA_CELLS_MESSAGE };
+    if (packedCells !== draft.packedCells) this.mergeCells(draft, rowNumber, cells);
+    draft.packedLines += packLines(this.readLines(rowNumber, row));
     this.previousDraft = draft;
   }
 
@@ -63,11 +64,13 @@ export class DraftCollector {
     const amounts = this.getCell(row, 'amount').trim().split(LINE_SEPARATOR);
     const hasSingleAmount = amounts.length === 1 && amounts[0] !== '';
     const descriptions = hasSingleAmount ? [descriptionCell] : descriptionCell.trim().split(LINE_SEPARATOR);
-    return Array.from({ length: Math.max(descriptions.length, amounts.length) }, (_, index) => ({
-      rowNumber,
-      description: cleanCell(descriptions[index] ?? ''),
-      amount: cleanCell(amounts[index] ?? ''),
-    }));
+    return range(Math.max(descriptions.length, amounts.length))
+      .map((index) => ({
+        rowNumber,
+        description: cleanCell(descriptions[index] ?? ''),
+        amount: cleanCell(amounts[index] ?? ''),
+      }))
+      .filter(({ description, amount }) => description !== '' || amount !== '');
   }
 
   /** Tests for what reports print between orders: blank rows, repeated headers, totals and footers. */
@@ -88,26 +91,33 @@ export class DraftCollector {
   }
 
   /** A row with only a line continues the order above it, as merged cells are saved. */
-  private findDraft(cells: Cells): OrderDraft | undefined {
+  private findDraft(cells: Cells): PackedDraft | undefined {
     if (cells.roNumber) return this.draftsByNumberKey.get(getNumberKey(cells.roNumber));
     return this.namesOrder(cells) ? undefined : this.previousDraft;
   }
 
-  private addDraft(rowNumber: number, cells: Cells): OrderDraft {
-    const draft = { rowNumber, cells, lines: [] };
+  private addDraft(rowNumber: number, roNumber: string | undefined, packedCells: string): PackedDraft {
+    const draft = { rowNumber, packedCells, packedLines: '' };
     this.drafts.push(draft);
-    if (cells.roNumber) this.draftsByNumberKey.set(getNumberKey(cells.roNumber), draft);
+    if (roNumber) this.draftsByNumberKey.set(getNumberKey(roNumber), draft);
     return draft;
   }
 
-  private findDefect(row: string[], cells: Cells, draft: OrderDraft): string | undefined {
-    if (row.slice(this.headerCells.length).some((cell) => cell.trim() !== '')) {
-      return 'The row has more cells than the header. Put quotes around values that contain the delimiter.';
-    }
+  private hasExtraCells(row: string[]): boolean {
+    return row.slice(this.headerCells.length).some((cell) => cell.trim() !== '');
+  }
+
+  /** Gives `draft` the cells of a later row that its earlier rows left empty. */
+  private mergeCells(draft: PackedDraft, rowNumber: number, cells: Cells): void {
+    const draftCells = unpackCells(draft.packedCells);
     const field = CONSISTENT_FIELDS.find(
       (name) =>
-        cells[name] && draft.cells[name] && cells[name].toUpperCase() !== draft.cells[name].toUpperCase(),
+        cells[name] && draftCells[name] && cells[name].toUpperCase() !== draftCells[name].toUpperCase(),
     );
-    return field && `${field} differs from row ${draft.rowNumber}, which has the same order number.`;
+    if (field) {
+      const message = `${field} differs from row ${draft.rowNumber}, which has the same order number.`;
+      draft.defect ??= { row: rowNumber, message };
+    }
+    draft.packedCells = packCells({ ...cells, ...draftCells });
   }
 }

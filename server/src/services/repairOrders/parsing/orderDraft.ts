@@ -21,13 +21,6 @@ export interface OrderDraft {
   defect?: RowIssue;
 }
 
-export interface DraftFile {
-  drafts: OrderDraft[];
-  /** False for a table that has neither a status nor a close date column. */
-  tracksStatus: boolean;
-  warnings: RowIssue[];
-}
-
 /** ASCII words with single spaces, which is nearly every cell and needs no cleaning. */
 const PLAIN_TEXT = /^(?![='])([!-~]+( [!-~]+)*)?$/;
 const EMPTY_MARKER = /^(-+|—|#?n\/?a|null|none|nan|unknown)$/i;

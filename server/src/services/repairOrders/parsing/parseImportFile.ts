@@ -10,19 +10,22 @@ import type {
   RowIssue,
 } from '../../../schemas/repairOrders.ts';
 import type { ImportedOrder } from '../importedOrder.ts';
-import { convertWorkbook } from './convertWorkbook.ts';
-import { decideDateOrder } from './dateOrder.ts';
+import { CustomerGrouper } from './customerGrouper.ts';
+import { DateOrderDetector } from './dateOrder.ts';
 import { ImportFileError } from './errors.ts';
-import { groupByCustomer } from './groupByCustomer.ts';
-import type { DraftFile, OrderDraft } from './orderDraft.ts';
+import { type DraftFile, type PackedDraft, unpackCells, unpackDraft } from './packedDraft.ts';
 import { parseOrder, type ParseSettings } from './parseOrder.ts';
+import { readDelimitedText } from './readDelimitedText.ts';
 import { readJson } from './readJson.ts';
 import { readFirstTable } from './readTable.ts';
+import { readWorkbook } from './readWorkbook.ts';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const BATCH_SIZE = 1000;
 /** Orders parsed between two turns of the event loop. More would delay the queries that store the previous batch. */
-const YIELD_INTERVAL = 10;
+const PARSE_YIELD_INTERVAL = 10;
+/** Orders grouped between two turns of the event loop. */
+const GROUP_YIELD_INTERVAL = 500;
 
 interface FileSettings {
   encoding?: ImportEncoding;
@@ -59,13 +62,13 @@ function convertToUtf8(content: Buffer, encoding: ImportEncoding): Buffer {
 async function readDrafts(content: Buffer, { encoding, columnMapping }: FileSettings): Promise<DraftFile> {
   if (content.length === 0) throw new ImportFileError('The file is empty.');
   const start = content.toString('utf8', 0, 1024);
-  if (start.startsWith(ZIP_SIGNATURE)) return readFirstTable(await convertWorkbook(content), columnMapping);
+  if (start.startsWith(ZIP_SIGNATURE)) return readFirstTable(await readWorkbook(content), columnMapping);
 
   const text = encoding ? convertToUtf8(content, encoding) : content;
   const isJsonArray = /^\s*\[\s*[{\]]/.test(start);
   return isJsonArray || /^\s*\{/.test(start)
     ? readJson(text, isJsonArray)
-    : readFirstTable([text], columnMapping);
+    : readFirstTable(readDelimitedText(text), columnMapping);
 }
 
 /** A history and a report of open orders look alike, and an order that was closed by mistake never reopens. */
@@ -76,12 +79,12 @@ function requireDefaultStatus({ defaultStatus }: FileSettings): RepairOrderStatu
   );
 }
 
-async function* parseBatches(drafts: OrderDraft[], settings: ParseSettings): AsyncGenerator<ParsedBatch> {
+async function* parseBatches(drafts: PackedDraft[], settings: ParseSettings): AsyncGenerator<ParsedBatch> {
   while (drafts.length > 0) {
     const batch: ParsedBatch = { orders: [], errors: [], warnings: [] };
     // Removing the drafts lets them be garbage-collected.
-    for (const draftChunk of chunk(drafts.splice(0, BATCH_SIZE), YIELD_INTERVAL)) {
-      for (const result of draftChunk.map((draft) => parseOrder(draft, settings))) {
+    for (const draftChunk of chunk(drafts.splice(0, BATCH_SIZE), PARSE_YIELD_INTERVAL)) {
+      for (const result of draftChunk.map((draft) => parseOrder(unpackDraft(draft), settings))) {
         if ('error' in result) {
           batch.errors.push(result.error);
         } else {
@@ -98,17 +101,25 @@ async function* parseBatches(drafts: OrderDraft[], settings: ParseSettings): Asy
 /** Reads a JSON, CSV, TSV or XLSX file. Throws an `ImportFileError` when no part of it can be trusted. */
 export async function parseImportFile(content: Buffer, settings: FileSettings): Promise<ParsedFile> {
   const { drafts, tracksStatus, warnings } = await readDrafts(content, settings);
-  const dateOrder = decideDateOrder(drafts, settings.defaultDateOrder);
-  const fileStatus = tracksStatus ? null : requireDefaultStatus(settings);
-  const { sortedDrafts, excludedContacts } = await groupByCustomer(drafts, settings.dealershipNumbers);
+  const dateOrderDetector = new DateOrderDetector();
+  const grouper = new CustomerGrouper(settings.dealershipNumbers);
+  for (const draftChunk of chunk(drafts, GROUP_YIELD_INTERVAL)) {
+    for (const draft of draftChunk) {
+      const cells = unpackCells(draft.packedCells);
+      dateOrderDetector.addDates(draft.rowNumber, cells);
+      grouper.addDraft(draft, cells);
+    }
+    await setImmediate();
+  }
+
   return {
     orderCount: drafts.length,
     warnings,
-    batches: parseBatches(sortedDrafts, {
-      dateOrder,
+    batches: parseBatches(grouper.getSortedDrafts(), {
+      dateOrder: dateOrderDetector.decideOrder(settings.defaultDateOrder),
       timezone: settings.timezone,
-      fileStatus,
-      excludedContacts,
+      fileStatus: tracksStatus ? null : requireDefaultStatus(settings),
+      excludedContacts: grouper.excludedContacts,
     }),
   };
 }

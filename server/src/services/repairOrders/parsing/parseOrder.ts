@@ -1,5 +1,6 @@
 import { sumBy, uniqBy } from 'es-toolkit';
 import { Temporal } from 'temporal-polyfill';
+import { z } from 'zod';
 import type { RepairOrderLine, RepairOrderStatus, RowIssue } from '../../../schemas/repairOrders.ts';
 import { VehicleInputSchema } from '../../../schemas/vehicles.ts';
 import { toInstant } from '../../dealerships/businessHours.ts';
@@ -23,7 +24,14 @@ const MAX_DESCRIPTION_LENGTH = 4000;
 const ENCODING_MESSAGE =
   'The text is not UTF-8. Save the file as CSV UTF-8, or import it with --encoding (encoding in the API) set to windows-1252.';
 
-const vehicleFields = VehicleInputSchema.shape;
+const { shape } = VehicleInputSchema;
+const vehicleFields = {
+  vin: z.compile(shape.vin),
+  year: z.compile(shape.year),
+  make: z.compile(shape.make),
+  model: z.compile(shape.model),
+  mileage: z.compile(shape.mileage),
+};
 
 export interface ParseSettings extends DateSettings {
   /** The status of every order, or null when the rows tell it. */

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { getNumberKey } from '../importedOrder.ts';
 import { ImportFileError } from './errors.ts';
 import { MAX_ROW_BYTES, MAX_ROW_COUNT, splitIntoChunks } from './fileChunks.ts';
-import { cleanCell, type DraftFile, type OrderDraft } from './orderDraft.ts';
+import { cleanCell } from './orderDraft.ts';
+import { type DraftFile, packCells, type PackedDraft, packLines, unpackCells } from './packedDraft.ts';
 
 const CellSchema = z
   .union([z.string(), z.number()], 'Expected text or a number')
@@ -17,50 +18,55 @@ const CentsSchema = z
   .pipe(z.string().regex(/^-?\d+$/, CENTS_MESSAGE))
   .transform((cents) => (Number(cents) / 100).toFixed(2));
 
-const RecordSchema = z.object({
-  roNumber: CellSchema,
-  vin: CellSchema,
-  openedAt: CellSchema,
-  closedAt: CellSchema,
-  promisedAt: CellSchema,
-  status: CellSchema,
-  customerName: CellSchema,
-  phone: CellSchema,
-  email: CellSchema,
-  year: CellSchema,
-  make: CellSchema,
-  model: CellSchema,
-  mileage: CellSchema,
-  lines: z.array(z.object({ description: CellSchema, amountCents: CentsSchema })).nullish(),
-  totalCents: CentsSchema.nullish(),
-});
+const RecordSchema = z.compile(
+  z.object({
+    roNumber: CellSchema,
+    vin: CellSchema,
+    openedAt: CellSchema,
+    closedAt: CellSchema,
+    promisedAt: CellSchema,
+    status: CellSchema,
+    customerName: CellSchema,
+    phone: CellSchema,
+    email: CellSchema,
+    year: CellSchema,
+    make: CellSchema,
+    model: CellSchema,
+    mileage: CellSchema,
+    lines: z.array(z.object({ description: CellSchema, amountCents: CentsSchema })).nullish(),
+    totalCents: CentsSchema.nullish(),
+  }),
+);
 
-function createDraft(record: unknown, index: number): OrderDraft {
+function createDraft(record: unknown, index: number): PackedDraft {
   const rowNumber = index + 1;
   const result = RecordSchema.safeParse(record);
   if (!result.success) {
     const [issue] = result.error.issues;
     const message = `${issue?.path.join('.') || 'record'}: ${issue?.message}.`;
-    return { rowNumber, cells: {}, lines: [], defect: { row: rowNumber, message } };
+    return { rowNumber, packedCells: '', packedLines: '', defect: { row: rowNumber, message } };
   }
 
   const { lines, totalCents, ...cells } = result.data;
   return {
     rowNumber,
-    cells: { total: totalCents ?? undefined, ...cells },
-    lines: (lines ?? []).map(({ description = '', amountCents }) => ({
-      rowNumber,
-      description,
-      amount: amountCents,
-    })),
+    packedCells: packCells({ total: totalCents ?? undefined, ...cells }),
+    packedLines: packLines(
+      (lines ?? []).map(({ description = '', amountCents }) => ({
+        rowNumber,
+        description,
+        amount: amountCents,
+      })),
+    ),
   };
 }
 
-function rejectRepeatedNumbers(drafts: OrderDraft[]): void {
+function rejectRepeatedNumbers(drafts: PackedDraft[]): void {
   const firstRowNumbers = new Map<string, number>();
   for (const draft of drafts) {
-    if (!draft.cells.roNumber) continue;
-    const numberKey = getNumberKey(draft.cells.roNumber);
+    const { roNumber } = unpackCells(draft.packedCells);
+    if (!roNumber) continue;
+    const numberKey = getNumberKey(roNumber);
     const firstRowNumber = firstRowNumbers.get(numberKey);
     if (firstRowNumber)
       draft.defect = { row: draft.rowNumber, message: `Record ${firstRowNumber} has the same roNumber.` };
@@ -97,7 +103,7 @@ async function* readRecords(content: Buffer, isArray: boolean): AsyncGenerator<u
 }
 
 export async function readJson(content: Buffer, isArray: boolean): Promise<DraftFile> {
-  const drafts: OrderDraft[] = [];
+  const drafts: PackedDraft[] = [];
   for await (const records of readRecords(content, isArray)) {
     for (const record of records) drafts.push(createDraft(record, drafts.length));
     if (drafts.length > MAX_ROW_COUNT)

@@ -1,11 +1,18 @@
 import { once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { unzipSync } from 'fflate';
 import { z } from 'zod';
 import { ImportFileError } from './errors.ts';
+import { MAX_ROW_BYTES } from './fileChunks.ts';
+import type { TableReader } from './readTable.ts';
 
 const MAX_UNCOMPRESSED_MEGABYTES = 100;
 const WORKER_HEAP_LIMITS = { maxOldGenerationSizeMb: 300, maxYoungGenerationSizeMb: 12 };
+/** Rows read between two turns of the event loop. */
+const YIELD_INTERVAL = 100;
+
+const TextsSchema = z.compile(z.array(z.string()));
 
 function getUncompressedMegabytes(content: Buffer): number {
   let byteCount = 0;
@@ -19,8 +26,8 @@ function getUncompressedMegabytes(content: Buffer): number {
   return byteCount / 2 ** 20;
 }
 
-/** Converts each sheet of an XLSX file to CSV. A worker does it, which bounds its memory and keeps calls running. */
-export async function convertWorkbook(content: Buffer): Promise<Buffer[]> {
+/** Returns each sheet's rows as JSON arrays. A worker does it, which bounds its memory and keeps calls running. */
+async function convertWorkbook(content: Buffer): Promise<string[][]> {
   try {
     if (getUncompressedMegabytes(content) > MAX_UNCOMPRESSED_MEGABYTES) {
       throw new ImportFileError(
@@ -32,11 +39,26 @@ export async function convertWorkbook(content: Buffer): Promise<Buffer[]> {
       execArgv: [],
       resourceLimits: WORKER_HEAP_LIMITS,
     });
-    const [tables] = z.tuple([z.array(z.instanceof(ArrayBuffer))]).parse(await once(worker, 'message'));
+    const [sheets] = z.tuple([z.array(TextsSchema)]).parse(await once(worker, 'message'));
     await worker.terminate();
-    return tables.map((table) => Buffer.from(table));
+    return sheets;
   } catch (error) {
     if (error instanceof ImportFileError) throw error;
     throw new ImportFileError('The workbook is damaged, too large or not XLSX. Save it as CSV UTF-8.');
   }
+}
+
+async function* readRows(jsonRows: string[]): AsyncGenerator<string[]> {
+  for (const [index, jsonRow] of jsonRows.entries()) {
+    if (jsonRow.length > MAX_ROW_BYTES)
+      throw new ImportFileError(`Row ${index + 1} is longer than ${MAX_ROW_BYTES / 1024} kB.`);
+    yield TextsSchema.parse(JSON.parse(jsonRow));
+    if (index % YIELD_INTERVAL === 0) await setImmediate();
+  }
+}
+
+/** Returns one reader per sheet of an XLSX file. */
+export async function readWorkbook(content: Buffer): Promise<TableReader[]> {
+  const sheets = await convertWorkbook(content);
+  return sheets.map((jsonRows) => () => readRows(jsonRows));
 }
