@@ -37,19 +37,24 @@ export async function attachRepairOrders(
   ...storedVehicles: { id: string }[]
 ): Promise<void> {
   const vehicleIds = storedVehicles.map(({ id }) => id);
-  await tx
-    .update(repairOrders)
-    .set({ customerId: sql`${vehicles.customerId}`, vehicleId: sql`${vehicles.id}` })
-    .from(vehicles)
+  // `for update` also keeps the subquery a per-vehicle index lookup. A join would scan every unattached order.
+  const unattachedOrders = tx
+    .select({ id: repairOrders.id })
+    .from(repairOrders)
     .where(
       and(
-        equalsAny(vehicles.id, vehicleIds),
         eq(repairOrders.dealershipId, vehicles.dealershipId),
         eq(repairOrders.vin, vehicles.vin),
         isNull(repairOrders.vehicleId),
         or(isNull(repairOrders.customerId), eq(repairOrders.customerId, vehicles.customerId)),
       ),
-    );
+    )
+    .for('update');
+  await tx
+    .update(repairOrders)
+    .set({ customerId: sql`${vehicles.customerId}`, vehicleId: sql`${vehicles.id}` })
+    .from(sql`${vehicles}, lateral ${unattachedOrders} as unattached`)
+    .where(and(equalsAny(vehicles.id, vehicleIds), eq(repairOrders.id, sql`unattached.id`)));
 }
 
 /** Deletes a customer's orders and keeps only their numbers, so that importing them again restores nothing. */

@@ -22,6 +22,16 @@ function selectCustomerIds(dealershipId: string, column: AnyPgColumn, contacts: 
     ) as customer`;
 }
 
+/** `offset 0` keeps the subquery a per-VIN index lookup. With outdated statistics, `= any` scans every vehicle. */
+function selectOwnerIds(dealershipId: string, vins: string[]): SQL {
+  return sql`
+    select vehicle.customer_id from unnest(${sql.param(uniq(vins))}::text[]) as order_vin, lateral (
+      select customer_id from ${vehicles}
+      where ${vehicles.vin} = order_vin and ${vehicles.dealershipId} = ${dealershipId}
+      offset 0
+    ) as vehicle`;
+}
+
 /** Locks the customers who have a phone, an email or a VIN of `orders`, and `otherCustomerIds`. Best match first. */
 export async function lockCandidateCustomers(
   tx: Transaction,
@@ -29,15 +39,11 @@ export async function lockCandidateCustomers(
   orders: ImportedOrder[],
   otherCustomerIds: string[],
 ): Promise<CustomerRow[]> {
-  const vins = uniq(compact(orders.map(({ vehicle }) => vehicle.vin)));
+  const vins = compact(orders.map(({ vehicle }) => vehicle.vin));
   const phones = orders.flatMap(({ customer }) => customer.phones);
   const emails = orders.flatMap(({ customer }) => customer.emails);
-  const vinOwners = tx
-    .select({ id: vehicles.customerId })
-    .from(vehicles)
-    .where(and(eq(vehicles.dealershipId, dealershipId), equalsAny(vehicles.vin, vins)));
   const { rows } = await tx.execute<{ id: string }>(
-    sql`${selectCustomerIds(dealershipId, customers.phones, phones)} union ${selectCustomerIds(dealershipId, customers.emails, emails)} union ${vinOwners}`,
+    sql`${selectCustomerIds(dealershipId, customers.phones, phones)} union ${selectCustomerIds(dealershipId, customers.emails, emails)} union ${selectOwnerIds(dealershipId, vins)}`,
   );
 
   const customerIds = [...rows.map(({ id }) => id), ...otherCustomerIds];
