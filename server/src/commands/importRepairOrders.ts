@@ -21,7 +21,7 @@ import { createArgumentParser, runWithContext } from './commandContext.ts';
 
 /** Tells a scheduler that some rows were rejected. A refused file exits with 1. */
 const PARTIAL_IMPORT_EXIT_CODE = 2;
-const PROGRESS_INTERVAL = 5000;
+const PROGRESS_INTERVAL = 10_000;
 
 interface ImportOptions {
   dealership: string;

@@ -18,41 +18,48 @@ function joinWithCommas(parts: SQLChunk[]): SQL {
   return sql.join(parts, sql`, `);
 }
 
-/** Returns the keys and columns of `table` that `rows` set. All rows must have the same keys. */
-function getRowColumns(table: PgTable, [firstRow = {}]: object[]): [string, Column][] {
-  return Object.entries<Column>(getTableColumns(table)).filter(([key]) => key in firstRow);
+type Row<Table extends PgTable> = Table['$inferInsert'];
+
+/** Returns the keys and columns of `table` that `values` sets. */
+function getSetColumns(table: PgTable, values: object = {}): [string, Column][] {
+  return Object.entries<Column>(getTableColumns(table)).filter(([key]) => key in values);
 }
 
-function buildInsert(table: PgTable, rows: object[]): SQL {
-  const columns = getRowColumns(table, rows);
+/** All rows must have the same keys. */
+function buildInsert(table: PgTable, rows: object[], sharedValues: object = {}): SQL {
+  const columns = getSetColumns(table, rows[0]);
+  const keys = [...columns.map(([key]) => key), ...Object.keys(sharedValues)];
+  const selection = [sql`*`, ...Object.values(sharedValues).map((value) => sql.param(value))];
   const recordFields = columns.map(
     ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
   );
   return sql`
-    insert into ${table} (${joinWithCommas(columns.map(([key]) => getColumnName(key)))})
-    select * from json_to_recordset(${JSON.stringify(rows)}) as record(${joinWithCommas(recordFields)})`;
+    insert into ${table} (${joinWithCommas(keys.map(getColumnName))})
+    select ${joinWithCommas(selection)}
+    from json_to_recordset(${JSON.stringify(rows)}) as record(${joinWithCommas(recordFields)})`;
 }
 
 /** Inserts those of `rows` whose primary key does not exist. */
 export async function insertMissingRows<Table extends PgTable>(
   db: Queryable,
   table: Table,
-  rows: Table['$inferInsert'][],
+  rows: Row<Table>[],
 ): Promise<void> {
   if (rows.length > 0) await db.execute(sql`${buildInsert(table, rows)} on conflict do nothing`);
 }
 
-/** Inserts `rows`, or updates those whose primary key exists. */
-export async function upsertRows<Table extends PgTable>(
+/** Inserts `rows`, or updates those whose primary key exists. Every row also gets `sharedValues`. */
+export async function upsertRows<Table extends PgTable, SharedKey extends keyof Row<Table> = never>(
   db: Queryable,
   table: Table,
-  rows: Table['$inferInsert'][],
+  rows: Omit<Row<Table>, NoInfer<SharedKey>>[],
+  sharedValues?: Pick<Row<Table>, SharedKey>,
 ): Promise<void> {
   if (rows.length === 0) return;
 
-  const columns = getRowColumns(table, rows);
+  const columns = getSetColumns(table, { ...rows[0], ...sharedValues });
   const keyNames = columns.filter(([, column]) => column.primary).map(([key]) => getColumnName(key));
   const assignments = columns.map(([key]) => sql`${getColumnName(key)} = excluded.${getColumnName(key)}`);
-  await db.execute(sql`${buildInsert(table, rows)}
+  await db.execute(sql`${buildInsert(table, rows, sharedValues)}
     on conflict (${joinWithCommas(keyNames)}) do update set ${joinWithCommas(assignments)}`);
 }

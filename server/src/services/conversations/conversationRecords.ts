@@ -1,4 +1,5 @@
 import { and, asc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { equalsAny } from '../../db/bulkQueries.ts';
 import { NEXT_VERSION } from '../../db/columns.ts';
 import type { Queryable, Transaction } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/queries.ts';
@@ -95,7 +96,7 @@ export async function publishCustomerConversations(
   dealershipId: string,
   customerIds: string[],
 ): Promise<void> {
-  await updateConversations(tx, dealershipId, inArray(conversations.customerId, customerIds), {});
+  await updateConversations(tx, dealershipId, equalsAny(conversations.customerId, customerIds), {});
 }
 
 /** Updates and publishes every conversation that matches `condition`, locking them in id order. */

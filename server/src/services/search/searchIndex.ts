@@ -1,6 +1,6 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
-import { upsertRows } from '../../db/bulkQueries.ts';
+import { equalsAny, upsertRows } from '../../db/bulkQueries.ts';
 import type { Transaction } from '../../db/database.ts';
 import { conversations } from '../../db/schema/conversations.ts';
 import { customers, type CustomerRow } from '../../db/schema/customers.ts';
@@ -43,12 +43,18 @@ export async function indexConversationText(
  * details, vehicles or repair orders, after moving a conversation to them, and after rewriting their messages.
  */
 export async function reindexCustomers(tx: Transaction, customerIds: string[]): Promise<void> {
+  await reindexCustomerConversations(tx, customerIds);
+  for (const customerIdBatch of chunk(customerIds, BATCH_SIZE))
+    await rebuildCustomerTerms(tx, customerIdBatch);
+}
+
+/** The part of `reindexCustomers` that is enough while their names, phones and emails are unchanged. */
+export async function reindexCustomerConversations(tx: Transaction, customerIds: string[]): Promise<void> {
   for (const customerIdBatch of chunk(customerIds, BATCH_SIZE)) {
     const conversationIds = await lockConversations(tx, customerIdBatch);
     for (const conversationIdBatch of chunk(conversationIds, BATCH_SIZE)) {
       await rebuildConversationTerms(tx, conversationIdBatch);
     }
-    await rebuildCustomerTerms(tx, customerIdBatch);
   }
 }
 
@@ -57,7 +63,7 @@ async function lockConversations(tx: Transaction, customerIds: string[]): Promis
   const rows = await tx
     .select({ id: conversations.id })
     .from(conversations)
-    .where(inArray(conversations.customerId, customerIds))
+    .where(equalsAny(conversations.customerId, customerIds))
     .orderBy(conversations.id)
     .for('no key update');
   return rows.map(({ id }) => id);
@@ -79,7 +85,7 @@ async function rebuildCustomerTerms(tx: Transaction, customerIds: string[]): Pro
   const customerRows = await tx
     .select()
     .from(customers)
-    .where(inArray(customers.id, customerIds))
+    .where(equalsAny(customers.id, customerIds))
     .orderBy(customers.id);
   await storeCustomerTerms(tx, customerRows.map(buildCustomerTerms));
 }

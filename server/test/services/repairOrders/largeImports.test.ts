@@ -1,41 +1,118 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
-import { expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { customerSearch } from '../../../src/db/schema/search.ts';
 import { startTestServer } from '../../support/testServer.ts';
-import { createCsv, createImportTarget } from './importFiles.ts';
+import { createCsv, createImportTarget, VIN } from './importFiles.ts';
 
 const server = await startTestServer();
 
-/** Returns a file in which each order has a customer of its own. */
+/** Returns orders that each have a customer of their own. */
+function createUnrelatedRows(orderCount: number) {
+  return range(orderCount).map((index) => ({
+    'RO Number': `R${index}`,
+    Phone: `312400${1000 + index}`,
+    VIN: '',
+  }));
+}
+
 function createHistory(orderCount: number) {
-  return createCsv(
-    ...range(orderCount).map((index) => ({
-      'RO Number': `R${index}`,
-      Phone: `312400${1000 + index}`,
-      VIN: '',
-    })),
-  );
+  return createCsv(...createUnrelatedRows(orderCount));
 }
 
 it('reports its progress after each batch', async () => {
   const { importFile } = await createImportTarget(server);
   const onProgress = vi.fn();
 
-  await importFile(createHistory(1001), { onProgress });
+  await importFile(createHistory(2001), { onProgress });
 
   expect(onProgress.mock.calls).toEqual([
-    [1000, 1001],
-    [1001, 1001],
+    [2000, 2001],
+    [2001, 2001],
   ]);
 });
 
 it('gives one customer all of their orders when those span two batches', async () => {
   const { importRows, listCustomers } = await createImportTarget(server);
 
-  await importRows(...range(1001).map((index) => ({ 'RO Number': `R${index}` })));
+  await importRows(...range(2001).map((index) => ({ 'RO Number': `R${index}` })));
 
   expect(await listCustomers()).toHaveLength(1);
+});
+
+describe('a batch that is stored on two connections', () => {
+  const unrelatedRows = createUnrelatedRows(1000);
+  const lucia = { Customer: 'Lucía Ortega', Phone: '', VIN: '' };
+
+  it.each([
+    ['a phone', { Phone: '312-555-0142' }],
+    ['an email', { Email: 'lucia@example.com' }],
+    ['a VIN', { VIN }],
+  ])('gives one customer its first and last orders when they share %s', async (_description, cells) => {
+    const { importRows, listOrders } = await createImportTarget(server);
+
+    await importRows({ ...lucia, ...cells, 'RO Number': 'A1' }, ...unrelatedRows, {
+      ...lucia,
+      ...cells,
+      'RO Number': 'A2',
+      Customer: 'ORTEGA,LUCIA',
+    });
+
+    const [firstOrder, lastOrder] = await listOrders();
+    expect(lastOrder.customerId).toBe(firstOrder.customerId);
+  });
+
+  it('matches an order that shares a contact with each half by its name', async () => {
+    const { importRows, listOrders } = await createImportTarget(server);
+
+    await importRows(
+      { ...lucia, 'RO Number': 'A1', Email: 'lucia@example.com' },
+      ...unrelatedRows,
+      { ...lucia, 'RO Number': 'A2', Customer: 'Diego Ortega', Phone: '312-555-0142' },
+      { ...lucia, 'RO Number': 'A3', Phone: '312-555-0142', Email: 'lucia@example.com' },
+    );
+
+    const [firstOrder, , lastOrder] = await listOrders();
+    expect(lastOrder.customerId).toBe(firstOrder.customerId);
+  });
+
+  it('keeps what each half adds to the same stored customer', async () => {
+    const { dealership, createCustomer, importRows } = await createImportTarget(server);
+    const customerId = await createCustomer({ phones: ['312-555-0142', '312-555-0143'] });
+
+    await importRows(
+      { ...lucia, 'RO Number': 'A1', Phone: '312-555-0142', Email: 'home@example.com' },
+      ...unrelatedRows,
+      { ...lucia, 'RO Number': 'A2', Phone: '312-555-0143', Email: 'work@example.com' },
+    );
+
+    const { body } = await dealership.advisor.api.get(`/customers/${customerId}`);
+    expect(body.emails.toSorted()).toEqual(['home@example.com', 'work@example.com']);
+  });
+
+  it('is stored once when more imports run than the pool has connections', async () => {
+    const { importRows, listCustomers } = await createImportTarget(server);
+
+    await Promise.all(
+      range(server.db.$client.options.max + 1).map(() => importRows(...unrelatedRows, { 'RO Number': 'A1' })),
+    );
+
+    expect(await listCustomers()).toHaveLength(1001);
+  });
+
+  it('is completed by the next import when one half fails', async () => {
+    const { importRows, listCustomers } = await createImportTarget(server);
+    const rows = [...unrelatedRows, { 'RO Number': 'FAIL1' }];
+    await server.db.execute(
+      sql`alter table repair_orders add constraint injected_failure check (ro_number <> 'FAIL1')`,
+    );
+    await expect(importRows(...rows)).rejects.toThrow('Failed query');
+    await server.db.execute(sql`alter table repair_orders drop constraint injected_failure`);
+
+    await importRows(...rows);
+
+    expect(await listCustomers()).toHaveLength(1001);
+  });
 });
 
 it('makes a few new customers searchable at once', async () => {

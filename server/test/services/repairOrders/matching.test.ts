@@ -55,6 +55,27 @@ describe('matching', () => {
     expect(body.items).toMatchObject([{ id: conversationId, customer: { name: 'Marcus Bell' } }]);
   });
 
+  it('names a nameless customer, whom the customer search then finds', async () => {
+    const { dealership, createCustomer, importRows } = await createImportTarget(server);
+    const customerId = await createCustomer({ phones: ['312-555-0117'] });
+
+    await importRows({});
+
+    const { body } = await dealership.advisor.api.get('/customers?query=marcus');
+    expect(body.items).toMatchObject([{ id: customerId }]);
+  });
+
+  it("makes an unchanged customer's conversation searchable by a new order number", async () => {
+    const { dealership, importRows } = await createImportTarget(server);
+    const { conversationId } = await storeCustomerText(server, dealership);
+    await importRows({});
+
+    await importRows({ 'RO Number': 'R77104' });
+
+    const { body } = await dealership.advisor.api.get('/conversations?query=R77104');
+    expect(body.items).toMatchObject([{ id: conversationId }]);
+  });
+
   it('does not merge customers through a placeholder email', async () => {
     const target = await createImportTarget(server);
 

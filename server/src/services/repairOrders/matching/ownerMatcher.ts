@@ -1,4 +1,3 @@
-import { isEqual, pick, union } from 'es-toolkit';
 import { uuidv7 as createOrderedId } from 'uuidv7';
 import { MAX_CONTACT_COUNT } from '../../../schemas/customers.ts';
 import { getRequiredValue } from '../../../utils/collections.ts';
@@ -26,7 +25,23 @@ interface OwnerIds {
 }
 
 function addToIndex<Value>(index: Map<string, Value[]>, key: string | null, value: Value): void {
-  if (key !== null) index.set(key, union(index.get(key) ?? [], [value]));
+  if (key === null) return;
+  const values = index.get(key) ?? [];
+  if (!values.includes(value)) index.set(key, [...values, value]);
+}
+
+/** Returns `contacts` itself when it gains nothing. */
+function addContacts(contacts: string[], orderContacts: string[]): string[] {
+  const newContacts = orderContacts.filter((contact) => !contacts.includes(contact));
+  if (newContacts.length === 0 || contacts.length >= MAX_CONTACT_COUNT) return contacts;
+  return [...contacts, ...newContacts].slice(0, MAX_CONTACT_COUNT);
+}
+
+function hasChanges<Values extends object>(record: NoInfer<Values>, values: Values): boolean {
+  for (const key in values) {
+    if (record[key] !== values[key]) return true;
+  }
+  return false;
 }
 
 /** Matches a batch of orders to customers and vehicles in memory, and tracks the records that it adds or changes. */
@@ -93,10 +108,10 @@ export class OwnerMatcher {
     if (customer.name !== null && details.name !== null && !hasSameName(customer, details)) return;
     const completed = {
       name: customer.name ?? details.name,
-      phones: union(customer.phones, details.phones).slice(0, MAX_CONTACT_COUNT),
-      emails: union(customer.emails, details.emails).slice(0, MAX_CONTACT_COUNT),
+      phones: addContacts(customer.phones, details.phones),
+      emails: addContacts(customer.emails, details.emails),
     };
-    if (isEqual(completed, pick(customer, ['name', 'phones', 'emails']))) return;
+    if (!hasChanges(customer, completed)) return;
     this.changedCustomers.add(Object.assign(customer, completed));
     this.indexCustomer(customer);
   }
@@ -125,7 +140,7 @@ export class OwnerMatcher {
       model: vehicle.model || details.model,
       mileage: (details.mileage ?? 0) > (vehicle.mileage ?? 0) ? details.mileage : vehicle.mileage,
     };
-    if (isEqual(completed, pick(vehicle, ['vin', 'year', 'make', 'model', 'mileage']))) return;
+    if (!hasChanges(vehicle, completed)) return;
     this.trackChangedVehicle(Object.assign(vehicle, completed));
   }
 

@@ -21,7 +21,7 @@ import { readFirstTable } from './readTable.ts';
 import { readWorkbook } from './readWorkbook.ts';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 2000;
 /** Orders parsed between two turns of the event loop. More would delay the queries that store the previous batch. */
 const PARSE_YIELD_INTERVAL = 10;
 /** Orders grouped between two turns of the event loop. */

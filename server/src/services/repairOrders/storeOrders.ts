@@ -1,6 +1,6 @@
 import { compact, difference, intersection, orderBy, pick, uniq, uniqBy } from 'es-toolkit';
 import { uuidv7 as createOrderedId } from 'uuidv7';
-import { equalsAny, upsertRows } from '../../db/bulkQueries.ts';
+import { upsertRows } from '../../db/bulkQueries.ts';
 import type { Transaction } from '../../db/database.ts';
 import { customers } from '../../db/schema/customers.ts';
 import { repairOrders } from '../../db/schema/repairOrders.ts';
@@ -8,12 +8,11 @@ import { vehicles } from '../../db/schema/vehicles.ts';
 import { publishCustomerConversations } from '../conversations/conversationRecords.ts';
 import { appendEvents } from '../events/eventLog.ts';
 import { indexNewCustomers } from '../search/indexNewCustomers.ts';
-import { reindexCustomers } from '../search/searchIndex.ts';
+import { reindexCustomerConversations, reindexCustomers } from '../search/searchIndex.ts';
 import { attachRepairOrders } from './customerRepairOrders.ts';
 import { loadOwnedVehicles, lockCandidateCustomers } from './matching/loadOwners.ts';
 import { OwnerMatcher } from './matching/ownerMatcher.ts';
-import type { OrderWrite, PlannedChange } from './planChanges.ts';
-import { isReadyStatus } from './sourceStatus.ts';
+import type { OrderWrite } from './planChanges.ts';
 
 /** A routine import refreshes open customer panels. A bulk load of history would flood the event log. */
 const MAX_ANNOUNCED_ORDER_COUNT = 200;
@@ -30,24 +29,29 @@ async function storeOwners(
   matcher: OwnerMatcher,
   { dealershipId, importedAt }: ImportColumns,
 ): Promise<void> {
-  const customerRows = [...matcher.changedCustomers].map((customer) => ({
-    dealershipId,
-    updatedAt: importedAt,
-    ...pick(customer, ['id', 'name', 'phones', 'emails']),
-  }));
-  const vehicleRows = [...matcher.changedVehicles].map((vehicle) => ({
-    dealershipId,
-    ...pick(vehicle, ['id', 'customerId', 'vin', 'year', 'make', 'model', 'mileage']),
-  }));
-  await upsertRows(tx, customers, customerRows);
-  await upsertRows(tx, vehicles, vehicleRows);
+  const customerRows = [...matcher.changedCustomers].map((customer) =>
+    pick(customer, ['id', 'name', 'phones', 'emails']),
+  );
+  const vehicleRows = [...matcher.changedVehicles].map((vehicle) =>
+    pick(vehicle, ['id', 'customerId', 'vin', 'year', 'make', 'model', 'mileage']),
+  );
+  await upsertRows(tx, customers, customerRows, { dealershipId, updatedAt: importedAt });
+  await upsertRows(tx, vehicles, vehicleRows, { dealershipId });
 }
 
-async function storeOrders(
+async function reindexOwners(tx: Transaction, matcher: OwnerMatcher, customerIds: string[]): Promise<void> {
+  const changedCustomerIds = [...matcher.changedCustomers].map(({ id }) => id);
+  await reindexCustomers(tx, intersection(customerIds, changedCustomerIds));
+  await reindexCustomerConversations(tx, difference(customerIds, changedCustomerIds));
+}
+
+/** Matches orders to their owners and writes both. The import holds `lockRepairOrders`. */
+export async function storeOrders(
   tx: Transaction,
   writes: OrderWrite[],
   importColumns: ImportColumns,
 ): Promise<void> {
+  if (writes.length === 0) return;
   const { dealershipId } = importColumns;
   const previousCustomerIds = compact(writes.map(({ stored }) => stored?.customerId));
   const candidates = await lockCandidateCustomers(
@@ -65,10 +69,10 @@ async function storeOrders(
     const { customerId, vehicleId } = keepsOwner
       ? matcher.keepMatch(order, stored)
       : matcher.matchOrder(order, stored?.customerId ?? null);
-    return { id: stored?.id ?? createOrderedId(), customerId, vehicleId, ...content, ...importColumns };
+    return { id: stored?.id ?? createOrderedId(), customerId, vehicleId, ...content };
   });
   await storeOwners(tx, matcher, importColumns);
-  await upsertRows(tx, repairOrders, orderRows);
+  await upsertRows(tx, repairOrders, orderRows, importColumns);
   // When a batch adds two owners of one VIN, orders that were waiting for it go to the later one.
   const latestVehicles = orderBy([...matcher.changedVehicles], ['lastOrderDate'], ['desc']);
   await attachRepairOrders(tx, ...uniqBy(latestVehicles, ({ vin }) => vin));
@@ -82,26 +86,6 @@ async function storeOrders(
     await appendEvents(tx, dealershipId, 'customer.updated', existingCustomerIds);
   }
   await publishCustomerConversations(tx, dealershipId, existingCustomerIds);
-  await reindexCustomers(tx, existingCustomerIds);
+  await reindexOwners(tx, matcher, existingCustomerIds);
   await indexNewCustomers(tx, difference(customerIds, candidateIds));
-}
-
-/** Writes one batch of an import. The caller holds `lockRepairOrders`. */
-export async function applyChanges(
-  tx: Transaction,
-  changes: PlannedChange[],
-  importColumns: ImportColumns,
-): Promise<void> {
-  const writes = changes.filter((change) => 'content' in change);
-  if (writes.length > 0) await storeOrders(tx, writes, importColumns);
-
-  // An unchanged order that a caller can ask about is still confirmed as current.
-  const confirmedIds = changes
-    .filter((change) => change.action === 'keep')
-    .filter(({ stored }) => stored.status === 'open' || isReadyStatus(stored.sourceStatus))
-    .map(({ stored }) => stored.id);
-  await tx
-    .update(repairOrders)
-    .set({ importedAt: importColumns.importedAt })
-    .where(equalsAny(repairOrders.id, confirmedIds));
 }
