@@ -1,14 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { limitAsync } from 'es-toolkit';
+import { limitAsync, uniq } from 'es-toolkit';
 import { equalsAny } from '../../db/bulkQueries.ts';
 import type { Database, Transaction } from '../../db/database.ts';
 import { repairOrders } from '../../db/schema/repairOrders.ts';
 import { lockRepairOrders } from './customerRepairOrders.ts';
 import type { ImportedOrder } from './importedOrder.ts';
+import { findCandidateCustomerIds } from './matching/loadOwners.ts';
 import { splitWrites } from './matching/splitWrites.ts';
 import { type OrderWrite, planChanges, type PlannedChange } from './planChanges.ts';
 import { isReadyStatus } from './sourceStatus.ts';
-import { type ImportColumns, storeOrders } from './storeOrders.ts';
+import { type BatchPart, type ImportColumns, storeOrders } from './storeOrders.ts';
 
 /** More are stored on two connections at once, because PostgreSQL uses one core for each. */
 const MAX_SERIAL_WRITE_COUNT = 1000;
@@ -26,8 +27,35 @@ function runBulkTransaction<Result>(
   });
 }
 
-/** Parts that match the same stored customer are serialized by the lock on that row. */
-async function storeParts(db: Database, parts: OrderWrite[][], importColumns: ImportColumns): Promise<void> {
+async function loadPart(tx: Transaction, dealershipId: string, writes: OrderWrite[]): Promise<BatchPart> {
+  return { writes, candidateIds: await findCandidateCustomerIds(tx, dealershipId, writes) };
+}
+
+/** Divides `writes` into parts that give the same result in whichever sequence they are stored. */
+async function planParts(
+  db: Database,
+  tx: Transaction,
+  dealershipId: string,
+  writes: OrderWrite[],
+): Promise<BatchPart[]> {
+  if (writes.length === 0) return [];
+  const halves = writes.length > MAX_SERIAL_WRITE_COUNT ? splitWrites(writes) : null;
+  if (!halves) return [await loadPart(tx, dealershipId, writes)];
+
+  const parts = await Promise.all(
+    halves.map((half) => runBulkTransaction(db, (lookupTx) => loadPart(lookupTx, dealershipId, half))),
+  );
+  // The halves can still reach one stored customer, such as by phone in one and by VIN in the other.
+  const allCandidateIds = parts.flatMap(({ candidateIds }) => candidateIds);
+  const candidateIds = uniq(allCandidateIds);
+  return candidateIds.length === allCandidateIds.length ? parts : [{ writes, candidateIds }];
+}
+
+async function storeInParallel(
+  db: Database,
+  parts: BatchPart[],
+  importColumns: ImportColumns,
+): Promise<void> {
   const transactions = parts.map((part) =>
     runBulkTransaction(db, (tx) => storeOrders(tx, part, importColumns)),
   );
@@ -61,9 +89,10 @@ function commitBatch(
     if (isDryRun) return changes;
 
     const writes = changes.filter((change) => 'content' in change);
-    const parts = writes.length > MAX_SERIAL_WRITE_COUNT ? splitWrites(writes) : null;
+    const parts = await planParts(db, tx, importColumns.dealershipId, writes);
     // `tx` locks no row before the parts end, because PostgreSQL cannot see that it is waiting for them.
-    await (parts ? storeParts(db, parts, importColumns) : storeOrders(tx, writes, importColumns));
+    if (parts.length > 1) await storeInParallel(db, parts, importColumns);
+    else if (parts[0]) await storeOrders(tx, parts[0], importColumns);
     await confirmUnchangedOrders(tx, changes, importColumns.importedAt);
     return changes;
   });

@@ -24,6 +24,12 @@ export interface ImportColumns {
   importedAt: Date;
 }
 
+/** Writes that are stored in one transaction, and the stored customers that they can match. */
+export interface BatchPart {
+  writes: OrderWrite[];
+  candidateIds: string[];
+}
+
 async function storeOwners(
   tx: Transaction,
   matcher: OwnerMatcher,
@@ -48,19 +54,11 @@ async function reindexOwners(tx: Transaction, matcher: OwnerMatcher, customerIds
 /** Matches orders to their owners and writes both. The import holds `lockRepairOrders`. */
 export async function storeOrders(
   tx: Transaction,
-  writes: OrderWrite[],
+  { writes, candidateIds }: BatchPart,
   importColumns: ImportColumns,
 ): Promise<void> {
-  if (writes.length === 0) return;
   const { dealershipId } = importColumns;
-  const previousCustomerIds = compact(writes.map(({ stored }) => stored?.customerId));
-  const candidates = await lockCandidateCustomers(
-    tx,
-    dealershipId,
-    writes.map(({ order }) => order),
-    previousCustomerIds,
-  );
-  const candidateIds = candidates.map(({ id }) => id);
+  const candidates = await lockCandidateCustomers(tx, candidateIds);
   const matcher = new OwnerMatcher(candidates, await loadOwnedVehicles(tx, candidateIds));
 
   const orderRows = writes.map(({ order, stored, content }) => {
@@ -78,7 +76,7 @@ export async function storeOrders(
   await attachRepairOrders(tx, ...uniqBy(latestVehicles, ({ vin }) => vin));
 
   const customerIds = uniq([
-    ...previousCustomerIds,
+    ...compact(writes.map(({ stored }) => stored?.customerId)),
     ...compact(orderRows.map(({ customerId }) => customerId)),
   ]);
   const existingCustomerIds = intersection(customerIds, candidateIds);

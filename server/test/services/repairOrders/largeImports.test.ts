@@ -90,6 +90,18 @@ describe('a batch that is stored on two connections', () => {
     expect(body.emails.toSorted()).toEqual(['home@example.com', 'work@example.com']);
   });
 
+  it("names a nameless customer by their own order and not by that of their car's buyer", async () => {
+    const { dealership, createCustomer, importRows } = await createImportTarget(server);
+    const sellerId = await createCustomer({ phones: ['312-555-0117'] }, { vin: VIN });
+    // These need one lookup in all, so a second connection would reach the seller before the first.
+    const buyerRows = range(999).map((index) => ({ ...lucia, 'RO Number': `B${index}`, VIN }));
+
+    await importRows({ 'RO Number': 'A1', VIN: '' }, ...unrelatedRows, ...buyerRows);
+
+    const { body } = await dealership.advisor.api.get(`/customers/${sellerId}`);
+    expect(body.name).toBe('Marcus Bell');
+  });
+
   it('is stored once when more imports run than the pool has connections', async () => {
     const { importRows, listCustomers } = await createImportTarget(server);
 

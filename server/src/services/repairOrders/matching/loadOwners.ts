@@ -1,13 +1,13 @@
 import { and, eq, isNull, max, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
-import { compact, uniq } from 'es-toolkit';
+import { compact, union, uniq } from 'es-toolkit';
 import { equalsAny } from '../../../db/bulkQueries.ts';
 import type { Transaction } from '../../../db/database.ts';
 import { type CustomerRow, customers } from '../../../db/schema/customers.ts';
 import { repairOrders } from '../../../db/schema/repairOrders.ts';
 import { vehicles } from '../../../db/schema/vehicles.ts';
 import { buildCustomerPriority } from '../../customers/matchCustomer.ts';
-import type { ImportedOrder } from '../importedOrder.ts';
+import type { OrderWrite } from '../planChanges.ts';
 import type { OwnedVehicle } from './ownerMatcher.ts';
 
 /** The limit keeps the subquery a per-contact index lookup. A join on array overlap would scan every customer. */
@@ -32,21 +32,25 @@ function selectOwnerIds(dealershipId: string, vins: string[]): SQL {
     ) as vehicle`;
 }
 
-/** Locks the customers who have a phone, an email or a VIN of `orders`, and `otherCustomerIds`. Best match first. */
-export async function lockCandidateCustomers(
+/** Finds the customers who have a phone, an email, a VIN or a stored order of `writes`. */
+export async function findCandidateCustomerIds(
   tx: Transaction,
   dealershipId: string,
-  orders: ImportedOrder[],
-  otherCustomerIds: string[],
-): Promise<CustomerRow[]> {
+  writes: OrderWrite[],
+): Promise<string[]> {
+  const orders = writes.map(({ order }) => order);
   const vins = compact(orders.map(({ vehicle }) => vehicle.vin));
   const phones = orders.flatMap(({ customer }) => customer.phones);
   const emails = orders.flatMap(({ customer }) => customer.emails);
   const { rows } = await tx.execute<{ id: string }>(
     sql`${selectCustomerIds(dealershipId, customers.phones, phones)} union ${selectCustomerIds(dealershipId, customers.emails, emails)} union ${selectOwnerIds(dealershipId, vins)}`,
   );
+  const matchingIds = rows.map(({ id }) => id);
+  return union(matchingIds, compact(writes.map(({ stored }) => stored?.customerId)));
+}
 
-  const customerIds = [...rows.map(({ id }) => id), ...otherCustomerIds];
+/** Best match first. */
+export async function lockCandidateCustomers(tx: Transaction, customerIds: string[]): Promise<CustomerRow[]> {
   return tx
     .select()
     .from(customers)
