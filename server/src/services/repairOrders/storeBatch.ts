@@ -51,15 +51,21 @@ async function planParts(
   return candidateIds.length === allCandidateIds.length ? parts : [{ writes, candidateIds }];
 }
 
+/** `lockingTx` holds `lockRepairOrders` for the parts, which each have a transaction of their own. */
 async function storeInParallel(
   db: Database,
+  lockingTx: Transaction,
   parts: BatchPart[],
   importColumns: ImportColumns,
 ): Promise<void> {
   const transactions = parts.map((part) =>
-    runBulkTransaction(db, (tx) => storeOrders(tx, part, importColumns)),
+    runBulkTransaction(db, async (tx) => {
+      await storeOrders(tx, part, importColumns);
+      // Rolls the part back if a dropped connection has released the lock, which lets customers be deleted.
+      await lockingTx.execute(sql`select 1`);
+    }),
   );
-  // The caller must keep its lock until every part has ended, even when one fails.
+  // The lock must be held until every part has ended, even when one fails.
   await Promise.allSettled(transactions);
   await Promise.all(transactions);
 }
@@ -91,7 +97,7 @@ function commitBatch(
     const writes = changes.filter((change) => 'content' in change);
     const parts = await planParts(db, tx, importColumns.dealershipId, writes);
     // `tx` locks no row before the parts end, because PostgreSQL cannot see that it is waiting for them.
-    if (parts.length > 1) await storeInParallel(db, parts, importColumns);
+    if (parts.length > 1) await storeInParallel(db, tx, parts, importColumns);
     else if (parts[0]) await storeOrders(tx, parts[0], importColumns);
     await confirmUnchangedOrders(tx, changes, importColumns.importedAt);
     return changes;

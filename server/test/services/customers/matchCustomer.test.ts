@@ -1,19 +1,11 @@
-import { sql } from 'drizzle-orm';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { lockConversation } from '../../../src/services/conversations/conversationRecords.ts';
 import { createBookingFixture } from '../../support/appointments.ts';
 import { CUSTOMER_PHONE } from '../../support/conversations.ts';
 import { startTestServer } from '../../support/testServer.ts';
+import { waitForBlockedQueries } from '../../support/waitForBlockedQueries.ts';
 
 const server = await startTestServer();
-
-function waitForBlockedQueries(expectedCount) {
-  const isBlocked = sql`datname = current_database() and wait_event_type = 'Lock'`;
-  return vi.waitUntil(
-    async () => (await server.db.$count(sql`pg_stat_activity`, isBlocked)) === expectedCount,
-    15_000,
-  );
-}
 
 it("gives a new customer to a text that arrives during its sender's deletion", async () => {
   const { dealership, customer, receiveText, getConversation } = await createBookingFixture(server);
@@ -25,9 +17,9 @@ it("gives a new customer to a text that arrives during its sender's deletion", a
   await server.db.transaction(async (tx) => {
     await lockConversation(tx, dealership.id, conversation.id);
     requests.push(dealership.manager.api.delete(`/customers/${customer.id}`).then());
-    await waitForBlockedQueries(1);
+    await waitForBlockedQueries(server, 1);
     requests.push(receiveText('Hello again'));
-    await waitForBlockedQueries(2);
+    await waitForBlockedQueries(server, 2);
   });
   await Promise.all(requests);
 

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { describe, expect, it, vi } from 'vitest';
 import { customerSearch } from '../../../src/db/schema/search.ts';
 import { startTestServer } from '../../support/testServer.ts';
+import { waitForBlockedQueries } from '../../support/waitForBlockedQueries.ts';
 import { createCsv, createImportTarget, VIN } from './importFiles.ts';
 
 const server = await startTestServer();
@@ -18,6 +19,12 @@ function createUnrelatedRows(orderCount: number) {
 
 function createHistory(orderCount: number) {
   return createCsv(...createUnrelatedRows(orderCount));
+}
+
+async function disconnectAdvisoryLockHolder() {
+  await server.db.execute(sql`
+    select pg_terminate_backend(pid) from pg_locks join pg_stat_activity using (pid)
+    where datname = current_database() and locktype = 'advisory'`);
 }
 
 it('reports its progress after each batch', async () => {
@@ -100,6 +107,35 @@ describe('a batch that is stored on two connections', () => {
 
     const { body } = await dealership.advisor.api.get(`/customers/${sellerId}`);
     expect(body.name).toBe('Marcus Bell');
+  });
+
+  it('does not restore the order of a customer who is deleted after the import loses its lock', async () => {
+    const { dealership, createCustomer, importRows, listOrders } = await createImportTarget(server);
+    const deletedRow = { 'RO Number': 'A1', VIN: '', Make: '', Model: '' };
+    await importRows(deletedRow);
+    const [{ customerId }] = await listOrders();
+    // An open order makes this customer the first that the import locks.
+    const blockingId = await createCustomer({ phones: ['312-555-0142'] });
+    const blockingRow = { ...lucia, Phone: '312-555-0142', Status: 'Open' };
+    await importRows({ ...blockingRow, 'RO Number': 'A2' });
+
+    const { importResult } = await server.db.transaction(async (tx) => {
+      await tx.execute(sql`select from customers where id = ${blockingId} for update`);
+      const importResult = Promise.allSettled([
+        importRows(
+          { ...deletedRow, Amount: '80.00' },
+          { ...blockingRow, 'RO Number': 'A3' },
+          ...unrelatedRows,
+        ),
+      ]);
+      await waitForBlockedQueries(server, 1);
+      await disconnectAdvisoryLockHolder();
+      await dealership.manager.api.delete(`/customers/${customerId}`).expect(204);
+      return { importResult };
+    });
+    await importResult;
+
+    expect((await listOrders()).map(({ roNumber }) => roNumber)).not.toContain('A1');
   });
 
   it('is stored once when more imports run than the pool has connections', async () => {
