@@ -38,6 +38,12 @@ describe('bad rows', () => {
     expect(errors).toEqual([{ row: 2, message: 'The order has more than 500 lines.' }]);
   });
 
+  it('stops reading the rows of an order that has more than 500 lines', async () => {
+    const { errors } = await parseFile(createCsv(...Array(501).fill({}), { 'Open Date': '2024-05-03' }));
+
+    expect(errors).toEqual([{ row: 2, message: 'The order has more than 500 lines.' }]);
+  });
+
   it('rejects a row whose text is not UTF-8', async () => {
     const { errors } = await parseFile(Buffer.from('RO,Date,Name\nR1,5/2/2024,Lucía', 'latin1'));
 

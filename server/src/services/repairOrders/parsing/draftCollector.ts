@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { IMPORT_FIELDS, type ImportField } from '../../../schemas/repairOrders.ts';
 import { getNumberKey } from '../importedOrder.ts';
 import type { ColumnIndexes } from './columns.ts';
-import { type Cells, cleanCell, type LineDraft } from './orderDraft.ts';
+import { type Cells, cleanCell, type LineDraft, MAX_LINE_COUNT } from './orderDraft.ts';
 import { packCells, type PackedDraft, packLines, unpackCells } from './packedDraft.ts';
 
 const TOTAL_LABEL = /^(\S+ )?(sub|grand)?totals?\b/i;
@@ -16,13 +16,17 @@ const EXTRA_CELLS_MESSAGE =
 /** Rows of one order must agree on these, or they are two orders with one number. */
 const CONSISTENT_FIELDS = ['openedAt', 'vin', 'total'] as const;
 
+interface CollectedDraft extends PackedDraft {
+  lineCount: number;
+}
+
 /** Groups the rows below a header into orders, whether the file has one row per order or one per line. */
 export class DraftCollector {
   readonly drafts: PackedDraft[] = [];
-  private readonly draftsByNumberKey = new Map<string, PackedDraft>();
+  private readonly draftsByNumberKey = new Map<string, CollectedDraft>();
   /** The file's fields that describe an order and not one of its lines. */
   private readonly orderFields: ImportField[];
-  private previousDraft: PackedDraft | undefined;
+  private previousDraft: CollectedDraft | undefined;
 
   constructor(
     private readonly headerCells: string[],
@@ -39,10 +43,15 @@ export class DraftCollector {
 
     const packedCells = packCells(cells);
     const draft = this.findDraft(cells) ?? this.addDraft(rowNumber, cells.roNumber, packedCells);
+    this.previousDraft = draft;
+    // `parseOrder` rejects this order, so its further rows need no time or memory.
+    if (draft.lineCount > MAX_LINE_COUNT) return;
+
     if (this.hasExtraCells(row)) draft.defect ??= { row: rowNumber, message: EXTRA_CELLS_MESSAGE };
     if (packedCells !== draft.packedCells) this.mergeCells(draft, rowNumber, cells);
-    draft.packedLines += packLines(this.readLines(rowNumber, row));
-    this.previousDraft = draft;
+    const lines = this.readLines(rowNumber, row);
+    draft.packedLines += packLines(lines);
+    draft.lineCount += lines.length;
   }
 
   private getCell(row: string[], field: keyof Cells): string {
@@ -64,13 +73,13 @@ export class DraftCollector {
     const amounts = this.getCell(row, 'amount').trim().split(LINE_SEPARATOR);
     const hasSingleAmount = amounts.length === 1 && amounts[0] !== '';
     const descriptions = hasSingleAmount ? [descriptionCell] : descriptionCell.trim().split(LINE_SEPARATOR);
-    return range(Math.max(descriptions.length, amounts.length))
-      .map((index) => ({
-        rowNumber,
-        description: cleanCell(descriptions[index] ?? ''),
-        amount: cleanCell(amounts[index] ?? ''),
-      }))
-      .filter(({ description, amount }) => description !== '' || amount !== '');
+    const lineCount = Math.max(descriptions.length, amounts.length);
+    // One line past the limit is enough for `parseOrder` to reject the order.
+    return range(Math.min(lineCount, MAX_LINE_COUNT + 1)).map((index) => ({
+      rowNumber,
+      description: cleanCell(descriptions[index] ?? ''),
+      amount: cleanCell(amounts[index] ?? ''),
+    }));
   }
 
   /** Tests for what reports print between orders: blank rows, repeated headers, totals and footers. */
@@ -91,13 +100,13 @@ export class DraftCollector {
   }
 
   /** A row with only a line continues the order above it, as merged cells are saved. */
-  private findDraft(cells: Cells): PackedDraft | undefined {
+  private findDraft(cells: Cells): CollectedDraft | undefined {
     if (cells.roNumber) return this.draftsByNumberKey.get(getNumberKey(cells.roNumber));
     return this.namesOrder(cells) ? undefined : this.previousDraft;
   }
 
-  private addDraft(rowNumber: number, roNumber: string | undefined, packedCells: string): PackedDraft {
-    const draft = { rowNumber, packedCells, packedLines: '' };
+  private addDraft(rowNumber: number, roNumber: string | undefined, packedCells: string): CollectedDraft {
+    const draft = { rowNumber, packedCells, packedLines: '', lineCount: 0 };
     this.drafts.push(draft);
     if (roNumber) this.draftsByNumberKey.set(getNumberKey(roNumber), draft);
     return draft;
@@ -118,6 +127,8 @@ export class DraftCollector {
       const message = `${field} differs from row ${draft.rowNumber}, which has the same order number.`;
       draft.defect ??= { row: rowNumber, message };
     }
-    draft.packedCells = packCells({ ...cells, ...draftCells });
+    // Packing copies every cell, which is too slow to repeat for each row when one cell is long.
+    const addsCell = Object.keys(cells).some((name) => !(name in draftCells));
+    if (addsCell) draft.packedCells = packCells({ ...cells, ...draftCells });
   }
 }

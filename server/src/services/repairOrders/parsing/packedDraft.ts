@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import { IMPORT_FIELDS, type RowIssue } from '../../../schemas/repairOrders.ts';
-import { type Cells, type LineDraft, MAX_LINE_COUNT, type OrderDraft } from './orderDraft.ts';
+import { type Cells, type LineDraft, type OrderDraft } from './orderDraft.ts';
 
 // `cleanCell` leaves neither separator in a cell.
 const CELL_SEPARATOR = '\t';
@@ -41,9 +41,8 @@ export function packLines(lines: LineDraft[]): string {
     .join('');
 }
 
-/** One line past the limit is enough for `parseOrder` to reject the order. */
 function unpackLines(packedLines: string): LineDraft[] {
-  return compact(packedLines.split(LINE_TERMINATOR, MAX_LINE_COUNT + 1)).map((line) => {
+  return compact(packedLines.split(LINE_TERMINATOR)).map((line) => {
     const [rowNumber, description = '', amount = ''] = line.split(CELL_SEPARATOR);
     return { rowNumber: Number(rowNumber), description, amount };
   });
