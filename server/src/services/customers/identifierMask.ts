@@ -44,17 +44,15 @@ export function buildIdentifierPatterns(identifiers: CustomerIdentifiers): strin
   ];
 }
 
-/** Returns a function that replaces every match of `patterns`, whatever its case or accents. */
-export function createMask(patterns: string[]): TextMask {
+/** Returns a function that replaces each match of `patterns`, in any case or accents, that `shouldMask` accepts. */
+export function createMask(
+  patterns: string[],
+  shouldMask: (match: string) => boolean = () => true,
+): TextMask {
   if (patterns.length === 0) return (text) => text;
   const expression = new RegExp(patterns.join('|'), 'giu');
-  return (text) => text.normalize('NFD').replace(expression, MASK).normalize('NFC');
-}
-
-/** Returns a function that tests a text for `pattern`, as `createMask` matches it. */
-export function createMatcher(pattern: string): (text: string) => boolean {
-  const expression = new RegExp(pattern, 'iu');
-  return (text) => expression.test(text.normalize('NFD'));
+  const maskMatch = (match: string): string => (shouldMask(match) ? MASK : match);
+  return (text) => text.normalize('NFD').replace(expression, maskMatch).normalize('NFC');
 }
 
 /** Matches `name` as a whole, and each of its words. */
@@ -70,6 +68,11 @@ export function listSignificantNameWords(name: string): string[] {
     (word) =>
       /\p{L}/u.test(word) && !TITLE_OR_INITIAL_PATTERN.test(word) && !NAME_PARTICLES.has(word.toLowerCase()),
   );
+}
+
+/** True for "Will Call" and "Lucía de la Peña". False for "will call", "Will call" and "WILL CALL". */
+export function isCapitalizedAsName(text: string): boolean {
+  return listSignificantNameWords(text).every((word) => /\p{Lu}.*\p{Ll}/u.test(word));
 }
 
 /** Matches `name` only as a whole, with or without its titles and initials. */

@@ -9,8 +9,13 @@ import { reindexCustomers } from '../search/searchIndex.ts';
 import { parseSearchQuery } from '../search/searchQuery.ts';
 import { matchesClauses } from '../search/termConditions.ts';
 import { listVehicles } from '../vehicles/vehicles.ts';
-import { findMentions } from './findMentions.ts';
-import { buildIdentifierPatterns, createMask, type CustomerIdentifiers } from './identifierMask.ts';
+import { findMentions, type Mention } from './findMentions.ts';
+import {
+  buildIdentifierPatterns,
+  createMask,
+  type CustomerIdentifiers,
+  type TextMask,
+} from './identifierMask.ts';
 import { maskTimeline } from './maskTimeline.ts';
 import { findCustomersByContact } from './matchCustomer.ts';
 
@@ -24,19 +29,21 @@ export async function maskOtherConversations(
   identifiers: CustomerIdentifiers,
 ): Promise<void> {
   const linkedIds = await findLinkedConversationIds(tx, deletedCustomer.dealershipId, identifiers);
-  const mentions = await findMentions(tx, deletedCustomer.dealershipId, identifiers);
+  const mentions = await findMentions(tx, deletedCustomer, identifiers);
   const mentioningIds = mentions.map(({ conversationId }) => conversationId);
   const rows = await lockOtherConversations(tx, deletedCustomer, union(linkedIds, mentioningIds));
 
   for (const { conversation, owner } of rows) {
-    const patterns = linkedIds.includes(conversation.id)
-      ? await listUnsharedPatterns(tx, identifiers, owner)
-      : mentions
-          .filter(({ conversationId }) => conversationId === conversation.id)
-          .map(({ pattern }) => pattern);
-    await maskTimeline(tx, conversation, createMask(patterns));
+    const maskText = linkedIds.includes(conversation.id)
+      ? createMask(await listUnsharedPatterns(tx, identifiers, owner))
+      : combineMasks(mentions.filter(({ conversationId }) => conversationId === conversation.id));
+    await maskTimeline(tx, conversation, maskText);
   }
   await reindexCustomers(tx, uniq(rows.map(({ owner }) => owner.id)));
+}
+
+function combineMasks(mentions: Mention[]): TextMask {
+  return (text) => mentions.reduce((maskedText, { maskText }) => maskText(maskedText), text);
 }
 
 async function listUnsharedPatterns(

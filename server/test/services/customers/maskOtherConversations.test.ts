@@ -5,11 +5,13 @@ import { updateCallState } from '../../../src/services/calls/callLifecycle.ts';
 import { createIncomingCall } from '../../../src/services/calls/incomingCalls.ts';
 import { lockConversation } from '../../../src/services/conversations/conversationRecords.ts';
 import { MAX_MENTIONING_CUSTOMER_COUNT } from '../../../src/services/customers/findMentions.ts';
+import { startChat } from '../../../src/services/webChat/receiveChatMessage.ts';
 import { createBookingFixture } from '../../support/appointments.ts';
 import { CUSTOMER_PHONE } from '../../support/conversations.ts';
 import { startTestServer } from '../../support/testServer.ts';
 
 const OTHER_PHONE = '+13125550188';
+const VISITOR_PHONE = '+13125550177';
 const VIN = '1HGCM82633A004352';
 const ORDER = {
   roNumber: 'R10442',
@@ -183,6 +185,74 @@ describe('a name', () => {
     await deleteCustomer();
 
     expect(await otherDealership.getLastBody()).toBe('Ask Marcus Bell');
+  });
+});
+
+describe('a name that the sender chose', () => {
+  /** The customer to delete is the sender of the message that `sendMessage` delivers. */
+  async function createSenderFixture(sendMessage) {
+    const fixture = await createMentionFixture();
+    await sendMessage(fixture);
+    const { customerId } = await fixture.getConversation();
+    return {
+      ...fixture,
+      deleteCustomer: () => fixture.dealership.manager.api.delete(`/customers/${customerId}`).expect(204),
+      async getOtherBody() {
+        const [{ id }] = await fixture.searchConversations(OTHER_PHONE);
+        return (await fixture.api.get(`/conversations/${id}/messages`)).body.items[0].body;
+      },
+    };
+  }
+
+  function sendChatMessage({ dealership }) {
+    return startChat(
+      server.context,
+      { dealershipId: dealership.id, tokenHash: 'token-hash', ipAddress: '127.0.0.1' },
+      { name: 'will call', phone: VISITOR_PHONE, message: { clientMessageId: 'chat-1', body: 'Hello' } },
+    );
+  }
+
+  it.each([
+    ['I will call later', 'I will call later'],
+    ['Will call later', 'Will call later'],
+    ['I WILL CALL LATER', 'I WILL CALL LATER'],
+    ['Will Call sent me. I will call later', '[removed] sent me. I will call later'],
+  ])('in the chat form turns "%s" into "%s"', async (body, expectedBody) => {
+    const { receiveOtherText, deleteCustomer, getOtherBody } = await createSenderFixture(sendChatMessage);
+    await receiveOtherText(body);
+
+    await deleteCustomer();
+
+    expect(await getOtherBody()).toBe(expectedBody);
+  });
+
+  it.each([
+    ['a From header', { from: 'Extended Warranty <offers@example.com>' }],
+    [
+      'a sales lead',
+      {
+        text: '<?adf version="1.0"?><adf><prospect><customer><contact><name>Extended Warranty</name><email>offers@example.com</email></contact></customer></prospect></adf>',
+      },
+    ],
+  ])('in %s stays in lowercase', async (_source, emailFields) => {
+    const { receiveOtherText, deleteCustomer, getOtherBody } = await createSenderFixture(({ receiveEmail }) =>
+      receiveEmail(emailFields),
+    );
+    await receiveOtherText('Does my extended warranty cover it?');
+
+    await deleteCustomer();
+
+    expect(await getOtherBody()).toBe('Does my extended warranty cover it?');
+  });
+
+  it('is masked in lowercase too when the customer has a repair order', async () => {
+    const fixture = await createSenderFixture(sendChatMessage);
+    await fixture.importOrders([{ ...ORDER, customerName: 'Will Call', phone: VISITOR_PHONE }]);
+    await fixture.receiveOtherText('I am a friend of will call');
+
+    await fixture.deleteCustomer();
+
+    expect(await fixture.getOtherBody()).toBe('I am a friend of [removed]');
   });
 });
 
