@@ -44,7 +44,7 @@ function createToken(source: string, start: number): Token {
   return { term: Array.from(term).slice(0, MAX_TERM_LENGTH).join(''), source, start };
 }
 
-/** `matchAll` copies `pattern` on each call, which takes longer than matching a short text. */
+/** `pattern` needs the `g` flag and must not match empty text. `matchAll` is slower, as it copies `pattern`. */
 function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
   const matches = [];
   for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
