@@ -1,15 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { limitAsync, uniq } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import { equalsAny } from '../../db/bulkQueries.ts';
 import type { Database, Transaction } from '../../db/database.ts';
 import { repairOrders } from '../../db/schema/repairOrders.ts';
 import { lockRepairOrders } from './customerRepairOrders.ts';
 import type { ImportedOrder } from './importedOrder.ts';
-import { findCandidateCustomerIds } from './matching/loadOwners.ts';
+import { findCandidates, type WriteWithCandidates } from './matching/findCandidates.ts';
 import { splitWrites } from './matching/splitWrites.ts';
-import { type OrderWrite, planChanges, type PlannedChange } from './planChanges.ts';
+import { planChanges, type PlannedChange } from './planChanges.ts';
 import { isReadyStatus } from './sourceStatus.ts';
-import { type BatchPart, type ImportColumns, storeOrders } from './storeOrders.ts';
+import { type ImportColumns, storeOrders } from './storeOrders.ts';
 
 /** More are stored on two connections at once, because PostgreSQL uses one core for each. */
 const MAX_SERIAL_WRITE_COUNT = 1000;
@@ -27,35 +27,11 @@ function runBulkTransaction<Result>(
   });
 }
 
-async function loadPart(tx: Transaction, dealershipId: string, writes: OrderWrite[]): Promise<BatchPart> {
-  return { writes, candidateIds: await findCandidateCustomerIds(tx, dealershipId, writes) };
-}
-
-/** Divides `writes` into parts that give the same result in whichever sequence they are stored. */
-async function planParts(
-  db: Database,
-  tx: Transaction,
-  dealershipId: string,
-  writes: OrderWrite[],
-): Promise<BatchPart[]> {
-  if (writes.length === 0) return [];
-  const halves = writes.length > MAX_SERIAL_WRITE_COUNT ? splitWrites(writes) : null;
-  if (!halves) return [await loadPart(tx, dealershipId, writes)];
-
-  const parts = await Promise.all(
-    halves.map((half) => runBulkTransaction(db, (lookupTx) => loadPart(lookupTx, dealershipId, half))),
-  );
-  // The halves can still reach one stored customer, such as by phone in one and by VIN in the other.
-  const allCandidateIds = parts.flatMap(({ candidateIds }) => candidateIds);
-  const candidateIds = uniq(allCandidateIds);
-  return candidateIds.length === allCandidateIds.length ? parts : [{ writes, candidateIds }];
-}
-
 /** `lockingTx` holds `lockRepairOrders` for the parts, which each have a transaction of their own. */
 async function storeInParallel(
   db: Database,
   lockingTx: Transaction,
-  parts: BatchPart[],
+  parts: WriteWithCandidates[][],
   importColumns: ImportColumns,
 ): Promise<void> {
   const transactions = parts.map((part) =>
@@ -94,11 +70,12 @@ function commitBatch(
     const changes = await planChanges(tx, importColumns.dealershipId, orders);
     if (isDryRun) return changes;
 
-    const writes = changes.filter((change) => 'content' in change);
-    const parts = await planParts(db, tx, importColumns.dealershipId, writes);
+    const plannedWrites = changes.filter((change) => 'content' in change);
+    const writes = await findCandidates(tx, importColumns.dealershipId, plannedWrites);
     // `tx` locks no row before the parts end, because PostgreSQL cannot see that it is waiting for them.
-    if (parts.length > 1) await storeInParallel(db, tx, parts, importColumns);
-    else if (parts[0]) await storeOrders(tx, parts[0], importColumns);
+    if (writes.length > MAX_SERIAL_WRITE_COUNT)
+      await storeInParallel(db, tx, splitWrites(writes), importColumns);
+    else if (writes.length > 0) await storeOrders(tx, writes, importColumns);
     await confirmUnchangedOrders(tx, changes, importColumns.importedAt);
     return changes;
   });

@@ -10,9 +10,9 @@ import { appendEvents } from '../events/eventLog.ts';
 import { indexNewCustomers } from '../search/indexNewCustomers.ts';
 import { reindexCustomerConversations, reindexCustomers } from '../search/searchIndex.ts';
 import { attachRepairOrders } from './customerRepairOrders.ts';
+import type { WriteWithCandidates } from './matching/findCandidates.ts';
 import { loadOwnedVehicles, lockCandidateCustomers } from './matching/loadOwners.ts';
 import { OwnerMatcher } from './matching/ownerMatcher.ts';
-import type { OrderWrite } from './planChanges.ts';
 
 /** A routine import refreshes open customer panels. A bulk load of history would flood the event log. */
 const MAX_ANNOUNCED_ORDER_COUNT = 200;
@@ -22,12 +22,6 @@ export interface ImportColumns {
   dealershipId: string;
   source: string;
   importedAt: Date;
-}
-
-/** Writes that are stored in one transaction, and the stored customers that they can match. */
-export interface BatchPart {
-  writes: OrderWrite[];
-  candidateIds: string[];
 }
 
 async function storeOwners(
@@ -54,10 +48,11 @@ async function reindexOwners(tx: Transaction, matcher: OwnerMatcher, customerIds
 /** Matches orders to their owners and writes both. The import holds `lockRepairOrders`. */
 export async function storeOrders(
   tx: Transaction,
-  { writes, candidateIds }: BatchPart,
+  writes: WriteWithCandidates[],
   importColumns: ImportColumns,
 ): Promise<void> {
   const { dealershipId } = importColumns;
+  const candidateIds = uniq(writes.flatMap((write) => write.candidateIds));
   const candidates = await lockCandidateCustomers(tx, candidateIds);
   const matcher = new OwnerMatcher(candidates, await loadOwnedVehicles(tx, candidateIds));
 

@@ -1,27 +1,41 @@
-import { compact } from 'es-toolkit';
-import type { OrderWrite } from '../planChanges.ts';
+import { compact, partition } from 'es-toolkit';
+import type { WriteWithCandidates } from './findCandidates.ts';
 
-function getMatchKeys({ order: { customer }, content, stored }: OrderWrite): string[] {
-  return compact([...customer.phones, ...customer.emails, content.vin, stored?.vin, stored?.customerId]);
+function getLinkKeys({ order: { customer }, content, stored, candidateIds }: WriteWithCandidates): string[] {
+  return compact([...customer.phones, ...customer.emails, content.vin, stored?.vin, ...candidateIds]);
+}
+
+function indexByLinkKey(writes: WriteWithCandidates[]): Map<string, WriteWithCandidates[]> {
+  const writesByKey = new Map<string, WriteWithCandidates[]>();
+  for (const write of writes) {
+    for (const key of getLinkKeys(write)) {
+      const keyWrites = writesByKey.get(key);
+      if (keyWrites) keyWrites.push(write);
+      else writesByKey.set(key, [write]);
+    }
+  }
+  return writesByKey;
 }
 
 /**
- * Splits `writes` into two parts that share no phone, email or VIN, so that neither can match a record that the
- * other creates. Each part keeps the given sequence. Returns null if a write shares a key with both parts.
+ * Splits `writes` into two parts that share no phone, email, VIN or stored customer, so that neither affects how
+ * the other is matched. Each part keeps the given sequence. If all writes are linked, there is only one part.
  */
-export function splitWrites(writes: OrderWrite[]): OrderWrite[][] | null {
-  const firstPart: OrderWrite[] = [];
-  const secondPart: OrderWrite[] = [];
-  const partsByKey = new Map<string, OrderWrite[]>();
+export function splitWrites(writes: WriteWithCandidates[]): WriteWithCandidates[][] {
+  const writesByKey = indexByLinkKey(writes);
+  const firstPart = new Set<WriteWithCandidates>();
 
-  for (const [index, write] of writes.entries()) {
-    const keys = getMatchKeys(write);
-    const relatedParts = compact(keys.map((key) => partsByKey.get(key)));
-    const part = relatedParts[0] ?? (index < writes.length / 2 ? firstPart : secondPart);
-    if (relatedParts.some((relatedPart) => relatedPart !== part)) return null;
-
-    part.push(write);
-    for (const key of keys) partsByKey.set(key, part);
+  for (const write of writes) {
+    if (firstPart.size >= writes.length / 2) break;
+    // A breadth-first search: the loop also visits the writes that it adds to the set.
+    const linkedWrites = new Set([write]);
+    for (const linkedWrite of linkedWrites) {
+      firstPart.add(linkedWrite);
+      for (const key of getLinkKeys(linkedWrite)) {
+        writesByKey.get(key)?.forEach((keyWrite) => linkedWrites.add(keyWrite));
+        writesByKey.delete(key);
+      }
+    }
   }
-  return [firstPart, secondPart];
+  return partition(writes, (write) => firstPart.has(write)).filter((part) => part.length > 0);
 }
