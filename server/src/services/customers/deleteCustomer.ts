@@ -21,6 +21,9 @@ import { lockCustomer } from './customerRecords.ts';
 import type { CustomerIdentifiers } from './identifierMask.ts';
 import { maskOtherConversations } from './maskOtherConversations.ts';
 
+/** Staff also quote an order without its leading zeros. A shorter remainder would match years and prices. */
+const MIN_NUMBER_KEY_LENGTH = 5;
+
 /** Removes a customer's records and attachments. Their conversations are kept, with every identifier masked. */
 export async function deleteCustomer(
   context: ServiceContext,
@@ -78,7 +81,10 @@ async function collectIdentifiers(
     phones: union(customer.phones, compact(ownConversations.map(({ phone }) => phone))),
     emails: union(customer.emails, compact(ownConversations.map(({ email }) => email))),
     vins: uniq(compact([...ownVehicles, ...orders].map(({ vin }) => vin))),
-    roNumbers: orders.map(({ roNumber }) => roNumber),
+    roNumbers: union(
+      orders.map(({ roNumber }) => roNumber),
+      orders.map(({ numberKey }) => numberKey).filter((key) => key.length >= MIN_NUMBER_KEY_LENGTH),
+    ),
   };
 }
 

@@ -333,6 +333,7 @@ describe('a repair order number', () => {
   it.each([
     ['R10442', 'Is r10442 done?', 'Is [removed] done?'],
     ['10442', 'Is RO 10442 done?', 'Is RO [removed] done?'],
+    ['010517', 'Is RO 10517 done?', 'Is RO [removed] done?'],
     ['10442', 'Is RO10442 done?', 'Is RO[removed] done?'],
     ['10442', 'Repair order #10442, at 10442 miles', 'Repair order #[removed], at 10442 miles'],
   ])('"%s" is masked in "%s"', async (roNumber, body, expectedBody) => {
