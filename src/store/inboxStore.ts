@@ -10,6 +10,8 @@ import type { StoreContext, SyncedState } from './storeContext';
 /** The pages loaded so far, joined, and the criteria that they were requested with. */
 export type InboxResult = InboxPage & InboxCriteria;
 
+type InboxRequest = 'refresh' | 'nextPage';
+
 interface InboxState extends SyncedState {
   /** The search field's text. */
   queryText: string;
@@ -20,9 +22,11 @@ interface InboxState extends SyncedState {
   updatedIds: string[];
   /** Whether this device has ever loaded the inbox, which tells an empty inbox from an unknown one. */
   hasLoaded: boolean;
-  pendingRequest: 'refresh' | 'nextPage' | null;
+  pendingRequest: InboxRequest | null;
   /** The failure of the last request, or null. */
   error: unknown;
+  /** The request that `error` belongs to. */
+  failedRequest: InboxRequest | null;
   setQueryText: (queryText: string) => void;
   setFilters: (filters: InboxFilters) => void;
   /** Reloads every loaded page. Never rejects. */
@@ -55,10 +59,7 @@ export function createInboxStore({ http, cache, getStores }: StoreContext): Stor
 
   const store = createStore<InboxState>((set, get) => {
     /** Applies the outcome of `request` unless a later request or an edit has superseded it. */
-    async function applyRequest(
-      pendingRequest: InboxState['pendingRequest'],
-      request: Promise<InboxResult>,
-    ): Promise<void> {
+    async function applyRequest(pendingRequest: InboxRequest, request: Promise<InboxResult>): Promise<void> {
       const requestId = ++latestRequestId;
       // A refresh reflects the events received so far, but not those that arrive while it is in flight.
       const reflectedEventCount = pendingRequest === 'refresh' ? get().updatedIds.length : 0;
@@ -68,11 +69,16 @@ export function createInboxStore({ http, cache, getStores }: StoreContext): Stor
         if (requestId !== latestRequestId) return;
         getStores().conversations.getState().upsertConversations(result.items);
         const updatedIds = get().updatedIds.slice(reflectedEventCount);
-        set({ result, updatedIds, hasLoaded: true, pendingRequest: null, error: null });
+        set({ result, updatedIds, hasLoaded: true, pendingRequest: null, error: null, failedRequest: null });
       } catch (error) {
         if (requestId !== latestRequestId) return;
         const { result, queryText } = get();
-        set({ result: result?.query === queryText.trim() ? result : null, pendingRequest: null, error });
+        set({
+          result: result?.query === queryText.trim() ? result : null,
+          pendingRequest: null,
+          error,
+          failedRequest: pendingRequest,
+        });
         throw error;
       }
     }
@@ -103,6 +109,7 @@ export function createInboxStore({ http, cache, getStores }: StoreContext): Stor
       hasLoaded: cache.read('inboxHasLoaded', z.boolean()) ?? false,
       pendingRequest: null,
       error: null,
+      failedRequest: null,
       resync,
       refreshInbox,
       setQueryText(queryText) {

@@ -39,6 +39,21 @@ describe('timeline', () => {
     expect(screen.getByText('Go ahead')).toBeOnTheScreen();
   });
 
+  it('says so when earlier messages do not load', async () => {
+    const { api, conversationId } = createConversationApi();
+    appendMessage(api, conversationId, { body: 'Is my car ready?' });
+    appendMessage(api, conversationId, { body: 'Go ahead' });
+    api.setHandler('GET /conversations/:id/messages', ({ query }, { messages }) => {
+      if (query.cursor) throw new FakeApiError(500, 'internal');
+      return { items: messages.slice(-1), nextCursor: null };
+    });
+    await renderScreen(ConversationScreen, { api, params: { conversationId } });
+
+    fireEvent(screen.getByText('Go ahead'), 'startReached');
+
+    expect(await screen.findByText('We couldn’t load earlier messages.')).toBeOnTheScreen();
+  });
+
   it("reveals an email's quoted text on request", async () => {
     await renderConversation({
       messages: [

@@ -5,6 +5,7 @@ import { InboxScreen } from '../../screens/InboxScreen';
 import { buildProfile, createUuid } from '../support/factories';
 import { createFakeApi, FakeApiError } from '../support/fakeApi';
 import { buildInboxConversation, buildInboxPage, buildUpdateEvent } from '../support/inboxFactories';
+import { pressControl } from '../support/pressControl';
 import { renderScreen } from '../support/render';
 
 const profile = buildProfile({ role: 'advisor' });
@@ -200,5 +201,39 @@ describe('failures', () => {
     fireEvent.press(screen.getByText('Retry'));
 
     expect(await screen.findByText('Dana Whitfield')).toBeOnTheScreen();
+  });
+});
+
+describe('a failed next page', () => {
+  async function renderInboxWithFailedPage() {
+    const api = createFakeApi({ profile });
+    api.setHandler('GET /conversations', ({ query }) =>
+      query.cursor ? Promise.reject(new FakeApiError(500, 'internal')) : buildInboxPage([dana], 'page2'),
+    );
+    const { stores } = await renderScreen(InboxScreen, { api });
+    act(stores.inbox.getState().loadNextPage);
+    await advanceOneSecond();
+    return api;
+  }
+
+  it('is reported below the loaded rows', async () => {
+    await renderInboxWithFailedPage();
+
+    expect(screen.getByText('We couldn’t load older conversations.')).toBeOnTheScreen();
+  });
+
+  it('does not mark the loaded rows as out of date', async () => {
+    await renderInboxWithFailedPage();
+
+    expect(screen.queryByText(/Couldn’t update/)).toBeNull();
+  });
+
+  it('loads on Retry', async () => {
+    const api = await renderInboxWithFailedPage();
+    api.setHandler('GET /conversations', () => buildInboxPage([marcus]));
+
+    await pressControl('Retry');
+
+    expect(getRowNames()).toEqual(['Dana Whitfield', 'Marcus Bell']);
   });
 });

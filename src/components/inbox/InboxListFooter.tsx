@@ -1,15 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useIsOffline, useSessionStore } from '../../hooks/useSession';
+import { spacing } from '../../theme';
+import { LoadErrorBanner } from '../common/LoadErrorBanner';
 import { Button } from '../ui';
 
-/** Scrolling loads the next page by itself. The button shows its progress and retries it after a failure. */
+/** Scrolling loads the next page by itself. The footer shows its progress or its failure. */
 export function InboxListFooter(): ReactElement | null {
   const { t } = useTranslation('inbox');
   const isOffline = useIsOffline();
-  const { result, pendingRequest, loadNextPage } = useSessionStore('inbox', (state) => state);
+  const { result, pendingRequest, failedRequest, loadNextPage } = useSessionStore('inbox', (state) => state);
   if (!result?.nextCursor || isOffline) return null;
 
+  if (failedRequest === 'nextPage' && !pendingRequest) {
+    return (
+      <View style={styles.error}>
+        <LoadErrorBanner message={t('olderFailed')} onRetry={loadNextPage} />
+      </View>
+    );
+  }
   return (
     <Button
       variant="plain"
@@ -19,3 +29,7 @@ export function InboxListFooter(): ReactElement | null {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  error: { marginTop: spacing.md },
+});

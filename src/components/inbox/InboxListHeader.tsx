@@ -11,14 +11,17 @@ import { SectionTitle } from '../ui';
 /** The notices above the first row, and the number of search results. */
 export function InboxListHeader({ entryCount }: { entryCount: number }): ReactElement {
   const { t } = useTranslation('inbox');
-  const { queryText, result, error, refreshInbox } = useSessionStore('inbox', (state) => state);
+  const { queryText, result, error, failedRequest, refreshInbox } = useSessionStore(
+    'inbox',
+    (state) => state,
+  );
   const hasQuery = queryText.trim() !== '';
 
   return (
     <View>
       {!hasQuery && <LiveCallBanner style={styles.notice} />}
       {!hasQuery && <NotificationPermissionBanner style={styles.notice} />}
-      {entryCount > 0 && (
+      {entryCount > 0 && failedRequest === 'refresh' && (
         <RefreshErrorBanner error={error} onRetry={() => void refreshInbox()} style={styles.notice} />
       )}
       {hasQuery && entryCount > 0 && (

@@ -1,24 +1,31 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes } from '../../theme';
-import { Spinner, TextButton } from '../ui';
+import { contentColumn, sizes, spacing } from '../../theme';
+import { LoadErrorBanner } from '../common/LoadErrorBanner';
+import { Spinner } from '../ui';
 import type { Paging } from './useTimeline';
 
 interface Props {
   paging: Paging;
-  retryLabel: string;
+  errorMessage: string;
 }
 
-export function PagingIndicator({ paging, retryLabel }: Props): ReactElement | null {
+export function PagingIndicator({ paging, errorMessage }: Props): ReactElement | null {
   if (!paging.hasMore) return null;
 
   return (
     <View style={styles.indicator}>
-      {paging.hasFailed ? <TextButton label={retryLabel} onPress={paging.loadMore} /> : <Spinner />}
+      {paging.hasFailed ? <LoadErrorBanner message={errorMessage} onRetry={paging.loadMore} /> : <Spinner />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: { height: sizes.control, alignItems: 'center', justifyContent: 'center' },
+  indicator: {
+    ...contentColumn,
+    minHeight: sizes.control,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.row,
+    paddingVertical: spacing.xs,
+  },
 });

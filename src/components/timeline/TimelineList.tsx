@@ -118,8 +118,8 @@ export function TimelineList({
         onStartReached={older.hasMore ? older.loadMore : undefined}
         onStartReachedThreshold={1}
         onEndReached={newer.hasMore ? newer.loadMore : undefined}
-        ListHeaderComponent={<PagingIndicator paging={older} retryLabel={t('timeline.loadOlder')} />}
-        ListFooterComponent={<PagingIndicator paging={newer} retryLabel={t('timeline.loadNewer')} />}
+        ListHeaderComponent={<PagingIndicator paging={older} errorMessage={t('timeline.olderFailed')} />}
+        ListFooterComponent={<PagingIndicator paging={newer} errorMessage={t('timeline.newerFailed')} />}
         onViewableItemsChanged={handleViewableItemsChange}
         onScroll={handleScroll}
         onLayout={handleLayout}
