@@ -25,9 +25,9 @@ export function formatIsoDate(value: ConfigType, timeZone?: string): string {
   return toDayjs(value, timeZone).format('YYYY-MM-DD');
 }
 
-/** "9:05 AM" */
+/** "9:05 AM", with a no-break space so that it wraps as one word. */
 export function formatTime(value: ConfigType, timeZone?: string): string {
-  return toDayjs(value, timeZone).format('h:mm A');
+  return toDayjs(value, timeZone).format('h:mm\u00a0A');
 }
 
 /** "18:00" gives "6:00 PM". */

@@ -45,7 +45,7 @@ describe('a notification', () => {
 
     expect(platform.notificationCenter.displayNotification).toHaveBeenCalledWith(
       { userId: session.userId, conversationId: conversation.id },
-      { title: 'AI booked · Marcus Bell', body: 'Oil change · Tue, Jan 12, 9:00 AM', isSilent: false },
+      { title: 'AI booked · Marcus Bell', body: 'Oil change · Tue, Jan 12, 9:00\u00a0AM', isSilent: false },
     );
   });
 

@@ -16,11 +16,11 @@ it.each([
 });
 
 it('formats an instant in the given time zone', () => {
-  expect(formatTime('2027-01-12T15:05:00Z', TIME_ZONE)).toBe('9:05 AM');
+  expect(formatTime('2027-01-12T15:05:00Z', TIME_ZONE)).toBe('9:05\u00a0AM');
 });
 
 it('formats a wall-clock time', () => {
-  expect(formatClockTime('18:00')).toBe('6:00 PM');
+  expect(formatClockTime('18:00')).toBe('6:00\u00a0PM');
 });
 
 it.each([

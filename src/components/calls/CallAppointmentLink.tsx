@@ -12,14 +12,12 @@ interface Props {
   appointment: Appointment;
 }
 
-const NO_BREAK_SPACE = '\u00a0';
-
 /** "Tue, Jan 12 · 9:00 – 9:45 AM" */
 function formatInterval({ start, end }: Appointment, timeZone: string): string {
   const startTime = toDayjs(start, timeZone);
   const isSameHalfOfDay = startTime.format('A') === toDayjs(end, timeZone).format('A');
   const startText = isSameHalfOfDay ? startTime.format('h:mm') : formatTime(start, timeZone);
-  const times = `${startText} – ${formatTime(end, timeZone)}`.replace(/ (?=[AP]M)/g, NO_BREAK_SPACE);
+  const times = `${startText} – ${formatTime(end, timeZone)}`;
   return `${formatWeekdayDate(start, timeZone)} · ${times}`;
 }
 
