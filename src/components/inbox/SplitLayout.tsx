@@ -7,7 +7,7 @@ import { useBottomInset, useIsWideLayout } from '../ui';
 interface Props {
   /** The list. */
   children: ReactNode;
-  /** Rendered in a card beside the list. */
+  /** Rendered in a card beside the list, or at the full width of a narrow window. */
   detailPane?: ReactNode;
   /** A narrow window has room for one pane: the detail pane with a selection, and otherwise the list. */
   hasSelection?: boolean;
@@ -17,18 +17,18 @@ export function SplitLayout({ children, detailPane, hasSelection = false }: Prop
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
   const insets = useSafeAreaInsets();
-  const cardMargins = {
-    marginTop: insets.top + spacing.sm,
-    marginLeft: isWideLayout ? 0 : insets.left + spacing.lg,
-    marginRight: insets.right + spacing.lg,
-    marginBottom: useBottomInset(),
-  };
+  const marginBottom = useBottomInset();
+  const detailStyle = isWideLayout
+    ? [styles.card, { marginTop: insets.top + spacing.sm, marginRight: insets.right + spacing.lg }]
+    : [styles.fullWidth, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }];
   const narrowListStyle = hasSelection ? styles.hiddenPane : styles.onlyPane;
 
   return (
     <View style={styles.panes}>
       <View style={isWideLayout ? styles.listPane : narrowListStyle}>{children}</View>
-      {(isWideLayout || hasSelection) && <View style={[styles.card, cardMargins]}>{detailPane}</View>}
+      {(isWideLayout || hasSelection) && (
+        <View style={[styles.detailPane, detailStyle, { marginBottom }]}>{detailPane}</View>
+      )}
     </View>
   );
 }
@@ -38,13 +38,13 @@ const useStyles = createThemedStyles(({ colors, radius, sizes }) => ({
   listPane: { width: sizes.listPaneWidth },
   onlyPane: { flex: 1 },
   hiddenPane: { display: 'none' },
-  card: {
+  detailPane: {
     flex: 1,
     justifyContent: 'center',
     overflow: 'hidden',
-    borderRadius: radius.card,
-    borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  card: { borderRadius: radius.card, borderWidth: 1 },
+  fullWidth: { borderBottomWidth: 1 },
 }));
