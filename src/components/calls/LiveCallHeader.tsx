@@ -8,6 +8,7 @@ import { useCallDurationSec } from '../../hooks/useCalls';
 import { contentColumn, createThemedStyles, spacing } from '../../theme';
 import { formatDuration } from '../../utils/dates';
 import { getLanguageName } from '../../utils/languages';
+import { useIsNarrowRow } from '../common/useIsNarrowRow';
 import { Avatar, LiveIndicator, ScreenHeader, Tag, Text } from '../ui';
 import { BookingProgress } from './BookingProgress';
 
@@ -19,6 +20,7 @@ export function LiveCallHeader({ call }: Props): ReactElement {
   const { t } = useTranslation('calls');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrowRow = useIsNarrowRow();
   const { name, title } = useCaller(call);
   const duration = formatDuration(useCallDurationSec(call));
   const details = [
@@ -31,7 +33,7 @@ export function LiveCallHeader({ call }: Props): ReactElement {
       <View style={styles.column}>
         <ScreenHeader title={t('live.title')} />
         <View style={styles.caller}>
-          <Avatar name={name} badge={{ icon: 'phone', tone: 'success' }} />
+          {!isNarrowRow && <Avatar name={name} badge={{ icon: 'phone', tone: 'success' }} />}
           <View style={styles.texts}>
             <Text variant="headline" numberOfLines={1}>
               {title}
