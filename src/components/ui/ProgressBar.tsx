@@ -30,6 +30,6 @@ export function ProgressBar({ progress, label, style }: Props): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, radius }) => ({
-  track: { overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.surfaceMuted },
+  track: { overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.border },
   fill: { height: 6, borderRadius: radius.pill, backgroundColor: colors.primarySolid },
 }));
