@@ -60,6 +60,6 @@ export function ContactFields({ control, name }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.md },
+  group: { gap: spacing.md, paddingBottom: spacing.sm },
   addButton: { alignSelf: 'flex-start' },
 });

@@ -107,6 +107,7 @@ function ContactItem({ text, icon, tone }: { text: string; icon: IconName; tone:
     <ListItem
       leading={!isLargeText && <IconTile icon={icon} tone={tone} size={CONTACT_TILE_SIZE} />}
       title={addEmailBreakPoint(text)}
+      truncatesTitle={false}
       aria-label={`${t('copy')} ${text}`}
       trailing={<Icon name="content-copy" size={16} />}
       hasChevron={false}

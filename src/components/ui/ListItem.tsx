@@ -13,6 +13,8 @@ export interface ListItemProps extends Pick<
 > {
   title: string;
   titleColor?: ColorName;
+  /** False for a title that is useless when cut short, such as an email address. */
+  truncatesTitle?: boolean;
   subtitle?: string;
   /** Muted text at the end of the row, such as a setting's current value. */
   value?: string;
@@ -31,6 +33,7 @@ export interface ListItemProps extends Pick<
 export function ListItem({
   title,
   titleColor,
+  truncatesTitle = true,
   subtitle,
   value,
   icon,
@@ -43,6 +46,7 @@ export function ListItem({
   ...accessibilityProps
 }: ListItemProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const maxTitleLineCount = isLargeText ? 4 : 2;
   const content = (
     <>
       {/* Large text needs the width of the decorative tile. */}
@@ -50,7 +54,12 @@ export function ListItem({
       {leading}
       <View accessible={!onPress} style={styles.texts}>
         <View style={styles.titles}>
-          <Text variant="headline" weight="medium" color={titleColor} numberOfLines={isLargeText ? 4 : 2}>
+          <Text
+            variant="headline"
+            weight="medium"
+            color={titleColor}
+            numberOfLines={truncatesTitle ? maxTitleLineCount : undefined}
+          >
             {title}
           </Text>
           {!!subtitle && (
