@@ -42,7 +42,7 @@ sampleScene('saved replies and channels', async ({ app, dealership }) => {
   await app.captureState('channels');
   await app.captureStateAfter('date-order', 'Dates in imported files');
   await app.closeSheet();
-  await app.scrollToText('Allowed websites');
+  await app.scrollToText('The chat button works only on these websites.');
   await app.captureState('channels-end');
   await app.captureStateAfter('website', 'Add a website');
   await app.closeSheet();

@@ -1,4 +1,4 @@
-import type { JSHandle, Page, ViewportSize } from '@playwright/test';
+import type { Page, ViewportSize } from '@playwright/test';
 import type { i18n } from 'i18next';
 import path from 'node:path';
 
@@ -40,7 +40,7 @@ const VARIANTS: Record<string, Variant> = {
 };
 
 /** Resolves once the DOM has not changed for several frames in a row. */
-function waitForStableLayout(page: Page) {
+export function waitForStableLayout(page: Page) {
   return page.evaluate(async () => {
     let stableFrameCount = 0;
     const observer = new MutationObserver(() => (stableFrameCount = 0));
@@ -61,17 +61,13 @@ async function applyVariant(page: Page, { viewport, colorScheme, language, fontS
   await waitForStableLayout(page);
 }
 
-export function scrollToElement(handle: JSHandle<Element>) {
-  return handle.evaluate((element) => element.scrollIntoView());
-}
-
 /** Writes `screenshots/<variant>/<fileName>` for each variant whose name matches the `VARIANTS` pattern. */
-export async function captureVariants(page: Page, fileName: string, scrollTarget?: JSHandle<Element>) {
+export async function captureVariants(page: Page, fileName: string, beforeScreenshot: () => Promise<void>) {
   const variantPattern = new RegExp(process.env.VARIANTS ?? '');
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
     if (!variantPattern.test(variantName)) continue;
     await applyVariant(page, variant);
-    if (scrollTarget) await scrollToElement(scrollTarget);
+    await beforeScreenshot();
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, variantName, fileName),
       animations: 'disabled',
