@@ -1,4 +1,7 @@
+import type { Page } from '@playwright/test';
 import { CLOSED_NOW, OPEN_NOW } from '../support/businessHours';
+import { signInOnPage } from '../support/fixtures';
+import { getButton, getCallTimer } from '../support/locators';
 import { LONG_NAME, LONG_NAME_PHONE, longContentScene } from './support/longContent';
 import { sampleScene, scene } from './support/scene';
 
@@ -6,6 +9,16 @@ const CALLER_PHONE = '+13125550172';
 const MANAGER_MOBILE = '+13125550163';
 const HANNAH_PHONE = '+13125550156';
 const CALL_TIMER = /^\d\d:\d\d$/;
+
+/** A scene in which the manager is signed in on a second device. */
+const colleagueScene = scene.extend<{ colleaguePage: Page }>({
+  async colleaguePage({ browser, dealership }, provide) {
+    const colleaguePage = await browser.newPage();
+    await signInOnPage(colleaguePage, dealership.manager);
+    await provide(colleaguePage);
+    await colleaguePage.close();
+  },
+});
 
 sampleScene('callback', async ({ app, dealership, simulator }) => {
   async function getLatestCallId(phone: string) {
@@ -69,6 +82,22 @@ scene.describe('after hours', () => {
     await app.waitForText(CALL_TIMER);
     await app.captureStateAfter('taken-over', 'Open conversation');
   });
+
+  colleagueScene(
+    'AI call that a colleague takes over',
+    async ({ app, colleaguePage, dealership, simulator }) => {
+      await app.signIn(dealership.advisor);
+      const callId = await simulator.startCall(CALLER_PHONE);
+      await simulator.sendTurn(callId, { text: 'My brakes have started squeaking.' });
+      await app.pressControls('AI is on a call');
+      await getButton(colleaguePage, /^AI is on a call/).click();
+      await getButton(colleaguePage, 'Take over call').click();
+      await getCallTimer(colleaguePage).waitFor();
+      await app.waitForText('took over this call');
+      await app.captureState('live-taken-by-colleague');
+      await simulator.endCall(callId);
+    },
+  );
 });
 
 scene.describe('in business hours', () => {
@@ -100,6 +129,22 @@ scene.describe('in business hours', () => {
     await app.waitForText('Open conversation');
     await app.captureState('live-ended');
   });
+
+  colleagueScene(
+    'incoming call that a colleague answers',
+    async ({ app, colleaguePage, dealership, simulator }) => {
+      await app.signIn(dealership.advisor);
+      const callId = await simulator.startCall(CALLER_PHONE);
+      await app.waitForText('AI answers in');
+      // The call screen would close 1500 ms after the answer.
+      await app.suspendTimeouts({ minDelayMs: 1500 });
+      await getButton(colleaguePage, 'Answer').click();
+      await getCallTimer(colleaguePage).waitFor();
+      await app.waitForText(/^Alex.* answered$/);
+      await app.captureState('incoming-taken-by-colleague');
+      await simulator.endCall(callId);
+    },
+  );
 
   scene('call over the lock screen', async ({ app, dealership, simulator }) => {
     await app.signIn(dealership.advisor);

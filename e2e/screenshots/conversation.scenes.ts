@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Conversation } from '../../src/api/generated';
+import { expect } from '../support/fixtures';
 import { LONG_NAME, LONG_NAME_PHONE, LONG_TEXT, longContentScene } from './support/longContent';
 import { sampleScene, scene } from './support/scene';
 
@@ -73,6 +74,17 @@ sampleScene('photo that does not load', async ({ app, dealership, page }) => {
   await app.captureStateAfter('photo-error', 'Photo 1 of 2');
 });
 
+scene('earlier messages that do not load', async ({ app, dealership, page, simulator }) => {
+  for (let sequence = 1; sequence <= 35; sequence++)
+    await simulator.sendText('+13125550172', `Text ${sequence}`);
+  await page.route('/api/conversations/*/messages?*cursor=*', (route) => route.fulfill({ status: 500 }));
+  await app.signIn(dealership.advisor);
+  await app.pressControls('(312) 555-0172');
+  await app.scrollToListEdge('start', 'Text 34');
+  await app.waitForText('We couldn’t load earlier messages.');
+  await app.captureState('earlier-messages-error');
+});
+
 scene('colleague', async ({ app, dealership, requestAsManager, simulator }) => {
   await simulator.sendText('+13125550172', 'Is my car ready?');
   const { items } = await requestAsManager<{ items: [Conversation] }>('GET', '/conversations');
@@ -121,6 +133,17 @@ scene('first message', async ({ app, dealership, page }) => {
   await (await fileChooser).setFiles([photo, photo, photo, photo, photo]);
   await page.getByLabel('Remove photo 5').waitFor();
   await app.captureState('draft-photos');
+
+  // The later route takes precedence, so two of the five photos upload.
+  await app.suspendRequests('/api/media');
+  await page.route('/api/media', (route) => route.continue(), { times: 2 });
+  await app.fillField('Message', 'Here is what we found.');
+  await app.pressControls('Send');
+  await expect(page.getByRole('progressbar', { name: 'Uploading photos' })).toHaveAttribute(
+    'aria-valuenow',
+    '40',
+  );
+  await app.captureState('photos-uploading');
 });
 
 longContentScene('long content', async ({ app, dealership, simulator }) => {

@@ -1,5 +1,6 @@
+import { CUSTOMER, CUSTOMER_PHONE } from '../support/records';
 import { LONG_NAME, longContentScene } from './support/longContent';
-import { sampleScene } from './support/scene';
+import { sampleScene, scene } from './support/scene';
 
 sampleScene('panel and forms', async ({ app, dealership }) => {
   await app.signIn(dealership.manager);
@@ -25,6 +26,24 @@ sampleScene('panel and forms', async ({ app, dealership }) => {
   await app.setOffline(true);
   await app.captureStateAfter('panel-offline', 'Customer panel');
 });
+
+scene(
+  'other conversations, as an advisor',
+  async ({ app, dealership, request, requestAsManager, simulator }) => {
+    const email = 'marcus.bell@example.com';
+    await requestAsManager('POST', '/customers', { ...CUSTOMER, emails: [email] });
+    await request.post('/api/dev/emails', {
+      params: { to: dealership.inboundEmailAddress },
+      headers: { 'Content-Type': 'message/rfc822' },
+      data: `From: ${email}\nSubject: Battery warranty question\n\nIs the battery covered?`,
+    });
+    await simulator.sendText(CUSTOMER_PHONE, 'Is my car ready?');
+    await app.signIn(dealership.advisor);
+    await app.pressControls('Marcus Bell, Text', 'Customer panel');
+    await app.scrollToText('Other conversations');
+    await app.captureState('panel-other-conversations');
+  },
+);
 
 longContentScene('long content', async ({ app, dealership, page }) => {
   await app.signIn(dealership.manager);

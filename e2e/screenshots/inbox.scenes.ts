@@ -1,3 +1,4 @@
+import { getInboxRow } from '../support/locators';
 import { TABLET } from './support/captureVariants';
 import { LONG_NAME, longContentScene } from './support/longContent';
 import { sampleScene, scene } from './support/scene';
@@ -38,6 +39,30 @@ sampleScene('row actions', async ({ app, dealership, page }) => {
   await page.reload();
   await app.waitForText('Retry');
   await app.captureState('refresh-error');
+});
+
+sampleScene('swipe', async ({ app, dealership, page }) => {
+  await app.signIn(dealership.advisor);
+  const row = getInboxRow(page, 'Marcus Bell');
+  await row.hover();
+  const { x = 0, y = 0, width = 0, height = 0 } = (await row.boundingBox()) ?? {};
+
+  // The button is never released, so neither action changes the shared conversation.
+  await page.mouse.down();
+  await page.mouse.move(x, y + height / 2, { steps: 10 });
+  await app.captureState('swipe-left');
+  await page.mouse.move(x + width, y + height / 2, { steps: 10 });
+  await app.captureState('swipe-right');
+});
+
+scene('next page that does not load', async ({ app, dealership, page, simulator }) => {
+  for (let suffix = 20; suffix < 55; suffix++)
+    await simulator.sendText(`+131255501${suffix}`, 'Is my car ready?');
+  await page.route('/api/conversations?*cursor=*', (route) => route.fulfill({ status: 500 }));
+  await app.signIn(dealership.advisor);
+  await app.scrollToListEdge('end', '(312) 555-0154');
+  await app.waitForText('We couldn’t load older conversations.');
+  await app.captureState('next-page-error');
 });
 
 sampleScene('new message', async ({ app, dealership }) => {
