@@ -8,7 +8,7 @@ import path from 'node:path';
 import { onTestFinished, vi } from 'vitest';
 import { encodeWav } from '../../../src/speech/wav.ts';
 import { SAMPLE_RATE_HZ } from '../../../src/telephony/callLeg.ts';
-import { findFreePort } from '../../support/findFreePort.ts';
+import { findFreePort, findFreePortPair } from '../../support/findFreePort.ts';
 
 export const WAIT_OPTIONS = { timeout: 60_000, interval: 50 };
 
@@ -54,7 +54,8 @@ async function connectToControlPort(port) {
 /** Runs a headless baresip on the loopback address. It sends `samples` in each call and records what it hears. */
 export async function startSoftphone({ number, codec = 'PCMU', samples = [] }) {
   const directory = await mkdtemp(path.join(tmpdir(), 'lanebell-baresip-'));
-  const [sipPort, controlPort] = await Promise.all([findFreePort(), findFreePort()]);
+  // baresip also binds the port after `sipPort`, for TLS, and exits if that one is in use.
+  const [sipPort, controlPort] = await Promise.all([findFreePortPair(), findFreePort()]);
   await writeConfiguration(directory, { number, codec, samples, sipPort, controlPort });
 
   const child = spawn('baresip', ['-4', '-f', directory], { stdio: 'ignore' });
